@@ -1,0 +1,33 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  stages: 200,
+  cards: 10_000,
+  budgetSections: 200,
+  budgetItems: 10_000,
+  staff: 50,
+  clients: 3,
+
+  stageDays: 365,
+  shiftEarlierDays: 30,
+  shiftLaterDays: 90,
+  quantity: '1000000',
+  money: '999999999.99',
+
+  nameLength: 140,
+  addressLength: 300,
+  itemNameLength: 500,
+  unitLength: 40,
+  reasonMinLength: 3,
+  reasonLength: 500,
+  commentLength: 4000,
+  descriptionLength: 10_000,
+
+  jsonBytes: MEGABYTE,
+  estimateBytes: 5 * MEGABYTE,
+  importBytes: 20 * MEGABYTE,
+  uploadBytes: 100 * MEGABYTE,
+
+  invitesPerDay: 50,
+  requestMs: 15_000,
+};

@@ -1,0 +1,20 @@
+import board from './board.js';
+import budget from './budget.js';
+import estimate from './estimate.js';
+import general from './general.js';
+import numbers from './numbers.js';
+import people from './people.js';
+import schedule from './schedule.js';
+import signIn from './signIn.js';
+
+export const LANGUAGES = ['ru', 'en'];
+
+const areas = [general, numbers, signIn, people, schedule, board, budget, estimate];
+
+/** The wording of every refusal code, per language, as i18next resources. */
+export const messages = Object.fromEntries(
+  LANGUAGES.map((language) => [
+    language,
+    Object.assign({}, ...areas.map((area) => area[language])),
+  ]),
+);
