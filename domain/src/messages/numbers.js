@@ -1,1 +1,26 @@
-export default { ru: {}, en: {} };
+export default {
+  ru: {
+    number_required: 'Введите число',
+    number_invalid: 'Введите число, например 1500 или 12,5',
+    number_not_whole: 'Введите целое число',
+    money_negative: 'Сумма не может быть меньше нуля',
+    money_ambiguous: '«{{typed}}» — это {{thousands}} ₽ или {{fraction}} ₽? Введите одно из двух',
+    money_too_precise: 'Не больше двух знаков после запятой',
+    money_too_large: 'Сумма не может быть больше {{limit}}',
+    quantity_not_positive: 'Количество должно быть больше нуля',
+    quantity_too_precise: 'Не больше трёх знаков после запятой',
+    quantity_too_large: 'Количество не может быть больше {{limit}}',
+  },
+  en: {
+    number_required: 'Enter a number',
+    number_invalid: 'Enter a number, such as 1500 or 12.5',
+    number_not_whole: 'Enter a whole number',
+    money_negative: 'The amount cannot be below zero',
+    money_ambiguous: 'Is “{{typed}}” {{thousands}} ₽ or {{fraction}} ₽? Type one of the two',
+    money_too_precise: 'Use at most two decimals',
+    money_too_large: 'The amount cannot be over {{limit}}',
+    quantity_not_positive: 'The quantity must be above zero',
+    quantity_too_precise: 'Use at most three decimals',
+    quantity_too_large: 'The quantity cannot be over {{limit}}',
+  },
+};
