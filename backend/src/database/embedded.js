@@ -1,0 +1,138 @@
+import { once } from 'node:events';
+import fs from 'node:fs';
+import net from 'node:net';
+import os from 'node:os';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { prepareDataFolder, readDataFile, writeDataFile } from '../config/dataFolder.js';
+import { THROWAWAY_DATA_DIR } from '../config/settings.js';
+import { StartupError } from '../config/startupError.js';
+import { launchMongod, LOOPBACK } from './mongodProcess.js';
+import { becomePrimary } from './replicaSet.js';
+
+export const DATABASE_NAME = 'turnkey';
+
+const DATABASE_FOLDER = 'mongodb';
+// Holds {port, pid}: the last port used, and the server that has the folder open, if any does.
+const STATE_FILE = 'mongodb.json';
+const FOLDER_WAIT_MS = 30_000;
+const RETRY_MS = 300;
+
+const databaseUri = (port) =>
+  `mongodb://${LOOPBACK}:${port}/${DATABASE_NAME}?directConnection=true`;
+
+function readState(dataDir) {
+  const text = readDataFile(dataDir, STATE_FILE);
+  try {
+    return text && JSON.parse(text);
+  } catch {
+    // The port and the process are only hints, and the next start writes them afresh.
+    return {};
+  }
+}
+
+const writeState = (dataDir, state) => writeDataFile(dataDir, STATE_FILE, JSON.stringify(state));
+
+/** The preferred port if it is free, or else any free one. */
+async function freePort(preferred = 0) {
+  const probe = net.createServer().listen(preferred, LOOPBACK);
+  try {
+    await once(probe, 'listening');
+  } catch (error) {
+    if (preferred === 0) throw error;
+    return freePort();
+  }
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+function isAnotherLiveProcess(pid) {
+  try {
+    // In a container a restarted server has its predecessor's id.
+    return pid !== process.pid && process.kill(pid, 0);
+  } catch (error) {
+    return error.code === 'EPERM';
+  }
+}
+
+function refuseIfDataIsGone(dataDir, dbPath) {
+  if (!readState(dataDir) || fs.existsSync(path.join(dbPath, 'WiredTiger'))) return;
+  throw new StartupError(
+    `The database that was in ${dbPath} is missing. Put it back, or delete ` +
+      `${path.join(dataDir, STATE_FILE)} to start with an empty one.`,
+  );
+}
+
+/** mongod's own lock says who has the folder. A killed server's mongod holds it a few seconds. */
+async function launchWhenFree(dataDir, dbPath) {
+  const deadline = Date.now() + FOLDER_WAIT_MS;
+  let announced = false;
+  for (;;) {
+    try {
+      return await launchMongod({ dbPath, port: await freePort(readState(dataDir)?.port) });
+    } catch (error) {
+      const late = Date.now() > deadline;
+      if (error.message.includes('DBPathInUse')) {
+        const owner = readState(dataDir)?.pid;
+        const ownerIsRunning = isAnotherLiveProcess(owner);
+        if (ownerIsRunning || late) {
+          throw new StartupError(
+            `${dataDir} is in use by ${ownerIsRunning ? `another Turnkey server (process ${owner})` : 'another mongod'}. ` +
+              'Stop it, or set DATA_DIR to another folder.',
+          );
+        }
+        if (!announced) console.error('Waiting for the previous database process to stop…');
+        announced = true;
+      } else if (late || !/address already in use|only one usage of each/i.test(error.message)) {
+        throw error;
+      }
+      await sleep(RETRY_MS);
+    }
+  }
+}
+
+async function startIn(dataDir) {
+  const dbPath = path.join(dataDir, DATABASE_FOLDER);
+  prepareDataFolder(dataDir);
+  refuseIfDataIsGone(dataDir, dbPath);
+  prepareDataFolder(dbPath);
+
+  let mongod;
+  try {
+    mongod = await launchWhenFree(dataDir, dbPath);
+    writeState(dataDir, { port: mongod.port, pid: process.pid });
+    await becomePrimary(`${LOOPBACK}:${mongod.port}`);
+  } catch (cause) {
+    await mongod?.stop();
+    if (cause instanceof StartupError) throw cause;
+    throw new StartupError(`The database in ${dbPath} did not start.\n${cause.message}`, { cause });
+  }
+  return {
+    uri: databaseUri(mongod.port),
+    async stop() {
+      try {
+        writeState(dataDir, { port: mongod.port });
+      } finally {
+        await mongod.stop();
+      }
+    },
+  };
+}
+
+async function startThrowaway() {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'turnkey-'));
+  const remove = () => fs.rmSync(folder, { recursive: true, force: true });
+  try {
+    const { uri, stop } = await startIn(folder);
+    return { uri, stop: () => stop().finally(remove) };
+  } catch (error) {
+    remove();
+    throw error;
+  }
+}
+
+/** Starts the MongoDB that lives in the data folder, and resolves to {uri, stop}. */
+export function startEmbeddedDatabase(dataDir) {
+  return dataDir === THROWAWAY_DATA_DIR ? startThrowaway() : startIn(dataDir);
+}

@@ -1,0 +1,45 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import mongoose from 'mongoose';
+import { REPLICA_SET } from './mongodProcess.js';
+
+const ELECTION_TIMEOUT_MS = 60_000;
+const POLL_MS = 25;
+
+async function configure(client, host) {
+  const admin = client.db('admin');
+  const stored = await client
+    .db('local')
+    .collection('system.replset')
+    .findOne({}, { readPreference: 'nearest' });
+  const config = { _id: REPLICA_SET, members: [{ _id: 0, host }] };
+  if (!stored) {
+    await admin.command({ replSetInitiate: config });
+  } else if (stored.members[0].host !== host) {
+    await admin.command({
+      replSetReconfig: { ...config, version: stored.version + 1 },
+      force: true,
+    });
+  }
+}
+
+/**
+ * Makes the mongod at `host` the primary of a one-member replica set, which transactions need.
+ * The set remembers its member's port, so it is told when that has changed.
+ */
+export async function becomePrimary(host) {
+  const client = await mongoose.mongo.MongoClient.connect(`mongodb://${host}`, {
+    directConnection: true,
+  });
+  const deadline = Date.now() + ELECTION_TIMEOUT_MS;
+  let refusal;
+  try {
+    while (!(await client.db('admin').command({ hello: 1 })).isWritablePrimary) {
+      if (Date.now() > deadline) throw refusal ?? new Error('It did not start taking writes.');
+      // mongod refuses a configuration until it has loaded the stored one.
+      refusal = await configure(client, host).catch((error) => error);
+      await sleep(POLL_MS);
+    }
+  } finally {
+    await client.close();
+  }
+}
