@@ -36,8 +36,10 @@ const variables = z
     error: 'is required with MONGODB_URI: a long random text, the same on every instance',
   });
 
+export const SETTING_NAMES = Object.keys(variables.shape);
+
 export function readSettings(env = process.env) {
-  const given = Object.keys(variables.shape).map((name) => [name, env[name]?.trim() || undefined]);
+  const given = SETTING_NAMES.map((name) => [name, env[name]?.trim() || undefined]);
   const { data, error } = variables.safeParse(Object.fromEntries(given));
   if (error) {
     // Values stay out of the message, since two of them are secrets.
