@@ -7,6 +7,8 @@ export const REPLICA_SET = 'turnkey';
 // Replaying the journal after a crash can take a while on a slow disk.
 const LAUNCH_TIMEOUT_MS = 120_000;
 const COMPLAINTS_KEPT = 5;
+const BURST_MS = 10_000;
+const ROUTINE_LINE = /^\{"t":\{[^}]*\},"s":"[IWD]/;
 
 /**
  * The library stops mongod when its log has a phrase such as "address already in use", which a
@@ -14,11 +16,16 @@ const COMPLAINTS_KEPT = 5;
  * it to the exit code to say that it failed.
  */
 class Mongod extends MongoInstance {
+  // The first lines of the latest burst of errors: the cause comes first, and then a long trace.
   complaints = [];
+  #complainedAt = 0;
 
   checkErrorInLine(output) {
-    const lines = output.split('\n').filter((line) => !/^\{"t":\{[^}]*\},"s":"[IWD]/.test(line));
-    this.complaints = [...this.complaints, ...lines.filter(Boolean)].slice(-COMPLAINTS_KEPT);
+    const lines = output.split('\n').filter((line) => line && !ROUTINE_LINE.test(line));
+    if (lines.length === 0) return;
+    const earlier = Date.now() - this.#complainedAt < BURST_MS ? this.complaints : [];
+    this.complaints = [...earlier, ...lines].slice(0, COMPLAINTS_KEPT);
+    this.#complainedAt = Date.now();
   }
 }
 

@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
+import { describe, it } from 'node:test';
+import { readSettings, SETTING_NAMES } from '../src/config/settings.js';
+import { loadTokenSecret } from '../src/config/tokenSecret.js';
+import { temporaryFolder } from './support/temporaryFolder.js';
+
+describe('settings', () => {
+  it('default to loopback and a data folder that lasts', () => {
+    assert.deepEqual(readSettings({}), {
+      port: 4000,
+      host: '127.0.0.1',
+      dataDir: path.resolve('data'),
+      mongodbUri: undefined,
+      tokenSecret: undefined,
+      writesPerMinute: 1200,
+      logLevel: 'warn',
+      webDir: path.resolve(import.meta.dirname, '../../mobile/dist'),
+    });
+  });
+
+  it('count an empty value as unset', () => {
+    const empty = Object.fromEntries(SETTING_NAMES.map((name) => [name, '']));
+    assert.deepEqual(readSettings(empty), readSettings({}));
+  });
+
+  it('take port 0, a throwaway folder and stray spaces', () => {
+    const settings = readSettings({ PORT: '0', DATA_DIR: ':memory:', WRITES_PER_MINUTE: ' 5 ' });
+    assert.deepEqual(
+      [settings.port, settings.dataDir, settings.writesPerMinute],
+      [0, ':memory:', 5],
+    );
+  });
+
+  for (const [env, message] of [
+    [{ PORT: 'http' }, /^PORT must be a whole number from 0 to 65535\.$/],
+    [{ PORT: '65536' }, /^PORT must be/],
+    [{ PORT: '80.5' }, /^PORT must be/],
+    [{ WRITES_PER_MINUTE: '0' }, /^WRITES_PER_MINUTE must be/],
+    [{ LOG_LEVEL: 'loud' }, /^LOG_LEVEL must be one of/],
+    [{ MONGODB_URI: 'mongodb://127.0.0.1/turnkey' }, /^TOKEN_SECRET is required with MONGODB_URI/],
+    [{ MONGODB_URI: 'postgres://x', TOKEN_SECRET: 's' }, /^MONGODB_URI must start with/],
+    [{ PORT: '-1', LOG_LEVEL: 'loud' }, /^PORT .*\nLOG_LEVEL /],
+  ]) {
+    it(`refuse ${JSON.stringify(env)}`, () => {
+      assert.throws(() => readSettings(env), { name: 'StartupError', message });
+    });
+  }
+});
+
+describe('the token secret', () => {
+  it('is the setting when there is one, and nothing is written', () => {
+    const dataDir = temporaryFolder();
+    assert.equal(loadTokenSecret({ tokenSecret: 'given', dataDir }), 'given');
+    assert.deepEqual(fs.readdirSync(dataDir), []);
+  });
+
+  it('is generated once per data folder, for its owner alone', () => {
+    const dataDir = path.join(temporaryFolder(), 'not', 'there', 'yet');
+    const secret = loadTokenSecret({ dataDir });
+    assert.ok(secret.length >= 43);
+    assert.equal(loadTokenSecret({ dataDir }), secret);
+    assert.notEqual(loadTokenSecret({ dataDir: temporaryFolder() }), secret);
+    if (process.platform !== 'win32') {
+      assert.equal(fs.statSync(path.join(dataDir, 'token-secret')).mode & 0o777, 0o600);
+    }
+  });
+
+  it('is new each time with a throwaway folder', () => {
+    const dataDir = ':memory:';
+    assert.notEqual(loadTokenSecret({ dataDir }), loadTokenSecret({ dataDir }));
+  });
+
+  it('names DATA_DIR when that cannot be a folder', () => {
+    const dataDir = path.join(temporaryFolder(), 'a file');
+    fs.writeFileSync(dataDir, '');
+    assert.throws(() => loadTokenSecret({ dataDir }), {
+      name: 'StartupError',
+      message: /DATA_DIR/,
+    });
+  });
+});
