@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '@/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/**
+ * `back` shows the back button, and is where it leads when a link opened the screen and there
+ * is no history. `action` is the props of an IconButton.
+ */
+export function Header({ title, subtitle, back, action }) {
+  const { t } = useTranslation();
+  const goBack = () => (router.canGoBack() ? router.back() : router.replace(back));
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {back && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
+      </View>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" numberOfLines={2} style={styles.centred}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="muted" numberOfLines={1} style={styles.centred}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.side}>{action && <IconButton {...action} />}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touch + space.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  side: { width: sizes.touch },
+  titles: { flex: 1 },
+  centred: { textAlign: 'center' },
+});

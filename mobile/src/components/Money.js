@@ -1,0 +1,13 @@
+import { formatMoney } from '@turnkey/domain/money';
+import { useTranslation } from 'react-i18next';
+import { Text } from './Text';
+
+/** A sum in tabular figures. Takes the props of Text. */
+export function Money({ amount, ...props }) {
+  const { i18n } = useTranslation();
+  return (
+    <Text tabular {...props}>
+      {formatMoney(amount, i18n.language)}
+    </Text>
+  );
+}

@@ -1,0 +1,53 @@
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, sizes, space } from '@/theme';
+
+/**
+ * A page. `header` and `footer` stay put while `scroll` moves the content between them.
+ * Inside another Screen, pass `edges={[]}`.
+ */
+export function Screen({
+  header,
+  footer,
+  scroll,
+  edges = ['top', 'left', 'right'],
+  contentStyle,
+  children,
+}) {
+  return (
+    <SafeAreaView edges={edges} style={styles.page}>
+      {/* Android pans the window by itself, and a browser resizes it. */}
+      <KeyboardAvoidingView
+        behavior={Platform.OS === 'ios' ? 'padding' : undefined}
+        style={styles.fill}
+      >
+        {header}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.content,
+    alignSelf: 'center',
+    gap: space.lg,
+    padding: space.lg,
+    paddingBottom: space.xxxl + space.lg,
+  },
+});

@@ -1,0 +1,18 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { colors, typography } from '@/theme';
+
+/** `variant` is a key of `typography`, and `tone` a key of `colors`. */
+export function Text({ variant = 'body', tone = 'text', tabular, style, ...props }) {
+  return (
+    <NativeText
+      {...props}
+      style={[variants[variant], inks[tone], tabular && styles.tabular, style]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(typography);
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

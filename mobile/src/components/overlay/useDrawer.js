@@ -1,0 +1,4 @@
+import { Drawer } from './Drawer';
+
+/** Phones have the bottom sheet in their one bundle; the web twin fetches it. */
+export const useDrawer = () => Drawer;

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { createStore, useStore } from '@/utils/createStore';
+import { Dialog } from './Dialog';
+
+const PREFETCH_DELAY_MS = 1500;
+
+const drawer = createStore(null);
+
+// Without a connection to fetch it, forms still open, as dialogs.
+const load = () =>
+  import('./Drawer').then(
+    ({ Drawer }) => drawer.set(Drawer),
+    () => drawer.set(Dialog),
+  );
+
+// Kept out of the first load, but fetched before it is needed or the connection drops.
+setTimeout(load, PREFETCH_DELAY_MS);
+
+/** The bottom sheet's component, or null while it loads. */
+export function useDrawer() {
+  const Drawer = useStore(drawer);
+  useEffect(() => {
+    if (!Drawer) load();
+  }, [Drawer]);
+  return Drawer;
+}

@@ -1,0 +1,45 @@
+import './pluralRules';
+import { LANGUAGES, messages } from '@turnkey/domain/messages/index';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import board from './board';
+import budget from './budget';
+import common from './common';
+import profile from './profile';
+import projects from './projects';
+import schedule from './schedule';
+import signIn from './signIn';
+import sync from './sync';
+
+const areas = {
+  board,
+  budget,
+  common,
+  errors: messages,
+  profile,
+  projects,
+  schedule,
+  signIn,
+  sync,
+};
+
+const textsIn = (language) =>
+  Object.fromEntries(Object.entries(areas).map(([name, area]) => [name, area[language]]));
+
+export const i18n = createInstance();
+
+i18n.on('languageChanged', (language) => {
+  // Screen readers on the web choose their voice by this.
+  globalThis.document?.documentElement.setAttribute('lang', language);
+});
+
+i18n.use(initReactI18next).init({
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { translation: textsIn(language) }]),
+  ),
+  lng: getLocales()[0]?.languageCode === 'en' ? 'en' : 'ru',
+  fallbackLng: 'ru',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});

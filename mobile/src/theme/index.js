@@ -1,0 +1,4 @@
+export { colors, shadows, tones } from './colors';
+export { radius, sizes, space, useIsWide } from './metrics';
+export { fonts, typography } from './typography';
+export { useAppFonts } from './useAppFonts';
