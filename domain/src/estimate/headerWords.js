@@ -1,0 +1,53 @@
+// What a column's header says that the column holds.
+import { fold } from './cells.js';
+
+// The first match wins, so «Стоимость работ» is money and «Цена за ед.» is no unit.
+const KINDS = [
+  [
+    'aside',
+    /^(сумма |ставка )?(ндс|скидк[аи]|наценк[аи]|vat|tax|discount)( |$)|^(примеч|коммент|артикул|код |ссылк|фото|дата|срок|поставщик|notes?$|comment|sku|link|date)|оплачено|потрачено|остаток|аванс|(^| )(paid|spent)|договорная|по запросу/,
+  ],
+  ['position', /^(№|#|n$|no$|nr$|п п$|пп$|n п п|номер|поз$|pos$|item (no|#))/],
+  ['qty', /(^| )(кол во|кол|колво|к во|колич\S*|объ?ем\S*|qty|quantity|q ty)( |$)/],
+  [
+    'price',
+    /(цена|стоимость|стоим|ст ть|сумма|руб)( \S+){0,3} (за (1|ед|шт|м|кв)|ед( |$)|единиц|1 ?(ед|шт|м))|^за (1 )?ед|расценк|тариф|^ставка|unit (price|cost|rate)|(price|cost) (per|each|unit)|(^| )rate( |$)|^per unit|^each$/,
+  ],
+  ['sum', /(^| )(сумма|итого|итог|всего|общая|total|subtotal|sum|extended)( |$)/],
+  ['price', /(^| )(цена|цены|price)( |$)/],
+  ['amount', /^amount( |$)/],
+  ['cost', /(^| )(стоимость|стоим|ст ть|затраты|бюджет|cost)( |$)/],
+  ['unit', /^(ед|единиц\S*|едизм|изм|измерение|units?|uom|u m|measure)( |$)/],
+  ['qty', /^(площадь|метраж|число|count|hours|volume)( |$)/],
+  ['subsection', /^(подраздел|подкатегория|подгруппа|sub ?section|sub ?category)$/],
+  [
+    'section',
+    /^((наименование|название) (раздела|помещения)|(раздел|помещение|комната|зона|категория|группа|этап)( работ| сметы)?|section|room|category|area|group|phase|stage|zone)$/,
+  ],
+  ['name', /^(наимен|название|name$|(item|product|work) (name|description))/],
+  [
+    'subject',
+    /^(работ[аы]|материалы?|товары?|услуг[аи]|позици[яи]|стать[яи]|виды? |перечень|описание|номенклатура|предмет|изделие|что |items?$|description|works?$|labou?r$|materials?$|products?$|services?$|tasks?$|scope)/,
+  ],
+  ['currency', /^(руб|р|rub)$/],
+];
+
+export function headerKind(header) {
+  if (!header) return undefined;
+  const words = fold(header.replace(/(?<=\p{L})- (?=\p{Ll})/gu, ''));
+  return KINDS.find(([, pattern]) => pattern.test(words))?.[0];
+}
+
+/** Whether a money column covers only 'work' or only 'material'. */
+export function headerPart(header) {
+  const work = /работ|монтаж|labou?r|work|install/i.test(header);
+  const material = /матер|мат-л|material/i.test(header);
+  if (work === material) return undefined;
+  return work ? 'work' : 'material';
+}
+
+export const saysFinalSum = (header) =>
+  /с ндс|со скидк|с учетом|итог|всего|общая|total|incl/.test(fold(header));
+
+export const saysOtherMoney = (header) =>
+  /[$€£¥₸]|usd|eur|евро|долл|у\. ?е\.|тыс|млн/i.test(header);

@@ -1,0 +1,53 @@
+// Finds the header rows of a file.
+import { hasFigures } from './cells.js';
+import { headerKind } from './headerWords.js';
+
+const MONEY_KINDS = ['price', 'sum', 'cost', 'amount'];
+export const isMoneyKind = (kind) => MONEY_KINDS.includes(kind);
+
+const countKnown = (cells) => cells.filter(headerKind).length;
+const mayBeHeader = (row) =>
+  row !== undefined &&
+  !hasFigures(row) &&
+  row.cells.filter(Boolean).length >= 2 &&
+  countKnown(row.cells) >= 2;
+
+/** A merged upper cell is saved in its first column only, and covers those that follow. */
+function joinRows(upper, lower) {
+  let spanning = '';
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
+    spanning = upper[index] || (lower[index] && lower[index - 1] ? spanning : '');
+    return [...new Set([spanning, lower[index]])].filter(Boolean).join(' ');
+  });
+}
+
+function isHeader(cells) {
+  const kinds = cells.map(headerKind);
+  const has = (...wanted) => kinds.some((kind) => wanted.includes(kind));
+  return kinds.some(isMoneyKind) && has('name', 'subject', 'section', 'qty', 'unit');
+}
+
+function headerAt(rows, index) {
+  const [row, next] = [rows[index], rows[index + 1]];
+  if (!mayBeHeader(row)) return null;
+  if (mayBeHeader(next)) {
+    const cells = joinRows(row.cells, next.cells);
+    if (isHeader(cells)) return { index, height: 2, cells };
+  }
+  return isHeader(row.cells) ? { index, height: 1, cells: row.cells } : null;
+}
+
+/** Every header, as `{index, height, cells}`: a file may repeat it, or stack unlike tables. */
+export function findHeaders(rows) {
+  const headers = [];
+  for (let index = 0; index < rows.length; index += 1) {
+    const header = headerAt(rows, index);
+    if (!header) continue;
+    // Further down, two header words are too few: «Работы на высоте | цена уточняется» is a line.
+    const first = headers[0];
+    if (first && countKnown(header.cells) < Math.min(3, countKnown(first.cells))) continue;
+    headers.push(header);
+    index += header.height - 1;
+  }
+  return headers;
+}
