@@ -1,4 +1,5 @@
 import { StartupError } from '../../backend/src/config/startupError.js';
+import { stopWithNpm } from './signals.js';
 
 const PROGRESS_EVERY_MS = 20_000;
 
@@ -24,6 +25,7 @@ export async function withProgress(text, work) {
 
 /** Runs a script's body. Expected failures end it with their message and no stack. */
 export async function command(body) {
+  stopWithNpm();
   try {
     const [major, minor] = process.versions.node.split('.').map(Number);
     if (major < 20 || (major === 20 && minor < 19)) {

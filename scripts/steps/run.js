@@ -5,8 +5,8 @@ import path from 'node:path';
 import { StartupError } from '../../backend/src/config/startupError.js';
 import { Interrupted } from './command.js';
 import { ROOT } from './paths.js';
+import { STOP_SIGNALS } from './signals.js';
 
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const IS_WINDOWS = process.platform === 'win32';
 
 /**

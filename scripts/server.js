@@ -1,0 +1,3 @@
+import { command } from './steps/command.js';
+
+await command(() => import('../backend/src/index.js'));
