@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -9,13 +10,8 @@ import { fromRoot, listFiles } from './paths.js';
 
 const WEB_DIR = path.join(APP_DIR, 'dist');
 const STAMP_FILE = '.built-from';
-const INPUTS = [
-  'mobile',
-  'domain',
-  'package-lock.json',
-  'scripts/steps/buildWeb.js',
-  'scripts/steps/expo.js',
-];
+const SOURCE_PACKAGES = ['mobile', 'domain'];
+const OTHER_INPUTS = ['package-lock.json', 'scripts/steps/buildWeb.js', 'scripts/steps/expo.js'];
 const NOT_INPUTS = new Set(['node_modules', 'tests', 'dist', 'dist-native', 'android', 'ios']);
 const COMPRESSIBLE = /\.(html|js|css|json|webmanifest|svg|ico|ttf|otf|txt)$/;
 // Level 11 takes ten times as long.
@@ -24,7 +20,14 @@ const BROTLI_LEVEL = 9;
 const brotli = promisify(zlib.brotliCompress);
 const gzip = promisify(zlib.gzip);
 
-const isNotInput = (name) => name.startsWith('.') || NOT_INPUTS.has(name);
+function listInputs() {
+  const sources = SOURCE_PACKAGES.flatMap((folder) =>
+    readdirSync(fromRoot(folder))
+      .filter((name) => !name.startsWith('.') && !NOT_INPUTS.has(name))
+      .map((name) => path.join(folder, name)),
+  );
+  return [...sources.sort(), ...OTHER_INPUTS].flatMap((input) => listFiles(fromRoot(input)));
+}
 
 async function compress(file) {
   const content = await fs.readFile(file);
@@ -52,8 +55,7 @@ async function build(settings, stamp) {
 export async function buildWeb() {
   // The web app talks to the server that served it, so it is given no address.
   const settings = bundledSettings(undefined);
-  const files = INPUTS.flatMap((input) => listFiles(fromRoot(input), isNotInput));
-  const stamp = fingerprint(files, settings);
+  const stamp = fingerprint(listInputs(), settings);
   const built = await fs.readFile(path.join(WEB_DIR, STAMP_FILE), 'utf8').catch(() => undefined);
   if (built === stamp) return;
   await withProgress('Building the web app, which takes about a minute', () =>

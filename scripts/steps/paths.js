@@ -6,13 +6,12 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
 export const fromRoot = (...parts) => path.join(ROOT, ...parts);
 
-/** Every file at or under a path, in a fixed order. `skip(name)` leaves out files and folders. */
-export function listFiles(target, skip = () => false) {
+/** Every file at or under a path, in a fixed order. */
+export function listFiles(target) {
   const stats = fs.statSync(target, { throwIfNoEntry: false });
   if (!stats?.isDirectory()) return stats ? [target] : [];
   return fs
     .readdirSync(target)
-    .filter((name) => !skip(name))
     .sort()
-    .flatMap((name) => listFiles(path.join(target, name), skip));
+    .flatMap((name) => listFiles(path.join(target, name)));
 }
