@@ -26,7 +26,11 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      input,
+      textarea {
+        scroll-margin: 32px 0;
+      }
+      :where(:focus-visible) {
         outline: 2px solid #c2410c;
         outline-offset: 1px;
       }

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/theme';
+import { FormScrollView } from './FormScrollView';
 
 /**
  * A page. `header` and `footer` stay put while `scroll` moves the content between them.
@@ -23,12 +24,9 @@ export function Screen({
       >
         {header}
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, contentStyle]}
-          >
+          <FormScrollView contentContainerStyle={[styles.column, contentStyle]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

@@ -1,5 +1,6 @@
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, sizes, space } from '@/theme';
+import { FormScrollView } from '../FormScrollView';
 
 /** A centred box whose content scrolls between its `header` and `footer`. */
 export function Dialog({ header, footer, width = sizes.dialog, contentStyle, children }) {
@@ -10,9 +11,7 @@ export function Dialog({ header, footer, width = sizes.dialog, contentStyle, chi
     >
       <View style={[styles.dialog, { maxWidth: width }]}>
         {header}
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={contentStyle}>{children}</FormScrollView>
         {footer}
       </View>
     </KeyboardAvoidingView>

@@ -1,54 +1,60 @@
-import BottomSheet, {
-  BottomSheetFooter,
-  BottomSheetScrollView,
-  BottomSheetTextInput,
-} from '@gorhom/bottom-sheet';
-import { createContext, use } from 'react';
+import BottomSheet, { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { createContext, use, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '@/theme';
+import { FormScrollView } from '../FormScrollView';
 import { InputContext } from './InputContext';
 
 // BottomSheetTextInput throws on blur in a browser.
 const Input = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 const SLIDE = { duration: 220 };
 
-// The library takes components, not elements, and remounts them when they change.
-const Slots = createContext(null);
-
-function Handle() {
-  return (
-    <View>
-      <View style={styles.grip} />
-      {use(Slots).header}
-    </View>
-  );
-}
-
-function Footer(props) {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <BottomSheetFooter {...props}>
-      <View style={[styles.footer, { paddingBottom: bottom }]}>{use(Slots).footer}</View>
-    </BottomSheetFooter>
-  );
-}
+// The library takes its handle as a component, and remounts it when that changes.
+const HandleContent = createContext(null);
+const Handle = () => use(HandleContent);
 
 // The library's own background tells screen readers that it is a slider.
 const Ground = ({ style }) => <View style={[style, styles.ground]} />;
 
-/** The bottom sheet: as tall as its content, and closed by a swipe if `onSwipeAway` is given. */
+function useHeight(initial) {
+  const [height, setHeight] = useState(initial);
+  return [height, (event) => setHeight(event.nativeEvent.layout.height)];
+}
+
+/**
+ * The bottom sheet: as tall as its parts, and closed by a swipe if `onSwipeAway` is given.
+ * It measures itself because the library's footer lies over the content, where it would hide the
+ * field being typed in.
+ */
 export function Drawer({ header, footer, onSwipeAway, contentStyle, children }) {
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const [room, measureRoom] = useHeight(Infinity);
+  // The library refuses a snap point of zero.
+  const [handleHeight, measureHandle] = useHeight(1);
+  const [contentHeight, measureContent] = useHeight(0);
+  const [footerHeight, measureFooter] = useHeight(0);
+  const topInset = insets.top + space.xxl;
+  const height = Math.min(handleHeight + contentHeight + footerHeight, room - topInset);
+
+  const handle = (
+    <View onLayout={measureHandle}>
+      <View style={styles.grip} />
+      {header}
+    </View>
+  );
+
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <Slots value={{ header, footer }}>
+    <GestureHandlerRootView onLayout={measureRoom} style={styles.root}>
+      <HandleContent value={handle}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          topInset={top + space.xxl}
+          topInset={topInset}
+          snapPoints={[Math.max(1, Math.ceil(height))]}
+          enableDynamicSizing={false}
           animationConfigs={SLIDE}
           enablePanDownToClose={Boolean(onSwipeAway)}
           enableContentPanningGesture={false}
@@ -59,20 +65,20 @@ export function Drawer({ header, footer, onSwipeAway, contentStyle, children }) 
           android_keyboardInputMode="adjustPan"
           backgroundComponent={Ground}
           handleComponent={Handle}
-          footerComponent={Footer}
           onClose={onSwipeAway}
         >
-          <BottomSheetScrollView
-            enableFooterMarginAdjustment
-            keyboardDismissMode="none"
-            keyboardShouldPersistTaps="handled"
-          >
-            <InputContext value={Input}>
-              <View style={contentStyle}>{children}</View>
-            </InputContext>
-          </BottomSheetScrollView>
+          <InputContext value={Input}>
+            <FormScrollView>
+              <View onLayout={measureContent} style={contentStyle}>
+                {children}
+              </View>
+            </FormScrollView>
+            <View onLayout={measureFooter} style={{ paddingBottom: insets.bottom }}>
+              {footer}
+            </View>
+          </InputContext>
         </BottomSheet>
-      </Slots>
+      </HandleContent>
     </GestureHandlerRootView>
   );
 }
@@ -92,5 +98,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.line,
   },
-  footer: { backgroundColor: colors.surface },
 });
