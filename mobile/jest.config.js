@@ -1,0 +1,13 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/tests/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mocks.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns,
+});
+
+// The first test of a file pays for compiling React Native, which is slow on a cold cache.
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
