@@ -1,4 +1,5 @@
 // Estimates as files: bytes to rows of cells and back. Their meaning is in domain/src/estimate.
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { Refusal } from '@turnkey/domain/errors';
 import { bestOf } from '@turnkey/domain/estimate/columns';
 import { budgetToRows, isOwnHeader } from '@turnkey/domain/estimate/ownFormat';
@@ -10,6 +11,7 @@ import { stringify } from 'csv-stringify/sync';
 import { detect } from 'jschardet';
 
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16le', 'utf-16be', 'windows-1251'];
+const XLS_SIGNATURE = Buffer.from('d0cf11e0', 'hex');
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE = { characters: 32_000, rows: 120 };
 // Room for a heading, a note or a blank row beside every line of the largest budget.
@@ -18,16 +20,16 @@ const MAX_COLUMNS = 256;
 const MAX_CELLS = 20 * MAX_ROWS;
 const MAX_ROW_BYTES = 64_000;
 
-function refuseBinary(mimeType) {
+function refuseBinary(bytes, mimeType) {
   if (mimeType === 'application/pdf') return new Refusal('estimate_pdf');
-  const isSpreadsheet = /zip|officedocument|opendocument|ms-|msword|ole|cfb/.test(mimeType);
+  const isSpreadsheet = /zip|spreadsheet/.test(mimeType) || bytes.indexOf(XLS_SIGNATURE) === 0;
   return new Refusal(isSpreadsheet ? 'estimate_spreadsheet' : 'estimate_not_text');
 }
 
 function decode(bytes) {
   const { encoding, mimeType } = detect(bytes, { detectEncodings: ENCODINGS });
-  if (!encoding) throw refuseBinary(mimeType);
-  return new TextDecoder(encoding.replace(/-sig$/i, '')).decode(bytes);
+  if (!encoding) throw refuseBinary(bytes, mimeType);
+  return legacyHookDecode(bytes, encoding.replace(/-sig$/i, ''));
 }
 
 /** Drops Excel's `sep=` hint, and the empty rows that it saves below a formatted table. */
@@ -133,5 +135,5 @@ export const exportEstimate = (budget, language) =>
     bom: true,
     delimiter: ';',
     record_delimiter: 'windows',
-    quoted_match: /[\r\n\t,]\D/,
+    quoted_match: /[\r\n\t]/,
   });

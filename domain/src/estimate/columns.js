@@ -76,7 +76,10 @@ export function rolesFromHeader(headerCells, rows) {
     ['name', 'subject', undefined, 'section'].map(withText).find(Boolean) ??
     ofKind('name', 'subject')[0];
   const groups = [...ofKind('section'), ...ofKind('subsection')].filter((c) => c !== name);
-  const qty = ofKind('qty')[0] ?? (ofKind('price').length ? ofKind('amount')[0] : undefined);
+  const qty =
+    ofKind('qty').find(({ header }) => /кол|qty|quantity/i.test(header)) ??
+    ofKind('qty')[0] ??
+    (ofKind('price').length ? ofKind('amount')[0] : undefined);
   const chosen = {
     position: ofKind('position')[0],
     section: groups[0],
@@ -113,9 +116,9 @@ export function rolesFromContent(rows) {
   if (leading.length) roles.section = leading.pop();
   if (numbers[0] < roles.name) roles.position = numbers[0];
   if (figures.length === 1) {
-    // Any list has a text and a number; under headers that name no money it is no estimate.
+    // Any list has a text and a number; one such row, or a header with no money, is no estimate.
     const hasOtherHeader = rows.some((row) => !hasFigures(row) && holdsText(row, figures[0]));
-    return hasOtherHeader ? null : { ...roles, sum: figures[0] };
+    return hasOtherHeader || sample.length < 2 ? null : { ...roles, sum: figures[0] };
   }
   const [qty, price, sum] = figures;
   return { unit: texts.find((index) => index > qty && index < price), ...roles, qty, price, sum };
@@ -136,7 +139,7 @@ export function rolesFromMapping(mapping, rows, detected) {
   return indexes.includes(detected?.position) ? roles : { ...roles, position: detected?.position };
 }
 
-/** Doubts about a header's money columns that the user should settle, as `[code, params]`. */
+/** Doubts about a header's columns of figures that the user should settle, as `[code, params]`. */
 export function headerDoubts(headerCells, roles) {
   const used = Object.values(roles);
   const isPartOfSum = (header) =>
@@ -146,10 +149,10 @@ export function headerDoubts(headerCells, roles) {
     !headerPart(headerCells[roles.sum]);
   return headerCells.flatMap((cell, index) => {
     const kind = headerKind(cell);
-    if (!isMoneyKind(kind)) return [];
+    if (!isMoneyKind(kind) && kind !== 'qty') return [];
     const params = { header: shorten(cell, 60) };
     if (!used.includes(index)) return isPartOfSum(cell) ? [] : [['estimate_column_unused', params]];
-    if (saysOtherMoney(cell)) return [['estimate_not_roubles', params]];
+    if (kind !== 'qty' && saysOtherMoney(cell)) return [['estimate_not_roubles', params]];
     const mayBePrice = kind === 'cost' && index === roles.sum && !('price' in roles);
     return mayBePrice && 'qty' in roles ? [['estimate_cost_as_sum', params]] : [];
   });

@@ -5,9 +5,9 @@
 //   leftOut  a row that is not imported, with its `problem`
 //   other    a title, header or remark, by `kind`
 import { LIMITS } from '../limits.js';
-import { hasFigures, hasLetters, isEmptyMark, readFigure, unguardText } from './cells.js';
+import { fold, hasFigures, hasLetters, isEmptyMark, readFigure, unguardText } from './cells.js';
 import { FIGURE_ROLES } from './columns.js';
-import { headerKind } from './headerWords.js';
+import { headerKind, headerPart } from './headerWords.js';
 import { adjustmentCode, isRemark, saysSection, totalScope } from './labels.js';
 import { readLine, statedAmounts } from './line.js';
 
@@ -37,9 +37,15 @@ export function totalEntry(row, roles, scope, decimalMark, inLabel) {
   return { type: 'total', row, scope, amounts };
 }
 
-function isColumnNumbers({ cells }) {
-  const filled = cells.filter(Boolean);
-  return filled.length >= 3 && filled.every((cell, index) => cell === String(index + 1));
+/** The `1 2 3 4 5` row. Right under the header it may have gaps, where columns were removed. */
+function isColumnNumbers(row, { header, roles, rows }) {
+  const indexes = Object.values(roles).filter((index) => index !== undefined);
+  const numbers = indexes.map((index) => Number(row.figures[index]?.value));
+  if (!numbers.every((number) => Number.isInteger(number) && number > 0 && number < 100)) {
+    return false;
+  }
+  if (header && row === rows[0]) return new Set(numbers).size === numbers.length;
+  return row.cells.filter(Boolean).every((cell, index) => cell === String(index + 1));
 }
 
 export const remark = (row) =>
@@ -56,7 +62,7 @@ function labelColumn(row, roles) {
 }
 
 function readEntry(row, table, decimalMark) {
-  if (isColumnNumbers(row)) return other(row, 'header');
+  if (isColumnNumbers(row, table)) return other(row, 'header');
   const { roles } = table;
   const textOf = (role) => (isEmptyMark(row.cells[roles[role]]) ? '' : row.cells[roles[role]]);
   const has = (...some) => some.some((role) => row.figures[roles[role]]);
@@ -74,13 +80,17 @@ function readEntry(row, table, decimalMark) {
     (!figures.length && AMOUNT_AFTER_LABEL.exec(label.slice(0, 200))) || [];
   const inLabel = /:|[.,]\d\d|\d{3}/.test(label) ? readFigure(amount) : null;
   const scope = totalScope(inLabel ? words : label, measured);
+  // Work and materials side by side make one line, so a total of either has no twin of ours.
+  const addsMaterials = (roles.materialPrice ?? roles.materialSum) !== undefined;
+  if (scope === 'part' && addsMaterials && headerPart(label)) return other(row, 'total');
   if (scope) return totalEntry(row, roles, scope, decimalMark, inLabel);
 
   const filled = FIGURE_ROLES.filter((role) => textOf(role) && roles[role] !== column);
   if (!filled.length && !unit) {
     if (figures.length) return leftOut(row, 'estimate_unread');
     if (!label) return other(row, 'remark');
-    const isName = label.length <= LIMITS.nameLength && !isRemark(label);
+    const isAside = column > Math.max(roles.name, roles.section ?? 0, roles.subsection ?? 0);
+    const isName = !isAside && label.length <= LIMITS.nameLength && !isRemark(label);
     if (!isName || MONEY_IN_TEXT.test(label)) return remark(row);
     return heading(row, label, column, column === roles.position ? '' : position);
   }
@@ -135,12 +145,14 @@ function headerEntries({ header, roles }, namesVary) {
   if (!header) return [];
   const entries = header.rows.map((row) => other(row, 'header'));
   const label = header.cells[roles.name];
-  if (!namesVary || !label || headerKind(label) === 'name') return entries;
+  if (!namesVary || !label || ['name', 'section'].includes(headerKind(label))) return entries;
   return [heading(header.rows[0], label, -1, ''), ...entries.slice(1)];
 }
 
 export function readEntries({ above, tables }, decimalMark) {
-  const nameHeaders = new Set(tables.map(({ header, roles }) => header?.cells[roles.name]));
+  const nameHeaders = new Set(
+    tables.map(({ header, roles }) => fold(header?.cells[roles.name] ?? '')),
+  );
   const perTable = tables.map((table) => [
     ...headerEntries(table, nameHeaders.size > 1),
     ...withColumnSections(
@@ -148,6 +160,8 @@ export function readEntries({ above, tables }, decimalMark) {
       table.roles,
     ),
   ]);
-  const headingsPrecedeHeaders = tables.length > 1 && perTable[0].at(-1).type === 'heading';
-  return [...entriesAbove(above, headingsPrecedeHeaders), ...perTable.flat()];
+  const entries = perTable.flat();
+  const flow = entries.filter(({ type }) => type === 'item' || type === 'heading');
+  const lacksFirstHeading = flow[0]?.type === 'item' && flow.some(({ type }) => type === 'heading');
+  return [...entriesAbove(above, lacksFirstHeading), ...entries];
 }

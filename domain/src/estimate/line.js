@@ -87,7 +87,7 @@ function fromSum({ qty = Big(1), sum }) {
 function withoutQuantity({ price, sum }, roles, unit) {
   if (sum?.gt(0)) {
     const qty = price.gt(0) ? roundQuantity(sum.div(price)) : Big(0);
-    if (addsUp({ qty, price, sum })) return { qty, unitPrice: price };
+    if (qty.gt(0) && addsUp({ qty, price, sum })) return { qty, unitPrice: price };
     return { qty: Big(1), unitPrice: sum, note: ['estimate_taken_whole'] };
   }
   if (roles.qty === undefined) return { qty: Big(1), unitPrice: price };

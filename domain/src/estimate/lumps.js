@@ -22,12 +22,18 @@ function findHeadingsWithTotals(entries) {
   let below = '0.00';
   const stops = new Set([below]);
   let next;
+  const hasPlainHeadings = entries.some(
+    (entry, index) => entry.type === 'heading' && entries[index + 1]?.type === 'item',
+  );
   for (const entry of [...entries].reverse()) {
     if (entry.type !== 'item' && entry.type !== 'heading' && entry.type !== 'total') continue;
     const opensLines = next && (isMeasured(next) || next.type === 'heading');
     if (isLump(entry) && next) {
       const said = isNumberedParent(entry, next) || (opensLines && saysSection(entry.label));
+      // Two lines in a row may well cost the same.
+      const mayBeChance = hasPlainHeadings && next.stated === entry.stated;
       const addsUp =
+        !mayBeChance &&
         (isMeasured(next) || next.amounts) &&
         next.type !== 'total' &&
         compareMoney(entry.stated, 0) > 0 &&
@@ -43,16 +49,34 @@ function findHeadingsWithTotals(entries) {
   }
 }
 
+/** Whether a row repeats another section's name and sum, as in a summary above or below. */
+function summaryTest(entries) {
+  const sums = new Map();
+  const homes = new Map();
+  let name;
+  for (const entry of entries) {
+    if (entry.type === 'heading') name = fold(entry.label);
+    if (entry.type === 'total') name = undefined;
+    if (entry.type !== 'item' || !name) continue;
+    sums.set(name, sumMoney([sums.get(name) ?? 0, entry.stated]));
+    homes.set(entry, name);
+  }
+  return (entry) => {
+    const label = fold(entry.label);
+    return homes.get(entry) !== label && sums.get(label) === entry.stated;
+  };
+}
+
 function findUnnamedTotals(entries) {
   const hasHeadingTotals = entries.some((entry) => entry.type === 'heading' && entry.amounts);
-  const sectionNames = new Set();
-  let run = { sum: '0.00', measured: 0 };
+  const isSummary = summaryTest(entries);
+  const noLines = { sum: '0.00', measured: 0 };
+  let run = noLines;
   let started = false;
   return entries.map((entry) => {
     if (isLump(entry)) {
-      const repeatsRun = run.measured >= 2 && run.sum === entry.stated;
-      if (repeatsRun || (sectionNames.has(fold(entry.label)) && run.closed)) {
-        run = { sum: '0.00', measured: 0, closed: true };
+      if ((run.measured >= 2 && run.sum === entry.stated) || isSummary(entry)) {
+        run = noLines;
         return leftOut(entry.row, 'estimate_looks_like_total');
       }
       if (entry.opensLines && (hasHeadingTotals || !started)) {
@@ -62,8 +86,7 @@ function findUnnamedTotals(entries) {
     if (entry.type === 'item') {
       run = { sum: sumMoney([run.sum, entry.stated]), measured: run.measured + isMeasured(entry) };
     } else if (entry.type === 'heading' || entry.type === 'total') {
-      run = { sum: '0.00', measured: 0, closed: entry.type === 'total' };
-      if (entry.label) sectionNames.add(fold(entry.label));
+      run = noLines;
     }
     started ||= entry.type === 'item' || entry.type === 'heading';
     return entry;

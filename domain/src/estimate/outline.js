@@ -9,7 +9,7 @@ const lookOf = (heading) =>
   [
     heading.column,
     depthOf(heading),
-    depthOf(heading) === 0 && heading.label.length > 4 && !/\p{Ll}/u.test(heading.label),
+    depthOf(heading) === 0 && heading.label.length > 3 && !/\p{Ll}/u.test(heading.label),
     /^(раздел|section) /i.test(heading.label),
   ].join();
 

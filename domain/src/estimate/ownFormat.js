@@ -1,6 +1,7 @@
 // Our own export. A row's place in the columns says what it is, so no name can be misread.
 import { editableQuantity, plainMoney } from '../money.js';
 import { guardText, hasFigures, unguardText } from './cells.js';
+import { COLUMN_ROLES } from './columns.js';
 import { leftOut, lineEntry, other, totalEntry } from './entries.js';
 
 const WORDS = {
@@ -41,6 +42,9 @@ export const isOwnHeader = (cells) =>
   Object.values(WORDS).some(({ header }) =>
     header.every((word, index) => cells[index]?.trim().replace('?', '₽') === word),
   );
+
+export const isOwnMapping = (mapping) =>
+  COLUMN_ROLES.every((role) => (mapping[role] ?? undefined) === ROLES[role]);
 
 export const ownTable = ([header, ...rows]) => ({
   header: { cells: header.cells, rows: [header] },

@@ -7,13 +7,13 @@ import { describeColumns, headerDoubts } from './columns.js';
 import { readEntries, remark } from './entries.js';
 import { settleLumps } from './lumps.js';
 import { nestHeadings } from './outline.js';
-import { isOwnHeader, ownTable, readOwnEntries } from './ownFormat.js';
+import { isOwnHeader, isOwnMapping, ownTable, readOwnEntries } from './ownFormat.js';
 import { differenceAt, problemAt } from './problems.js';
 import { decimalMarkOf, findTables, mainTable, readRows } from './tables.js';
 import { checkTotals } from './totals.js';
 
 function understand(rows, mapping) {
-  if (!mapping && isOwnHeader(rows[0].cells)) {
+  if (isOwnHeader(rows[0].cells) && (!mapping || isOwnMapping(mapping))) {
     const table = ownTable(rows);
     const entries = readOwnEntries(table, decimalMarkOf([table]));
     return { tables: [table], ...checkTotals(entries, { openEnded: true }) };

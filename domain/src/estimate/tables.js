@@ -3,12 +3,13 @@ import { isBlank, readRow } from './cells.js';
 import { FIGURE_ROLES, rolesFromContent, rolesFromHeader, rolesFromMapping } from './columns.js';
 import { findHeaders } from './headers.js';
 
-export const readRows = (rawRows) => rawRows.map(readRow).filter((row) => !isBlank(row));
+export const readRows = (rawRows) => rawRows.map(readRow).filter((row) => row.raw.some(Boolean));
 
 const sameRoles = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** `{above, tables}`, where `above` are the rows before the first header. */
-export function findTables(rows, mapping) {
+export function findTables(allRows, mapping) {
+  const rows = allRows.filter((row) => !isBlank(row));
   const headers = findHeaders(rows);
   const tables = headers.map((header, at) => {
     const start = header.index + header.height;

@@ -24,7 +24,9 @@ function compareTotals(entries) {
     } else if (entry.type === 'total') {
       const open = heading ? [heading, ...(heading.parents ?? [])] : [];
       const matching = entry.amounts.map((x) => subtractMoney(sum, x)).filter((x) => starts.has(x));
-      const from = entry.scope === 'grand' ? [] : [...matching, ...open.map((h) => h.start)];
+      const from = entry.scope === 'grand' ? [] : open.map(({ start }) => start);
+      // A bare «Итого» that skips the first sections is a wrong formula, not a subtotal.
+      if (entry.scope === 'part') from.push(...matching);
       if (entry.scope !== 'grand' && sinceTotal !== sum) from.push(sinceTotal);
       const pairs = ['0.00', ...from].flatMap((start) =>
         entry.amounts.map((stated) => ({ stated, ours: subtractMoney(sum, start) })),

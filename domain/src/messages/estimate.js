@@ -37,7 +37,7 @@ export default {
       'Ячеек больше, чем столбцов: возможно, запятая разбила число или название',
     estimate_unread: 'Числа стоят не в столбцах количества, цены и суммы',
     estimate_remark: 'Это примечание или раздел без позиций',
-    estimate_looks_like_total: 'Похоже на итог строк выше, а не на позицию',
+    estimate_looks_like_total: 'Похоже на итог других строк, а не на позицию',
 
     estimate_line_differs: 'В файле {{stated}}, а количество × цена — {{ours}} ({{difference}})',
     estimate_total_differs: 'Итог в файле — {{stated}}, по позициям — {{ours}} ({{difference}})',
@@ -89,7 +89,7 @@ export default {
     estimate_extra_cells: 'More cells than columns: a comma may have split a number or a name',
     estimate_unread: 'Its numbers are outside the columns for quantity, price and sum',
     estimate_remark: 'This is a note, or a section with no lines',
-    estimate_looks_like_total: 'It looks like a total of the rows above, not a line',
+    estimate_looks_like_total: 'It looks like a total of other rows, not a line',
 
     estimate_line_differs:
       'The file says {{stated}}; quantity × price is {{ours}} ({{difference}})',

@@ -1,0 +1,16 @@
+import { previewRows } from '../src/estimate/preview.js';
+
+export const HEADER = 'Наименование;Ед.;Кол-во;Цена;Сумма';
+
+/** Previews rows written with semicolons. */
+export const preview = (rows, options) =>
+  previewRows(
+    rows.map((row) => row.split(';')),
+    { defaultSectionName: 'Смета', ...options },
+  );
+
+export const linesOf = ({ sections }) =>
+  sections.flatMap(({ items }) => items.map((i) => `${i.name}: ${i.qty} × ${i.unitPrice}`));
+export const sectionsOf = ({ sections }) => sections.map(({ name, total }) => `${name}: ${total}`);
+export const problemsOf = ({ problems }) =>
+  problems.map(({ row, code }) => `${row} ${code.replace('estimate_', '')}`);
