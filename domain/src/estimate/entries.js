@@ -39,13 +39,13 @@ export function totalEntry(row, roles, scope, decimalMark, inLabel) {
 
 /** The `1 2 3 4 5` row. Right under the header it may have gaps, where columns were removed. */
 function isColumnNumbers(row, { header, roles, rows }) {
+  const filled = row.cells.filter(Boolean);
+  if (filled.length >= 3 && filled.every((cell, index) => cell === String(index + 1))) return true;
+  if (!header || row !== rows[0]) return false;
   const indexes = Object.values(roles).filter((index) => index !== undefined);
   const numbers = indexes.map((index) => Number(row.figures[index]?.value));
-  if (!numbers.every((number) => Number.isInteger(number) && number > 0 && number < 100)) {
-    return false;
-  }
-  if (header && row === rows[0]) return new Set(numbers).size === numbers.length;
-  return row.cells.filter(Boolean).every((cell, index) => cell === String(index + 1));
+  const isSmall = (number) => Number.isInteger(number) && number > 0 && number < 100;
+  return numbers.every(isSmall) && new Set(numbers).size === numbers.length;
 }
 
 export const remark = (row) =>
