@@ -1,1 +1,16 @@
-export default { ru: {}, en: {} };
+export default {
+  ru: {
+    too_many_cards: 'В проекте может быть не больше {{limit}} карточек',
+    amount_needs_invoice: 'Сумму можно указать только у счёта',
+    amount_needs_budget: 'Указать сумму может только тот, кто ведёт бюджет',
+    assignee_not_in_team: 'Исполнитель должен быть в команде проекта',
+    ask_again_forbidden: 'Клиент уже ответил. Спросить заново может тот, кто ведёт доску',
+  },
+  en: {
+    too_many_cards: 'A project can have at most {{limit}} cards',
+    amount_needs_invoice: 'Only an invoice has an amount',
+    amount_needs_budget: 'Only someone who edits the budget can set an amount',
+    assignee_not_in_team: "The assignee must be on the project's team",
+    ask_again_forbidden: 'The client has answered. Only someone who edits the board can ask again',
+  },
+};

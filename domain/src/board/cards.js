@@ -1,0 +1,38 @@
+export const COLUMNS = ['todo', 'in_progress', 'waiting_client', 'done'];
+export const CARD_TYPES = ['task', 'question', 'approval', 'invoice'];
+
+const isWaiting = (card) => card.status === 'active' && card.column === 'waiting_client';
+
+/** A card that is now in front of the client, waiting for their decision. */
+export const isRequest = (card) => isWaiting(card) && card.type !== 'task';
+
+export const wasAnswered = (card) => card.decisions.length > 0;
+
+/** Whether moving the card to `column` asks the client again about what they have decided. */
+export const asksAgain = (card, column) =>
+  column === 'waiting_client' && card.clientDecision !== 'none';
+
+/** What a card holds until it is given something else. */
+export const NEW_CARD = {
+  type: 'task',
+  description: '',
+  column: 'todo',
+  status: 'active',
+  dueDate: null,
+  assigneeId: null,
+  clientDecision: 'none',
+  waitingSince: null,
+  decisions: [],
+  sharedWith: [],
+  commentCount: 0,
+  version: 1,
+};
+
+/** `changes` together with what follows from them for the wait and the decision. */
+export function withConsequences(card, changes, now) {
+  const changed = { ...card, ...changes };
+  if (isWaiting(changed) === isWaiting(card)) return changes;
+  return isWaiting(changed)
+    ? { ...changes, waitingSince: now, clientDecision: 'none' }
+    : { ...changes, waitingSince: null };
+}

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { CARD_TYPES, COLUMNS } from '../board/cards.js';
+import { LIMITS } from '../limits.js';
+import { readMoney } from '../numbers.js';
+import {
+  afterId,
+  date,
+  id,
+  name,
+  optionalText,
+  perLanguage,
+  readField,
+  requiredText,
+} from './fields.js';
+
+const column = z.enum(COLUMNS);
+
+const cardFields = (language) =>
+  z
+    .strictObject({
+      type: z.enum(CARD_TYPES),
+      title: name,
+      description: optionalText(LIMITS.descriptionLength),
+      dueDate: date.nullable(),
+      assigneeId: id.nullable(),
+      amount: readField((value) =>
+        value === null || value === '' ? null : readMoney(value, language),
+      ),
+    })
+    .partial();
+
+export const newCardSchema = perLanguage((language) =>
+  cardFields(language).extend({
+    id: id.optional(),
+    title: name,
+    column: column.optional(),
+    afterId,
+    status: z.enum(['draft', 'active']).optional(),
+  }),
+);
+
+export const cardEditSchema = perLanguage((language) =>
+  cardFields(language).extend({ status: z.literal('active').optional() }),
+);
+
+export const cardMoveSchema = z.strictObject({
+  column,
+  afterId,
+  // False from a device whose user was not asked to confirm: it had not seen the decision.
+  askAgain: z.boolean().optional(),
+});
+
+export const newCommentSchema = z.strictObject({
+  id: id.optional(),
+  text: requiredText(LIMITS.commentLength),
+  forClient: z.boolean().default(false),
+});

@@ -1,0 +1,4 @@
+import * as z from 'zod';
+import { name } from './fields.js';
+
+export const profileSchema = z.strictObject({ name, studioName: name }).partial();

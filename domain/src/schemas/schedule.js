@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { Refusal } from '../errors.js';
+import { LIMITS } from '../limits.js';
+import { afterId, date, id, name, readField, refusedAs, wholeNumber } from './fields.js';
+
+function readReason(value) {
+  const text = typeof value === 'string' ? value.trim() : '';
+  if (!text) throw new Refusal('reason_required');
+  const params = { min: LIMITS.reasonMinLength, max: LIMITS.reasonLength };
+  if (text.length < params.min || text.length > params.max) {
+    throw new Refusal('reason_length', { params });
+  }
+  return text;
+}
+
+const isBlank = (value) => value == null || (typeof value === 'string' && !value.trim());
+
+const reason = readField(readReason);
+export const optionalReason = readField((value) =>
+  isBlank(value) ? undefined : readReason(value),
+).optional();
+
+const durationDays = wholeNumber(1, LIMITS.stageDays);
+const shiftDays = wholeNumber(-LIMITS.shiftEarlierDays, LIMITS.shiftLaterDays).refine(
+  (days) => days !== 0,
+  refusedAs('zero_shift'),
+);
+
+export const newStageSchema = z.strictObject({ id: id.optional(), name, durationDays });
+
+export const newStagesSchema = z.strictObject({
+  stages: z.array(newStageSchema).min(1).max(LIMITS.stages),
+});
+
+export const stageEditSchema = z
+  .strictObject({ name, durationDays, reason: optionalReason })
+  .partial();
+
+export const stageMoveSchema = z.strictObject({ afterId });
+export const stageDeletionSchema = z.strictObject({ reason: optionalReason });
+
+const changeOf = (kind, fields) =>
+  z.strictObject({ id: id.optional(), kind: z.literal(kind), days: z.null().optional(), ...fields });
+
+export const stageChangeSchema = z.discriminatedUnion('kind', [
+  changeOf('shift', { days: shiftDays, reason }),
+  changeOf('pause', { reason }),
+  changeOf('resume', { reason: optionalReason }),
+]);
+
+export const renovationSchema = z.strictObject({ id: id.optional(), startDate: date });
