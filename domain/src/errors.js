@@ -10,6 +10,7 @@ export class Refusal extends Error {
   }
 }
 
+export const signedOut = () => new Refusal('signed_out', { status: 401 });
 export const notFound = () => new Refusal('not_found', { status: 404 });
 export const forbidden = () => new Refusal('forbidden', { status: 403 });
 export const conflict = (code, params) => new Refusal(code, { status: 409, params });

@@ -6,6 +6,8 @@ export const lengthOf = (stage) =>
 
 export const stagesOf = (schedule) => schedule.phases.flatMap((phase) => phase.stages);
 
+export const findStage = (schedule, stageId) => stagesOf(schedule).find(({ id }) => id === stageId);
+
 /** The phase that work is added to. It stays the renovation after the keys are handed over. */
 export const latestPhase = (schedule) => schedule.phases.at(-1);
 

@@ -3,7 +3,7 @@
 import { conflict, notFound, Refusal, requireRoom } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { placeAfter } from '../order.js';
-import { describeSchedule, latestPhase, lengthOf, stagesOf } from './describe.js';
+import { describeSchedule, findStage, latestPhase, lengthOf, stagesOf } from './describe.js';
 import * as rules from './stageRules.js';
 
 function refuseIf(code) {
@@ -136,7 +136,7 @@ const edits = {
   },
 };
 
-const findStage = (schedule, stageId) => stagesOf(schedule).find(({ id }) => id === stageId);
+
 
 /**
  * Applies the named edit to a plan (`{ currentPhase, phases, hasActiveClient }`), or throws a

@@ -1,0 +1,28 @@
+import { nextHighlightChange } from '@turnkey/domain/board/highlight';
+import { seesCard } from '@turnkey/domain/rights';
+import { loadCards } from '../services/board.js';
+import { createCard, deleteCard, editCard, moveCard } from '../services/cards.js';
+import { withSuperseded } from '../services/writes/lastWriteWins.js';
+import { cachedReply } from './cachedReply.js';
+import { presentCard } from './presentCard.js';
+
+const presentEdited = (write, { card, superseded }) =>
+  withSuperseded(presentCard(write, card), superseded);
+
+export const list = (call) =>
+  cachedReply(call, 'board', async () => {
+    const cards = (await loadCards(call.project))
+      .filter((card) => seesCard(call.viewer, card))
+      .map((card) => presentCard(call, card));
+    return { body: { cards }, validUntil: nextHighlightChange(cards, call.now) };
+  });
+
+export const show = (call) => presentCard(call, call.target);
+export const create = async (write) => presentCard(write, await createCard(write, write.body));
+export const edit = async (write) => presentEdited(write, await editCard(write, write.body));
+export const move = async (write) => presentEdited(write, await moveCard(write, write.body));
+
+export async function remove(write) {
+  await deleteCard(write);
+  return { id: write.target._id };
+}

@@ -1,0 +1,55 @@
+import { isRequest } from '@turnkey/domain/board/cards';
+import { highlightOf } from '@turnkey/domain/board/highlight';
+import { may } from '@turnkey/domain/rights';
+import { nameOf } from '../services/members.js';
+
+/** A client keeps an answered card as it read when they decided, whatever the team did since. */
+export function cardAsSeenBy(viewer, card) {
+  if (viewer.role !== 'client' || isRequest(card)) return card;
+  const { decision, type, title, description, amount } = card.decisions.at(-1);
+  const answered = { column: 'done', clientDecision: decision, dueDate: null, waitingSince: null };
+  return { ...card, type, title, description, amount, ...answered };
+}
+
+/** The only way in which a card leaves the server. */
+export function presentCard({ project, viewer, now }, stored) {
+  const card = cardAsSeenBy(viewer, stored);
+  const isClient = viewer.role === 'client';
+  const seesMoney = may(viewer, 'viewBudget');
+  // Left undefined, the field is not sent at all.
+  const amountOf = ({ type, amount }) => {
+    if (seesMoney) return type === 'invoice' ? amount : null;
+  };
+
+  return {
+    id: card._id,
+    projectId: card.projectId,
+    phaseKind: card.phaseKind,
+    type: card.type,
+    title: card.title,
+    description: card.description,
+    column: card.column,
+    status: card.status,
+    position: card.position,
+    dueDate: card.dueDate,
+    assigneeId: isClient ? null : card.assigneeId,
+    assigneeName: isClient ? null : nameOf(project, card.assigneeId),
+    amount: amountOf(card),
+    clientDecision: card.clientDecision,
+    decisions: card.decisions.map((decision) => ({
+      ...decision,
+      amount: amountOf(decision),
+      authorName: nameOf(project, decision.authorId),
+    })),
+    waitingSince: card.waitingSince,
+    highlight: highlightOf(card, now),
+    sharedWith: may(viewer, 'viewBoard')
+      ? card.sharedWith
+      : card.sharedWith.filter((userId) => userId === viewer.userId),
+    // The count includes what the team wrote among themselves.
+    commentCount: isClient ? undefined : card.commentCount,
+    version: card.version,
+    createdBy: card.createdBy,
+    createdAt: card.createdAt,
+  };
+}

@@ -1,0 +1,12 @@
+import { editProfile } from '../services/users.js';
+
+export const presentUser = ({ _id, phone, name, workspace, createdAt }) => ({
+  id: _id,
+  phone,
+  name,
+  studioName: workspace.name,
+  createdAt,
+});
+
+export const show = ({ user }) => presentUser(user);
+export const edit = async (write) => presentUser(await editProfile(write, write.body));

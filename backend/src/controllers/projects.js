@@ -1,0 +1,67 @@
+import { highlightOf } from '@turnkey/domain/board/highlight';
+import { may, SECTIONS, seesCard } from '@turnkey/domain/rights';
+import { loadLateCards } from '../services/board.js';
+import { activeTeam, viewerOf } from '../services/members.js';
+import { createProject, editProject, projectsOf } from '../services/projects.js';
+import { loadSchedules } from '../services/schedule.js';
+import { cardAsSeenBy } from './presentCard.js';
+
+const startOf = (schedule, kind) =>
+  schedule?.phases.find((phase) => phase.kind === kind)?.startDate ?? null;
+
+function presentProject(project, viewer, fullSchedule, highlightCount) {
+  const schedule = may(viewer, 'viewSchedule') ? fullSchedule : undefined;
+  const hasOnlyCards =
+    viewer.role === 'staff' && SECTIONS.every((section) => viewer.rights[section] === 'none');
+  return {
+    id: project._id,
+    name: project.name,
+    address: hasOnlyCards ? '' : project.address,
+    role: viewer.role,
+    rights: viewer.rights,
+    currentPhase: project.currentPhase,
+    designStartDate: startOf(schedule, 'design'),
+    renovationStartDate: startOf(schedule, 'renovation'),
+    currentStage: schedule?.currentStage ?? null,
+    pauseReason: schedule?.pauseReason ?? null,
+    handoverWeek: schedule?.handoverWeek ?? null,
+    handoverPhase: schedule?.handoverPhase ?? null,
+    handoverProvisional: schedule?.handoverProvisional ?? false,
+    highlightCount,
+    team: may(viewer, 'viewBoard')
+      ? activeTeam(project).map(({ userId, name, role }) => ({ id: userId, name, role }))
+      : [],
+    createdAt: project.createdAt,
+  };
+}
+
+export async function presentProjects({ userId, now }, projects) {
+  const viewers = new Map(projects.map((project) => [project._id, viewerOf(project, userId)]));
+  const { schedules } = await loadSchedules(projects, now);
+
+  const counts = new Map();
+  for (const card of await loadLateCards(projects, now)) {
+    const viewer = viewers.get(card.projectId);
+    if (seesCard(viewer, card) && highlightOf(cardAsSeenBy(viewer, card), now)) {
+      counts.set(card.projectId, (counts.get(card.projectId) ?? 0) + 1);
+    }
+  }
+  return projects.map((project) => {
+    const { _id } = project;
+    return presentProject(project, viewers.get(_id), schedules.get(_id), counts.get(_id) ?? 0);
+  });
+}
+
+export const list = async (call) => ({
+  projects: await presentProjects(call, await projectsOf(call.userId)),
+});
+
+export const show = async (call) => (await presentProjects(call, [call.project]))[0];
+
+export const create = async (write) =>
+  show({ ...write, project: await createProject(write, write.body) });
+
+export async function edit(write) {
+  await editProject(write, write.body);
+  return show(write);
+}

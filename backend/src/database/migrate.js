@@ -1,0 +1,27 @@
+import mongoose from 'mongoose';
+import { StartupError } from '../config/startupError.js';
+import { defineModel } from '../models/define.js';
+import * as holidays from './migrations/001-holidays.js';
+
+// A migration's place in this list is its version, so the list only ever grows at the end.
+const MIGRATIONS = [holidays];
+
+const Migration = defineModel('Migration', { _id: Number });
+
+/** Brings the database to this release's format. Several instances may do so at once. */
+export async function migrate(migrations = MIGRATIONS) {
+  if (await Migration.exists({ _id: { $gt: migrations.length } })) {
+    throw new StartupError('This database was written by a newer release of Turnkey. Upgrade.');
+  }
+  for (const Model of Object.values(mongoose.models)) {
+    await Model.createCollection();
+    await Model.createIndexes();
+  }
+  for (const [index, { up }] of migrations.entries()) {
+    await mongoose.connection.transaction(async () => {
+      if (await Migration.exists({ _id: index + 1 })) return;
+      await Migration.create({ _id: index + 1 });
+      await up();
+    });
+  }
+}

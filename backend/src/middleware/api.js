@@ -1,0 +1,63 @@
+import { notFound } from '@turnkey/domain/errors';
+import { LIMITS } from '@turnkey/domain/limits';
+import { validate } from '@turnkey/domain/schemas/validate';
+import cors from 'cors';
+import { Router } from 'express';
+import { clock } from '../config/clock.js';
+import { admit } from '../services/access.js';
+import { authenticate } from './authenticate.js';
+import { jsonBody } from './jsonBody.js';
+import { readCall } from './readCall.js';
+import { writeLimit } from './writeLimit.js';
+
+const isWrite = (route) => route.method !== 'GET' && !route.public && !route.readOnly;
+
+function stampReply(_request, response, next) {
+  response.set({ 'Cache-Control': 'no-store', 'Server-Time': String(clock.now()) });
+  next();
+}
+
+// A large body is not worth reading for someone who will be turned away.
+const admitEarly = (route) => async (request, _response, next) => {
+  await admit(route, readCall(route, request));
+  next();
+};
+
+const answerWrite = (route, services) => async (request, response) => {
+  const call = { ...services, ...readCall(route, request) };
+  const { json, revision } = await services.writer.write(route, call);
+  if (revision !== undefined) response.set('Revision', String(revision));
+  response.status(route.status).type('json').send(json);
+};
+
+const answerRead = (route, services) => async (request, response) => {
+  const call = { ...services, ...readCall(route, request) };
+  Object.assign(call, await admit(route, call));
+  if (route.body) call.body = validate(route.body, call.rawBody, call.language);
+  const reply = await route.handle(call);
+  if (typeof reply === 'function') await reply(request, response);
+  else response.status(route.status).json(reply);
+};
+
+/** Mounts the routes, each behind the guards that its definition calls for. */
+export function createApi(routes, services) {
+  const requireToken = authenticate(services.signer);
+  const limitWrites = writeLimit(services.settings.writesPerMinute);
+  const readJson = jsonBody(LIMITS.jsonBytes);
+
+  const router = Router();
+  // Tokens travel in a header and never in a cookie, so any origin may call.
+  router.use(cors({ exposedHeaders: ['Server-Time', 'Revision', 'Retry-After'] }), stampReply);
+  for (const route of routes) {
+    const steps = [];
+    if (!route.public) steps.push(requireToken);
+    if (route.method !== 'GET') {
+      if (!route.public) steps.push(limitWrites);
+      steps.push(route.receive ? [admitEarly(route), route.receive] : readJson);
+    }
+    const answer = isWrite(route) ? answerWrite : answerRead;
+    router[route.method.toLowerCase()](route.path, steps, answer(route, services));
+  }
+  router.use((_request, _response, next) => next(notFound()));
+  return router;
+}

@@ -1,0 +1,31 @@
+import { Refusal } from '@turnkey/domain/errors';
+import { translate } from '../config/translate.js';
+import { isOutage } from '../database/outage.js';
+import { languageOf } from './readCall.js';
+
+const DUPLICATE_KEY = 11000;
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.code === DUPLICATE_KEY) return new Refusal('id_taken', { status: 409, field: 'id' });
+  if (isOutage(error)) return new Refusal('database_away', { status: 503 });
+
+  // Express and its body parsers mark what is the caller's fault with a 4xx status.
+  if (error.status === 413) {
+    const params = { megabytes: error.limit / 1024 / 1024 };
+    return new Refusal('body_too_large', { status: 413, params });
+  }
+  if (error.status === 415) return new Refusal('json_expected', { status: 415 });
+  if (error.status >= 400 && error.status < 500) return new Refusal('unreadable_request');
+  return new Refusal('server_error', { status: 500 });
+}
+
+/** Makes the one error shape, `{ code, message, field? }`. */
+export function answerError(error, request, response, next) {
+  if (response.headersSent) return next(error);
+  const { status, code, field, params } = asRefusal(error);
+  // pino-http logs this with the request.
+  if (status >= 500) response.err = error;
+  if (status === 429) response.set('Retry-After', String(params.seconds));
+  response.status(status).json({ code, message: translate(languageOf(request), code, params), field });
+}

@@ -1,0 +1,40 @@
+import { defineModel, editTimes, embedded } from './define.js';
+
+/** A client's answer, with the card as it read when they gave it. */
+const decision = embedded({
+  decision: String,
+  authorId: String,
+  at: Date,
+  type: String,
+  title: String,
+  description: String,
+  amount: String,
+});
+
+export const Card = defineModel(
+  'Card',
+  {
+    projectId: String,
+    phaseKind: String,
+    type: String,
+    title: String,
+    description: String,
+    column: String,
+    status: String,
+    position: Number,
+    dueDate: String,
+    assigneeId: String,
+    amount: { type: String, default: null },
+    clientDecision: String,
+    decisions: [decision],
+    waitingSince: Date,
+    sharedWith: [String],
+    commentCount: Number,
+    // Rises when what the client decides on changes.
+    version: Number,
+    createdBy: String,
+    createdAt: Date,
+    ...editTimes,
+  },
+  [[{ projectId: 1, column: 1, position: 1 }], [{ projectId: 1, column: 1, dueDate: 1 }]],
+);

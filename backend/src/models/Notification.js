@@ -1,0 +1,17 @@
+import { defineModel, NEWEST_FIRST, timeline } from './define.js';
+
+/** `details` holds no money and no person's name: both depend on who reads it, and when. */
+export const Notification = defineModel(
+  'Notification',
+  {
+    userId: String,
+    projectId: String,
+    kind: String,
+    targetId: String,
+    authorId: String,
+    details: Object,
+    readAt: { type: Date, default: null },
+    ...timeline,
+  },
+  [[{ userId: 1, ...NEWEST_FIRST }], [{ projectId: 1 }]],
+);

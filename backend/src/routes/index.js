@@ -1,0 +1,8 @@
+import auth from './auth.js';
+import cards from './cards.js';
+import health from './health.js';
+import profile from './profile.js';
+import projects from './projects.js';
+import schedule from './schedule.js';
+
+export const routes = [health, auth, profile, projects, schedule, cards].flat();

@@ -1,0 +1,13 @@
+import { newProjectSchema, projectEditSchema } from '@turnkey/domain/schemas/project';
+import * as projects from '../controllers/projects.js';
+import { projectTarget } from '../services/access.js';
+import { route } from './define.js';
+
+const manage = { target: projectTarget, needs: 'manageProject', part: 'project' };
+
+export default [
+  route('GET /projects', {}, projects.list),
+  route('POST /projects', { body: newProjectSchema, status: 201 }, projects.create),
+  route('GET /projects/:id', { target: projectTarget, needs: 'viewProject' }, projects.show),
+  route('PATCH /projects/:id', { ...manage, body: projectEditSchema }, projects.edit),
+];

@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { buildApp, createServices } from './app.js';
+import { createLogger } from './config/logger.js';
+import { loggingSmsGateway } from './config/smsGateway.js';
+import { StartupError } from './config/startupError.js';
+import { loadTokenSecret } from './config/tokenSecret.js';
+import { openDatabase } from './database/connection.js';
+import { migrate } from './database/migrate.js';
+
+// How long requests under way get to finish when the server stops.
+const DRAIN_MS = 10_000;
+
+async function listen(server, { port, host }) {
+  try {
+    await once(server.listen(port, host), 'listening');
+  } catch (error) {
+    throw new StartupError(`Cannot listen on ${host}:${port} (${error.code}). Set PORT or HOST.`);
+  }
+  return `http://${host.includes(':') ? `[${host}]` : host}:${server.address().port}`;
+}
+
+async function drain(server) {
+  const closeIdle = setInterval(() => server.closeIdleConnections(), 50);
+  const closeAll = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+  await new Promise((resolve) => server.close(resolve));
+  clearInterval(closeIdle);
+  clearTimeout(closeAll);
+}
+
+/** Opens the database and listens. Resolves to `{ url, services, stop }`. */
+export async function startServer(
+  settings,
+  { sms = loggingSmsGateway, logger = createLogger(settings.logLevel) } = {},
+) {
+  const database = await openDatabase(settings);
+  try {
+    await migrate();
+    const tokenSecret = await loadTokenSecret(settings);
+    const services = createServices({ settings, tokenSecret, sms, logger });
+    const server = createServer(buildApp(services));
+    const url = await listen(server, settings);
+    return { url, services, stop: () => drain(server).finally(database.close) };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { asksAgain, isRequest, NEW_CARD, withConsequences } from '@turnkey/domain/board/cards';
+import { Refusal, requireRoom } from '@turnkey/domain/errors';
+import { LIMITS } from '@turnkey/domain/limits';
+import { may } from '@turnkey/domain/rights';
+import { Card } from '../models/Card.js';
+import { Comment } from '../models/Comment.js';
+import { insert } from '../models/define.js';
+import { activeClients, activeTeam } from './members.js';
+import { notify } from './notifications.js';
+import { positionAfter } from './ordering.js';
+import { phaseKindOf } from './projects.js';
+import { lastWriteWins } from './writes/lastWriteWins.js';
+
+const DECIDED_ON = ['type', 'title', 'description', 'amount'];
+
+function checkFields({ project, viewer }, card, fields) {
+  const { assigneeId, amount } = fields;
+  if (amount !== undefined && !may(viewer, 'editBudget')) {
+    throw new Refusal('amount_needs_budget', { status: 403, field: 'amount' });
+  }
+  if (amount && (fields.type ?? card.type) !== 'invoice') {
+    throw new Refusal('amount_needs_invoice', { field: 'amount' });
+  }
+  if (assigneeId && !activeTeam(project).some(({ userId }) => userId === assigneeId)) {
+    throw new Refusal('assignee_not_in_team', { field: 'assigneeId' });
+  }
+}
+
+async function askClients(write, before, card) {
+  if (isRequest(before) || !isRequest(card)) return;
+  await notify(write, activeClients(write.project), {
+    kind: card.type === 'invoice' ? 'payment_needed' : 'decision_needed',
+    targetId: card._id,
+    details: { title: card.title },
+  });
+}
+
+export const placeInColumn = ({ project }, id, { column, afterId }) =>
+  positionAfter(Card, { projectId: project._id, column }, { id, afterId });
+
+/** Stores changes to the call's card, with all that follows from them. */
+export async function saveCard(write, changes) {
+  const before = write.target;
+  const fields = withConsequences(before, changes, new Date(write.now));
+  await Card.updateOne({ _id: before._id }, fields);
+  const card = { ...before, ...fields };
+  await askClients(write, before, card);
+  return card;
+}
+
+export async function createCard(write, { id = randomUUID(), afterId, ...fields }) {
+  const { project, userId, now } = write;
+  checkFields(write, NEW_CARD, fields);
+  const count = await Card.countDocuments({ projectId: project._id });
+  requireRoom(count, LIMITS.cards, 'too_many_cards');
+
+  const given = { ...NEW_CARD, ...withConsequences(NEW_CARD, fields, now) };
+  const card = await insert(Card, {
+    ...given,
+    _id: id,
+    projectId: project._id,
+    phaseKind: phaseKindOf(project),
+    position: await placeInColumn(write, id, { column: given.column, afterId }),
+    createdBy: userId,
+    createdAt: now,
+  });
+  await askClients(write, NEW_CARD, card);
+  return card;
+}
+
+export async function editCard(write, fields) {
+  const before = write.target;
+  checkFields(write, before, fields);
+  const { accepted, superseded } = lastWriteWins(before, fields, write.editedAt);
+  const rereads = DECIDED_ON.some((field) => field in accepted && accepted[field] !== before[field]);
+  const card = await saveCard(write, { ...accepted, version: before.version + Number(rereads) });
+  return { card, superseded };
+}
+
+export async function moveCard(write, { column, afterId, askAgain = true }) {
+  const before = write.target;
+  const { accepted, superseded } = lastWriteWins(before, { column }, write.editedAt);
+  if (!accepted.column) return { card: before, superseded };
+
+  if (asksAgain(before, column)) {
+    if (!askAgain) return { card: before, superseded: ['column'] };
+    if (!may(write.viewer, 'editBoard')) throw new Refusal('ask_again_forbidden', { status: 403 });
+  }
+  const staysPut = afterId === before._id && column === before.column;
+  const position = staysPut
+    ? before.position
+    : await placeInColumn(write, before._id, { column, afterId });
+  return { card: await saveCard(write, { ...accepted, position }), superseded };
+}
+
+export async function deleteCard({ target }) {
+  await Card.deleteOne({ _id: target._id });
+  await Comment.deleteMany({ cardId: target._id });
+}

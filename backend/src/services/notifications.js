@@ -1,0 +1,17 @@
+import { Notification } from '../models/Notification.js';
+
+/** Adds a row to each member's feed, in the transaction of its cause. Its author gets none. */
+export async function notify({ project, userId, now }, members, { kind, targetId, details }) {
+  const rows = members
+    .filter((member) => member.userId !== userId)
+    .map((member) => ({
+      userId: member.userId,
+      projectId: project._id,
+      authorId: userId,
+      kind,
+      targetId,
+      details,
+      at: now,
+    }));
+  if (rows.length > 0) await Notification.insertMany(rows);
+}

@@ -1,0 +1,42 @@
+import { rightsAt } from '@turnkey/domain/rights';
+import { insert } from '../models/define.js';
+import { Project } from '../models/Project.js';
+import { applyEdit, createSchedule } from './schedule.js';
+
+export const projectsOf = (userId) =>
+  Project.find({ members: { $elemMatch: { userId, status: 'active' } } })
+    .sort({ createdAt: -1 })
+    .batchSize(1000)
+    .lean();
+
+/** The phase that new cards, files and messages are tagged with. */
+export const phaseKindOf = ({ currentPhase }) =>
+  currentPhase === 'design' ? 'design' : 'renovation';
+
+export async function createProject(write, { id, name, address, designStartDate }) {
+  const { _id: userId, phone, workspace } = write.user;
+  const owner = { userId, phone, name: write.user.name, role: 'owner', status: 'active' };
+  const project = await insert(Project, {
+    _id: id,
+    workspaceId: workspace.id,
+    name,
+    address,
+    currentPhase: 'design',
+    members: [{ ...owner, rights: rightsAt('edit') }],
+    createdAt: write.now,
+  });
+  await createSchedule(project, designStartDate);
+  write.touch(['project'], project);
+  return project;
+}
+
+export async function editProject(write, changes) {
+  const { designStartDate, renovationStartDate, reason, ...details } = changes;
+  const starts = { design: designStartDate, renovation: renovationStartDate };
+  for (const [kind, startDate] of Object.entries(starts)) {
+    if (!startDate) continue;
+    await applyEdit(write, 'setPhaseStart', { kind, startDate, reason });
+    write.touch(['schedule']);
+  }
+  await write.updateProject(details);
+}

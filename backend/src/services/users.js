@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { Project } from '../models/Project.js';
+import { User } from '../models/User.js';
+
+export const findOrCreateUser = (phone, now) =>
+  User.findOneAndUpdate(
+    { phone },
+    { $setOnInsert: { createdAt: now, workspace: { id: randomUUID() } } },
+    { upsert: true, returnDocument: 'after' },
+  ).lean();
+
+/** Sets fields of the user's membership in every project, and announces the change. */
+async function updateMemberships(write, match, changes) {
+  const projects = await Project.find({ members: { $elemMatch: match } }).lean();
+  for (const project of projects) {
+    const members = project.members.map((member) =>
+      member.phone === match.phone ? { ...member, ...changes } : member,
+    );
+    await write.updateMembers(members, project);
+  }
+}
+
+export const acceptInvites = (write, { _id, phone, name }) =>
+  updateMemberships(write, { phone, status: 'pending' }, { userId: _id, name, status: 'active' });
+
+export async function editProfile(write, { name, studioName }) {
+  const user = await User.findByIdAndUpdate(
+    write.userId,
+    { name, 'workspace.name': studioName },
+    { returnDocument: 'after' },
+  ).lean();
+  if (name && name !== write.user.name) {
+    await updateMemberships(write, { phone: user.phone, userId: user._id }, { name });
+  }
+  return user;
+}

@@ -1,0 +1,61 @@
+import mongoose from 'mongoose';
+import { isOutage } from '../../database/outage.js';
+
+const MAX_BATCH = 32;
+// Under the app's 15 s, so that it hears of an outage instead of timing out.
+const TRANSACTION_MS = 12_000;
+
+/**
+ * Runs writes in transactions, one after another within a lane. Side by side, the writes of a
+ * project would only abort each other. Those that arrive while one is being journalled share the
+ * next transaction, and so one wait for the disk.
+ *
+ * `begin()` makes the state that a transaction's jobs share; its `finish()` runs before the commit
+ * and its `committed()` after.
+ */
+export function createLanes(begin) {
+  const waiting = new Map();
+
+  async function commit(batch) {
+    let shared;
+    let hasJobFailed;
+    try {
+      const results = await mongoose.connection.transaction(
+        async () => {
+          hasJobFailed = true;
+          shared = begin();
+          const done = [];
+          for (const { job } of batch) done.push(await job(shared));
+          await shared.finish();
+          hasJobFailed = false;
+          return done;
+        },
+        { timeoutMS: TRANSACTION_MS },
+      );
+      batch.forEach(({ resolve }, index) => resolve(results[index]));
+    } catch (error) {
+      // All was rolled back. Alone, each job meets only its own fate.
+      if (hasJobFailed && batch.length > 1 && !isOutage(error)) {
+        for (const entry of batch) await commit([entry]);
+      } else {
+        batch.forEach(({ reject }) => reject(error));
+      }
+      return;
+    }
+    shared.committed();
+  }
+
+  async function drain(lane, queue) {
+    while (queue.length > 0) await commit(queue.splice(0, MAX_BATCH));
+    waiting.delete(lane);
+  }
+
+  return (lane, job) =>
+    new Promise((resolve, reject) => {
+      const queue = waiting.get(lane) ?? [];
+      queue.push({ job, resolve, reject });
+      if (waiting.has(lane)) return;
+      waiting.set(lane, queue);
+      drain(lane, queue);
+    });
+}

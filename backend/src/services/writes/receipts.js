@@ -1,0 +1,50 @@
+import { createHash } from 'node:crypto';
+import { DAY_MS } from '@turnkey/domain/dates';
+import { notFound, Refusal } from '@turnkey/domain/errors';
+import { purgeIn } from '../../models/define.js';
+import { Receipt } from '../../models/Receipt.js';
+import { loadProject } from '../access.js';
+import { accessKeyOf, viewerOf } from '../members.js';
+
+// Longer than a device can stay signed in without reaching the server.
+const RECEIPT_LIFE_MS = 120 * DAY_MS;
+
+const receiptIdOf = ({ userId, idempotencyKey }) => `${userId}:${idempotencyKey}`;
+
+const fingerprintOf = (route, { params, rawBody }) =>
+  createHash('sha256')
+    .update(JSON.stringify([route.method, route.path, params, rawBody]))
+    .digest('base64url');
+
+export function receiptOf(route, write, { record, json, revision }) {
+  // A deleted project has no members left to check a repeat against.
+  const viewer = write.project && viewerOf(write.project, write.userId);
+  return {
+    _id: receiptIdOf(write),
+    userId: write.userId,
+    projectId: viewer && write.project._id,
+    access: viewer && accessKeyOf(viewer),
+    fingerprint: fingerprintOf(route, write),
+    recordId: record.id,
+    json,
+    revision,
+    purgeAt: purgeIn(RECEIPT_LIFE_MS),
+  };
+}
+
+/** The first result of the write that this call repeats, or null if it repeats none. */
+export async function firstResultOf(route, call) {
+  const receipt = await Receipt.findById(receiptIdOf(call)).lean();
+  if (!receipt) return null;
+  if (receipt.fingerprint !== fingerprintOf(route, call)) throw new Refusal('key_reused');
+
+  let { json } = receipt;
+  if (receipt.projectId) {
+    const project = await loadProject(receipt.projectId);
+    const viewer = project && viewerOf(project, call.userId);
+    if (!viewer) throw notFound();
+    // The reply was made for other rights, and may hold what is no longer theirs to see.
+    if (accessKeyOf(viewer) !== receipt.access) json = null;
+  }
+  return { json: json ?? JSON.stringify({ id: receipt.recordId }), revision: receipt.revision };
+}

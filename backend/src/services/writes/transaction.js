@@ -1,0 +1,73 @@
+import { PARTS, Project } from '../../models/Project.js';
+import { Receipt } from '../../models/Receipt.js';
+import { loadProject } from '../access.js';
+
+/**
+ * What the writes in one transaction share: each project is read once and its revisions are
+ * stored once, however many writes there are.
+ */
+export function beginTransaction({ changes, logger }) {
+  const projects = new Map();
+  const touched = new Set();
+  const receipts = [];
+  const followUps = [];
+
+  const track = (project) =>
+    projects.get(project._id) ?? projects.set(project._id, project).get(project._id);
+
+  async function findProject(id) {
+    const project = projects.get(id) ?? (await loadProject(id));
+    return project && track(project);
+  }
+
+  /** The means that a service has to write, for a call in `ownProject` or in none. */
+  function toolsFor({ origin }, ownProject) {
+    function touch(parts, loaded = ownProject) {
+      const project = track(loaded);
+      for (const part of parts) project.revisions[part] += 1;
+      touched.add(project);
+      followUps.push(() => changes.emit('changed', { project, parts, origin }));
+    }
+
+    async function updateProject(fields, loaded = ownProject, parts = ['project']) {
+      const updated = await Project.findByIdAndUpdate(loaded._id, fields, {
+        returnDocument: 'after',
+        projection: { revisions: 0 },
+      }).lean();
+      Object.assign(track(loaded), updated);
+      touch(parts, loaded);
+    }
+
+    return {
+      touch,
+      updateProject,
+      // Who the members are decides what every part shows, and to whom.
+      updateMembers: (members, project) => updateProject({ members }, project, PARTS),
+      async deleteProject() {
+        await Project.deleteOne({ _id: ownProject._id });
+        ownProject.members = [];
+      },
+      /** For what cannot be rolled back, such as an SMS. It does not delay or fail the reply. */
+      afterCommit: (followUp) => followUps.push(followUp),
+    };
+  }
+
+  return {
+    findProject,
+    toolsFor,
+    keepReceipt: (receipt) => receipts.push(receipt),
+
+    async finish() {
+      for (const { _id, revisions } of touched) await Project.updateOne({ _id }, { revisions });
+      if (receipts.length > 0) await Receipt.insertMany(receipts, { lean: true });
+    },
+
+    committed() {
+      for (const followUp of followUps) {
+        Promise.resolve()
+          .then(followUp)
+          .catch((error) => logger.error({ err: error }, 'A step after a write failed'));
+      }
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { notFound } from '@turnkey/domain/errors';
+import { validate } from '@turnkey/domain/schemas/validate';
+import { nothing } from '@turnkey/domain/schemas/fields';
+import { clock } from '../../config/clock.js';
+import { isOutage } from '../../database/outage.js';
+import { admit } from '../access.js';
+import { createLanes } from './lanes.js';
+import { firstResultOf, receiptOf } from './receipts.js';
+import { beginTransaction } from './transaction.js';
+
+async function laneOf(route, { params, userId }) {
+  if (!route.target) return userId;
+  const target = await route.target(params.id);
+  if (!target) throw notFound();
+  return target.projectId;
+}
+
+async function perform(route, call, transaction) {
+  const admitted = await admit(route, call, transaction.findProject);
+  const write = {
+    ...call,
+    ...admitted,
+    ...transaction.toolsFor(call, admitted.project),
+    body: validate(route.body ?? nothing, call.rawBody, call.language),
+    now: clock.now(),
+  };
+  if (write.project) write.touch([route.part]);
+
+  const record = await route.handle(write);
+  const result = { json: JSON.stringify(record), revision: write.project?.revisions[route.part] };
+  if (call.idempotencyKey) transaction.keepReceipt(receiptOf(route, write, { ...result, record }));
+  return result;
+}
+
+/** The one way in for writes: rights, input, the change and its receipt, in one transaction. */
+export function createWriter(services) {
+  const runInLane = createLanes(() => beginTransaction(services));
+
+  return {
+    async write(route, call) {
+      try {
+        const lane = await laneOf(route, call);
+        return await runInLane(lane, (transaction) => perform(route, call, transaction));
+      } catch (error) {
+        // A repeat always fails, at the latest on its receipt's id, so only a failure needs to look.
+        const first = call.idempotencyKey && !isOutage(error) && (await firstResultOf(route, call));
+        if (first) return first;
+        throw error;
+      }
+    },
+
+    /** For a change that no signed-in route stands for. `job` gets the same tools as a route. */
+    transact: (lane, job) => runInLane(lane, (transaction) => job(transaction.toolsFor({}))),
+  };
+}
