@@ -38,7 +38,7 @@ export function createCalendar(holidays) {
 
   function walk(from, workingDays, step) {
     let day = from;
-    for (let left = workingDays; left > 0; ) {
+    for (let left = workingDays; left > 0;) {
       day += step;
       if (isWorking(day)) left -= 1;
     }

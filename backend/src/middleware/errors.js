@@ -27,5 +27,7 @@ export function answerError(error, request, response, next) {
   // pino-http logs this with the request.
   if (status >= 500) response.err = error;
   if (status === 429) response.set('Retry-After', String(params.seconds));
-  response.status(status).json({ code, message: translate(languageOf(request), code, params), field });
+  response
+    .status(status)
+    .json({ code, message: translate(languageOf(request), code, params), field });
 }

@@ -11,11 +11,19 @@ const onCard = (needs, options) => onBoard(needs, { target: recordTarget(Card), 
 export default [
   // Any member may ask: the list holds only the cards that they may see.
   route('GET /projects/:id/cards', onBoard('viewProject'), cards.list),
-  route('POST /projects/:id/cards', onBoard('editBoard', { body: schemas.newCardSchema, status: 201 }), cards.create),
+  route(
+    'POST /projects/:id/cards',
+    onBoard('editBoard', { body: schemas.newCardSchema, status: 201 }),
+    cards.create,
+  ),
   route('GET /cards/:id', onCard('viewCard'), cards.show),
   route('PATCH /cards/:id', onCard('editBoard', { body: schemas.cardEditSchema }), cards.edit),
   route('DELETE /cards/:id', onCard('editBoard'), cards.remove),
   route('POST /cards/:id/move', onCard('moveCard', { body: schemas.cardMoveSchema }), cards.move),
   route('GET /cards/:id/comments', onCard('viewCard'), comments.list),
-  route('POST /cards/:id/comments', onCard('commentOnCard', { body: schemas.newCommentSchema, status: 201 }), comments.create),
+  route(
+    'POST /cards/:id/comments',
+    onCard('commentOnCard', { body: schemas.newCommentSchema, status: 201 }),
+    comments.create,
+  ),
 ];

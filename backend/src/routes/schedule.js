@@ -12,14 +12,26 @@ const phases = { target: projectTarget, needs: 'manageProject', part: 'schedule'
 export default [
   route('GET /projects/:id/schedule', view, schedule.show),
   route('POST /projects/:id/stages', { ...add, body: schemas.newStageSchema }, schedule.addStage),
-  route('POST /projects/:id/stages/batch', { ...add, body: schemas.newStagesSchema }, schedule.addStages),
+  route(
+    'POST /projects/:id/stages/batch',
+    { ...add, body: schemas.newStagesSchema },
+    schedule.addStages,
+  ),
   route('PATCH /stages/:id', { ...edit, body: schemas.stageEditSchema }, schedule.editStage),
   route('DELETE /stages/:id', { ...edit, body: schemas.stageDeletionSchema }, schedule.deleteStage),
   route('POST /stages/:id/move', { ...edit, body: schemas.stageMoveSchema }, schedule.moveStage),
-  route('POST /stages/:id/changes', { ...edit, body: schemas.stageChangeSchema, status: 201 }, schedule.changeStage),
+  route(
+    'POST /stages/:id/changes',
+    { ...edit, body: schemas.stageChangeSchema, status: 201 },
+    schedule.changeStage,
+  ),
   route('POST /stages/:id/complete', edit, schedule.completeStage),
   route('POST /stages/:id/reopen', edit, schedule.reopenStage),
-  route('POST /projects/:id/renovation', { ...phases, body: schemas.renovationSchema, status: 201 }, schedule.startRenovation),
+  route(
+    'POST /projects/:id/renovation',
+    { ...phases, body: schemas.renovationSchema, status: 201 },
+    schedule.startRenovation,
+  ),
   route('POST /projects/:id/handover', phases, schedule.handOver),
   route('DELETE /projects/:id/handover', phases, schedule.undoHandover),
 ];

@@ -16,7 +16,11 @@ export function loadLateCards(projects, now) {
   return Card.find(
     {
       $or: [
-        { projectId, column: { $in: ['todo', 'in_progress', 'waiting_client'] }, dueDate: { $lt: moscowDate(now) } },
+        {
+          projectId,
+          column: { $in: ['todo', 'in_progress', 'waiting_client'] },
+          dueDate: { $lt: moscowDate(now) },
+        },
         { projectId, column: 'waiting_client', waitingSince: { $lt: now - CLIENT_WAIT_MS } },
       ],
     },

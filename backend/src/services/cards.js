@@ -73,7 +73,9 @@ export async function editCard(write, fields) {
   const before = write.target;
   checkFields(write, before, fields);
   const { accepted, superseded } = lastWriteWins(before, fields, write.editedAt);
-  const rereads = DECIDED_ON.some((field) => field in accepted && accepted[field] !== before[field]);
+  const rereads = DECIDED_ON.some(
+    (field) => field in accepted && accepted[field] !== before[field],
+  );
   const card = await saveCard(write, { ...accepted, version: before.version + Number(rereads) });
   return { card, superseded };
 }

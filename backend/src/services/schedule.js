@@ -17,8 +17,6 @@ export async function stageTarget(id) {
   return schedule && { ...findStage(schedule, id), projectId: schedule._id };
 }
 
-
-
 const planOf = (project, { phases }) => ({
   currentPhase: project.currentPhase,
   hasActiveClient: activeClients(project).length > 0,
@@ -55,7 +53,13 @@ async function recordChange(write, change, id) {
     targetId: change.stageId ?? project._id,
     details: { change: kind, edit, stageName, days, reason, handoverWeek },
   });
-  return insert(StageChange, { ...change, _id: id, projectId: project._id, authorId: userId, at: now });
+  return insert(StageChange, {
+    ...change,
+    _id: id,
+    projectId: project._id,
+    authorId: userId,
+    at: now,
+  });
 }
 
 /** Applies one of the domain's schedule edits, and stores it with its history and notices. */

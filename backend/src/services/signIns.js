@@ -28,7 +28,10 @@ function readRefreshToken(signer, token) {
 }
 
 export async function startSignIn(call, userId) {
-  return tokensOf(call, await insert(SignIn, { userId, generation: 0, ...freshlyRotated(call.now) }));
+  return tokensOf(
+    call,
+    await insert(SignIn, { userId, generation: 0, ...freshlyRotated(call.now) }),
+  );
 }
 
 export async function refreshSignIn(call, token) {

@@ -136,8 +136,6 @@ const edits = {
   },
 };
 
-
-
 /**
  * Applies the named edit to a plan (`{ currentPhase, phases, hasActiveClient }`), or throws a
  * Refusal. Returns the described schedule, and the history entry or null.

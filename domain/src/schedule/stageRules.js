@@ -47,7 +47,8 @@ export function whyNotHandOver(schedule) {
 }
 
 export function durationNeedsReason(stage, schedule, today) {
-  const isUnderWay = stage.id === schedule.currentStageId && latestPhase(schedule).startDate <= today;
+  const isUnderWay =
+    stage.id === schedule.currentStageId && latestPhase(schedule).startDate <= today;
   return schedule.hasActiveClient && (isUnderWay || stage.startDate <= today);
 }
 

@@ -40,7 +40,12 @@ export const stageMoveSchema = z.strictObject({ afterId });
 export const stageDeletionSchema = z.strictObject({ reason: optionalReason });
 
 const changeOf = (kind, fields) =>
-  z.strictObject({ id: id.optional(), kind: z.literal(kind), days: z.null().optional(), ...fields });
+  z.strictObject({
+    id: id.optional(),
+    kind: z.literal(kind),
+    days: z.null().optional(),
+    ...fields,
+  });
 
 export const stageChangeSchema = z.discriminatedUnion('kind', [
   changeOf('shift', { days: shiftDays, reason }),

@@ -1,0 +1,242 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { Notification } from '../src/models/Notification.js';
+import { saveHolidays } from '../src/services/holidays.js';
+import { assertRefused, worldForFile } from './support/suite.js';
+
+const world = worldForFile();
+
+/** Design starts on Monday 11 January: A takes 11–15 January and B 18–20 January. */
+async function baseCase(fields) {
+  const { owner, project } = await world.ownerWithProject(fields);
+  const path = `/projects/${project.id}`;
+  const add = (name, durationDays) => owner.post(`${path}/stages`, { name, durationDays });
+  const schedule = () => owner.get(`${path}/schedule`);
+  const stages = async () => (await schedule()).phases.flatMap((phase) => phase.stages);
+  return {
+    owner,
+    project,
+    path,
+    add,
+    a: await add('A', 5),
+    b: await add('B', 3),
+    schedule,
+    stages,
+    dates: async () => (await stages()).map(({ startDate, endDate }) => `${startDate} ${endDate}`),
+    change: (stage, body, headers) => owner.try.post(`/stages/${stage.id}/changes`, body, headers),
+    act: (stage, action, body) => owner.try.post(`/stages/${stage.id}/${action}`, body),
+    edit: (stage, body, headers) => owner.try.patch(`/stages/${stage.id}`, body, headers),
+  };
+}
+
+const shift = (days) => ({ kind: 'shift', days, reason: 'Задержка плитки' });
+const PAUSE = { kind: 'pause', reason: 'Ждём перепланировку' };
+const kindsFor = async ({ id }) =>
+  (await Notification.find({ userId: id }).sort('order')).map(({ kind }) => kind);
+
+test('stages follow each other in working days', async () => {
+  const { owner, dates, stages } = await baseCase();
+  assert.deepEqual(await dates(), ['2027-01-11 2027-01-15', '2027-01-18 2027-01-20']);
+  assert.deepEqual(
+    (await stages()).map(({ state }) => state),
+    ['active', 'planned'],
+  );
+  const [listed] = (await owner.get('/projects')).projects;
+  assert.deepEqual(
+    [listed.role, listed.currentPhase, listed.currentStage, listed.handoverWeek],
+    ['owner', 'design', 'A', '2027-01-18'],
+  );
+});
+
+test('days off come from the Holiday table, and an unpublished year is provisional', async () => {
+  assert.equal((await baseCase({ designStartDate: '2026-12-28' })).a.endDate, '2027-01-12');
+  const later = await baseCase({ designStartDate: '2031-01-01' });
+  assert.deepEqual([later.a.startDate, later.a.provisional], ['2031-01-09', true]);
+  await saveHolidays({ 2031: ['2031-01-01'] });
+  const [a] = await later.stages();
+  assert.deepEqual([a.startDate, a.provisional], ['2031-01-02', false]);
+});
+
+test("no route takes a stage's date", async () => {
+  const { owner, path, a, edit } = await baseCase();
+  await assertRefused(edit(a, { endDate: '2027-02-01' }), 422, 'unknown_field', 'endDate');
+  const stage = { name: 'C', durationDays: 1, startDate: '2027-02-01' };
+  await assertRefused(owner.try.post(`${path}/stages`, stage), 422, 'unknown_field');
+});
+
+test('a shift moves what follows, is recorded, and is told to the client even within a week', async () => {
+  const base = await baseCase();
+  const client = await world.member(base, 'client');
+  const { body } = await base.change(base.a, shift(2));
+  assert.equal(body.newEndDate, '2027-01-19');
+  assert.deepEqual(await base.dates(), ['2027-01-11 2027-01-19', '2027-01-20 2027-01-22']);
+  const { changes, slipDays } = await client.get(`${base.path}/schedule`);
+  assert.deepEqual(
+    [changes[0].reason, changes[0].authorName, slipDays],
+    ['Задержка плитки', 'Анна', 2],
+  );
+  assert.deepEqual(await kindsFor(client), ['stage_shift']);
+});
+
+test('a shift stays in range and leaves a stage one day', async () => {
+  const { a, change, dates, edit } = await baseCase();
+  await assertRefused(change(a, shift(0)), 422, 'zero_shift', 'days');
+  await assertRefused(change(a, shift(91)), 422, 'out_of_range', 'days');
+  await assertRefused(change(a, shift(-31)), 422, 'out_of_range', 'days');
+  await assertRefused(change(a, shift(-5)), 422, 'stage_too_short', 'days');
+  assert.equal((await change(a, shift('−4'))).status, 201);
+  assert.equal((await dates())[0], '2027-01-11 2027-01-11');
+  await assertRefused(edit(a, { durationDays: 4 }), 422, 'stage_too_short', 'durationDays');
+});
+
+test('a shift and a pause need a reason', async () => {
+  const { a, change } = await baseCase();
+  for (const reason of [undefined, '', '  \u00a0 ']) {
+    await assertRefused(change(a, { ...PAUSE, reason }), 422, 'reason_required', 'reason');
+    await assertRefused(change(a, { ...shift(1), reason }), 422, 'reason_required', 'reason');
+  }
+  await assertRefused(change(a, { ...PAUSE, reason: 'ok' }), 422, 'reason_length');
+});
+
+test('a pause holds the dates until resume adds the working days it took', async () => {
+  const base = await baseCase();
+  const { a, b, change, act, dates } = base;
+  const client = await world.member(base, 'client');
+  world.setTime('2027-01-13T12:00:00+03:00');
+  await change(a, PAUSE);
+  await assertRefused(change(b, PAUSE), 422, 'already_paused');
+  await assertRefused(act(a, 'complete'), 422, 'stage_paused');
+
+  world.setTime('2027-01-18T00:30:00+03:00');
+  const paused = await base.schedule();
+  assert.deepEqual([paused.pauseReason, paused.handoverProvisional], [PAUSE.reason, true]);
+  assert.deepEqual(await dates(), ['2027-01-11 2027-01-15', '2027-01-18 2027-01-20']);
+
+  assert.equal((await change(a, { kind: 'resume' })).body.days, 3);
+  assert.deepEqual(await dates(), ['2027-01-11 2027-01-20', '2027-01-21 2027-01-25']);
+  assert.deepEqual(await kindsFor(client), ['stage_pause', 'stage_shift']);
+  await assertRefused(change(a, { kind: 'resume' }), 422, 'not_paused');
+});
+
+test('a pause and a resume that were sent late count from the days they were tapped', async () => {
+  const { a, change } = await baseCase();
+  world.setTime('2027-01-25T12:00:00+03:00');
+  await change(a, PAUSE, { 'Edited-At': '2027-01-13T09:00:00Z' });
+  const resumed = await change(a, { kind: 'resume' }, { 'Edited-At': '2027-01-18T09:00:00Z' });
+  assert.equal(resumed.body.days, 3);
+  await change(a, PAUSE);
+  assert.equal((await change(a, { kind: 'resume' })).body.days, 0);
+});
+
+test('stages are completed in order, with no date moving, and the latest can be reopened', async () => {
+  const { a, b, act, change, dates, schedule, stages } = await baseCase();
+  const before = await dates();
+  await assertRefused(act(b, 'complete'), 422, 'complete_in_order');
+  world.setTime('2027-01-16T12:00:00+03:00');
+  assert.deepEqual(
+    (await stages()).map((stage) => stage.behindSchedule),
+    [true, false],
+  );
+  await act(a, 'complete');
+  await act(b, 'complete');
+  assert.deepEqual(await dates(), before);
+  await assertRefused(change(a, shift(1)), 422, 'stage_done');
+  await assertRefused(act(a, 'reopen'), 422, 'reopen_latest');
+  await act(b, 'reopen');
+  assert.equal((await schedule()).currentStage, 'B');
+});
+
+test('the first stage is planned until its phase starts', async () => {
+  const { a, stages } = await baseCase({ designStartDate: '2027-01-12' });
+  assert.equal(a.state, 'planned');
+  world.setTime('2027-01-12T00:01:00+03:00');
+  assert.equal((await stages())[0].state, 'active');
+});
+
+test('with a client, nothing moves the handover week silently', async () => {
+  const base = await baseCase();
+  const { owner, path, a, b, add, edit, schedule } = base;
+  await edit(a, { durationDays: 4 });
+  assert.deepEqual((await schedule()).changes, []);
+
+  const client = await world.member(base, 'client');
+  await assertRefused(edit(a, { durationDays: 5 }), 422, 'reason_required', 'reason');
+  const start = { designStartDate: '2027-01-12' };
+  await assertRefused(owner.try.patch(path, start), 422, 'reason_required', 'reason');
+
+  await edit(a, { durationDays: 5, reason: 'Добавили балкон' });
+  await edit(b, { name: 'Концепция', durationDays: 4 });
+  await edit(b, { durationDays: 8 });
+  await owner.delete(`/stages/${(await add('C', 10)).id}`);
+  await owner.patch(path, { ...start, reason: 'Не было доступа' });
+
+  const { changes } = await schedule();
+  assert.deepEqual(changes.map(({ edit: { what }, days }) => [what, days]).reverse(), [
+    ['duration', 1],
+    ['duration', 4],
+    ['added', 10],
+    ['deleted', -10],
+    ['start', null],
+  ]);
+  assert.equal((await kindsFor(client)).length, 5);
+});
+
+test('only planned stages with no history are reordered or deleted', async () => {
+  const { owner, a, b, add, act, change, stages } = await baseCase();
+  const c = await add('C', 2);
+  await assertRefused(act(c, 'move', { afterId: null }), 422, 'before_started_stage');
+  await act(c, 'move', { afterId: a.id });
+  assert.deepEqual(
+    (await stages()).map(({ name }) => name),
+    ['A', 'C', 'B'],
+  );
+
+  await change(b, shift(1));
+  await assertRefused(owner.try.delete(`/stages/${a.id}`), 422, 'stage_has_history');
+  await assertRefused(act(b, 'move', { afterId: a.id }), 422, 'stage_has_history');
+  const foreign = (await baseCase()).a;
+  await assertRefused(act(c, 'move', { afterId: foreign.id }), 422, 'other_project');
+});
+
+test("another project's stage id cannot be taken", async () => {
+  const [mine, theirs] = [await baseCase(), await baseCase()];
+  const stage = { id: theirs.a.id, name: 'C', durationDays: 1 };
+  await assertRefused(mine.owner.try.post(`${mine.path}/stages`, stage), 409, 'id_taken');
+});
+
+test('a project goes from design through renovation to the keys, and one step back', async () => {
+  const { owner, path, a, b, add, act, schedule } = await baseCase();
+  const renovate = () => owner.try.post(`${path}/renovation`, { startDate: '2027-02-01' });
+  const handover = async () => {
+    const { currentPhase, handoverPhase, handoverWeek } = await schedule();
+    return [currentPhase, handoverPhase, handoverWeek];
+  };
+  await assertRefused(renovate(), 422, 'design_unfinished');
+  await act(a, 'complete');
+  await act(b, 'complete');
+  await renovate();
+  await assertRefused(renovate(), 422, 'already_renovation');
+  assert.deepEqual(await handover(), ['renovation', 'design', '2027-01-18']);
+
+  const demolition = await add('Демонтаж', 6);
+  await assertRefused(owner.try.post(`${path}/handover`), 422, 'renovation_unfinished');
+  await act(demolition, 'complete');
+  await owner.post(`${path}/handover`);
+  assert.deepEqual(await handover(), ['handed_over', 'renovation', '2027-02-08']);
+  await owner.delete(`${path}/handover`);
+  assert.equal((await owner.get(path)).currentPhase, 'renovation');
+});
+
+test('a renovation alone needs no design stages', async () => {
+  const { owner, project } = await world.ownerWithProject();
+  const phase = await owner.post(`/projects/${project.id}/renovation`, { startDate: '2027-01-11' });
+  assert.deepEqual([phase.kind, phase.status], ['renovation', 'active']);
+});
+
+test('an older rename loses to a newer one, and its author is told', async () => {
+  const { b, edit } = await baseCase();
+  await edit(b, { name: 'Новое' });
+  const old = { 'Edited-At': '2027-01-10T09:00:00Z' };
+  const { body } = await edit(b, { name: 'Старое', durationDays: 4 }, old);
+  assert.deepEqual([body.name, body.durationDays, body.superseded], ['Новое', 4, ['name']]);
+});

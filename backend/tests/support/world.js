@@ -1,0 +1,102 @@
+// The real server on a throwaway database, with its clock and its SMS texts in the test's hands.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { rightsAt } from '@turnkey/domain/rights';
+import supertest from 'supertest';
+import { clock } from '../../src/config/clock.js';
+import { readSettings } from '../../src/config/settings.js';
+import { Project } from '../../src/models/Project.js';
+import { startServer } from '../../src/server.js';
+import { findOrCreateUser } from '../../src/services/users.js';
+
+/** A Monday morning in Moscow, in the first working week of 2027. */
+export const MONDAY = '2027-01-11T10:00:00+03:00';
+
+const METHODS = ['get', 'post', 'patch', 'put', 'delete'];
+
+/**
+ * `caller.post(path, body, headers)` gives the reply's body and fails the test on a refusal;
+ * `caller.try.post(…)` gives the whole response, whatever it is.
+ */
+function createCaller(url, tokenOf) {
+  const send = (method) => (path, body, headers) => {
+    const token = tokenOf();
+    return supertest(url)
+      [method](`/api${path}`)
+      .set({ ...(token && { Authorization: `Bearer ${token}` }), ...headers })
+      .send(body);
+  };
+  const succeed =
+    (method) =>
+    async (path, ...rest) => {
+      const response = await send(method)(path, ...rest);
+      assert.ok(response.ok, `${method} ${path}: ${response.status} ${response.text}`);
+      return response.body;
+    };
+  const forEachMethod = (build) => Object.fromEntries(METHODS.map((each) => [each, build(each)]));
+  return { ...forEachMethod(succeed), try: forEachMethod(send) };
+}
+
+export async function startWorld({ env, logger } = {}) {
+  /** Sets the server's clock, which then keeps running. */
+  function setTime(instant) {
+    const offset = new Date(instant).getTime() - Date.now();
+    clock.now = () => Date.now() + offset;
+  }
+  setTime(MONDAY);
+
+  const texts = [];
+  const sms = { send: async (phone, text) => void texts.push({ phone, text }) };
+  const settings = { PORT: '0', DATA_DIR: ':memory:', WRITES_PER_MINUTE: '1000000', ...env };
+  const server = await startServer(readSettings(settings), { sms, logger });
+
+  let phoneCount = 0;
+  const newPhone = () => `+7916${String((phoneCount += 1)).padStart(7, '0')}`;
+
+  /** Someone who is signed in, and stays so wherever the clock goes. */
+  async function person(name = 'Анна') {
+    const { _id: id, phone } = await findOrCreateUser(newPhone(), clock.now());
+    const token = () => server.services.signer.signAccess(id, clock.now());
+    const caller = createCaller(server.url, token);
+    await caller.patch('/me', { name, studioName: 'Студия' });
+    return { id, phone, name, token, ...caller };
+  }
+
+  /** A new owner and their project, whose design starts on MONDAY unless `fields` say otherwise. */
+  async function ownerWithProject(fields) {
+    const owner = await person();
+    const details = { name: 'Квартира', designStartDate: '2027-01-11', ...fields };
+    return { owner, project: await owner.post('/projects', details) };
+  }
+
+  /** A new person who is an active member of the project. */
+  async function member({ project }, role, rights, name = 'Борис') {
+    const joined = await person(name);
+    const membership = { id: randomUUID(), userId: joined.id, phone: joined.phone, name, role };
+    await Project.updateOne(
+      { _id: project.id },
+      {
+        $push: {
+          members: { ...membership, status: 'active', rights: { ...rightsAt('none'), ...rights } },
+        },
+      },
+    );
+    return { ...joined, membershipId: membership.id };
+  }
+
+  return {
+    ...server,
+    now: () => clock.now(),
+    setTime,
+    advance: (ms) => setTime(clock.now() + ms),
+    sms,
+    texts,
+    lastCode: (phone) => texts.findLast((text) => text.phone === phone).text.match(/\d{6}/)[0],
+    newPhone,
+    anonymous: createCaller(server.url, () => null),
+    withToken: (token) => createCaller(server.url, () => token),
+    person,
+    ownerWithProject,
+    member,
+  };
+}

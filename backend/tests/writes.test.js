@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { StartupError } from '../src/config/startupError.js';
+import { migrate } from '../src/database/migrate.js';
+import { Holiday } from '../src/models/Holiday.js';
+import { Notification } from '../src/models/Notification.js';
+import { assertRefused, worldForFile } from './support/suite.js';
+
+const WRITES_PER_MINUTE = 60;
+const world = worldForFile({ env: { WRITES_PER_MINUTE: String(WRITES_PER_MINUTE) } });
+
+const newKey = () => ({ 'Idempotency-Key': randomUUID() });
+
+test('a shift that is repeated, even at the same moment, is made and told once', async () => {
+  const studio = await world.ownerWithProject();
+  const { owner, project } = studio;
+  const stage = await owner.post(`/projects/${project.id}/stages`, { name: 'A', durationDays: 5 });
+  const client = await world.member(studio, 'client');
+  const key = newKey();
+  const send = () =>
+    owner.post(`/stages/${stage.id}/changes`, { kind: 'shift', days: 2, reason: 'Плитка' }, key);
+
+  const [first, ...repeats] = [...(await Promise.all([send(), send(), send()])), await send()];
+  assert.deepEqual(repeats, [first, first, first]);
+  assert.equal((await owner.get(`/projects/${project.id}/schedule`)).slipDays, 2);
+  assert.equal(await Notification.countDocuments({ userId: client.id }), 1);
+});
+
+test('a repeated delete gets its first answer', async () => {
+  const { owner, project } = await world.ownerWithProject();
+  const { id } = await owner.post(`/projects/${project.id}/cards`, { title: 'a' });
+  const key = newKey();
+  await owner.delete(`/cards/${id}`, undefined, key);
+  assert.deepEqual(await owner.delete(`/cards/${id}`, undefined, key), { id });
+  await assertRefused(owner.try.delete(`/cards/${id}`), 404, 'not_found');
+});
+
+test('a key belongs to one user and one request', async () => {
+  const [anna, boris] = [await world.person(), await world.person()];
+  const key = newKey();
+  const details = { name: 'Дом', designStartDate: '2027-01-11' };
+  const hers = await anna.post('/projects', details, key);
+  assert.notEqual((await boris.post('/projects', details, key)).id, hers.id);
+  await assertRefused(
+    anna.try.post('/projects', { ...details, name: 'Дача' }, key),
+    422,
+    'key_reused',
+  );
+  await assertRefused(boris.try.post('/projects', { ...details, id: hers.id }), 409, 'id_taken');
+});
+
+test('of writes that share a transaction, a refused one takes no other with it', async () => {
+  const { owner, project } = await world.ownerWithProject();
+  const path = `/projects/${project.id}/cards`;
+  const titles = Array.from({ length: 30 }, (_, index) => (index % 7 === 3 ? '' : `card ${index}`));
+  const replies = await Promise.all(
+    titles.map((title) => owner.try.post(path, { title }, newKey())),
+  );
+
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    titles.map((title) => (title ? 201 : 422)),
+  );
+  const { cards, revision } = await owner.get(path);
+  assert.deepEqual(cards.map(({ title }) => title).sort(), titles.filter(Boolean).sort());
+  const revisions = replies.filter(({ ok }) => ok).map(({ headers }) => Number(headers.revision));
+  assert.equal(new Set(revisions).size, cards.length);
+  assert.equal(Math.max(...revisions), revision);
+});
+
+test('past the write limit a user is told when to come back, and can still read', async () => {
+  const user = await world.person();
+  for (let made = 1; made < WRITES_PER_MINUTE; made += 1) await user.patch('/me', {});
+  const refused = await user.try.patch('/me', {});
+  await assertRefused(refused, 429, 'too_many_writes');
+  assert.ok(Number(refused.headers['retry-after']) >= 1);
+  assert.equal((await user.get('/me')).id, user.id);
+});
+
+test('a migration runs once, and a database from a newer release is refused', async () => {
+  const done = { up: () => assert.fail('ran again') };
+  const next = { up: () => Holiday.create({ _id: 1999, dates: [] }) };
+  await Promise.all([migrate([done, next]), migrate([done, next])]);
+  assert.equal(await Holiday.countDocuments({ _id: 1999 }), 1);
+  await assert.rejects(migrate([done]), StartupError);
+});
