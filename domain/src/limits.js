@@ -5,6 +5,7 @@ export const LIMITS = {
   cards: 10_000,
   budgetSections: 200,
   budgetItems: 10_000,
+  expensesPerItem: 500,
   staff: 50,
   clients: 3,
 
@@ -18,6 +19,7 @@ export const LIMITS = {
   addressLength: 300,
   itemNameLength: 500,
   unitLength: 40,
+  noteLength: 500,
   reasonMinLength: 3,
   reasonLength: 500,
   commentLength: 4000,

@@ -1,1 +1,33 @@
-export default { ru: {}, en: {} };
+export default {
+  ru: {
+    too_many_budget_sections: 'В бюджете может быть не больше {{limit}} разделов',
+    too_many_budget_items: 'В бюджете может быть не больше {{limit}} позиций',
+    too_many_expenses: 'У позиции может быть не больше {{limit}} расходов',
+    line_total_too_large: 'Сумма позиции не может быть больше {{limitRu}}',
+    expense_zero: 'Введите сумму, отличную от нуля',
+    refund_over_spent: 'Возврат не может быть больше, чем потрачено по позиции',
+    expense_has_refund: 'Без этого расхода возвраты превысят потраченное. Сначала удалите возврат',
+    import_already_undone: 'Этот импорт уже отменён',
+    import_adds_nothing: 'Добавлять нечего: позиций нет, а такие разделы уже есть',
+    estimate_already_in_budget:
+      'Позиций, которые уже есть в бюджете: {{lines}}, на {{total}}. Импорт добавит их ещё раз',
+    budget_default_section: 'Без раздела',
+    budget_file_name: 'Смета — {{project}}',
+  },
+  en: {
+    too_many_budget_sections: 'A budget can have at most {{limit}} sections',
+    too_many_budget_items: 'A budget can have at most {{limit}} lines',
+    too_many_expenses: 'A line can have at most {{limit}} expenses',
+    line_total_too_large: 'A line total cannot be over {{limitEn}}',
+    expense_zero: 'Enter an amount other than zero',
+    refund_over_spent: 'A refund cannot be more than was spent on the line',
+    expense_has_refund:
+      'Without this expense, refunds would exceed what was spent. Remove the refund first',
+    import_already_undone: 'This import was already undone',
+    import_adds_nothing: 'Nothing to add: there are no lines, and these sections already exist',
+    estimate_already_in_budget:
+      'Lines that the budget already has: {{lines}}, worth {{total}}. Importing adds them again',
+    budget_default_section: 'General',
+    budget_file_name: 'Estimate — {{project}}',
+  },
+};

@@ -1,0 +1,143 @@
+// What each queued write does to the budget as the server sent it, so that the device shows an
+// unsent edit at once. An edit is `{targetId, body, date, author}`: the id in the write's path, its
+// body as the schema returns it, the day it was made, and `{id, name}` of who made it.
+//
+// Untouched sections and lines keep their identity. A budget that already holds the edit, as after
+// a refetch that overtook the reply, is returned as it is.
+import { notFound } from '../errors.js';
+import { placeAfter } from '../order.js';
+import { describeBudget, describeItem, describeSection, exchangeFigures } from './figures.js';
+import { countItems, findItem, findSection, idBefore } from './lookup.js';
+import * as rules from './rules.js';
+
+function found(record) {
+  if (!record) throw notFound();
+  return record;
+}
+
+const replace = (list, before, after) => list.map((each) => (each === before ? after : each));
+const without = (list, entry) => list.filter((each) => each !== entry);
+const withSections = (budget, sections) => ({ ...budget, ...describeBudget(sections) });
+
+/** The budget in which `section` has `items`, the line `before` having become `after`. */
+function withItems(budget, section, items, { before, after }) {
+  const changed = { ...section, ...exchangeFigures(section, before, after), items };
+  return withSections(budget, replace(budget.sections, section, changed));
+}
+
+function insertItem(budget, section, item, afterId) {
+  return withItems(budget, section, placeAfter(section.items, item, afterId), { after: item });
+}
+
+function replaceItem(budget, { section, item }, line) {
+  const after = describeItem(line);
+  return withItems(budget, section, replace(section.items, item, after), { before: item, after });
+}
+
+/** `list` with `entry` moved, or the same list if it is there already. */
+function reorder(list, entry, afterId) {
+  if (afterId === entry.id) return list;
+  const moved = placeAfter(list, entry, afterId);
+  return idBefore(moved, entry) === idBefore(list, entry) ? list : moved;
+}
+
+const expenseOf = ({ date, author }, fields) => ({
+  id: fields.id,
+  amount: fields.amount,
+  date: fields.date ?? date,
+  note: fields.note ?? '',
+  authorId: author.id,
+  authorName: author.name,
+});
+
+const differenceOf = (edit) => (amount) => expenseOf(edit, { id: edit.body.expenseId, amount });
+
+export function addSection(budget, { body }) {
+  const record = describeSection(body, []);
+  return restoreSection(budget, { targetId: body.id }, { record, afterId: body.afterId });
+}
+
+export function editSection(budget, { targetId, body }) {
+  const section = found(findSection(budget, targetId));
+  const { name = section.name } = body;
+  if (name === section.name) return budget;
+  return { ...budget, sections: replace(budget.sections, section, { ...section, name }) };
+}
+
+export function moveSection(budget, { targetId, body }) {
+  const sections = reorder(budget.sections, found(findSection(budget, targetId)), body.afterId);
+  return sections === budget.sections ? budget : { ...budget, sections };
+}
+
+export function deleteSection(budget, { targetId }) {
+  const section = findSection(budget, targetId);
+  return section ? withSections(budget, without(budget.sections, section)) : budget;
+}
+
+/** `deleted` is what `keepForRestore` gave before the delete. */
+export function restoreSection(budget, { targetId }, deleted) {
+  if (findSection(budget, targetId)) return budget;
+  const { record, afterId } = found(deleted);
+  rules.requireSectionRoom(budget.sections.length);
+  rules.requireItemRoom(countItems(budget), record.items.length);
+  return withSections(budget, placeAfter(budget.sections, record, afterId));
+}
+
+/** `targetId` is the section. */
+export function addItem(budget, edit) {
+  const { targetId, body } = edit;
+  if (findItem(budget, body.id)) return budget;
+  const section = found(findSection(budget, targetId));
+  const item = describeItem({ ...rules.newLine(body, differenceOf(edit)), id: body.id });
+  rules.requireItemRoom(countItems(budget));
+  return insertItem(budget, section, item, body.afterId);
+}
+
+export function editItem(budget, edit) {
+  const place = found(findItem(budget, edit.targetId));
+  const { item } = place;
+  const line = rules.withFields(item, edit.body, differenceOf(edit));
+  const isSame = line.expenses === item.expenses && rules.lineChanges(item, line).length === 0;
+  return isSame ? budget : replaceItem(budget, place, line);
+}
+
+export function moveItem(budget, edit) {
+  const { section, item } = found(findItem(budget, edit.targetId));
+  const { sectionId = section.id, afterId } = edit.body;
+  if (sectionId !== section.id) {
+    const destination = found(findSection(budget, sectionId));
+    return insertItem(deleteItem(budget, edit), destination, item, afterId);
+  }
+  const items = reorder(section.items, item, afterId);
+  return items === section.items ? budget : withItems(budget, section, items, {});
+}
+
+export function deleteItem(budget, { targetId }) {
+  const { section, item } = findItem(budget, targetId) ?? {};
+  return item ? withItems(budget, section, without(section.items, item), { before: item }) : budget;
+}
+
+/** `deleted` is what `keepForRestore` gave before the delete. */
+export function restoreItem(budget, { targetId }, deleted) {
+  if (findItem(budget, targetId)) return budget;
+  const { record, sectionId, afterId } = found(deleted);
+  const section = found(findSection(budget, sectionId));
+  rules.requireItemRoom(countItems(budget));
+  return insertItem(budget, section, record, afterId);
+}
+
+const holdsExpense = ({ item }, expenseId) => item.expenses.some(({ id }) => id === expenseId);
+
+/** `targetId` is the line. */
+export function addExpense(budget, edit) {
+  const place = found(findItem(budget, edit.targetId));
+  if (holdsExpense(place, edit.body.id)) return budget;
+  return replaceItem(budget, place, rules.withExpense(place.item, expenseOf(edit, edit.body)));
+}
+
+/** The path of this write has two ids, so its edit has `expenseId` beside the line's `targetId`. */
+export function deleteExpense(budget, { targetId, expenseId }) {
+  const place = found(findItem(budget, targetId));
+  if (!holdsExpense(place, expenseId)) return budget;
+  return replaceItem(budget, place, rules.withoutExpense(place.item, expenseId));
+}

@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import { ZERO } from '../budget/figures.js';
+import {
+  isLineTooLarge,
+  LINE_LIMIT,
+  requireItemRoom,
+  requireSectionRoom,
+} from '../budget/rules.js';
+import { Refusal } from '../errors.js';
+import { LIMITS } from '../limits.js';
+import { readMoney, readQuantity } from '../numbers.js';
+import {
+  afterId,
+  date,
+  id,
+  name,
+  optionalText,
+  perLanguage,
+  readField,
+  refusedAs,
+  requiredText,
+} from './fields.js';
+
+export const newSectionSchema = z.strictObject({ id: id.optional(), name, afterId });
+export const sectionEditSchema = z.strictObject({ name: name.optional() });
+export const sectionMoveSchema = z.strictObject({ afterId });
+
+const money = (language) => readField((value) => readMoney(value, language));
+
+const lineFields = (language) => ({
+  name: requiredText(LIMITS.itemNameLength),
+  qty: readField((value) => readQuantity(value, language)),
+  unit: optionalText(LIMITS.unitLength).optional(),
+  unitPrice: money(language),
+});
+
+const itemFields = (language) =>
+  z.strictObject({
+    ...lineFields(language),
+    spent: money(language).optional(),
+    // For the expense that a typed `spent` records.
+    expenseId: id.optional(),
+  });
+
+const withinLineLimit = (schema) =>
+  schema.refine((line) => !isLineTooLarge(line), {
+    ...refusedAs('line_total_too_large', LINE_LIMIT),
+    path: ['unitPrice'],
+    when: ({ issues }) => issues.length === 0,
+  });
+
+export const newItemSchema = perLanguage((language) =>
+  withinLineLimit(itemFields(language).extend({ id: id.optional(), afterId })),
+);
+export const itemEditSchema = perLanguage((language) => itemFields(language).partial());
+export const itemMoveSchema = z.strictObject({ sectionId: id.optional(), afterId });
+
+export const newExpenseSchema = perLanguage((language) =>
+  z.strictObject({
+    id: id.optional(),
+    amount: readField((value) => {
+      const amount = readMoney(value, language, { signed: true });
+      if (amount === ZERO) throw new Refusal('expense_zero');
+      return amount;
+    }),
+    date: date.optional(),
+    note: optionalText(LIMITS.noteLength).optional(),
+  }),
+);
+
+// Counted before any line is read, so that an oversized list is refused at once.
+const withinCounts = readField((sections) => {
+  if (!Array.isArray(sections)) return sections;
+  requireSectionRoom(0, sections.length);
+  const lines = sections.filter((section) => Array.isArray(section?.items));
+  requireItemRoom(
+    0,
+    lines.reduce((count, { items }) => count + items.length, 0),
+  );
+  return sections;
+});
+
+/** Takes a preview's sections as they came: their totals and marks are dropped, never trusted. */
+export const importSchema = perLanguage((language) => {
+  const items = z.array(withinLineLimit(z.object(lineFields(language))));
+  return z.object({
+    id: id.optional(),
+    fileName: optionalText(LIMITS.itemNameLength).optional(),
+    sections: withinCounts.pipe(z.array(z.object({ name, items })).min(1)),
+  });
+});
