@@ -47,7 +47,10 @@ export function createApi(routes, services) {
 
   const router = Router();
   // Tokens travel in a header and never in a cookie, so any origin may call.
-  router.use(cors({ exposedHeaders: ['Server-Time', 'Revision', 'Retry-After'] }), stampReply);
+  router.use(
+    cors({ exposedHeaders: ['Server-Time', 'Revision', 'Retry-After', 'Content-Disposition'] }),
+    stampReply,
+  );
   for (const route of routes) {
     const steps = [];
     if (!route.public) steps.push(requireToken);

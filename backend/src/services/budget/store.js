@@ -1,0 +1,69 @@
+import { requireItemRoom } from '@turnkey/domain/budget/rules';
+import { notFound, Refusal } from '@turnkey/domain/errors';
+import mongoose from 'mongoose';
+import { Budget } from '../../models/Budget.js';
+import { BudgetItem } from '../../models/BudgetItem.js';
+import { BudgetSection } from '../../models/BudgetSection.js';
+import { positionAfter } from '../ordering.js';
+
+const LINE = { sectionId: 1, name: 1, qty: 1, unit: 1, unitPrice: 1, expenses: 1 };
+
+export const loadSections = (project) =>
+  BudgetSection.find({ projectId: project._id, deleted: false }).sort({ position: 1 }).lean();
+
+/** The lines that match `filter` and are not deleted themselves, in order within each section. */
+export const loadItems = (project, filter) =>
+  BudgetItem.find({ projectId: project._id, deleted: false, ...filter }, LINE)
+    .sort({ sectionId: 1, position: 1 })
+    .batchSize(20_000)
+    .lean();
+
+/** The sections in sight, each with its `items`. For reads: it opens a transaction of its own. */
+export const loadBudget = (project) =>
+  // One snapshot, or a write between the two queries could show a total that never was.
+  mongoose.connection.transaction(
+    async () => {
+      const sections = await loadSections(project);
+      const byId = new Map(sections.map((section) => [section._id, { ...section, items: [] }]));
+      for (const item of await loadItems(project)) byId.get(item.sectionId)?.items.push(item);
+      return [...byId.values()];
+    },
+    { writeConcern: { w: 1 } },
+  );
+
+/** Deleting beats editing: to every write but a restore, a deleted record is not there. */
+export function inSight(record) {
+  if (!record || record.deleted) throw notFound();
+  return record;
+}
+
+export async function loadSection({ project }, id) {
+  const section = await BudgetSection.findById(id).lean();
+  if (section && section.projectId !== project._id) {
+    throw new Refusal('other_project', { field: 'sectionId' });
+  }
+  return inSight(section);
+}
+
+/** The line that a write is about, with its section. */
+export async function targetItem(write) {
+  const item = inSight(write.target);
+  return { item, section: await loadSection(write, item.sectionId) };
+}
+
+/** Notes that lines came into sight or, for a negative `change`, left it. Refuses past the limit. */
+export async function countItems({ project }, change) {
+  const before = await Budget.findByIdAndUpdate(
+    project._id,
+    { projectId: project._id, $inc: { itemCount: change } },
+    { upsert: true },
+  ).lean();
+  if (change > 0) requireItemRoom(before?.itemCount ?? 0, change);
+}
+
+// Deleted records stay in these lists, so nothing takes the place to which they are restored.
+export const sectionPosition = ({ project }, id, afterId) =>
+  positionAfter(BudgetSection, { projectId: project._id }, { id, afterId });
+
+export const itemPosition = ({ project }, sectionId, id, afterId) =>
+  positionAfter(BudgetItem, { projectId: project._id, sectionId }, { id, afterId });
