@@ -1,8 +1,14 @@
 import { sumFigures, ZERO } from './figures.js';
 
-/** A name as it is compared: case, ё/е and spacing make no difference. */
+/** A name as it is compared: case, ё/е, spacing and the sign in «60×120» make no difference. */
 export const foldName = (name) =>
-  name.normalize().toLowerCase().replace(/ё/g, 'е').replace(/\s+/g, ' ').trim();
+  name
+    .normalize()
+    .toLowerCase()
+    .replace(/ё/g, 'е')
+    .replace(/(\d)[×х*]/g, '$1x')
+    .replace(/\s+/g, ' ')
+    .trim();
 
 // Lines keep their identity between edits, so each name is folded once and not on every keystroke.
 const foldedNames = new WeakMap();
