@@ -5,9 +5,18 @@ const project = (platform) => ({
   displayName: platform,
   testMatch: ['<rootDir>/tests/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mocks.js'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Jest has no XMLHttpRequest that reaches the network, so axios uses Node's sockets.
+    '^axios$': require.resolve('axios'),
+  },
   transformIgnorePatterns,
 });
 
 // The first test of a file pays for compiling React Native, which is slow on a cold cache.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  globalSetup: '<rootDir>/tests/support/startServer.js',
+  globalTeardown: '<rootDir>/tests/support/stopServer.js',
+};

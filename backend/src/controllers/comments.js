@@ -13,6 +13,7 @@ const presentComment = (project, { _id, cardId, authorId, text, forClient, at })
 
 export const list = async (call) => ({
   comments: (await loadComments(call)).map((comment) => presentComment(call.project, comment)),
+  cardId: call.target._id,
   revision: call.project.revisions.board,
 });
 

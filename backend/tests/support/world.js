@@ -7,6 +7,7 @@ import { clock } from '../../src/config/clock.js';
 import { readSettings } from '../../src/config/settings.js';
 import { Project } from '../../src/models/Project.js';
 import { startServer } from '../../src/server.js';
+import { startSignIn } from '../../src/services/signIns.js';
 import { findOrCreateUser } from '../../src/services/users.js';
 
 /** A Monday morning in Moscow, in the first working week of 2027. */
@@ -58,8 +59,13 @@ export async function startWorld({ env, logger } = {}) {
     const { _id: id, phone } = await findOrCreateUser(newPhone(), clock.now());
     const token = () => server.services.signer.signAccess(id, clock.now());
     const caller = createCaller(server.url, token);
-    await caller.patch('/me', { name, studioName: 'Студия' });
-    return { id, phone, name, token, ...caller };
+    const user = await caller.patch('/me', { name, studioName: 'Студия' });
+    /** What a device holds after signing in as this person. */
+    const newSession = async () => ({
+      ...(await startSignIn({ ...server.services, now: clock.now() }, id)),
+      user,
+    });
+    return { id, phone, name, token, newSession, ...caller };
   }
 
   /** A new owner and their project, whose design starts on MONDAY unless `fields` say otherwise. */

@@ -2,21 +2,25 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/theme';
+import { confirmDiscard } from './Confirm';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** Goes back, or to `fallback` when a link opened the screen and there is no history. */
+export const goBack = (fallback) => (router.canGoBack() ? router.back() : router.replace(fallback));
+
 /**
- * `back` shows the back button, and is where it leads when a link opened the screen and there
- * is no history. `action` is the props of an IconButton.
+ * `back` shows the back button, and is `goBack`'s fallback. While `dirty`, it asks first.
+ * `action` is the props of an IconButton.
  */
-export function Header({ title, subtitle, back, action }) {
+export function Header({ title, subtitle, back, dirty, action }) {
   const { t } = useTranslation();
-  const goBack = () => (router.canGoBack() ? router.back() : router.replace(back));
+  const leave = async () => (!dirty || (await confirmDiscard())) && goBack(back);
 
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {back && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
+        {back && <IconButton icon="arrow-back" label={t('common.back')} onPress={leave} />}
       </View>
       <View style={styles.titles}>
         <Text role="heading" variant="heading" numberOfLines={2} style={styles.centred}>

@@ -6,6 +6,7 @@ import { initReactI18next } from 'react-i18next';
 import board from './board';
 import budget from './budget';
 import common from './common';
+import notifications from './notifications';
 import profile from './profile';
 import projects from './projects';
 import schedule from './schedule';
@@ -17,6 +18,7 @@ const areas = {
   budget,
   common,
   errors: messages,
+  notifications,
   profile,
   projects,
   schedule,

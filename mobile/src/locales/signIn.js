@@ -1,1 +1,30 @@
-export default { ru: {}, en: {} };
+export default {
+  ru: {
+    tagline: 'График, задачи и бюджет проекта: от замера до ключей',
+    phone: 'Номер телефона',
+    phoneHint: 'Пришлём код в СМС',
+    getCode: 'Получить код',
+    code: 'Код из СМС',
+    codeSentTo: 'Отправили на {{phone}}',
+    enter: 'Войти',
+    resend: 'Отправить код ещё раз',
+    resendIn: 'Новый код через {{seconds}} с',
+    changePhone: 'Изменить номер',
+    introduce: 'Давайте знакомиться',
+    continue: 'Продолжить',
+  },
+  en: {
+    tagline: "A project's schedule, tasks and budget, from measurement to keys",
+    phone: 'Phone number',
+    phoneHint: 'We will text you a code',
+    getCode: 'Get a code',
+    code: 'Code from the SMS',
+    codeSentTo: 'Sent to {{phone}}',
+    enter: 'Sign in',
+    resend: 'Send the code again',
+    resendIn: 'New code in {{seconds}} s',
+    changePhone: 'Change the number',
+    introduce: 'Tell us who you are',
+    continue: 'Continue',
+  },
+};

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { Screen } from '@/components/Screen';
+import { CodeForm } from '@/components/signIn/CodeForm';
+import { NameForm } from '@/components/signIn/NameForm';
+import { PhoneForm } from '@/components/signIn/PhoneForm';
+import { Welcome } from '@/components/signIn/Welcome';
+import { useUser } from '@/context/UserContext';
+
+export default function SignInScreen() {
+  const user = useUser();
+  const [sent, setSent] = useState(null);
+  const [isEnteringCode, setEnteringCode] = useState(false);
+
+  function askForCode(phone, resendAt) {
+    setSent({ phone, resendAt });
+    setEnteringCode(true);
+  }
+
+  return (
+    <Screen scroll edges={['top', 'left', 'right', 'bottom']}>
+      <Welcome>
+        {user && <NameForm />}
+        {!user && !isEnteringCode && <PhoneForm phone={sent?.phone} onSent={askForCode} />}
+        {!user && isEnteringCode && (
+          <CodeForm {...sent} onSent={askForCode} onChangePhone={() => setEnteringCode(false)} />
+        )}
+      </Welcome>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { Tabs } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/Icon';
+import { colors, typography } from '@/theme';
+
+const BAR_HEIGHT = 58;
+
+const tabOptions = (title, icon) => ({
+  title,
+  tabBarIcon: ({ focused, color }) => (
+    <Icon name={focused ? icon : `${icon}-outline`} size={22} color={color} />
+  ),
+});
+
+export default function TabsLayout() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.link,
+        tabBarInactiveTintColor: colors.faint,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.tiny,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+      }}
+    >
+      <Tabs.Screen name="index" options={tabOptions(t('projects.title'), 'home')} />
+      <Tabs.Screen
+        name="notifications"
+        options={tabOptions(t('notifications.title'), 'notifications')}
+      />
+      <Tabs.Screen name="profile" options={tabOptions(t('profile.title'), 'person')} />
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.surface, borderTopColor: colors.line },
+});

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { PanelList } from '@/components/PanelList';
+import { ProjectPanel } from '@/components/projects/ProjectPanel';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { useUser } from '@/context/UserContext';
+import { useProjects } from '@/hooks/useProjects';
+
+export default function ProjectsScreen() {
+  const { t } = useTranslation();
+  const query = useProjects();
+  const hasStudio = Boolean(useUser()?.studioName);
+  const create = { label: t('projects.new'), onPress: () => router.push('/projects/new') };
+
+  const empty = hasStudio ? (
+    <EmptyState
+      icon="home-outline"
+      title={t('projects.firstTitle')}
+      text={t('projects.firstText')}
+      action={{ ...create, label: t('projects.create') }}
+    />
+  ) : (
+    <EmptyState
+      icon="people-outline"
+      title={t('projects.noneSharedTitle')}
+      text={t('projects.noneSharedText')}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('projects.title')}
+          action={{ ...create, icon: 'add', variant: 'primary' }}
+        />
+      }
+    >
+      <QueryState query={query}>
+        {({ projects }) => (
+          <PanelList
+            data={projects}
+            renderItem={({ item }) => <ProjectPanel project={item} />}
+            ListEmptyComponent={empty}
+            refetch={query.refetch}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/form/Field';
+import { Header } from '@/components/Header';
+import { InfoRow } from '@/components/InfoRow';
+import { Panel } from '@/components/Panel';
+import { LanguageChips } from '@/components/profile/LanguageChips';
+import { ProfileForm } from '@/components/profile/ProfileForm';
+import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/Toast';
+import { useUser } from '@/context/UserContext';
+import { signOut, useFreshProfile } from '@/hooks/useAccount';
+import { space } from '@/theme';
+import { formatPhone } from '@/utils/formatPhone';
+
+export default function ProfileScreen() {
+  const { t } = useTranslation();
+  const user = useUser();
+  useFreshProfile();
+  if (!user) return null;
+
+  return (
+    <Screen scroll header={<Header title={t('profile.title')} />}>
+      <Panel style={styles.panel}>
+        <InfoRow icon="call-outline">{formatPhone(user.phone)}</InfoRow>
+        <ProfileForm
+          key={`${user.name}/${user.studioName}`}
+          withStudio={Boolean(user.studioName)}
+          onSaved={() => showToast({ text: t('profile.saved') })}
+        />
+      </Panel>
+      <Panel>
+        <Field label={t('profile.language')}>
+          <LanguageChips />
+        </Field>
+      </Panel>
+      <Button
+        variant="secondary"
+        icon="log-out-outline"
+        title={t('profile.signOut')}
+        onPress={signOut}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.lg },
+});

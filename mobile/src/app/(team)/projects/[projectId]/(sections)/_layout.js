@@ -1,0 +1,58 @@
+import { router, Slot, useSegments } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header } from '@/components/Header';
+import { Pills } from '@/components/Pills';
+import { sectionLink, sectionsFor } from '@/components/projects/projectLinks';
+import { Screen } from '@/components/Screen';
+import { Unavailable } from '@/components/Unavailable';
+import { useProject } from '@/context/ProjectContext';
+
+/** The section in the address, which stays the same while a screen is open above it. */
+function useOpenSection() {
+  const [group, section] = useSegments().slice(-2);
+  const [open, setOpen] = useState(section);
+  if (group === '(sections)' && section !== open) setOpen(section);
+  return open;
+}
+
+export default function SectionsLayout() {
+  const { t } = useTranslation();
+  const { project, can } = useProject();
+  const open = useOpenSection();
+  const options = sectionsFor(project).map(({ name }) => ({
+    value: name,
+    label: t(`projects.section.${name}`),
+  }));
+  if (!options.some(({ value }) => value === open)) return <Unavailable />;
+
+  const settings = {
+    icon: 'settings-outline',
+    label: t('projects.settings'),
+    onPress: () => router.push(sectionLink(project, 'settings')),
+  };
+  const header = (
+    <>
+      <Header
+        title={project.name}
+        subtitle={t(`projects.phase.${project.currentPhase}`)}
+        back="/"
+        action={can('manageProject') && settings}
+      />
+      {options.length > 1 && (
+        <Pills
+          label={t('projects.sections')}
+          options={options}
+          value={open}
+          onChange={(section) => router.replace(sectionLink(project, section))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <Slot />
+    </Screen>
+  );
+}

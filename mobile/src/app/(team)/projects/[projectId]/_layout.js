@@ -1,0 +1,7 @@
+import { Stack } from 'expo-router';
+import { ProjectGate } from '@/components/projects/ProjectGate';
+import { stackOptions } from '@/theme';
+
+export default function TeamProjectLayout() {
+  return <ProjectGate>{() => <Stack screenOptions={stackOptions} />}</ProjectGate>;
+}

@@ -1,0 +1,5 @@
+import { Unavailable } from '@/components/Unavailable';
+
+export default function NotFoundScreen() {
+  return <Unavailable />;
+}

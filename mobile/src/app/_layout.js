@@ -1,0 +1,35 @@
+import '@/locales';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { ConfirmHost } from '@/components/Confirm';
+import { ToastHost } from '@/components/Toast';
+import { UserProvider, useUser } from '@/context/UserContext';
+import { stackOptions, useAppFonts } from '@/theme';
+
+function Screens() {
+  const user = useUser();
+  const isReady = Boolean(user?.name);
+  return (
+    <Stack screenOptions={stackOptions}>
+      <Stack.Protected guard={isReady}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="(team)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isReady}>
+        <Stack.Screen name="(auth)/sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function RootLayout() {
+  if (!useAppFonts()) return null;
+  return (
+    <UserProvider>
+      <StatusBar style="dark" />
+      <Screens />
+      <ToastHost />
+      <ConfirmHost />
+    </UserProvider>
+  );
+}

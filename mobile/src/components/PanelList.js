@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { sizes, space } from '@/theme';
+
+/** A FlatList of records with ids, in a centred column. With `refetch`, it is pulled to refresh. */
+export function PanelList({ refetch, contentContainerStyle, ...props }) {
+  const [isRefreshing, setRefreshing] = useState(false);
+
+  function refresh() {
+    setRefreshing(true);
+    refetch().finally(() => setRefreshing(false));
+  }
+
+  return (
+    <FlatList
+      keyExtractor={({ id }) => id}
+      keyboardShouldPersistTaps="handled"
+      refreshing={isRefreshing}
+      onRefresh={refetch && refresh}
+      contentContainerStyle={[styles.column, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: sizes.content,
+    alignSelf: 'center',
+    padding: space.lg,
+    gap: space.md,
+  },
+});

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '@/hooks/useNow';
+import { colors, space } from '@/theme';
+import { Badge } from '../Badge';
+import { InfoRow } from '../InfoRow';
+import { Panel } from '../Panel';
+import { Text } from '../Text';
+import { handoverTitle, weekWords } from './handoverWords';
+import { projectLink } from './projectLinks';
+
+const PHASE_TONES = { design: 'info', renovation: 'accent', handed_over: 'success' };
+
+function Handover({ project }) {
+  const translation = useTranslation();
+  const { t } = translation;
+  const today = useToday();
+  const week = weekWords(project.handoverWeek, today, translation);
+  return (
+    <View style={styles.handover}>
+      <Text variant="caption" tone="muted">
+        {handoverTitle(project, t)}
+        {project.handoverProvisional && ` · ${t('projects.provisional')}`}
+      </Text>
+      <Text variant="strong">{week}</Text>
+    </View>
+  );
+}
+
+export function ProjectPanel({ project }) {
+  const { t } = useTranslation();
+  const { name, address, currentPhase, currentStage, pauseReason, highlightCount } = project;
+  // A paused project has no week that a client could rely on.
+  const showsWeek = Boolean(project.handoverWeek) && !(pauseReason && project.role === 'client');
+
+  return (
+    <Panel onPress={() => router.push(projectLink(project))} style={styles.panel}>
+      <View style={styles.row}>
+        <Text variant="heading" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <Badge tone={PHASE_TONES[currentPhase]}>{t(`projects.phase.${currentPhase}`)}</Badge>
+      </View>
+      {address ? (
+        <InfoRow icon="location-outline" numberOfLines={1}>
+          {address}
+        </InfoRow>
+      ) : null}
+      {currentStage && <InfoRow icon="flag-outline">{currentStage}</InfoRow>}
+      {pauseReason && (
+        <InfoRow icon="pause-circle-outline" tone="warning" numberOfLines={2}>
+          {t('projects.paused', { reason: pauseReason })}
+        </InfoRow>
+      )}
+      {(showsWeek || highlightCount > 0) && (
+        <View style={[styles.row, styles.foot]}>
+          {showsWeek && <Handover project={project} />}
+          {highlightCount > 0 && (
+            <Badge tone="danger" icon="alert-circle" style={styles.count}>
+              {t('projects.highlighted', { count: highlightCount })}
+            </Badge>
+          )}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  name: { flex: 1 },
+  foot: {
+    flexWrap: 'wrap',
+    paddingTop: space.md,
+    marginTop: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+  handover: { flexShrink: 1 },
+  count: { alignSelf: 'center' },
+});

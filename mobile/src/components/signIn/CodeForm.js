@@ -1,0 +1,50 @@
+import { codeEntrySchema } from '@turnkey/domain/schemas/signIn';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestCode, verifyCode } from '@/hooks/useAccount';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { showFailure } from '@/utils/errors';
+import { formatPhone } from '@/utils/formatPhone';
+import { Button } from '../Button';
+import { SubmitButton } from '../form/SubmitButton';
+import { TextField } from '../form/TextField';
+
+function ResendButton({ resendAt, onPress }) {
+  const { t } = useTranslation();
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  const seconds = Math.ceil((resendAt - now) / 1000);
+  const title = seconds > 0 ? t('signIn.resendIn', { seconds }) : t('signIn.resend');
+  return <Button variant="plain" compact title={title} disabled={seconds > 0} onPress={onPress} />;
+}
+
+export function CodeForm({ phone, resendAt, onSent, onChangePhone }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(codeEntrySchema, { phone, code: '' });
+  const verify = form.submit(verifyCode);
+  const resend = () => requestCode(phone).then((next) => onSent(phone, next), showFailure);
+
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('signIn.code')}
+        hint={t('signIn.codeSentTo', { phone: formatPhone(phone) })}
+        icon="chatbox-ellipses-outline"
+        keyboard="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onChangeText={(code) => codeEntrySchema.shape.code.safeParse(code).success && verify()}
+        onSubmitEditing={verify}
+      />
+      <SubmitButton form={form} title={t('signIn.enter')} onPress={verify} />
+      <ResendButton resendAt={resendAt} onPress={resend} />
+      <Button variant="plain" compact title={t('signIn.changePhone')} onPress={onChangePhone} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { MINUTE_MS } from '@turnkey/domain/dates';
+import { createStore } from '@/utils/createStore';
+import { createServerClock } from './serverClock';
+
+export const clock = createServerClock({ onCorrected: () => tick() });
+
+/** The server's time, moving once a minute, for what changes on screen as time passes. */
+export const minute = createStore(clock.now());
+
+export function tick() {
+  const now = clock.now();
+  if (Math.floor(now / MINUTE_MS) !== Math.floor(minute.get() / MINUTE_MS)) minute.set(now);
+}

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { MINUTE_MS } from '@turnkey/domain/dates';
+import { api, fetchJson } from '@/config/api';
+import { session } from '@/config/session';
+
+/** Resolves to the time, on this device's clock, from which another code may be asked for. */
+export async function requestCode(phone) {
+  try {
+    await api.post('/auth/sms/request', { phone });
+    return Date.now() + MINUTE_MS;
+  } catch (error) {
+    // A code went to this phone a moment ago, so what the person needs is the place to enter it.
+    if (error.code === 'code_too_soon') return Date.now() + error.retryAfterMs;
+    throw error;
+  }
+}
+
+export async function verifyCode(entry) {
+  session.set((await api.post('/auth/sms/verify', entry)).data);
+}
+
+export async function editProfile(changes) {
+  session.update({ user: (await api.patch('/me', changes)).data });
+}
+
+export function signOut() {
+  const { refreshToken } = session.get();
+  session.set(null);
+  // Leaving must work offline too, and the only copy of the token is gone either way.
+  api.post('/auth/sign-out', { refreshToken }).catch(() => {});
+}
+
+/** Picks up a name that was changed on another device. */
+export const useFreshProfile = () =>
+  useQuery({
+    queryKey: ['me'],
+    async queryFn() {
+      const user = await fetchJson('/me');
+      if (session.get()?.user.id === user.id) session.update({ user });
+      return user;
+    },
+  });

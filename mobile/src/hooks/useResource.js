@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { outbox, resourceQuery } from '@/sync';
+import { idsTouchedBy, withEdits } from '@/sync/overlay';
+import { useStore } from '@/utils/createStore';
+import { useSyncExternalStore } from 'react';
+
+/**
+ * One of RESOURCES with this device's unsent edits applied, as a query result that QueryState
+ * takes. `id` is needed when the resource is not addressed by the project's.
+ */
+export function useResource(resource, projectId, id, options) {
+  const query = useQuery({ ...resourceQuery(resource, projectId, id), ...options });
+  const edits = useStore(outbox.edits);
+  const { data: reply, error, fetchStatus, isFetching, refetch } = query;
+  const data = reply && withEdits(reply, edits, { resource, projectId });
+  return { data, error, fetchStatus, isFetching, refetch };
+}
+
+const pendingIdsByQueue = new WeakMap();
+
+function pendingIds() {
+  const edits = outbox.edits.get();
+  if (!pendingIdsByQueue.has(edits)) {
+    const pending = edits.filter(({ state }) => state === 'pending');
+    pendingIdsByQueue.set(edits, new Set(pending.flatMap(idsTouchedBy)));
+  }
+  return pendingIdsByQueue.get(edits);
+}
+
+/** Whether a record has an edit that the server has not yet answered. */
+export const useIsPending = (id) =>
+  useSyncExternalStore(outbox.edits.subscribe, () => pendingIds().has(id));

@@ -1,0 +1,17 @@
+import { Refusal } from '@turnkey/domain/errors';
+import { showToast } from '@/components/Toast';
+import { ApiError } from '@/config/apiClient';
+import { i18n } from '@/locales';
+
+/** What to tell the user. Anything but a refusal or a failed call is a bug, and is thrown on. */
+export function messageOf(error) {
+  if (error instanceof ApiError) return error.message;
+  if (!(error instanceof Refusal)) throw error;
+  return i18n.t(`errors.${error.code}`, {
+    count: error.params?.count,
+    replace: error.params ?? {},
+  });
+}
+
+/** For a failure with no form to show it in: `submitEdit(…).catch(showFailure)`. */
+export const showFailure = (error) => showToast({ text: messageOf(error), tone: 'danger' });
