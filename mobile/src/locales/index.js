@@ -5,6 +5,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import board from './board';
 import budget from './budget';
+import card from './card';
 import common from './common';
 import notifications from './notifications';
 import profile from './profile';
@@ -16,6 +17,7 @@ import sync from './sync';
 const areas = {
   board,
   budget,
+  card,
   common,
   errors: messages,
   notifications,
