@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { MONDAY, startWorld } from '../../backend/tests/support/world.js';
+import { signedInState } from './signedInState.js';
 
 export { expect };
 
@@ -28,14 +29,9 @@ export const test = base.extend({
     const contexts = [];
     const crashes = [];
     await provide(async (person, path = '/', options = {}) => {
-      const session = person && {
-        name: 'turnkey.session',
-        value: JSON.stringify(await person.newSession()),
-      };
-      const origins = session ? [{ origin: world.url, localStorage: [session] }] : [];
       const context = await browser.newContext({
         baseURL: world.url,
-        storageState: { cookies: [], origins },
+        storageState: await signedInState(world, person),
         ...options,
       });
       contexts.push(context);

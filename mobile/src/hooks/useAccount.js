@@ -1,7 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@turnkey/domain/dates';
+import { confirm } from '@/components/Confirm';
 import { api, fetchJson } from '@/config/api';
 import { session } from '@/config/session';
+import { i18n } from '@/locales';
+import { hasUnsentEdits } from '@/sync';
 
 /** Resolves to the time, on this device's clock, from which another code may be asked for. */
 export async function requestCode(phone) {
@@ -23,7 +26,16 @@ export async function editProfile(changes) {
   session.update({ user: (await api.patch('/me', changes)).data });
 }
 
-export function signOut() {
+const agreesToLoseEdits = () =>
+  confirm({
+    title: i18n.t('sync.unsentTitle'),
+    text: i18n.t('sync.unsentText'),
+    confirmLabel: i18n.t('profile.signOut'),
+    danger: true,
+  });
+
+export async function signOut() {
+  if (hasUnsentEdits() && !(await agreesToLoseEdits())) return;
   const { refreshToken } = session.get();
   session.set(null);
   // Leaving must work offline too, and the only copy of the token is gone either way.

@@ -9,7 +9,7 @@ import { i18n } from '@/locales';
 import { newId } from '@/utils/newId';
 import { EDIT_KINDS } from './edits/index.js';
 import { createOutbox } from './outbox.js';
-import { withEdits } from './overlay.js';
+import { isCoveredBy, withEdits } from './overlay.js';
 import { RESOURCES } from './resources.js';
 import { sendEdit } from './sendEdit.js';
 
@@ -17,15 +17,49 @@ import { sendEdit } from './sendEdit.js';
 const REFETCH_AFTER_MS = 2000;
 const refetchTimers = new Map();
 
+function reportUnsaved({ label }, cause) {
+  const text = label
+    ? i18n.t('sync.notSavedNamed', { label, cause })
+    : i18n.t('sync.notSaved', { cause });
+  showToast({ text, tone: 'danger' });
+}
+
+/** Refetches a part, and then drops the answered edits that every reply now shows or never will. */
+async function catchUp(projectId, part) {
+  await refreshParts(projectId, [part]);
+  const replies = queryClient
+    .getQueriesData({ queryKey: projectKey(projectId, part) })
+    .map(([, reply]) => reply)
+    .filter((reply) => reply?.revision !== undefined);
+  outbox.forget(
+    (edit) =>
+      edit.state === 'refused' ||
+      (edit.state === 'sent' &&
+        edit.projectId === projectId &&
+        EDIT_KINDS[edit.kind].part === part &&
+        replies.length > 0 &&
+        replies.every((reply) => isCoveredBy(edit, reply))),
+  );
+}
+
 export const outbox = createOutbox({
   send: (edit) => sendEdit(api, edit),
-  onSettled({ kind, projectId, state, cause }) {
-    if (state === 'refused') showToast({ text: cause, tone: 'danger' });
+  onSettled(edit) {
+    const { kind, projectId, state, cause, superseded } = edit;
+    if (state === 'refused') reportUnsaved(edit, cause);
+    else if (superseded) reportUnsaved(edit, i18n.t('sync.superseded'));
     const { part } = EDIT_KINDS[kind];
     clearTimeout(refetchTimers.get(projectId + part));
-    const refetch = () => refreshParts(projectId, [part]);
+    const refetch = () => catchUp(projectId, part);
     refetchTimers.set(projectId + part, setTimeout(refetch, REFETCH_AFTER_MS));
   },
+});
+
+export const hasUnsentEdits = () => outbox.edits.get().some(({ state }) => state === 'pending');
+
+// The queue is in memory, so a browser asks before it closes a page that still holds edits.
+globalThis.document?.defaultView.addEventListener('beforeunload', (event) => {
+  if (hasUnsentEdits()) event.preventDefault();
 });
 
 export function resourceQuery(resource, projectId, id = projectId) {

@@ -17,8 +17,7 @@ const fingerprintOf = (route, { params, rawBody }) =>
     .digest('base64url');
 
 export function receiptOf(route, write, { record, json, revision }) {
-  // A deleted project has no members left to check a repeat against.
-  const viewer = write.project && viewerOf(write.project, write.userId);
+  const { viewer } = write;
   return {
     _id: receiptIdOf(write),
     userId: write.userId,

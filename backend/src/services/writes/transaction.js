@@ -43,10 +43,6 @@ export function beginTransaction({ changes, logger }) {
       updateProject,
       // Who the members are decides what every part shows, and to whom.
       updateMembers: (members, project) => updateProject({ members }, project, PARTS),
-      async deleteProject() {
-        await Project.deleteOne({ _id: ownProject._id });
-        ownProject.members = [];
-      },
       /** For what cannot be rolled back, such as an SMS. It does not delay or fail the reply. */
       afterCommit: (followUp) => followUps.push(followUp),
     };
