@@ -47,7 +47,7 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
     const body = changedFields(opened, values);
     if (hasAmount && (body.type || amount !== opened.amount)) body.amount = amount;
     if (opened.status === 'draft') body.status = 'active';
-    const assignee = project.team.find(({ userId }) => userId === body.assigneeId);
+    const assignee = project.team.find(({ id }) => id === body.assigneeId);
     const local = 'assigneeId' in body ? { assigneeName: assignee?.name ?? null } : undefined;
 
     if (!card) {
@@ -67,7 +67,7 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
   }));
   const assignees = [
     { value: null, label: t('card.nobody') },
-    ...project.team.map(({ userId, name }) => ({ value: userId, label: name })),
+    ...project.team.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
   return (
