@@ -5,6 +5,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import board from './board';
 import budget from './budget';
+import budgetTable from './budgetTable';
 import card from './card';
 import common from './common';
 import notifications from './notifications';
@@ -17,6 +18,7 @@ import sync from './sync';
 const areas = {
   board,
   budget,
+  budgetTable,
   card,
   common,
   errors: messages,

@@ -1,0 +1,156 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Money } from '@/components/Money';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { useIsPending } from '@/hooks/useResource';
+import { colors, space } from '@/theme';
+import { Balance } from './Balance';
+import { Cell } from './Cell';
+import { DEFAULT_QUANTITY } from './cellValues';
+import { columns, isNumeric, shared, spanning } from './layout';
+
+const HEADINGS = ['name', 'unit', 'qty', 'unitPrice', 'total', 'spent', 'balance'];
+
+function Sum({ column, amount, variant }) {
+  return (
+    <View style={columns[column]}>
+      <Money amount={amount} currency={false} variant={variant} style={shared.figure} />
+    </View>
+  );
+}
+
+/** The row's menu, if it may be edited, and the mark of an unsent edit. */
+function RowEnd({ record, onMenu }) {
+  const { t } = useTranslation();
+  const isPending = useIsPending(record.id);
+  return (
+    <View style={columns.menu}>
+      {onMenu && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="plain"
+          tone="muted"
+          label={t('budgetTable.menu', { name: record.name })}
+          onPress={onMenu}
+        />
+      )}
+      {isPending && (
+        <View accessible role="img" aria-label={t('common.pending')} style={styles.pending}>
+          <Icon name="cloud-upload-outline" size={14} tone="muted" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function HeadRow() {
+  const { t } = useTranslation();
+  return (
+    <View style={shared.row}>
+      {HEADINGS.map((column) => (
+        <View key={column} style={columns[column]}>
+          <Text
+            variant="label"
+            tone="muted"
+            numberOfLines={1}
+            style={isNumeric(column) ? shared.figure : shared.text}
+          >
+            {t(`budgetTable.columns.${column}`)}
+          </Text>
+        </View>
+      ))}
+      <View style={columns.menu} />
+    </View>
+  );
+}
+
+export function SectionRow({ section, isCollapsed, onToggle, onMenu }) {
+  return (
+    <View style={[shared.row, styles.section]}>
+      <Tappable aria-expanded={!isCollapsed} onPress={() => onToggle(section)} style={styles.title}>
+        <Icon name={isCollapsed ? 'chevron-forward' : 'chevron-down'} size={16} tone="muted" />
+        <Text variant="strong" numberOfLines={1} style={styles.name}>
+          {section.name}
+        </Text>
+      </Tappable>
+      <Sum column="total" amount={section.total} variant="strong" />
+      <Sum column="spent" amount={section.spent} variant="strong" />
+      <View style={columns.balance}>
+        <Balance figures={section} />
+      </View>
+      <RowEnd record={section} onMenu={onMenu && (() => onMenu(section))} />
+    </View>
+  );
+}
+
+export function ItemRow({ row, editor, onMenu, onOpenExpenses }) {
+  const { t } = useTranslation();
+  const { item, section } = row;
+  return (
+    <View style={shared.row}>
+      <Cell editor={editor} row={row} field="name" />
+      <Cell editor={editor} row={row} field="unit" />
+      <Cell editor={editor} row={row} field="qty" />
+      <Cell editor={editor} row={row} field="unitPrice" />
+      <Sum column="total" amount={item.total} />
+      <Cell editor={editor} row={row} field="spent" placeholder="—" />
+      <Tappable
+        aria-label={t('budgetTable.expenses', { name: item.name })}
+        onPress={() => onOpenExpenses(item, section)}
+        style={columns.balance}
+      >
+        <Balance figures={item} />
+      </Tappable>
+      <RowEnd record={item} onMenu={onMenu && (() => onMenu(item, section))} />
+    </View>
+  );
+}
+
+export function BlankRow({ row, editor }) {
+  const { t } = useTranslation();
+  const isBegun = useSyncExternalStore(editor.subscribe, () => editor.isBegun(row));
+  const hint = (text) => (isBegun ? text : undefined);
+  return (
+    <View style={shared.row}>
+      <Cell editor={editor} row={row} field="name" placeholder={t('budgetTable.newLine')} />
+      <Cell editor={editor} row={row} field="unit" placeholder={hint(t('budgetTable.unitHint'))} />
+      <Cell editor={editor} row={row} field="qty" placeholder={hint(DEFAULT_QUANTITY)} />
+      <Cell
+        editor={editor}
+        row={row}
+        field="unitPrice"
+        placeholder={hint(t('budgetTable.priceHint'))}
+      />
+      <View style={columns.total} />
+      <View style={columns.spent} />
+      <View style={columns.balance}>
+        {isBegun && (
+          <Button
+            compact
+            variant="plain"
+            icon="return-down-back"
+            title={t('budgetTable.add')}
+            onPress={() => editor.addLine(row)}
+          />
+        )}
+      </View>
+      <View style={columns.menu} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { backgroundColor: colors.sunken },
+  title: {
+    ...spanning('name', 'unit', 'qty', 'unitPrice'),
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  name: { flexShrink: 1, paddingHorizontal: space.sm },
+  pending: { position: 'absolute', top: 2, right: space.xs, pointerEvents: 'none' },
+});

@@ -1,0 +1,126 @@
+import { i18n } from '@/locales';
+import { submitEdit } from '@/sync';
+import { createStore } from '@/utils/createStore';
+import { messageOf } from '@/utils/errors';
+import { editOfBlankRow, editOfCell } from './cellValues';
+import { blankCells, cellAcross, cellDown } from './rows';
+
+const keyOf = ({ row, field }) => `${row.id}/${field}`;
+
+/**
+ * What is typed in the table and where the cursor is. A cell is `{row, field}`. Drafts,
+ * `{text, error?}`, are held here so that they outlive a row that scrolls away; each cell watches
+ * only its own, so a keystroke draws one cell.
+ */
+export function createEditor(projectId) {
+  const drafts = createStore({});
+  const activeRowId = createStore(null);
+  const inputs = new Map();
+  let rows = [];
+  let awaitedKey;
+
+  const draftOf = (cell) => drafts.get()[keyOf(cell)];
+  const textOf = (cell) => draftOf(cell)?.text ?? '';
+  const isBegun = (row) => blankCells(row).some((cell) => textOf(cell).trim());
+
+  function setDraft(cell, draft) {
+    const { [keyOf(cell)]: _replaced, ...others } = drafts.get();
+    drafts.set(draft ? { ...others, [keyOf(cell)]: draft } : others);
+  }
+
+  function focus(cell) {
+    const input = inputs.get(keyOf(cell));
+    if (input) return input.focus();
+    awaitedKey = keyOf(cell);
+    activeRowId.set(cell.row.id);
+  }
+
+  function showError(cells, error) {
+    const cell = cells.find(({ field }) => field === error.field) ?? cells[0];
+    setDraft(cell, { text: textOf(cell), error: messageOf(error) });
+    return cell;
+  }
+
+  /**
+   * Sends the edit that `cells` make, or returns the cell at fault. Drafts are taken before the
+   * wait, so the next keystroke starts afresh and the blur that follows Enter sends nothing twice.
+   */
+  function send(cells, makeEdit) {
+    let edit;
+    try {
+      edit = makeEdit();
+    } catch (error) {
+      return showError(cells, error);
+    }
+    const taken = cells.map(draftOf);
+    cells.forEach((cell) => setDraft(cell, null));
+    if (!edit) return;
+    const { kind, ...fields } = edit;
+    submitEdit(kind, { projectId, ...fields }).catch((error) => {
+      cells.forEach((cell, index) => setDraft(cell, draftOf(cell) ?? taken[index]));
+      showError(cells, error);
+    });
+  }
+
+  /** Whether the cell is now free of unsaved text. A blank row is saved whole, by `addLine`. */
+  function save(cell) {
+    if (cell.row.type === 'blank' || !draftOf(cell)) return true;
+    return !send([cell], () => editOfCell(cell, textOf(cell), i18n.language));
+  }
+
+  function addLine(row) {
+    const cells = blankCells(row);
+    const texts = Object.fromEntries(cells.map((cell) => [cell.field, textOf(cell)]));
+    focus(send(cells, () => editOfBlankRow(row, texts, i18n.language)) ?? cells[0]);
+  }
+
+  function down(cell, step) {
+    const next = save(cell) && cellDown(rows, cell, step);
+    if (next) focus(next);
+  }
+
+  const isNewLine = ({ row }) => row.type === 'blank' && isBegun(row);
+
+  return {
+    activeRowId,
+    subscribe: drafts.subscribe,
+    draftOf,
+    isBegun,
+    addLine,
+    down,
+    setRows(next) {
+      rows = next;
+    },
+    /** Registers a cell's input, and returns what undoes that. */
+    attach(cell, input) {
+      const key = keyOf(cell);
+      inputs.set(key, input);
+      if (key === awaitedKey) {
+        awaitedKey = undefined;
+        input.focus();
+      }
+      return () => inputs.delete(key);
+    },
+    type: (cell, text) => setDraft(cell, { text }),
+    arrive: (cell) => activeRowId.set(cell.row.id),
+    leave(cell) {
+      save(cell);
+      if (activeRowId.get() === cell.row.id) activeRowId.set(null);
+    },
+    enter: (cell) => (isNewLine(cell) ? addLine(cell.row) : down(cell, 1)),
+    /** Drops the cell's draft; in an empty cell of a blank row, the whole row's. */
+    restore(cell) {
+      const isWholeRow = cell.row.type === 'blank' && !textOf(cell);
+      (isWholeRow ? blankCells(cell.row) : [cell]).forEach((each) => setDraft(each, null));
+    },
+    /** Whether the step was handled: past either end of the table, the browser moves on. */
+    across(cell, step) {
+      if (!save(cell)) return true;
+      const next = cellAcross(rows, cell, step);
+      if (step > 0 && next?.row.id !== cell.row.id && isNewLine(cell)) addLine(cell.row);
+      else if (next) focus(next);
+      else return false;
+      return true;
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { colors, sizes, space } from '@/theme';
+
+export const ROW_HEIGHT = sizes.touch + 1;
+
+export const isNumeric = (column) => column !== 'name' && column !== 'unit';
+
+// Each column's least width, and its share of the room that is left.
+const COLUMNS = {
+  name: [120, 8],
+  unit: [68, 0],
+  qty: [72, 0.5],
+  unitPrice: [112, 1],
+  total: [124, 1],
+  spent: [124, 1],
+  balance: [176, 1],
+  menu: [sizes.touch, 0],
+};
+
+/** The size of a cell that covers the named columns. */
+export const spanning = (...names) => ({
+  width: names.reduce((sum, name) => sum + COLUMNS[name][0], 0),
+  flexGrow: names.reduce((sum, name) => sum + COLUMNS[name][1], 0),
+});
+
+export const columns = StyleSheet.create(
+  Object.fromEntries(
+    Object.keys(COLUMNS).map((name) => [name, { ...spanning(name), justifyContent: 'center' }]),
+  ),
+);
+
+export const shared = StyleSheet.create({
+  row: {
+    height: ROW_HEIGHT,
+    flexDirection: 'row',
+    paddingLeft: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  text: { paddingHorizontal: space.sm },
+  figure: { paddingHorizontal: space.sm, textAlign: 'right' },
+});
