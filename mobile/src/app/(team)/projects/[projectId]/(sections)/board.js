@@ -1,3 +1,9 @@
+import { Board } from '@/components/board/Board';
+import { QueryState } from '@/components/QueryState';
+import { useProject } from '@/context/ProjectContext';
+import { useBoard } from '@/hooks/useBoard';
+
 export default function BoardScreen() {
-  return null;
+  const board = useBoard(useProject().project.id);
+  return <QueryState query={board}>{(columns) => <Board columns={columns} />}</QueryState>;
 }

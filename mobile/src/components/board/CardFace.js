@@ -1,0 +1,84 @@
+import { highlightOf } from '@turnkey/domain/board/highlight';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { CARD_ICONS, HighlightNote } from '@/components/card/cardLook';
+import { Icon } from '@/components/Icon';
+import { InfoRow } from '@/components/InfoRow';
+import { Money } from '@/components/Money';
+import { Panel } from '@/components/Panel';
+import { Text } from '@/components/Text';
+import { useNow } from '@/hooks/useNow';
+import { useIsPending } from '@/hooks/useResource';
+import { radius, space, tones } from '@/theme';
+import { formatDate } from '@/utils/dates';
+
+const EDGE = 5;
+const DECISION_TONES = { approved: 'success', paid: 'success', rejected: 'danger' };
+
+/** A card as it looks in a column and under the finger. Takes Panel's props. */
+export function CardFace({ card, style, ...props }) {
+  const { t, i18n } = useTranslation();
+  const highlight = highlightOf(card, useNow());
+  const isPending = useIsPending(card.id);
+  const decisionTone = DECISION_TONES[card.clientDecision];
+
+  return (
+    <Panel testID="card" style={[styles.card, highlights[highlight], style]} {...props}>
+      <View style={styles.heading}>
+        <Icon name={CARD_ICONS[card.type]} size={20} tone="muted" />
+        <Text variant="strong" numberOfLines={2} style={styles.fill}>
+          {card.title}
+        </Text>
+      </View>
+      <View style={styles.row}>
+        {card.dueDate && (
+          <InfoRow icon="calendar-outline">{formatDate(card.dueDate, i18n.language)}</InfoRow>
+        )}
+        {card.assigneeName && (
+          <InfoRow icon="person-outline" numberOfLines={1} style={styles.shrink}>
+            {card.assigneeName}
+          </InfoRow>
+        )}
+        {card.type === 'invoice' && card.amount && <Money amount={card.amount} variant="label" />}
+      </View>
+      <View style={[styles.row, styles.status]}>
+        <View style={styles.fill}>
+          {highlight ? (
+            <HighlightNote card={card} />
+          ) : (
+            <Text variant="small" tone="faint" numberOfLines={1}>
+              {t(`card.type.${card.type}`)}
+            </Text>
+          )}
+        </View>
+        {card.status === 'draft' && <Badge>{t('card.draft')}</Badge>}
+        {decisionTone && (
+          <Badge tone={decisionTone}>{t(`card.decision.${card.clientDecision}`)}</Badge>
+        )}
+        {isPending && (
+          <View role="img" accessible aria-label={t('common.pending')}>
+            <Icon name="cloud-upload-outline" size={18} tone="muted" />
+          </View>
+        )}
+      </View>
+    </Panel>
+  );
+}
+
+const tinted = ({ ground, edge }) => ({
+  backgroundColor: ground,
+  borderColor: edge,
+  borderLeftWidth: EDGE,
+  paddingLeft: space.md - EDGE + 1,
+});
+const highlights = { overdue: tinted(tones.danger), client_wait: tinted(tones.warning) };
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: space.xs, padding: space.md, borderRadius: radius.md, overflow: 'hidden' },
+  heading: { flex: 1, flexDirection: 'row', gap: space.sm, paddingRight: space.xxl },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  status: { minHeight: space.xl },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});
