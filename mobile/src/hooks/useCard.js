@@ -1,8 +1,10 @@
 import { asksAgain } from '@turnkey/domain/board/cards';
 import { confirm } from '@/components/Confirm';
 import { i18n } from '@/locales';
-import { submitEdit } from '@/sync';
+import { outbox, submitEdit } from '@/sync';
+import { useStore } from '@/utils/createStore';
 import { showFailure } from '@/utils/errors';
+import { useResource } from './useResource';
 
 export const submitCardEdit = (kind, card, edit) =>
   submitEdit(kind, { projectId: card.projectId, targetId: card.id, label: card.title, ...edit });
@@ -31,4 +33,15 @@ export async function deleteCard(card) {
     danger: true,
   });
   return agreed && Boolean(await submitCardEdit('deleteCard', card).catch(showFailure));
+}
+
+/** A card's comments. Until the server's arrive, they are those written on this device. */
+export function useComments({ id, projectId }) {
+  const isUnsent = useStore(outbox.edits).some(
+    ({ kind, body, state }) => kind === 'createCard' && body.id === id && state === 'pending',
+  );
+  return useResource('comments', projectId, id, {
+    enabled: !isUnsent,
+    placeholderData: { cardId: id, comments: [], revision: -1 },
+  });
 }

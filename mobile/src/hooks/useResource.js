@@ -11,9 +11,9 @@ import { useSyncExternalStore } from 'react';
 export function useResource(resource, projectId, id, options) {
   const query = useQuery({ ...resourceQuery(resource, projectId, id), ...options });
   const edits = useStore(outbox.edits);
-  const { data: reply, error, fetchStatus, isFetching, refetch } = query;
+  const { data: reply, error, fetchStatus, isFetching, isPlaceholderData, refetch } = query;
   const data = reply && withEdits(reply, edits, { resource, projectId });
-  return { data, error, fetchStatus, isFetching, refetch };
+  return { data, error, fetchStatus, isFetching, isPlaceholderData, refetch };
 }
 
 const pendingIdsByQueue = new WeakMap();

@@ -1,0 +1,58 @@
+import { isRequest } from '@turnkey/domain/board/cards';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsPending } from '@/hooks/useResource';
+import { space } from '@/theme';
+import { formatDate } from '@/utils/dates';
+import { Badge } from '../Badge';
+import { InfoRow } from '../InfoRow';
+import { Money } from '../Money';
+import { Notice } from '../Notice';
+import { Panel } from '../Panel';
+import { PendingMark } from '../PendingMark';
+import { Text } from '../Text';
+import { HighlightNote } from './cardLook';
+
+export function CardSummary({ card }) {
+  const { t, i18n } = useTranslation();
+  const isPending = useIsPending(card.id);
+  const { clientDecision, dueDate } = card;
+
+  return (
+    <Panel>
+      <View style={styles.badges}>
+        <Badge tone={card.column === 'done' ? 'success' : 'neutral'}>
+          {t(`card.column.${card.column}`)}
+        </Badge>
+        {clientDecision !== 'none' && (
+          <Badge tone={clientDecision === 'rejected' ? 'danger' : 'success'}>
+            {t(`card.decision.${clientDecision}`)}
+          </Badge>
+        )}
+      </View>
+      <Text role="heading" aria-level={2} variant="title" selectable>
+        {card.title}
+      </Text>
+      {card.type === 'invoice' && card.amount ? (
+        <Money amount={card.amount} variant="headline" />
+      ) : null}
+      {card.description ? <Text selectable>{card.description}</Text> : null}
+      <HighlightNote card={card} />
+      {dueDate && (
+        <InfoRow icon="calendar-outline">
+          {t('card.due', {
+            date: formatDate(dueDate, i18n.language, { year: true, weekday: true }),
+          })}
+        </InfoRow>
+      )}
+      <InfoRow icon="person-outline">{card.assigneeName ?? t('card.noAssignee')}</InfoRow>
+      {isRequest(card) && <InfoRow icon="eye-outline">{t('card.clientSees')}</InfoRow>}
+      {card.status === 'draft' && <Notice icon="eye-off-outline">{t('card.draftNote')}</Notice>}
+      {isPending && <PendingMark />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,0 +1,43 @@
+import { isRequest, wasAnswered } from '@turnkey/domain/board/cards';
+import { useTranslation } from 'react-i18next';
+import { submitCardEdit } from '@/hooks/useCard';
+import { ChoiceField } from '../form/ChoiceField';
+import { SubmitButton } from '../form/SubmitButton';
+import { TextField } from '../form/TextField';
+
+/** `form` is the page's, which asks before it leaves an unsent comment behind. */
+export function CommentComposer({ card, form }) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const clientSeesCard = isRequest(card) || wasAnswered(card);
+
+  const send = form.submit(async ({ text, forClient }) => {
+    const body = { text, forClient: clientSeesCard && forClient };
+    await submitCardEdit('addComment', card, { body });
+    form.reset({ text: '', forClient: body.forClient });
+  });
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="text"
+        label={t('card.comment')}
+        hint={clientSeesCard ? undefined : t('card.teamReads')}
+        multiline
+      />
+      {clientSeesCard && (
+        <ChoiceField
+          control={control}
+          name="forClient"
+          label={t('card.readers')}
+          options={[
+            { value: false, label: t('card.forTeam') },
+            { value: true, label: t('card.forClient') },
+          ]}
+        />
+      )}
+      <SubmitButton form={form} title={t('card.send')} onPress={send} />
+    </>
+  );
+}

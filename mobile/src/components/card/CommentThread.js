@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useComments } from '@/hooks/useCard';
+import { useIsPending } from '@/hooks/useResource';
+import { space } from '@/theme';
+import { formatMoment } from '@/utils/dates';
+import { InfoRow } from '../InfoRow';
+import { Panel } from '../Panel';
+import { PendingMark } from '../PendingMark';
+import { QueryState } from '../QueryState';
+import { Spinner } from '../Spinner';
+import { Text } from '../Text';
+
+function Comment({ comment }) {
+  const { t, i18n } = useTranslation();
+  const isPending = useIsPending(comment.id);
+  return (
+    <Panel>
+      <View style={styles.byline}>
+        <Text variant="label">{comment.authorName}</Text>
+        <Text variant="caption" tone="faint">
+          {formatMoment(comment.at, i18n.language)}
+        </Text>
+      </View>
+      <Text selectable>{comment.text}</Text>
+      {comment.forClient && <InfoRow icon="eye-outline">{t('card.clientReads')}</InfoRow>}
+      {isPending && <PendingMark />}
+    </Panel>
+  );
+}
+
+export function CommentThread({ card }) {
+  const { t } = useTranslation();
+  const thread = useComments(card);
+  const awaitsEarlier = card.commentCount > 0 && thread.isPlaceholderData;
+
+  return (
+    <View style={styles.thread}>
+      <Text role="heading" aria-level={2} variant="heading">
+        {t('card.comments')}
+      </Text>
+      {awaitsEarlier &&
+        (thread.fetchStatus === 'paused' ? (
+          <InfoRow icon="cloud-offline-outline">{t('card.commentsOffline')}</InfoRow>
+        ) : (
+          <Spinner />
+        ))}
+      <QueryState query={thread}>
+        {({ comments }) =>
+          comments.length > 0 || awaitsEarlier ? (
+            comments.map((comment) => <Comment key={comment.id} comment={comment} />)
+          ) : (
+            <Text tone="muted">{t('card.noComments')}</Text>
+          )
+        }
+      </QueryState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thread: { gap: space.sm },
+  byline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});
