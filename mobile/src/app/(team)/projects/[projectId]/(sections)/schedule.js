@@ -1,3 +1,13 @@
+import { QueryState } from '@/components/QueryState';
+import { ScheduleView } from '@/components/schedule/ScheduleView';
+import { useProject } from '@/context/ProjectContext';
+import { useSchedule } from '@/hooks/useSchedule';
+
 export default function ScheduleScreen() {
-  return null;
+  const query = useSchedule(useProject().project.id);
+  return (
+    <QueryState query={query}>
+      {(schedule) => <ScheduleView schedule={schedule} refetch={query.refetch} />}
+    </QueryState>
+  );
 }

@@ -1,0 +1,44 @@
+import { moscowDate, yearOf } from '@turnkey/domain/dates';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsPending } from '@/hooks/useResource';
+import { space } from '@/theme';
+import { formatMoment } from '@/utils/dates';
+import { InfoRow } from '../InfoRow';
+import { Panel } from '../Panel';
+import { PendingMark } from '../PendingMark';
+import { weekWords } from '../projects/handoverWords';
+import { Text } from '../Text';
+import { dayWords, signedDays } from './scheduleWords';
+
+function titleOf({ kind, edit, days, stageName }, today, translation) {
+  const { t } = translation;
+  const date = edit?.what === 'start' ? dayWords(edit.to, today, translation) : null;
+  const title = t(`schedule.change.${edit?.what ?? kind}`, { name: stageName, date });
+  return days ? `${title}, ${signedDays(days, t)}` : title;
+}
+
+export function ChangeRow({ change, today }) {
+  const translation = useTranslation();
+  const isPending = useIsPending(change.id);
+  const { reason, authorName, at, previousHandoverWeek, handoverWeek } = change;
+  const year = yearOf(moscowDate(at)) !== yearOf(today);
+  const when = formatMoment(at, translation.i18n.language, { year });
+  const weeks = [previousHandoverWeek, handoverWeek].filter(Boolean);
+
+  return (
+    <Panel testID="change" style={styles.panel}>
+      <Text variant="strong">{titleOf(change, today, translation)}</Text>
+      {reason ? <Text>{reason}</Text> : null}
+      {previousHandoverWeek !== handoverWeek && (
+        <InfoRow icon="flag-outline">
+          {weeks.map((week) => weekWords(week, today, translation)).join(' → ')}
+        </InfoRow>
+      )}
+      <InfoRow icon="person-outline">{[authorName, when].filter(Boolean).join(' · ')}</InfoRow>
+      {isPending && <PendingMark />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: space.xs } });

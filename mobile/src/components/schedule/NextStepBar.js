@@ -1,0 +1,78 @@
+import { findStage, stagesOf } from '@turnkey/domain/schedule/describe';
+import * as rules from '@turnkey/domain/schedule/stageRules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProject } from '@/context/ProjectContext';
+import { handOver, undoHandover, useHasUnsentEdits } from '@/hooks/useSchedule';
+import { showFailure } from '@/utils/errors';
+import { BottomBar } from '../BottomBar';
+import { Button } from '../Button';
+import { Text } from '../Text';
+
+function PhaseStep({ schedule, actions }) {
+  const { t } = useTranslation();
+  const projectId = useProject().project.id;
+  const isWaiting = useHasUnsentEdits(projectId);
+  const [isBusy, setBusy] = useState(false);
+
+  const send = (change) => () => {
+    setBusy(true);
+    change(projectId)
+      .catch(showFailure)
+      .finally(() => setBusy(false));
+  };
+
+  const step = [
+    !rules.whyNotStartRenovation(schedule) && {
+      title: t('schedule.startRenovation'),
+      icon: 'hammer-outline',
+      variant: schedule.handoverWeek ? 'primary' : 'plain',
+      onPress: () => actions.open('renovation'),
+    },
+    !rules.whyNotHandOver(schedule) && {
+      title: t('schedule.handOver'),
+      icon: 'key-outline',
+      onPress: send(handOver),
+    },
+    schedule.currentPhase === 'handed_over' && {
+      title: t('schedule.undoHandover'),
+      variant: 'secondary',
+      onPress: send(undoHandover),
+    },
+  ].find(Boolean);
+  if (!step) return null;
+
+  return (
+    <BottomBar>
+      {isWaiting && (
+        <Text variant="small" tone="muted" style={styles.fill}>
+          {t('schedule.waitsForEdits')}
+        </Text>
+      )}
+      <Button {...step} busy={isBusy} disabled={isWaiting} style={!isWaiting && styles.fill} />
+    </BottomBar>
+  );
+}
+
+/** The one thing that moves the project on: resume, complete, start the renovation, hand over. */
+export function NextStepBar({ schedule, actions }) {
+  const { t } = useTranslation();
+  const { can } = useProject();
+  const paused = stagesOf(schedule).find((stage) => !rules.whyNotResume(stage));
+  const stage = paused ?? findStage(schedule, schedule.currentStageId);
+
+  if (!stage) return can('manageProject') && <PhaseStep schedule={schedule} actions={actions} />;
+  if (!can('editSchedule')) return null;
+  const step = paused ? 'resume' : 'complete';
+  return (
+    <BottomBar>
+      <Text variant="strong" numberOfLines={2} style={styles.fill}>
+        {stage.name}
+      </Text>
+      <Button title={t(`schedule.${step}`)} onPress={() => actions[step](stage)} />
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '../form/SubmitButton';
+import { TextField } from '../form/TextField';
+import { Sheet } from '../Sheet';
+
+/** A sheet around a `useSchemaForm`, which closes once `onSave` has succeeded. */
+export function ScheduleForm({ form, saveTitle, onSave, otherAction, onClose, ...props }) {
+  const save = form.submit(async (values) => {
+    await onSave(values);
+    onClose();
+  });
+  const footer = (
+    <>
+      <SubmitButton form={form} title={saveTitle} onPress={save} />
+      {otherAction}
+    </>
+  );
+  return <Sheet dirty={form.isDirty} footer={footer} onClose={onClose} {...props} />;
+}
+
+export function ReasonField(props) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      name="reason"
+      label={t('schedule.reason')}
+      hint={t('schedule.reasonHint')}
+      multiline
+      {...props}
+    />
+  );
+}
