@@ -6,6 +6,7 @@ import { initReactI18next } from 'react-i18next';
 import board from './board';
 import budget from './budget';
 import budgetTable from './budgetTable';
+import budgetFiles from './budgetFiles';
 import card from './card';
 import common from './common';
 import notifications from './notifications';
@@ -19,6 +20,7 @@ const areas = {
   board,
   budget,
   budgetTable,
+  budgetFiles,
   card,
   common,
   errors: messages,

@@ -1,0 +1,83 @@
+import { yearOf } from '@turnkey/domain/dates';
+import { compareMoney } from '@turnkey/domain/money';
+import { useTranslation } from 'react-i18next';
+import { useProject } from '@/context/ProjectContext';
+import { useUndoImport } from '@/hooks/useBudgetHistory';
+import { useToday } from '@/hooks/useNow';
+import { formatMoment } from '@/utils/dates';
+import { showFailure } from '@/utils/errors';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { confirm } from '../Confirm';
+import { InfoRow } from '../InfoRow';
+import { Panel } from '../Panel';
+import { Text } from '../Text';
+import { showToast } from '../Toast';
+import { changeWords } from './changeWords';
+import { SumRow } from './SumRow';
+
+function UndoImport({ projectId, importId }) {
+  const { t } = useTranslation();
+  const undo = useUndoImport(projectId, importId);
+
+  function report({ keptCount }) {
+    const kept = keptCount > 0 ? `. ${t('budgetFiles.kept', { count: keptCount })}` : '';
+    showToast({ text: t('budgetFiles.kinds.import_undone') + kept });
+  }
+
+  async function ask() {
+    const agreed = await confirm({
+      title: t('budgetFiles.undoTitle'),
+      text: t('budgetFiles.undoText'),
+      confirmLabel: t('budgetFiles.undoConfirm'),
+      cancelLabel: t('budgetFiles.undoCancel'),
+      danger: true,
+    });
+    if (agreed) await undo.mutateAsync().then(report, showFailure);
+  }
+
+  return (
+    <Button
+      compact
+      variant="secondary"
+      icon="arrow-undo-outline"
+      title={t('budgetFiles.undo')}
+      busy={undo.isPending}
+      onPress={ask}
+    />
+  );
+}
+
+export function HistoryEntry({ entry }) {
+  const { t, i18n } = useTranslation();
+  const { project, can } = useProject();
+  const year = yearOf(entry.at) !== yearOf(useToday());
+  const when = formatMoment(entry.at, i18n.language, { year });
+  const { subject, details } = changeWords(entry, t, i18n.language);
+  const direction = compareMoney(entry.effect, 0);
+
+  return (
+    <Panel testID="budget-change">
+      <Text variant="label" tone="muted">
+        {t(`budgetFiles.kinds.${entry.kind}`)}
+      </Text>
+      <SumRow
+        sign
+        variant="strong"
+        label={subject}
+        amount={direction !== 0 && entry.effect}
+        tone={direction < 0 ? 'success' : 'text'}
+      />
+      {details.length > 0 && (
+        <Text variant="small" tone="muted">
+          {details.join('\n')}
+        </Text>
+      )}
+      <InfoRow icon="time-outline">{[entry.authorName, when].filter(Boolean).join(' · ')}</InfoRow>
+      {entry.undone && <Badge>{t('budgetFiles.undone')}</Badge>}
+      {entry.kind === 'import' && !entry.undone && can('editBudget') && (
+        <UndoImport projectId={project.id} importId={entry.id} />
+      )}
+    </Panel>
+  );
+}

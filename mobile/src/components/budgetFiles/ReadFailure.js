@@ -1,0 +1,6 @@
+import { fileFailure } from '@/hooks/useBudgetFiles';
+import { Notice } from '../Notice';
+
+export function ReadFailure({ error }) {
+  return error && <Notice tone="danger">{fileFailure(error, 'budgetFiles.readFailed')}</Notice>;
+}

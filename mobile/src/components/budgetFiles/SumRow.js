@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
+import { Money } from '../Money';
+import { Text } from '../Text';
+
+/** Words on the left and a sum, if there is one, on the right. */
+export function SumRow({ label, amount, variant, tone, sign }) {
+  return (
+    <View style={styles.row}>
+      <Text variant={variant} style={styles.label}>
+        {label}
+      </Text>
+      {amount ? <Money amount={amount} variant={variant} tone={tone} sign={sign} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  label: { flex: 1 },
+});

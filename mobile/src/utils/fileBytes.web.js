@@ -1,0 +1,1 @@
+export const fileBytes = (asset) => asset.file.arrayBuffer();
