@@ -1,3 +1,13 @@
+import { BudgetView } from '@/components/budget/BudgetView';
+import { QueryState } from '@/components/QueryState';
+import { useProject } from '@/context/ProjectContext';
+import { useBudget } from '@/hooks/useBudget';
+
 export default function BudgetScreen() {
-  return null;
+  const query = useBudget(useProject().project.id);
+  return (
+    <QueryState query={query}>
+      {(budget) => <BudgetView budget={budget} refetch={query.refetch} />}
+    </QueryState>
+  );
 }

@@ -1,0 +1,135 @@
+import { formatMoney, formatQuantity } from '@turnkey/domain/money';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Money } from '@/components/Money';
+import { PendingMark } from '@/components/PendingMark';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { useIsPending } from '@/hooks/useResource';
+import { colors, radius, sizes, space } from '@/theme';
+import { FactLine } from './PlanFact';
+
+const MenuButton = (props) => <IconButton icon="ellipsis-vertical" variant="plain" {...props} />;
+
+export const SectionRow = memo(function SectionRow({
+  section,
+  isOpen,
+  isLast,
+  canEdit,
+  onToggle,
+  openSheet,
+}) {
+  const { t } = useTranslation();
+  const isPending = useIsPending(section.id);
+  const { name } = section;
+
+  return (
+    <View testID="budget-section" style={[styles.card, styles.section, isLast && styles.last]}>
+      <View style={styles.row}>
+        <Tappable aria-expanded={isOpen} onPress={() => onToggle(section)} style={styles.toggle}>
+          <Icon name={isOpen ? 'chevron-down' : 'chevron-forward'} size={18} />
+          <View style={styles.titles}>
+            <Text variant="heading" style={styles.shrink}>
+              {name}
+            </Text>
+            <Money testID="section-total" amount={section.total} variant="strong" />
+          </View>
+        </Tappable>
+        {canEdit && (
+          <>
+            <IconButton
+              icon="add"
+              variant="plain"
+              tone="link"
+              label={t('budget.addItemTo', { name })}
+              onPress={() => openSheet({ kind: 'item', section })}
+            />
+            <MenuButton
+              label={t('budget.sectionMenu', { name })}
+              onPress={() => openSheet({ kind: 'sectionMenu', section })}
+            />
+          </>
+        )}
+      </View>
+      <View style={styles.sectionFact}>
+        {section.items.length > 0 ? (
+          <FactLine figures={section} />
+        ) : (
+          <Text variant="small" tone="muted">
+            {t('budget.noItems')}
+          </Text>
+        )}
+        {isPending && <PendingMark />}
+      </View>
+    </View>
+  );
+});
+
+export const ItemRow = memo(function ItemRow({ item, isLast, canEdit, openSheet }) {
+  const { t, i18n } = useTranslation();
+  const isPending = useIsPending(item.id);
+  const quantity = `${formatQuantity(item.qty, i18n.language)} ${item.unit}`.trim();
+
+  return (
+    <View testID="budget-item" style={[styles.card, styles.item, isLast && styles.last]}>
+      <Tappable
+        onPress={() => openSheet({ kind: canEdit ? 'item' : 'expenses', item })}
+        style={[styles.line, !canEdit && styles.noMenu]}
+      >
+        <Text>{item.name}</Text>
+        <View style={styles.sums}>
+          <Text variant="small" tone="muted" tabular style={styles.shrink}>
+            {quantity} × {formatMoney(item.unitPrice, i18n.language)}
+          </Text>
+          <Money amount={item.total} variant="strong" style={styles.total} />
+        </View>
+        {item.expenses?.length > 0 && <FactLine figures={item} />}
+        {isPending && <PendingMark />}
+      </Tappable>
+      {canEdit && (
+        <MenuButton
+          label={t('budget.itemMenu', { name: item.name })}
+          onPress={() => openSheet({ kind: 'itemMenu', item })}
+        />
+      )}
+    </View>
+  );
+});
+
+const wrapping = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' };
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.line, paddingLeft: space.md },
+  section: {
+    marginTop: space.md,
+    paddingTop: space.xs,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.sunken,
+  },
+  item: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.lg,
+    borderBottomRightRadius: radius.lg,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  toggle: {
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingRight: space.sm,
+  },
+  titles: { ...wrapping, flex: 1, justifyContent: 'space-between', columnGap: space.sm },
+  shrink: { flexShrink: 1 },
+  sectionFact: { gap: space.xs, paddingRight: space.md, paddingBottom: space.md },
+  line: { flex: 1, gap: space.xs, paddingVertical: space.md },
+  noMenu: { paddingRight: space.md },
+  sums: { ...wrapping, columnGap: space.sm },
+  total: { marginLeft: 'auto' },
+});

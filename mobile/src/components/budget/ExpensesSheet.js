@@ -1,0 +1,124 @@
+import { compareMoney, formatMoney, subtractMoney } from '@turnkey/domain/money';
+import { newExpenseSchema } from '@turnkey/domain/schemas/budget';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { confirm } from '@/components/Confirm';
+import { Chips } from '@/components/form/Chips';
+import { DateField } from '@/components/form/DateField';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { TextField } from '@/components/form/TextField';
+import { IconButton } from '@/components/IconButton';
+import { Money } from '@/components/Money';
+import { PendingMark } from '@/components/PendingMark';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useProject } from '@/context/ProjectContext';
+import { useToday } from '@/hooks/useNow';
+import { useIsPending } from '@/hooks/useResource';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { colors, space } from '@/theme';
+import { formatDate } from '@/utils/dates';
+import { showFailure } from '@/utils/errors';
+import { PlanFact } from './PlanFact';
+
+const isRefund = (amount) => compareMoney(amount, 0) < 0;
+
+function ExpenseRow({ expense, onDelete }) {
+  const { t, i18n } = useTranslation();
+  const { id, amount, date, note, authorName } = expense;
+  const isPending = useIsPending(id);
+  const sum = formatMoney(amount, i18n.language);
+
+  async function remove() {
+    const title = t('budget.deleteExpenseQuestion', { sum });
+    if (await confirm({ title, confirmLabel: t('common.delete'), danger: true })) {
+      onDelete(expense).catch(showFailure);
+    }
+  }
+
+  return (
+    <View testID="expense" style={styles.expense}>
+      <View style={styles.grow}>
+        <Text>{note || (isRefund(amount) ? t('budget.refund') : t('budget.expense'))}</Text>
+        <Text variant="small" tone="muted">
+          {formatDate(date, i18n.language, { year: true })} · {authorName}
+        </Text>
+        {isPending && <PendingMark />}
+      </View>
+      <Money amount={amount} variant="strong" />
+      {onDelete && (
+        <IconButton
+          icon="trash-outline"
+          variant="plain"
+          label={t('budget.deleteExpense', { sum })}
+          onPress={remove}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ExpensesSheet({ item, actions, onClose }) {
+  const { t } = useTranslation();
+  const canEdit = useProject().can('editBudget');
+  const blank = { amount: '', date: useToday(), note: '' };
+  const form = useSchemaForm(newExpenseSchema, blank);
+  // A decimal keypad has no minus, so a refund is chosen. A typed minus means a refund too.
+  const [kind, setKind] = useState('expense');
+
+  const add = form.submit(async ({ amount, ...details }) => {
+    const signed = kind === 'refund' && !isRefund(amount) ? subtractMoney(0, amount) : amount;
+    await actions.addExpense(item, { ...details, amount: signed });
+    form.reset(blank, { keepFieldsRef: true });
+    setKind('expense');
+  });
+  const field = { control: form.control, onSubmitEditing: add };
+  const title = kind === 'refund' ? t('budget.addRefund') : t('budget.addExpense');
+
+  return (
+    <Sheet
+      title={item.name}
+      dirty={form.isDirty}
+      onClose={onClose}
+      footer={canEdit && <SubmitButton form={form} title={title} onPress={add} />}
+      contentStyle={styles.content}
+    >
+      <PlanFact figures={item} />
+      {canEdit && (
+        <>
+          <Chips
+            label={t('budget.expenses')}
+            options={['expense', 'refund'].map((value) => ({ value, label: t(`budget.${value}`) }))}
+            value={kind}
+            onChange={setKind}
+          />
+          <TextField {...field} name="amount" label={t('budget.amount')} keyboard="decimal" />
+          <DateField control={form.control} name="date" label={t('budget.date')} />
+          <TextField {...field} name="note" label={t('budget.note')} />
+        </>
+      )}
+      {item.expenses?.length === 0 && <Text tone="muted">{t('budget.noExpenses')}</Text>}
+      {[...(item.expenses ?? [])].reverse().map((expense) => (
+        <ExpenseRow
+          key={expense.id}
+          expense={expense}
+          onDelete={canEdit && ((chosen) => actions.deleteExpense(item, chosen))}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md },
+  grow: { flex: 1 },
+  expense: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+});

@@ -1,0 +1,35 @@
+import { newSectionSchema } from '@turnkey/domain/schemas/budget';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { TextField } from '@/components/form/TextField';
+import { Sheet } from '@/components/Sheet';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+
+/** Names a new section, or renames `section`. */
+export function SectionSheet({ section, actions, onClose }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(newSectionSchema, { name: section?.name ?? '' });
+  const save = form.submit(async ({ name }) => {
+    if (!section) await actions.addSection({ name });
+    else if (form.isDirty) await actions.editSection(section, { name });
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={section ? t('budget.rename') : t('budget.newSection')}
+      dirty={form.isDirty}
+      onClose={onClose}
+      footer={<SubmitButton form={form} onPress={save} />}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('budget.sectionName')}
+        placeholder={t('budget.sectionExample')}
+        autoFocus
+        onSubmitEditing={save}
+      />
+    </Sheet>
+  );
+}
