@@ -17,6 +17,8 @@ const project = (platform) => ({
 module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 120_000,
+  // React Query holds a timer for each cached reply for five minutes after the last test.
+  forceExit: true,
   globalSetup: '<rootDir>/tests/support/startServer.js',
   globalTeardown: '<rootDir>/tests/support/stopServer.js',
 };
