@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/Header';
 import { Pills } from '@/components/Pills';
-import { sectionLink, sectionsFor } from '@/components/projects/projectLinks';
+import { sectionLink, sectionsFor, TEAM_SECTIONS } from '@/components/projects/projectLinks';
 import { Screen } from '@/components/Screen';
 import { Unavailable } from '@/components/Unavailable';
 import { useProject } from '@/context/ProjectContext';
@@ -24,7 +24,9 @@ export default function SectionsLayout() {
     value: name,
     label: t(`projects.section.${name}`),
   }));
-  if (!options.some(({ value }) => value === open)) return <Unavailable />;
+  // After a link, the address names no section until the Slot has mounted once.
+  const section = TEAM_SECTIONS.find(({ name }) => name === open);
+  if (section && !can(section.needs)) return <Unavailable />;
 
   const settings = {
     icon: 'settings-outline',
@@ -44,7 +46,7 @@ export default function SectionsLayout() {
           label={t('projects.sections')}
           options={options}
           value={open}
-          onChange={(section) => router.replace(sectionLink(project, section))}
+          onChange={(name) => router.replace(sectionLink(project, name))}
         />
       )}
     </>
