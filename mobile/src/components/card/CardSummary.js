@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '@/hooks/useResource';
 import { space } from '@/theme';
-import { formatDate } from '@/utils/dates';
+import { formatDate, formatMoment } from '@/utils/dates';
 import { Badge } from '../Badge';
 import { InfoRow } from '../InfoRow';
 import { Money } from '../Money';
@@ -46,6 +46,11 @@ export function CardSummary({ card }) {
         </InfoRow>
       )}
       <InfoRow icon="person-outline">{card.assigneeName ?? t('card.noAssignee')}</InfoRow>
+      {card.decisions.map(({ decision, authorName, at }) => (
+        <InfoRow key={at} icon="chatbubble-ellipses-outline">
+          {`${t(`card.decision.${decision}`)} · ${authorName} · ${formatMoment(at, i18n.language)}`}
+        </InfoRow>
+      ))}
       {isRequest(card) && <InfoRow icon="eye-outline">{t('card.clientSees')}</InfoRow>}
       {card.status === 'draft' && <Notice icon="eye-off-outline">{t('card.draftNote')}</Notice>}
       {isPending && <PendingMark />}
