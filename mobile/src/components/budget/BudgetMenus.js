@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '@/components/MenuSheet';
 import { sectionLink } from '@/components/projects/projectLinks';
 import { useProject } from '@/context/ProjectContext';
+import { exportBudget } from '@/hooks/useBudgetFiles';
 import { showFailure } from '@/utils/errors';
 
 const entry = (icon, label, onPress) => ({ icon: `${icon}-outline`, label, onPress });
@@ -36,6 +37,7 @@ export function BudgetMenu({ budget, collapsedIds, setCollapsedIds, openSheet, o
       : entry('chevron-collapse', t('budget.collapseAll'), collapse(budget.sections)),
     can('viewBudgetRecords') && entry('time', t('budget.history'), go('budget-history')),
     can('editBudget') && entry('download', t('budget.import'), go('budget-import')),
+    entry('share', t('budget.export'), () => exportBudget(project)),
   ];
   return <MenuSheet title={t('projects.section.budget')} actions={entries} onClose={onClose} />;
 }

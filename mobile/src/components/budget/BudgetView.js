@@ -2,10 +2,12 @@ import { searchBudget } from '@turnkey/domain/budget/search';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
+import { useIsWide } from '@/theme';
 import { BudgetList } from './BudgetList';
 import { BudgetSheets } from './BudgetSheets';
 import { BudgetToolbar } from './BudgetToolbar';
 import { EmptyBudget } from './EmptyBudget';
+import { BudgetTable } from './table/BudgetTable';
 import { TotalBar } from './TotalBar';
 
 const NONE = new Set();
@@ -18,7 +20,12 @@ function toggled(ids, id) {
 
 export function BudgetView({ budget, refetch }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const [sheet, openSheet] = useState(null);
+  const openSectionMenu = (section) => openSheet({ kind: 'sectionMenu', section });
+  const openItemMenu = (item) => openSheet({ kind: 'itemMenu', item });
+  const openExpenses = (item) => openSheet({ kind: 'expenses', item });
+
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
   const settledQuery = useDeferredValue(query);
@@ -36,20 +43,26 @@ export function BudgetView({ budget, refetch }) {
     setCollapsedInSearch(NONE);
   };
 
-  const lines =
-    sections.length === 0 ? (
-      <EmptyState icon="search-outline" title={t('budget.noneFound')} text={t('budget.noneHint')} />
-    ) : (
-      <BudgetList
-        key={`${filter} ${settledQuery}`}
-        sections={sections}
-        whole={isNarrowed ? null : budget}
-        collapsedIds={collapsedIds}
-        onToggleSection={toggleSection}
-        openSheet={openSheet}
-        refetch={refetch}
-      />
-    );
+  const shown = { sections, collapsedIds, onToggleSection: toggleSection };
+  // Each search starts at the top of its results.
+  const searchKey = `${filter} ${settledQuery}`;
+  const lines = isWide ? (
+    <BudgetTable
+      key={searchKey}
+      {...shown}
+      onSectionMenu={openSectionMenu}
+      onItemMenu={openItemMenu}
+      onOpenExpenses={openExpenses}
+    />
+  ) : (
+    <BudgetList
+      key={searchKey}
+      {...shown}
+      whole={isNarrowed ? null : budget}
+      openSheet={openSheet}
+      refetch={refetch}
+    />
+  );
 
   return (
     <>
@@ -65,7 +78,15 @@ export function BudgetView({ budget, refetch }) {
             found={isNarrowed ? sections : null}
             openSheet={openSheet}
           />
-          {lines}
+          {sections.length > 0 ? (
+            lines
+          ) : (
+            <EmptyState
+              icon="search-outline"
+              title={t('budget.noneFound')}
+              text={t('budget.noneHint')}
+            />
+          )}
         </>
       )}
       <TotalBar budget={budget} openSheet={openSheet} />

@@ -4,13 +4,13 @@ import { itemEditSchema, newItemSchema } from '@turnkey/domain/schemas/budget';
 import { perLanguage } from '@turnkey/domain/schemas/fields';
 import { schemaIn } from '@turnkey/domain/schemas/validate';
 import { useRef, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { Button } from '@/components/Button';
 import { confirmDiscard } from '@/components/Confirm';
-import { ChoiceField } from '@/components/form/ChoiceField';
+import { Chips } from '@/components/form/Chips';
 import { FormError } from '@/components/form/FormError';
 import { TextField } from '@/components/form/TextField';
 import { Money } from '@/components/Money';
@@ -149,10 +149,17 @@ export function ItemSheet({ item, section, actions, openSheet, onClose }) {
         />
         <TextField {...last} name="spent" label={t('budget.spent')} placeholder="0" />
       </View>
-      <ChoiceField
+      <Controller
         control={control}
         name="unit"
-        options={units.map((unit) => ({ value: unit, label: unit }))}
+        render={({ field: { value, onChange } }) => (
+          <Chips
+            label={t('budget.unit')}
+            options={units.map((unit) => ({ value: unit, label: unit }))}
+            value={value}
+            onChange={onChange}
+          />
+        )}
       />
     </Sheet>
   );
