@@ -141,3 +141,18 @@ test('a viewer pages through history, and can neither undo nor import', async ({
   await expect(button(page, /проект/)).toBeVisible();
   await expect(button(page, 'Выбрать файл')).toBeHidden();
 });
+
+test('the export is downloaded under the project’s name, with its BOM', async ({ world, open }) => {
+  const { owner, path, confirm } = await newBudget(world);
+  await confirm([{ name: 'Кухня', items: [{ ...LINE, name: '=1+1', unitPrice: '100.10' }] }]);
+  const page = await open(owner, path);
+  const started = page.waitForEvent('download');
+  await button(page, 'Действия с бюджетом').click();
+  await page.getByText('Выгрузить в CSV').click();
+
+  const download = await started;
+  expect(download.suggestedFilename()).toMatch(/Квартира.*\.csv$/);
+  const csv = readFileSync(await download.path(), 'utf8');
+  expect(csv).toMatch(/^\uFEFFРаздел;/);
+  expect(csv).toContain(";'=1+1;м²;1;100,10;100,10;");
+});
