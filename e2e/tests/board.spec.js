@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@turnkey/domain/dates';
 import { DESKTOP } from '../support/devices.js';
-import { expect, test } from '../support/fixtures.js';
+import { button, expect, field, test } from '../support/fixtures.js';
 import { centreOf, finger } from '../support/touch.js';
 
 const WHITE = 'rgb(255, 255, 255)';
@@ -146,4 +146,33 @@ test('a mouse drags at once, without opening the card', async ({ world, open }) 
   await page.mouse.up();
   await expect.poll(() => saved('done')).toEqual(['Обмеры', 'Коллаж']);
   await expect(page).toHaveURL(link);
+});
+
+test('a card is added to a column, and a keyboard moves it', async ({ world, open }) => {
+  const { owner, link, saved } = await boardWith(world, []);
+  const page = await open(owner, link, DESKTOP);
+  await button(page, 'Добавить карточку: В работе').click();
+  await field(page, 'Название').fill('Обмеры');
+  await button(page, /^(Сохранить|Добавить|Создать)( карточку)?$/).click();
+  await expect.poll(() => saved('in_progress')).toEqual(['Обмеры']);
+
+  await button(page, 'Переместить: Обмеры').press('Enter');
+  await page.getByText('В колонку «Готово»').click();
+  await expect(card(column(page, 'done'), 'Обмеры')).toBeVisible();
+  await expect.poll(() => saved('done')).toEqual(['Обмеры']);
+});
+
+test('the right card is picked up after a visit to its screen', async ({ world, open }) => {
+  const cards = [{ title: 'Коллаж' }, { title: 'Обмеры', column: 'in_progress' }];
+  const { owner, link, saved } = await boardWith(world, cards);
+  const page = await open(owner, link);
+  await expect(card(page, 'Коллаж')).toBeVisible();
+  await (await finger(page)).swipe({ x: 330, y: 500 }, { x: 30 });
+  await expect.poll(async () => (await column(page, 'in_progress').boundingBox()).x).toBe(12);
+  await card(page, 'Обмеры').tap();
+  await expect(page).toHaveURL(/\/cards\//);
+  await page.goBack();
+  await expect(card(page, 'Обмеры')).toBeInViewport({ ratio: 0.95 });
+  await carryToDone(page, await pickUp(page, 'Обмеры'));
+  await expect.poll(() => saved('done')).toEqual(['Обмеры']);
 });

@@ -33,14 +33,18 @@ export function CardFace({ card, style, ...props }) {
       </View>
       <View style={styles.row}>
         {card.dueDate && (
-          <InfoRow icon="calendar-outline">{formatDate(card.dueDate, i18n.language)}</InfoRow>
+          <InfoRow icon="calendar-outline" numberOfLines={1} style={styles.date}>
+            {formatDate(card.dueDate, i18n.language)}
+          </InfoRow>
         )}
         {card.assigneeName && (
-          <InfoRow icon="person-outline" numberOfLines={1} style={styles.shrink}>
+          <InfoRow icon="person-outline" numberOfLines={1} style={styles.assignee}>
             {card.assigneeName}
           </InfoRow>
         )}
-        {card.type === 'invoice' && card.amount && <Money amount={card.amount} variant="label" />}
+        {card.type === 'invoice' && card.amount && (
+          <Money amount={card.amount} variant="label" style={styles.amount} />
+        )}
       </View>
       <View style={[styles.row, styles.status]}>
         <View style={styles.fill}>
@@ -80,5 +84,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   status: { minHeight: space.xl },
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // In a narrow column the name gives way first, then the date; a sum is never cut.
+  assignee: { flex: 1, overflow: 'hidden' },
+  date: { flexShrink: 1, overflow: 'hidden' },
+  amount: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -5,7 +5,7 @@ import { sizes, space } from '@/theme';
 export const GUTTER = space.md;
 export const INSET = space.sm;
 export const HEADER_HEIGHT = sizes.touch + space.sm;
-const CARD_TEXT_HEIGHT = 90;
+const CARD_TEXT_HEIGHT = 94;
 const NEXT_COLUMN_PEEK = 40;
 const MAX_SWIPED_COLUMN = 360;
 
