@@ -132,7 +132,7 @@ test('spent never falls below zero, by a refund or by removing an expense', asyn
   const post = (amount) => owner.try.post(`${itemPath}/expenses`, { amount });
   const remove = ({ id }) => owner.try.delete(`${itemPath}/expenses/${id}`);
   await assertRefused(post('−500,01'), 422, 'refund_over_spent', 'amount');
-  await assertRefused(post('0'), 422, 'expense_zero', 'amount');
+  await assertRefused(post('0'), 422, 'zero_expense', 'amount');
   const refund = await spend(item, '−500');
   assert.equal(refund.spent, '0.00');
   await assertRefused(remove(paid), 422, 'expense_has_refund');

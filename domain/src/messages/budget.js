@@ -4,7 +4,7 @@ export default {
     too_many_budget_items: 'В бюджете может быть не больше {{limit}} позиций',
     too_many_expenses: 'У позиции может быть не больше {{limit}} расходов',
     line_total_too_large: 'Сумма позиции не может быть больше {{limitRu}}',
-    expense_zero: 'Введите сумму, отличную от нуля',
+    zero_expense: 'Введите сумму, отличную от нуля',
     refund_over_spent: 'Возврат не может быть больше, чем потрачено по позиции',
     expense_has_refund: 'Без этого расхода возвраты превысят потраченное. Сначала удалите возврат',
     import_already_undone: 'Этот импорт уже отменён',
@@ -19,7 +19,7 @@ export default {
     too_many_budget_items: 'A budget can have at most {{limit}} lines',
     too_many_expenses: 'A line can have at most {{limit}} expenses',
     line_total_too_large: 'A line total cannot be over {{limitEn}}',
-    expense_zero: 'Enter an amount other than zero',
+    zero_expense: 'Enter an amount other than zero',
     refund_over_spent: 'A refund cannot be more than was spent on the line',
     expense_has_refund:
       'Without this expense, refunds would exceed what was spent. Remove the refund first',

@@ -60,7 +60,7 @@ export const newExpenseSchema = perLanguage((language) =>
     id: id.optional(),
     amount: readField((value) => {
       const amount = readMoney(value, language, { signed: true });
-      if (amount === ZERO) throw new Refusal('expense_zero');
+      if (amount === ZERO) throw new Refusal('zero_expense');
       return amount;
     }),
     date: date.optional(),

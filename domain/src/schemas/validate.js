@@ -10,7 +10,7 @@ function codeOf(issue) {
   if (issue.code === 'too_big' && issue.origin === 'string') {
     return ['too_long', { limit: issue.maximum }];
   }
-  if (issue.code === 'too_big') return ['too_many', { limit: issue.maximum }];
+  if (issue.code === 'too_big') return ['list_too_long', { limit: issue.maximum }];
   if (issue.code === 'too_small') return ['required'];
   return [issue.format === 'date' ? 'invalid_date' : 'invalid_value'];
 }
