@@ -1,0 +1,187 @@
+import { button, expect, field, test } from '../support/fixtures.js';
+
+const TILE = { name: 'Плитка', qty: '10', unit: 'м²', unitPrice: '10000' };
+const PAINT = { name: 'Краска тёплая', qty: '1', unitPrice: '50000' };
+
+const grandTotal = (page) => page.getByTestId('grand-total');
+const lines = (page) => page.getByTestId('budget-item');
+const sheet = (page) => page.getByRole('dialog');
+
+/** Opens a new project's budget. `sections` is each section's lines by its name. */
+async function openBudget({ world, open }, sections = {}) {
+  const { owner, project } = await world.ownerWithProject();
+  const path = `/projects/${project.id}/budget`;
+  for (const [name, items] of Object.entries(sections)) {
+    const { id } = await owner.post(`${path}/sections`, { name });
+    for (const item of items) await owner.post(`/budget/sections/${id}/items`, item);
+  }
+  const page = await open(owner, path);
+  const expectSaved = (fields) => expect.poll(() => owner.get(path)).toMatchObject(fields);
+  return { page, owner, project, expectSaved };
+}
+
+async function fillLine(page, name, qty, price) {
+  await field(page, 'Наименование').fill(name);
+  await field(page, 'Количество').fill(qty);
+  await field(page, 'Цена, ₽').fill(price);
+}
+
+async function choose(page, name, action) {
+  await button(page, new RegExp(`^Действия .* «${name}»`))
+    .first()
+    .click();
+  await button(sheet(page), action).click();
+}
+
+test('lines add up to a section and the whole, and stay through the move to renovation', async ({
+  world,
+  open,
+}) => {
+  const { page, owner, project, expectSaved } = await openBudget(
+    { world, open },
+    { Спальня: [PAINT] },
+  );
+  await button(page, 'Добавить раздел').click();
+  await field(page, 'Название раздела').fill('Кухня');
+  await button(page, 'Сохранить').click();
+  await button(page, 'Добавить строку в «Кухня»').click();
+  await fillLine(page, 'Стул', '2', '1 500');
+  await expect(page.getByTestId('line-total')).toHaveText('3 000,00 ₽');
+  await button(page, 'Сохранить и ещё').click();
+  await expect(page.getByText('Добавлено: Стул')).toBeVisible();
+  await fillLine(page, 'Стол', '1', '10000');
+  await button(page, 'Готово').click();
+
+  const totals = ['50 000,00 ₽', '13 000,00 ₽'];
+  await expect(page.getByTestId('section-total')).toHaveText(totals);
+  await expect(grandTotal(page)).toHaveText('63 000,00 ₽');
+  await expectSaved({ total: '63000.00' });
+
+  await owner.post(`/projects/${project.id}/renovation`, { startDate: '2027-02-01' });
+  await page.reload();
+  await expect(page.getByText('Ремонт', { exact: true })).toBeVisible();
+  await expect(page.getByTestId('section-total')).toHaveText(totals);
+  await expect(grandTotal(page)).toHaveText('63 000,00 ₽');
+});
+
+test('twenty lines are entered without leaving the sheet', async ({ world, open }) => {
+  test.slow();
+  const { page, expectSaved } = await openBudget({ world, open }, { Кухня: [] });
+  await button(page, 'Добавить строку').click();
+  const names = Array.from({ length: 20 }, (_, index) => `Полка ${index + 1}`);
+  for (const name of names) {
+    await expect(field(page, 'Наименование')).toBeFocused();
+    await fillLine(page, name, '1,15', '100,10');
+    await button(page, 'Сохранить и ещё').click();
+    await expect(page.getByText(`Добавлено: ${name}`)).toBeVisible();
+  }
+  await button(page, 'Готово').click();
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(grandTotal(page)).toHaveText('2 302,40 ₽');
+  await expectSaved({ total: '2302.40', sections: [{ items: names.map((name) => ({ name })) }] });
+});
+
+test('a wrong number is explained at its field, and nothing typed is lost', async ({
+  world,
+  open,
+}) => {
+  const { page, expectSaved } = await openBudget({ world, open }, { Кухня: [] });
+  await button(page, 'Добавить строку').click();
+  await fillLine(page, 'Стул', '1,125', '1,500');
+  await button(page, 'Готово').click();
+  await expect(field(page, 'Цена, ₽')).toHaveAttribute('aria-invalid', 'true');
+  await expect(page.getByRole('alert')).toContainText(/1\s?500/);
+  await expect(field(page, 'Наименование')).toHaveValue('Стул');
+  await field(page, 'Цена, ₽').fill('1 500 ₽');
+  await button(page, 'Готово').click();
+  await expectSaved({ total: '1687.50' });
+});
+
+test('expenses and refunds give what is left to pay and the overrun', async ({ world, open }) => {
+  const { page, expectSaved } = await openBudget({ world, open }, { Ванная: [TILE, PAINT] });
+  await choose(page, 'Плитка', 'Расходы');
+  await field(page, 'Сумма, ₽').fill('125 000');
+  await field(page, 'Заметка').fill('Аванс');
+  await button(page, 'Записать расход').click();
+  await expect(page.getByTestId('expense')).toContainText(/Аванс.*11 янв.*Анна/);
+  await page.getByRole('radio', { name: 'Возврат' }).click();
+  await field(page, 'Сумма, ₽').fill('5000');
+  await button(page, 'Записать возврат').click();
+  await expectSaved({ spent: '120000.00', leftToPay: '50000.00', overrun: '20000.00' });
+  await button(page, /^Удалить запись на −5/).click();
+  await button(page, 'Удалить').click();
+  await expect(page.getByTestId('expense')).toHaveCount(1);
+  await button(page, 'Закрыть').click();
+
+  await expect(lines(page).first()).toContainText('Перерасход 25 000,00 ₽');
+  await expect(page.getByTestId('budget-summary')).toContainText('К оплате50 000,00 ₽');
+  await page.getByRole('radio', { name: 'С перерасходом' }).click();
+  await expect(lines(page)).toHaveText([/Плитка/]);
+  await page.getByRole('radio', { name: 'Не оплачено' }).click();
+  await expect(lines(page)).toHaveText([/Краска/]);
+});
+
+test('an edit leaves alone what someone else changed meanwhile', async ({ world, open }) => {
+  const { page, owner, project, expectSaved } = await openBudget(
+    { world, open },
+    { Ванная: [{ ...TILE, spent: '20000' }] },
+  );
+  await button(page, /^Плитка/).click();
+  await field(page, 'Цена, ₽').fill('9000');
+  await field(page, 'Потрачено, ₽').fill('30000');
+  const { id } = (await owner.get(`/projects/${project.id}/budget`)).sections[0].items[0];
+  await owner.patch(`/budget/items/${id}`, { qty: '20' });
+  await owner.post(`/budget/items/${id}/expenses`, { amount: '5000' });
+  await button(page, 'Сохранить').click();
+  await expectSaved({ total: '180000.00', spent: '35000.00' });
+});
+
+test('a deleted line or section comes back with its expenses', async ({ world, open }) => {
+  const { page, expectSaved } = await openBudget(
+    { world, open },
+    { Ванная: [{ ...TILE, spent: '700' }, PAINT] },
+  );
+  for (const [name, total] of [
+    ['Плитка', '50000.00'],
+    ['Ванная', '0.00'],
+  ]) {
+    await choose(page, name, 'Удалить');
+    await expectSaved({ total, spent: '0.00' });
+    await button(page, 'Вернуть').click();
+    await expect(lines(page)).toHaveText([/Плитка.*Потрачено 700,00/, /Краска/]);
+    await expectSaved({ total: '150000.00', spent: '700.00' });
+  }
+});
+
+test('lines are duplicated, reordered and moved, and sections reordered', async ({
+  world,
+  open,
+}) => {
+  const { page, expectSaved } = await openBudget(
+    { world, open },
+    { Ванная: [{ ...TILE, spent: '700' }, PAINT], Кухня: [] },
+  );
+  await choose(page, PAINT.name, 'Выше');
+  await choose(page, 'Плитка', 'Дублировать');
+  await choose(page, 'Плитка', 'В другой раздел');
+  await button(sheet(page), 'Кухня').click();
+  await choose(page, 'Ванная', 'Ниже');
+  await expectSaved({
+    sections: [
+      { name: 'Кухня', items: [{ name: 'Плитка', spent: '700.00' }] },
+      { name: 'Ванная', items: [{ name: PAINT.name }, { name: 'Плитка', spent: '0.00' }] },
+    ],
+  });
+});
+
+test('search ignores case and ё, and looks inside collapsed sections', async ({ world, open }) => {
+  const { page } = await openBudget({ world, open }, { Ванная: [TILE, PAINT] });
+  await button(page, /^Ванная/).click();
+  await expect(lines(page)).toHaveCount(0);
+  await field(page, 'Поиск по бюджету').fill('ТЕПЛАЯ');
+  await expect(lines(page)).toHaveText([/Краска тёплая/]);
+  await expect(page.getByText('1 строка на 50 000,00 ₽')).toBeVisible();
+  await expect(grandTotal(page)).toHaveText('150 000,00 ₽');
+  await field(page, 'Поиск по бюджету').fill('паркет');
+  await expect(page.getByText('Таких строк нет')).toBeVisible();
+});
