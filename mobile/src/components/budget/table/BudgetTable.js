@@ -16,9 +16,9 @@ export function BudgetTable({
   onItemMenu,
   onOpenExpenses,
 }) {
-  const { project, can } = useProject();
+  const { project, viewer, can } = useProject();
   const isEditable = can('editBudget');
-  const [editor] = useState(() => createEditor(project.id));
+  const [editor] = useState(() => createEditor(project.id, viewer.userId));
   const rows = useMemo(
     () => tableRows(sections, collapsedIds, isEditable),
     [sections, collapsedIds, isEditable],

@@ -55,6 +55,7 @@ function CellInput({ editor, row, field, placeholder, align }) {
     if (isFocused) return;
     event.preventDefault();
     input.current.focus();
+    input.current.select();
   }
 
   return (

@@ -7,13 +7,21 @@ import { blankCells, cellAcross, cellDown } from './rows';
 
 const keyOf = ({ row, field }) => `${row.id}/${field}`;
 
+// A search or another tab remounts the table, and must not cost anyone a half-typed line.
+const draftsByUser = new Map();
+
+function draftsOf(userId) {
+  if (!draftsByUser.has(userId)) draftsByUser.set(userId, createStore({}));
+  return draftsByUser.get(userId);
+}
+
 /**
  * What is typed in the table and where the cursor is. A cell is `{row, field}`. Drafts,
  * `{text, error?}`, are held here so that they outlive a row that scrolls away; each cell watches
  * only its own, so a keystroke draws one cell.
  */
-export function createEditor(projectId) {
-  const drafts = createStore({});
+export function createEditor(projectId, userId) {
+  const drafts = draftsOf(userId);
   const activeRowId = createStore(null);
   const inputs = new Map();
   let rows = [];
