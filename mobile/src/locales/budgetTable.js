@@ -15,7 +15,7 @@ export default {
     unitHint: 'ед.',
     priceHint: 'цена',
     add: 'Добавить',
-    left: 'Осталось',
+    left: 'К оплате',
     overrun: 'Перерасход',
     paid: 'Оплачено',
     menu: 'Действия: {{name}}',

@@ -15,7 +15,7 @@ export function Cell({ editor, row, field, placeholder }) {
       {editor ? (
         <CellInput {...{ editor, row, field, placeholder, align }} />
       ) : (
-        <Text tabular={isNumeric(field)} numberOfLines={2} style={align}>
+        <Text variant="small" tabular={isNumeric(field)} numberOfLines={2} style={align}>
           {cellText({ row, field }, i18n.language)}
         </Text>
       )}
@@ -110,7 +110,7 @@ function CellInput({ editor, row, field, placeholder, align }) {
 
 const styles = StyleSheet.create({
   input: {
-    ...typography.body,
+    ...typography.small,
     height: sizes.touch,
     borderRadius: radius.sm,
     color: colors.text,

@@ -16,7 +16,7 @@ import { columns, isNumeric, shared, spanning } from './layout';
 
 const HEADINGS = ['name', 'unit', 'qty', 'unitPrice', 'total', 'spent', 'balance'];
 
-function Sum({ column, amount, variant }) {
+function Sum({ column, amount, variant = 'small' }) {
   return (
     <View style={columns[column]}>
       <Money amount={amount} currency={false} variant={variant} style={shared.figure} />
@@ -78,8 +78,8 @@ export function SectionRow({ section, isCollapsed, onToggle, onMenu }) {
           {section.name}
         </Text>
       </Tappable>
-      <Sum column="total" amount={section.total} variant="strong" />
-      <Sum column="spent" amount={section.spent} variant="strong" />
+      <Sum column="total" amount={section.total} variant="label" />
+      <Sum column="spent" amount={section.spent} variant="label" />
       <View style={columns.balance}>
         <Balance figures={section} />
       </View>

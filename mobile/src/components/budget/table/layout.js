@@ -8,11 +8,11 @@ export const isNumeric = (column) => column !== 'name' && column !== 'unit';
 // Each column's least width, and its share of the room that is left.
 const COLUMNS = {
   name: [120, 8],
-  unit: [68, 0],
-  qty: [72, 0.5],
-  unitPrice: [112, 1],
-  total: [124, 1],
-  spent: [124, 1],
+  unit: [60, 0.5],
+  qty: [64, 0.5],
+  unitPrice: [108, 0.5],
+  total: [112, 1],
+  spent: [112, 1],
   balance: [176, 1],
   menu: [sizes.touch, 0],
 };

@@ -1,0 +1,112 @@
+import { itemsOf, newBudget } from '../../backend/tests/support/budget.js';
+import { DESKTOP } from '../support/devices.js';
+import { button, expect, field, test } from '../support/fixtures.js';
+
+const NEW_LINE = 'новая позиция в разделе «Кухня»';
+const budgetLink = ({ project }) => `/projects/${project.id}/budget`;
+
+async function kitchenWith(world, lines) {
+  const budget = await newBudget(world);
+  if (lines.length === 0) await budget.addSection('Кухня');
+  else {
+    const items = lines.map((line) => ({ qty: '1', unitPrice: '100', ...line }));
+    await budget.confirm([{ name: 'Кухня', items }]);
+  }
+  return budget;
+}
+
+/** Types `text`, in which a tab and a line break stand for Tab and Enter. */
+async function type(page, text) {
+  for (const [index, part] of text.split('\t').entries()) {
+    if (index > 0) await page.keyboard.press('Tab');
+    await page.keyboard.type(part);
+  }
+}
+
+const expectTotal = (budget, total) =>
+  expect.poll(async () => (await budget.read()).total).toBe(total);
+
+test('20 lines go in without the mouse', async ({ world, open }) => {
+  const budget = await kitchenWith(world, []);
+  const page = await open(budget.owner, budgetLink(budget), DESKTOP);
+  const names = Array.from({ length: 20 }, (_, index) => `Плитка ${index + 1}`);
+
+  await field(page, `Наименование: ${NEW_LINE}`).focus();
+  for (const name of names) await type(page, `${name}\tм²\t1,15\t100,10\n`);
+
+  await expectTotal(budget, '2302.40');
+  expect(itemsOf(await budget.read())).toMatchObject(
+    names.map((name) => ({ name, unit: 'м²', qty: '1.15', unitPrice: '100.10', total: '115.12' })),
+  );
+  await expect(field(page, `Наименование: ${NEW_LINE}`)).toBeFocused();
+  await expect(field(page, `Наименование: ${NEW_LINE}`)).toBeInViewport({ ratio: 1 });
+});
+
+test('Tab goes across, Enter goes down, Escape restores', async ({ world, open }) => {
+  const budget = await kitchenWith(world, [{ name: 'Плитка' }, { name: 'Клей' }]);
+  await budget.spend(itemsOf(await budget.read())[1], '40');
+  const page = await open(budget.owner, budgetLink(budget), DESKTOP);
+  const writes = [];
+  page.on('request', (request) => {
+    if (request.url().includes('/budget/items/')) writes.push(request.postDataJSON());
+  });
+
+  await field(page, 'Кол-во: Плитка').click();
+  await type(page, '2\t1 500\n');
+  await expect(field(page, 'Цена, ₽: Клей')).toBeFocused();
+  await type(page, '999');
+  await page.keyboard.press('Escape');
+  await expect(field(page, 'Цена, ₽: Клей')).toHaveValue('100');
+  await page.keyboard.press('Shift+Tab');
+  await expect(field(page, 'Кол-во: Клей')).toBeFocused();
+  await type(page, '\t\t130');
+  await field(page, 'Наименование: Плитка').click();
+
+  await expect(button(page, 'Расходы: Клей')).toContainText('Перерасход30,00');
+  await expect
+    .poll(() => budget.read())
+    .toMatchObject({ total: '3100.00', spent: '130.00', leftToPay: '3000.00', overrun: '30.00' });
+  expect(writes).toEqual([
+    { qty: '2' },
+    { unitPrice: '1500.00' },
+    { id: expect.any(String), amount: '90.00' },
+  ]);
+});
+
+test('a wrong number stays in its cell with the cause, even out of sight', async ({
+  world,
+  open,
+}) => {
+  const lines = Array.from({ length: 200 }, (_, index) => ({ name: `Плитка ${index + 1}` }));
+  const budget = await kitchenWith(world, lines);
+  const page = await open(budget.owner, budgetLink(budget), DESKTOP);
+  const price = field(page, 'Цена, ₽: Плитка 1');
+
+  await price.click();
+  await type(page, '1,500\n');
+  await expect(page.getByRole('alert')).toContainText('это 1500 ₽ или 1,50 ₽?');
+  await expect(price).toBeFocused();
+
+  await field(page, 'Наименование: Плитка 2').click();
+  await page.mouse.wheel(0, 20_000);
+  await expect(price).toHaveCount(0);
+  await field(page, `Наименование: ${NEW_LINE}`).click();
+  await type(page, 'Клей\t\t\tмного\n');
+  await expect(page.getByRole('alert')).toContainText('Введите число');
+  await expect(field(page, `Наименование: ${NEW_LINE}`)).toHaveValue('Клей');
+
+  await page.mouse.wheel(0, -20_000);
+  await expect(price).toHaveValue('1,500');
+  expect((await budget.read()).total).toBe('20000.00');
+  await price.click();
+  await type(page, '1500\n');
+  await expectTotal(budget, '21400.00');
+});
+
+test('someone who may only view the budget gets no cells to type in', async ({ world, open }) => {
+  const budget = await kitchenWith(world, [{ name: 'Плитка' }]);
+  const viewer = await world.member(budget, 'staff', { budget: 'view' });
+  const page = await open(viewer, budgetLink(budget), DESKTOP);
+  await expect(button(page, 'Расходы: Плитка')).toContainText('К оплате100,00');
+  await expect(page.getByLabel(/^(Наименование|Действия): /)).toHaveCount(0);
+});
