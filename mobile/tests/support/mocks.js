@@ -41,3 +41,6 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'ru' }] }));
+
+// Compiling a screen blocks a test for so long that the server may close an idle connection unseen.
+require('node:http').globalAgent.keepAlive = false;

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   full: { gap: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   cell: { flexGrow: 1 },
-  half: { minWidth: '45%' },
+  half: { flexBasis: '45%' },
 });
