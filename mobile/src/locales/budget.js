@@ -27,7 +27,7 @@ export default {
     figure: {
       total: 'План',
       spent: 'Потрачено',
-      leftToPay: 'К оплате',
+      leftToPay: 'Осталось',
       overrun: 'Перерасход',
     },
     settled: 'Оплачено',

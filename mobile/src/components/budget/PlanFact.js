@@ -10,7 +10,7 @@ import { space } from '@/theme';
 /** How much of the plan is paid. An overrun on one line pays for no other, so it doesn't count. */
 function PaidBar({ figures: { total, spent, leftToPay, overrun } }) {
   const paid = total === ZERO ? Number(spent !== ZERO) : subtractMoney(total, leftToPay) / total;
-  return <ProgressBar value={paid} tone={overrun === ZERO ? 'success' : 'danger'} />;
+  return <ProgressBar value={paid} tone={overrun === ZERO ? 'accent' : 'danger'} />;
 }
 
 /** A line's or a section's fact, in brief. */
