@@ -25,6 +25,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ),
 }));
 
+// On Android the picker looks for its native module as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 // The real icons redraw once their font has loaded, after a test may have ended.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
