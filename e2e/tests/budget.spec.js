@@ -114,7 +114,7 @@ test('expenses and refunds give what is left to pay and the overrun', async ({ w
   await button(page, 'Закрыть').click();
 
   await expect(lines(page).first()).toContainText('Перерасход 25 000,00 ₽');
-  await expect(page.getByTestId('budget-summary')).toContainText('Осталось50 000,00 ₽');
+  await expect(page.getByTestId('budget-summary')).toContainText('К оплате50 000,00 ₽');
   await page.getByRole('radio', { name: 'С перерасходом' }).click();
   await expect(lines(page)).toHaveText([/Плитка/]);
   await page.getByRole('radio', { name: 'Не оплачено' }).click();

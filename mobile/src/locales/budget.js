@@ -27,7 +27,7 @@ export default {
     figure: {
       total: 'План',
       spent: 'Потрачено',
-      leftToPay: 'Осталось',
+      leftToPay: 'К оплате',
       overrun: 'Перерасход',
     },
     settled: 'Оплачено',
