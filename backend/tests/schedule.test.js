@@ -240,3 +240,17 @@ test('an older rename loses to a newer one, and its author is told', async () =>
   const { body } = await edit(b, { name: 'Старое', durationDays: 4 }, old);
   assert.deepEqual([body.name, body.durationDays, body.superseded], ['Новое', 4, ['name']]);
 });
+
+test('a pause that two devices both report is counted once, and an old resume ends no new pause', async () => {
+  const { a, change, dates } = await baseCase();
+  world.setTime('2027-01-25T12:00:00+03:00');
+  const on = (day) => ({ 'Edited-At': `2027-01-${day}T09:00:00Z` });
+  for (const expectedDays of [3, 0]) {
+    await change(a, PAUSE, on(13));
+    assert.equal((await change(a, { kind: 'resume' }, on(18))).body.days, expectedDays);
+  }
+  assert.deepEqual(await dates(), ['2027-01-11 2027-01-20', '2027-01-21 2027-01-25']);
+
+  await change(a, PAUSE, on(20));
+  await assertRefused(change(a, { kind: 'resume' }, on(18)), 422, 'not_paused');
+});

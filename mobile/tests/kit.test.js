@@ -14,8 +14,6 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { showToast, ToastHost } from '@/components/Toast';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 const press = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 function CardSheet({ onClose, onSave }) {

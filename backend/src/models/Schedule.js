@@ -10,6 +10,7 @@ const stage = embedded({
   // Time alone turns a planned stage into an active one, so "active" is never stored.
   state: { type: String, set: (state) => (state === 'active' ? 'planned' : state) },
   pausedAt: String,
+  resumedAt: String,
   pauseReason: String,
   hasHistory: Boolean,
   editedAt: Object,

@@ -34,7 +34,12 @@ const stageChanges = {
 
   resume(stage, { reason }, { calendar, today }) {
     refuseIf(rules.whyNotResume(stage));
-    const days = Math.max(0, calendar.workingDaysBetween(stage.pausedAt, today));
+    // Sent late from another device, a resume may be older than this pause, and a pause may cover
+    // days that were already counted.
+    refuseIf(today < stage.pausedAt && 'not_paused');
+    const countFrom = stage.resumedAt > stage.pausedAt ? stage.resumedAt : stage.pausedAt;
+    const days = Math.max(0, calendar.workingDaysBetween(countFrom, today));
+    stage.resumedAt = today > countFrom ? today : countFrom;
     // The dates move now, so the client is reminded why the work had stopped.
     const entry = { days, reason: reason || stage.pauseReason };
     stage.pausedDaysTotal += days;
