@@ -44,7 +44,7 @@ test('lines add up to a section and the whole, and stay through the move to reno
   await button(page, 'Добавить раздел').click();
   await field(page, 'Название раздела').fill('Кухня');
   await button(page, 'Сохранить').click();
-  await button(page, 'Добавить строку в «Кухня»').click();
+  await button(page, 'Добавить позицию в «Кухня»').click();
   await fillLine(page, 'Стул', '2', '1 500');
   await expect(page.getByTestId('line-total')).toHaveText('3 000,00 ₽');
   await button(page, 'Сохранить и ещё').click();
@@ -67,7 +67,7 @@ test('lines add up to a section and the whole, and stay through the move to reno
 test('twenty lines are entered without leaving the sheet', async ({ world, open }) => {
   test.slow();
   const { page, expectSaved } = await openBudget({ world, open }, { Кухня: [] });
-  await button(page, 'Добавить строку').click();
+  await button(page, 'Добавить позицию').click();
   const names = Array.from({ length: 20 }, (_, index) => `Полка ${index + 1}`);
   for (const name of names) {
     await expect(field(page, 'Наименование')).toBeFocused();
@@ -86,7 +86,7 @@ test('a wrong number is explained at its field, and nothing typed is lost', asyn
   open,
 }) => {
   const { page, expectSaved } = await openBudget({ world, open }, { Кухня: [] });
-  await button(page, 'Добавить строку').click();
+  await button(page, 'Добавить позицию').click();
   await fillLine(page, 'Стул', '1,125', '1,500');
   await button(page, 'Готово').click();
   await expect(field(page, 'Цена, ₽')).toHaveAttribute('aria-invalid', 'true');
@@ -180,8 +180,8 @@ test('search ignores case and ё, and looks inside collapsed sections', async ({
   await expect(lines(page)).toHaveCount(0);
   await field(page, 'Поиск по бюджету').fill('ТЕПЛАЯ');
   await expect(lines(page)).toHaveText([/Краска тёплая/]);
-  await expect(page.getByText('1 строка на 50 000,00 ₽')).toBeVisible();
+  await expect(page.getByText('1 позиция на 50 000,00 ₽')).toBeVisible();
   await expect(grandTotal(page)).toHaveText('150 000,00 ₽');
   await field(page, 'Поиск по бюджету').fill('паркет');
-  await expect(page.getByText('Таких строк нет')).toBeVisible();
+  await expect(page.getByText('Таких позиций нет')).toBeVisible();
 });
