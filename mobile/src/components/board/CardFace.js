@@ -80,7 +80,13 @@ const highlights = { overdue: tinted(tones.danger), client_wait: tinted(tones.wa
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: space.xs, padding: space.md, borderRadius: radius.md, overflow: 'hidden' },
-  heading: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, paddingRight: space.xxl },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+    paddingRight: space.xxl,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   status: { minHeight: space.xl },
   fill: { flex: 1 },
