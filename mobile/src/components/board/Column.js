@@ -69,7 +69,7 @@ export function Column({ name, cards, layout, drag, held, onAdd, onOpen, onMove 
         removeClippedSubviews={false}
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => drag.setScroll(name, nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => drag.setScroll(name, nativeEvent)}
         ListHeaderComponent={<View>{gap}</View>}
         ListEmptyComponent={empty || null}
         // The spare row is where a card lands below the last one.

@@ -49,7 +49,7 @@ export function Columns({ columns, layout, onAdd, onOpen, onMove }) {
           decelerationRate="fast"
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => drag.setScroll('x', nativeEvent.contentOffset.x)}
+          onScroll={({ nativeEvent }) => drag.setScroll('x', nativeEvent)}
           contentContainerStyle={styles.columns}
         >
           {COLUMNS.map((name) => (

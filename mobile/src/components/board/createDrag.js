@@ -78,7 +78,10 @@ export function createDrag({ onCarry, onDrop }) {
     setBoard: (next) => void (board = next),
     /** `name` is a column, or `x` for the board itself. */
     setScroller: (name, scroller) => void (scrollers[name] = scroller),
-    setScroll: (name, offset) => void (scroll[name] = offset),
+    setScroll(name, { contentOffset, layoutMeasurement }) {
+      // On the web a scroll's last event comes late, and reads zero if a screen now lies on top.
+      if (layoutMeasurement.width > 0) scroll[name] = contentOffset[name === 'x' ? 'x' : 'y'];
+    },
 
     aim({ x, y }) {
       if (!origin) start = { x, y, hasLeft: {} };
