@@ -30,5 +30,5 @@ export const Project = defineModel(
     revisions: Object.fromEntries(PARTS.map((part) => [part, { type: Number, default: 0 }])),
     createdAt: Date,
   },
-  [[{ 'members.userId': 1 }], [{ 'members.phone': 1 }]],
+  [[{ 'members.userId': 1 }], [{ 'members.phone': 1 }], [{ 'members.id': 1 }, { unique: true }]],
 );

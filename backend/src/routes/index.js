@@ -2,8 +2,9 @@ import auth from './auth.js';
 import budget from './budget.js';
 import cards from './cards.js';
 import health from './health.js';
+import people from './people.js';
 import profile from './profile.js';
 import projects from './projects.js';
 import schedule from './schedule.js';
 
-export const routes = [health, auth, profile, projects, schedule, cards, budget].flat();
+export const routes = [health, auth, profile, projects, people, schedule, cards, budget].flat();

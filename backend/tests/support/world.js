@@ -1,12 +1,12 @@
 // The real server on a throwaway database, with its clock and its SMS texts in the test's hands.
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
-import { rightsAt } from '@turnkey/domain/rights';
 import supertest from 'supertest';
 import { clock } from '../../src/config/clock.js';
 import { readSettings } from '../../src/config/settings.js';
+import { Allowance } from '../../src/models/Allowance.js';
 import { Project } from '../../src/models/Project.js';
 import { startServer } from '../../src/server.js';
+import { inviteAllowanceOf } from '../../src/services/invites.js';
 import { startSignIn } from '../../src/services/signIns.js';
 import { findOrCreateUser } from '../../src/services/users.js';
 
@@ -78,15 +78,14 @@ export async function startWorld({ env, logger } = {}) {
   /** A new person who is an active member of the project. */
   async function member({ project }, role, rights, name = 'Борис') {
     const joined = await person(name);
-    const membership = { id: randomUUID(), userId: joined.id, phone: joined.phone, name, role };
-    await Project.updateOne(
-      { _id: project.id },
-      {
-        $push: {
-          members: { ...membership, status: 'active', rights: { ...rightsAt('none'), ...rights } },
-        },
-      },
-    );
+    const { signer } = server.services;
+    const { members } = await Project.findById(project.id).lean();
+    const ownerId = members.find((each) => each.role === 'owner').userId;
+    const owner = createCaller(server.url, () => signer.signAccess(ownerId, clock.now()));
+    const invite = { phone: joined.phone, role, rights };
+    const membership = await owner.post(`/projects/${project.id}/members`, invite);
+    // Setting a scene does not use up the owner's invites for the day.
+    await Allowance.deleteOne({ _id: inviteAllowanceOf(signer, ownerId) });
     return { ...joined, membershipId: membership.id };
   }
 

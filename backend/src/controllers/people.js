@@ -1,0 +1,34 @@
+import { invite } from '../services/invites.js';
+import { changeRights, revoke } from '../services/memberships.js';
+import { setShare } from '../services/shares.js';
+import { presentCard } from './presentCard.js';
+
+/** The only reply that holds another person's phone. Its routes are the owner's alone. */
+const presentMember = ({ project }, { id, userId, phone, name, role, rights, status }) => ({
+  id,
+  projectId: project._id,
+  userId,
+  phone,
+  name,
+  role,
+  rights,
+  status,
+});
+
+export const list = (call) => ({
+  members: call.project.members
+    .filter(({ role, status }) => role !== 'owner' && status !== 'revoked')
+    .map((member) => presentMember(call, member)),
+  revision: call.project.revisions.project,
+});
+
+export const create = async (write) => presentMember(write, await invite(write, write.body));
+export const edit = async (write) =>
+  presentMember(write, await changeRights(write, write.body.rights));
+export const remove = async (write) => presentMember(write, await revoke(write));
+
+const sharing = (isShared) => async (write) =>
+  presentCard(write, await setShare(write, write.params.userId, isShared));
+
+export const share = sharing(true);
+export const unshare = sharing(false);
