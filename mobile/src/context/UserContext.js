@@ -1,3 +1,4 @@
+import '@/config/network';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState } from 'react';
 import { tick } from '@/config/clock';
