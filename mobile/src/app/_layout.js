@@ -14,6 +14,7 @@ function Screens() {
       <Stack.Protected guard={isReady}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="(team)" />
+        <Stack.Screen name="(client)" />
       </Stack.Protected>
       <Stack.Protected guard={!isReady}>
         <Stack.Screen name="(auth)/sign-in" />

@@ -8,6 +8,7 @@ import budget from './budget';
 import budgetTable from './budgetTable';
 import budgetFiles from './budgetFiles';
 import card from './card';
+import client from './client';
 import common from './common';
 import notifications from './notifications';
 import profile from './profile';
@@ -22,6 +23,7 @@ const areas = {
   budgetTable,
   budgetFiles,
   card,
+  client,
   common,
   errors: messages,
   notifications,

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { space } from '@/theme';
 
 /** How much of the plan is paid. An overrun on one line pays for no other, so it doesn't count. */
-function PaidBar({ figures: { total, spent, leftToPay, overrun } }) {
+export function PaidBar({ figures: { total, spent, leftToPay, overrun } }) {
   const paid = total === ZERO ? Number(spent !== ZERO) : subtractMoney(total, leftToPay) / total;
   return <ProgressBar value={paid} tone={overrun === ZERO ? 'accent' : 'danger'} />;
 }

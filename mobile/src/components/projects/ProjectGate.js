@@ -1,13 +1,21 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams, usePathname } from 'expo-router';
 import { ProjectContext } from '@/context/ProjectContext';
 import { useProjectQuery } from '@/hooks/useProjects';
 import { Header } from '../Header';
 import { QueryState } from '../QueryState';
 import { Screen } from '../Screen';
 import { Unavailable } from '../Unavailable';
+import { audienceOf, ownLink } from './projectLinks';
 
-/** Loads the project that the address names, and shows `children(project)` to its members. */
-export function ProjectGate({ children }) {
+function ToOwnArea({ project }) {
+  return <Redirect href={ownLink(project, usePathname())} />;
+}
+
+/**
+ * Loads the project that the address names, and shows `children(project)` to those of its members
+ * who are the `audience`. The others are sent to their own area.
+ */
+export function ProjectGate({ audience, children }) {
   const query = useProjectQuery(useLocalSearchParams().projectId);
   if (query.error?.status === 404) return <Unavailable />;
   if (!query.data) {
@@ -17,5 +25,6 @@ export function ProjectGate({ children }) {
       </Screen>
     );
   }
+  if (audienceOf(query.data) !== audience) return <ToOwnArea project={query.data} />;
   return <ProjectContext value={query.data}>{children(query.data)}</ProjectContext>;
 }

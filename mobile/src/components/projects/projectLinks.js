@@ -9,10 +9,27 @@ export const TEAM_SECTIONS = [
 
 export const sectionsFor = (project) => TEAM_SECTIONS.filter(({ needs }) => may(project, needs));
 
-export const sectionLink = (project, section) => `/projects/${project.id}/${section}`;
+/** The route group that shows a project to this person. */
+export const audienceOf = ({ role }) => (role === 'client' ? 'client' : 'team');
+
+const ROOTS = { team: '/projects', client: '/client' };
+const rootOf = (project) => `${ROOTS[audienceOf(project)]}/${project.id}`;
+
+export const sectionLink = (project, section) => `${rootOf(project)}/${section}`;
 
 /** Where a project opens. Without stages there is no plan yet, so its owner starts there. */
 export function projectLink(project) {
+  if (audienceOf(project) === 'client') return rootOf(project);
   const isUnplanned = project.role === 'owner' && !project.handoverWeek;
   return sectionLink(project, isUnplanned ? 'schedule' : 'board');
+}
+
+const SHARED_SCREENS = ['schedule', 'budget', 'documents', 'chat', 'cards'];
+
+/** Where a link that was made for the other audience leads this person. */
+export function ownLink(project, pathname) {
+  const screen = pathname.split('/').slice(3);
+  return SHARED_SCREENS.includes(screen[0])
+    ? sectionLink(project, screen.join('/'))
+    : projectLink(project);
 }

@@ -9,14 +9,7 @@ import { Panel } from '../Panel';
 import { PendingMark } from '../PendingMark';
 import { weekWords } from '../projects/handoverWords';
 import { Text } from '../Text';
-import { dayWords, signedDays } from './scheduleWords';
-
-function titleOf({ kind, edit, days, stageName }, today, translation) {
-  const { t } = translation;
-  const date = edit?.what === 'start' ? dayWords(edit.to, today, translation) : null;
-  const title = t(`schedule.change.${edit?.what ?? kind}`, { name: stageName, date });
-  return days ? `${title}, ${signedDays(days, t)}` : title;
-}
+import { changeTitle } from './scheduleWords';
 
 export function ChangeRow({ change, today }) {
   const translation = useTranslation();
@@ -28,7 +21,7 @@ export function ChangeRow({ change, today }) {
 
   return (
     <Panel testID="change" style={styles.panel}>
-      <Text variant="strong">{titleOf(change, today, translation)}</Text>
+      <Text variant="strong">{changeTitle(change, today, translation)}</Text>
       {reason ? <Text>{reason}</Text> : null}
       {previousHandoverWeek !== handoverWeek && (
         <InfoRow icon="flag-outline">

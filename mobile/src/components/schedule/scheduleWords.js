@@ -17,3 +17,11 @@ export function outcomeWords({ newEndDate, handoverWeek }, schedule, translation
     `${handoverTitle(schedule, t)}: ${weekWords(handoverWeek, schedule.today, translation)}`,
   ];
 }
+
+/** What an entry of the history did: "Shift: Layout, +2 working days". */
+export function changeTitle({ kind, edit, days, stageName }, today, translation) {
+  const { t } = translation;
+  const date = edit?.what === 'start' ? dayWords(edit.to, today, translation) : null;
+  const title = t(`schedule.change.${edit?.what ?? kind}`, { name: stageName, date });
+  return days ? `${title}, ${signedDays(days, t)}` : title;
+}

@@ -3,5 +3,5 @@ import { ProjectGate } from '@/components/projects/ProjectGate';
 import { stackOptions } from '@/theme';
 
 export default function TeamProjectLayout() {
-  return <ProjectGate>{() => <Stack screenOptions={stackOptions} />}</ProjectGate>;
+  return <ProjectGate audience="team">{() => <Stack screenOptions={stackOptions} />}</ProjectGate>;
 }

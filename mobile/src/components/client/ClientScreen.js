@@ -1,0 +1,24 @@
+import { Suspense } from 'react';
+import { useProject } from '@/context/ProjectContext';
+import { Header } from '../Header';
+import { projectLink } from '../projects/projectLinks';
+import { Screen } from '../Screen';
+import { Spinner } from '../Spinner';
+
+/** A screen under the client's home. Takes Screen's props; its content may be a `lazy` import. */
+export function ClientScreen({ title, back, dirty, children, ...props }) {
+  const { project } = useProject();
+  const header = (
+    <Header
+      title={title}
+      subtitle={project.name}
+      back={back ?? projectLink(project)}
+      dirty={dirty}
+    />
+  );
+  return (
+    <Screen header={header} {...props}>
+      <Suspense fallback={<Spinner />}>{children}</Suspense>
+    </Screen>
+  );
+}
