@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { LIMITS } from '@turnkey/domain/limits';
 import { buildApp, createServices } from './app.js';
 import { createLogger } from './config/logger.js';
 import { loggingSmsGateway } from './config/smsGateway.js';
@@ -7,6 +8,7 @@ import { StartupError } from './config/startupError.js';
 import { loadTokenSecret } from './config/tokenSecret.js';
 import { openDatabase } from './database/connection.js';
 import { migrate } from './database/migrate.js';
+import { startSweepingFiles } from './services/files.js';
 
 // How long requests under way get to finish when the server stops.
 const DRAIN_MS = 10_000;
@@ -38,9 +40,12 @@ export async function startServer(
     await migrate();
     const tokenSecret = await loadTokenSecret(settings);
     const services = createServices({ settings, tokenSecret, sms, logger });
-    const server = createServer(buildApp(services));
+    // Node's own five minutes would cut off a large upload over a slow connection.
+    const server = createServer({ requestTimeout: LIMITS.uploadMs }, buildApp(services));
     const url = await listen(server, settings);
-    return { url, services, stop: () => drain(server).finally(database.close) };
+    const stopSweeping = startSweepingFiles(logger);
+    const stop = () => drain(server).finally(stopSweeping).finally(database.close);
+    return { url, services, stop };
   } catch (error) {
     await database.close();
     throw error;

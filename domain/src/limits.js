@@ -23,6 +23,8 @@ export const LIMITS = {
   reasonMinLength: 3,
   reasonLength: 500,
   commentLength: 4000,
+  messageLength: 4000,
+  fileNameLength: 255,
   descriptionLength: 10_000,
 
   jsonBytes: MEGABYTE,
@@ -32,4 +34,6 @@ export const LIMITS = {
 
   invitesPerDay: 50,
   requestMs: 15_000,
+  uploadStallMs: 15_000,
+  uploadMs: 60 * 60_000,
 };

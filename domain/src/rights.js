@@ -19,6 +19,17 @@ const sharedStaff = ({ role, userId }, card) =>
   role === 'staff' && card.sharedWith.includes(userId);
 const askedClient = (viewer, card) => client(viewer) && (isRequest(card) || wasAnswered(card));
 
+// A file sent in the chat follows the chat's rights. An estimate is money, so it needs the budget's.
+function readsDocument(viewer, { inChat, category, clientVisible }) {
+  if (inChat) return may(viewer, 'viewChat');
+  if (client(viewer)) return clientVisible;
+  return may(viewer, 'viewDocuments') && (category !== 'estimate' || may(viewer, 'viewBudget'));
+}
+const managesDocument = (viewer, document) =>
+  !document.inChat && may(viewer, 'editDocuments') && readsDocument(viewer, document);
+const sentInChat = (viewer, { inChat, uploadedBy }) =>
+  inChat && uploadedBy === viewer.userId && may(viewer, 'writeInChat');
+
 const ALLOWED = {
   viewProject: [everyone],
   manageProject: [owner],
@@ -37,6 +48,15 @@ const ALLOWED = {
   viewBudget: [owner, staff('budget', 'view'), client],
   viewBudgetRecords: [owner, staff('budget', 'view')],
   editBudget: [owner, staff('budget', 'edit')],
+
+  viewDocuments: [owner, staff('documents', 'view'), client],
+  editDocuments: [owner, staff('documents', 'edit')],
+  viewDocument: [readsDocument],
+  editDocument: [managesDocument],
+  deleteDocument: [owner, managesDocument, sentInChat],
+
+  viewChat: [owner, staff('chat', 'view'), client],
+  writeInChat: [owner, staff('chat', 'edit'), client],
 };
 
 /** `subject` is the record that the action is about, for the actions that depend on one. */

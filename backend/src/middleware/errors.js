@@ -26,6 +26,8 @@ export function answerError(error, request, response, next) {
   const { status, code, field, params } = asRefusal(error);
   // pino-http logs this with the request.
   if (status >= 500) response.err = error;
+  // Closing under a caller who is still sending would show them a broken pipe, not the refusal.
+  if (request.method === 'POST' && !request.complete) response.set('Connection', 'keep-alive');
   if (status === 429) response.set('Retry-After', String(params.seconds));
   response
     .status(status)

@@ -36,6 +36,7 @@ export function readCall(route, request) {
     params: readParams(request),
     query: route.query && validate(route.query, request.query, language),
     rawBody: request.body ?? {},
+    storageKey: request.storageKey,
     idempotencyKey: headers['idempotency-key'],
     editedAt: Math.min(Math.max(claimedAt, EARLIEST_EDIT), now),
     origin: headers['origin-id'],

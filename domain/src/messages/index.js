@@ -1,5 +1,6 @@
 import board from './board.js';
 import budget from './budget.js';
+import documents from './documents.js';
 import estimate from './estimate.js';
 import general from './general.js';
 import numbers from './numbers.js';
@@ -9,7 +10,7 @@ import signIn from './signIn.js';
 
 export const LANGUAGES = ['ru', 'en'];
 
-const areas = [general, numbers, signIn, people, schedule, board, budget, estimate];
+const areas = [general, numbers, signIn, people, schedule, board, budget, estimate, documents];
 
 /** The wording of every refusal code, per language, as i18next resources. */
 export const messages = Object.fromEntries(
