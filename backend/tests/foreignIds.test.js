@@ -25,6 +25,9 @@ const CASES = [
   ['POST /cards/:id/move', 'afterId', 'task', 422, 'other_project'],
   ['POST /cards/:id/comments', 'id', 'comment', 409, 'id_taken'],
 
+  ['POST /projects/:id/documents', 'id', 'drawing', 409, 'id_taken'],
+  ['POST /projects/:id/messages', 'documentId', 'drawing', 404, 'not_found'],
+
   ['POST /projects/:id/budget/sections', 'id', 'section', 409, 'id_taken'],
   ['POST /projects/:id/budget/sections', 'afterId', 'section', 422, 'other_project'],
   ['POST /budget/sections/:id/move', 'afterId', 'section', 422, 'other_project'],

@@ -1,6 +1,7 @@
 // A valid request for every route, and the status that each kind of caller must get for it.
 // The statuses are written out on purpose: derived from the rights table, they would test nothing.
 import { BYTES } from './budget.js';
+import { pdfOf } from './files.js';
 import { CALLERS, SECRET_LINE } from './scene.js';
 
 /**
@@ -28,7 +29,12 @@ const newPhone = ({ world }) => ({ phone: world.newPhone() });
 const invite = (scene) => ({ ...newPhone(scene), role: 'staff' });
 const cardOnly = ({ people }) => ({ userId: people.cardOnly.id });
 const itsExpense = (_scene, item) => ({ expenseId: item.expenses[0].id });
+const anEstimate = async ({ make }) => ({ documentId: (await make.estimate()).id });
+const ownersLink = async ({ people }, { id }) => ({
+  id: (await people.owner.get(`/documents/${id}/download`)).path.split('/').at(-1),
+});
 
+const FILE = { name: 'План.pdf', content: pdfOf() };
 const STAGE = { name: 'Планировка', durationDays: 3 };
 const CSV = Buffer.from('Наименование;Ед.;Кол-во;Цена\nПлитка;м²;2;1500\n');
 
@@ -84,6 +90,24 @@ export const ROUTE_TABLE = [
   row('GET /cards/:id/comments',                        '200 200 200 200 403 200 200 404 404 401', { on: 'request' }),
   row('GET /cards/:id/comments',                        '200 200 200 200 403 403 403 404 404 401', { on: 'task' }),
   row('GET /projects/:id/cards',                        '200 200 200 200 200 200 200 404 404 401'),
+
+  row('POST /projects/:id/documents',                   '201 201 403 201 403 403 403 404 404 401', { file: FILE }),
+  row('POST /projects/:id/documents',                   '201 201 403 403 403 403 403 404 404 401', { file: FILE, body: { category: 'estimate' }, note: 'an estimate' }),
+  row('PATCH /documents/:id',                           '200 200 403 200 403 403 403 404 404 401', { on: 'drawing', body: { clientVisible: true } }),
+  row('PATCH /documents/:id',                           '200 200 403 403 403 403 403 404 404 401', { on: 'estimate', body: { clientVisible: false } }),
+  row('DELETE /documents/:id',                          '200 200 403 200 403 403 403 404 404 401', { on: 'drawing' }),
+  row('DELETE /documents/:id',                          '200 200 403 403 403 403 403 404 404 401', { on: 'estimate' }),
+  row('DELETE /documents/:id',                          '200 403 403 403 403 403 403 404 404 401', { on: 'attachment' }),
+  row('GET /documents/:id/download',                    '200 200 200 200 403 403 403 404 404 401', { on: 'drawing' }),
+  row('GET /documents/:id/download',                    '200 200 200 403 403 403 200 404 404 401', { on: 'estimate' }),
+  row('GET /documents/:id/download',                    '200 200 200 200 403 403 200 404 404 401', { on: 'attachment' }),
+  row('GET /files/:id',                                 '200 200 200 200 200 200 200 200 200 200', { on: 'drawing', params: ownersLink, note: 'with a link' }),
+  row('GET /files/:id',                                 '403 403 403 403 403 403 403 403 403 403', { on: 'drawing' }),
+  row('GET /projects/:id/documents',                    '200 200 200 200 403 403 200 404 404 401'),
+  row('POST /projects/:id/messages/attachments',        '201 201 403 201 403 403 201 404 404 401', { file: FILE }),
+  row('POST /projects/:id/messages',                    '201 201 403 201 403 403 201 404 404 401', { body: { text: 'Добрый день' } }),
+  row('POST /projects/:id/messages',                    '201 201 403 403 403 403 201 404 404 401', { body: anEstimate, note: 'with an estimate' }),
+  row('GET /projects/:id/messages',                     '200 200 200 200 403 403 200 404 404 401'),
 
   row('POST /projects/:id/budget/sections',             '201 201 403 403 403 403 403 404 404 401', { body: { name: 'Свет' } }),
   row('PATCH /budget/sections/:id',                     '200 200 403 403 403 403 403 404 404 401', { on: 'section', body: { name: 'Свет' } }),

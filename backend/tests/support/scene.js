@@ -1,5 +1,6 @@
 // A project with one person of every kind in it, and makers of the records that routes act on.
 import { rightsAt } from '@turnkey/domain/rights';
+import { upload } from './files.js';
 
 /** In the order of the columns in routeTable.js. `noBudget` edits every section but the budget. */
 // prettier-ignore
@@ -60,6 +61,10 @@ export async function newScene(world) {
     /** An invoice that waits for the client, and is shared with `cardOnly`. */
     request: async () => share(await card({ ...invoice, assigneeId: people.noBudget.id })),
     draft: async () => share(await card({ ...invoice, status: 'draft' })),
+
+    drawing: () => upload(owner, `${path}/documents`, { category: 'drawing' }),
+    estimate: () => upload(owner, `${path}/documents`, { category: 'estimate', clientVisible: true, name: `${SECRET.words} смета.pdf` }),
+    attachment: () => upload(owner, `${path}/messages/attachments`),
 
     section: () => owner.post(`${path}/budget/sections`, { name: `${SECRET.words} кухня` }),
     deletedSection: after('section', ({ id }) => owner.delete(`/budget/sections/${id}`)),
