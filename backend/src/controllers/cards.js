@@ -2,6 +2,7 @@ import { nextHighlightChange } from '@turnkey/domain/board/highlight';
 import { seesCard } from '@turnkey/domain/rights';
 import { loadCards } from '../services/board.js';
 import { createCard, deleteCard, editCard, moveCard } from '../services/cards.js';
+import { decideOnCard } from '../services/decisions.js';
 import { withSuperseded } from '../services/writes/lastWriteWins.js';
 import { cachedReply } from './cachedReply.js';
 import { presentCard } from './presentCard.js';
@@ -21,6 +22,7 @@ export const show = (call) => presentCard(call, call.target);
 export const create = async (write) => presentCard(write, await createCard(write, write.body));
 export const edit = async (write) => presentEdited(write, await editCard(write, write.body));
 export const move = async (write) => presentEdited(write, await moveCard(write, write.body));
+export const decide = async (write) => presentCard(write, await decideOnCard(write, write.body));
 
 export async function remove(write) {
   await deleteCard(write);

@@ -13,5 +13,5 @@ export const Notification = defineModel(
     readAt: { type: Date, default: null },
     ...timeline,
   },
-  [[{ userId: 1, ...NEWEST_FIRST }], [{ projectId: 1 }]],
+  [[{ userId: 1, ...NEWEST_FIRST }], [{ userId: 1, readAt: 1 }], [{ projectId: 1 }]],
 );

@@ -20,6 +20,11 @@ export default [
   route('PATCH /cards/:id', onCard('editBoard', { body: schemas.cardEditSchema }), cards.edit),
   route('DELETE /cards/:id', onCard('editBoard'), cards.remove),
   route('POST /cards/:id/move', onCard('moveCard', { body: schemas.cardMoveSchema }), cards.move),
+  route(
+    'POST /cards/:id/decision',
+    onCard('decideOnCard', { body: schemas.decisionSchema }),
+    cards.decide,
+  ),
   route('GET /cards/:id/comments', onCard('viewCard'), comments.list),
   route(
     'POST /cards/:id/comments',

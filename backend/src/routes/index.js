@@ -4,6 +4,7 @@ import cards from './cards.js';
 import chat from './chat.js';
 import documents from './documents.js';
 import health from './health.js';
+import notifications from './notifications.js';
 import people from './people.js';
 import profile from './profile.js';
 import projects from './projects.js';
@@ -20,4 +21,5 @@ export const routes = [
   budget,
   documents,
   chat,
+  notifications,
 ].flat();

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { asksAgain, isRequest, NEW_CARD, withConsequences } from '@turnkey/domain/board/cards';
+import {
+  asksAgain,
+  DECIDED_ON,
+  isRequest,
+  NEW_CARD,
+  withConsequences,
+} from '@turnkey/domain/board/cards';
 import { Refusal, requireRoom } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
 import { may } from '@turnkey/domain/rights';
@@ -11,8 +17,6 @@ import { notify } from './notifications.js';
 import { positionAfter } from './ordering.js';
 import { phaseKindOf } from './projects.js';
 import { lastWriteWins } from './writes/lastWriteWins.js';
-
-const DECIDED_ON = ['type', 'title', 'description', 'amount'];
 
 function checkFields({ project, viewer }, card, fields) {
   const { assigneeId, amount } = fields;

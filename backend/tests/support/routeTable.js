@@ -89,6 +89,8 @@ export const ROUTE_TABLE = [
   row('POST /cards/:id/comments',                       '201 201 403 201 403 403 403 404 404 401', { on: 'task', body: { text: 'Когда?' } }),
   row('GET /cards/:id/comments',                        '200 200 200 200 403 200 200 404 404 401', { on: 'request' }),
   row('GET /cards/:id/comments',                        '200 200 200 200 403 403 403 404 404 401', { on: 'task' }),
+  row('POST /cards/:id/decision',                       '403 403 403 403 403 403 200 404 404 401', { on: 'request', body: { decision: 'paid' } }),
+  row('POST /cards/:id/decision',                       '403 403 403 403 403 403 403 404 404 401', { on: 'task', body: { decision: 'approved' } }),
   row('GET /projects/:id/cards',                        '200 200 200 200 200 200 200 404 404 401'),
 
   row('POST /projects/:id/documents',                   '201 201 403 201 403 403 403 404 404 401', { file: FILE }),
@@ -108,6 +110,10 @@ export const ROUTE_TABLE = [
   row('POST /projects/:id/messages',                    '201 201 403 201 403 403 201 404 404 401', { body: { text: 'Добрый день' } }),
   row('POST /projects/:id/messages',                    '201 201 403 403 403 403 201 404 404 401', { body: anEstimate, note: 'with an estimate' }),
   row('GET /projects/:id/messages',                     '200 200 200 200 403 403 200 404 404 401'),
+
+  row('GET /notifications',                             '200 200 200 200 200 200 200 200 200 401', { on: 'paidRequest' }),
+  row('POST /notifications/read',                       '200 200 200 200 200 200 200 200 200 401'),
+  row('POST /notifications/:id/read',                   '200 404 404 404 404 404 404 404 404 401', { on: 'notification' }),
 
   row('POST /projects/:id/budget/sections',             '201 201 403 403 403 403 403 404 404 401', { body: { name: 'Свет' } }),
   row('PATCH /budget/sections/:id',                     '200 200 403 403 403 403 403 404 404 401', { on: 'section', body: { name: 'Свет' } }),

@@ -60,6 +60,8 @@ export async function newScene(world) {
     task: () => card(),
     /** An invoice that waits for the client, and is shared with `cardOnly`. */
     request: async () => share(await card({ ...invoice, assigneeId: people.noBudget.id })),
+    paidRequest: after('request', ({ id }) => people.client.post(`/cards/${id}/decision`, { decision: 'paid' })),
+    notification: () => make.paidRequest().then(async () => (await owner.get('/notifications')).notifications[0]),
     draft: async () => share(await card({ ...invoice, status: 'draft' })),
 
     drawing: () => upload(owner, `${path}/documents`, { category: 'drawing' }),

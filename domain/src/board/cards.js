@@ -1,6 +1,17 @@
 export const COLUMNS = ['todo', 'in_progress', 'waiting_client', 'done'];
 export const CARD_TYPES = ['task', 'question', 'approval', 'invoice'];
 
+/** What a client may answer to each type of card. */
+export const DECISIONS = {
+  task: [],
+  question: ['approved', 'rejected'],
+  approval: ['approved', 'rejected'],
+  invoice: ['paid'],
+};
+
+/** The fields that a client decides on. A change to any of them makes a new version of the card. */
+export const DECIDED_ON = ['type', 'title', 'description', 'amount'];
+
 const isWaiting = (card) => card.status === 'active' && card.column === 'waiting_client';
 
 /** A card that is now in front of the client, waiting for their decision. */

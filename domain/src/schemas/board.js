@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { CARD_TYPES, COLUMNS } from '../board/cards.js';
+import { CARD_TYPES, COLUMNS, DECISIONS } from '../board/cards.js';
 import { LIMITS } from '../limits.js';
 import { readMoney } from '../numbers.js';
 import {
@@ -48,6 +48,12 @@ export const cardMoveSchema = z.strictObject({
   afterId,
   // False from a device whose user was not asked to confirm: it had not seen the decision.
   askAgain: z.boolean().optional(),
+});
+
+export const decisionSchema = z.strictObject({
+  decision: z.enum(Object.values(DECISIONS).flat()),
+  // Of the card as the client read it.
+  version: z.int().min(1).optional(),
 });
 
 export const newCommentSchema = z.strictObject({

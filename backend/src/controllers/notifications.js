@@ -1,0 +1,32 @@
+import { loadFeed, markAllRead, markRead } from '../services/feed.js';
+import { nameOf, viewerOf } from '../services/members.js';
+
+const presentNotification = (project, row) => ({
+  id: row._id,
+  kind: row.kind,
+  targetId: row.targetId,
+  projectId: project._id,
+  projectName: project.name,
+  // The reader's, which decides where the row leads.
+  role: viewerOf(project, row.userId).role,
+  authorName: nameOf(project, row.authorId),
+  details: row.details ?? {},
+  readAt: row.readAt,
+  at: row.at,
+});
+
+export async function list({ userId, query }) {
+  const { records, projects, ...counts } = await loadFeed(userId, query.before);
+  const present = (row) => presentNotification(projects.get(row.projectId), row);
+  return { notifications: records.map(present), ...counts };
+}
+
+export const readOne = async (write) => ({
+  id: write.params.id,
+  readAt: await markRead(write, write.params.id),
+});
+
+export async function readAll(write) {
+  await markAllRead(write);
+  return { unreadCount: 0 };
+}

@@ -1,0 +1,43 @@
+import { DECIDED_ON, DECISIONS, isRequest } from '@turnkey/domain/board/cards';
+import { conflict, Refusal } from '@turnkey/domain/errors';
+import { seesCard } from '@turnkey/domain/rights';
+import { placeInColumn, saveCard } from './cards.js';
+import { activeTeam, nameOf } from './members.js';
+import { notify } from './notifications.js';
+
+function checkDecision({ project, target: card }, { decision, version = card.version }) {
+  if (!isRequest(card)) {
+    const name = nameOf(project, card.decisions.at(-1).authorId);
+    throw conflict(name ? 'already_decided' : 'already_decided_unnamed', { name });
+  }
+  if (version !== card.version) throw conflict('request_changed');
+  if (!DECISIONS[card.type].includes(decision)) {
+    throw new Refusal('wrong_decision', { field: 'decision' });
+  }
+}
+
+/** Records a client's answer with the card as it read, and puts the card at the top of Done. */
+export async function decideOnCard(write, body) {
+  checkDecision(write, body);
+  const { project, target, userId, now } = write;
+  const { decision } = body;
+  const asRead = Object.fromEntries(DECIDED_ON.map((field) => [field, target[field]]));
+
+  const card = await saveCard(write, {
+    column: 'done',
+    position: await placeInColumn(write, target._id, { column: 'done', afterId: null }),
+    clientDecision: decision,
+    decisions: [...target.decisions, { decision, authorId: userId, at: new Date(now), ...asRead }],
+    // By the server's clock, so that every drag made before now loses to it.
+    editedAt: { ...target.editedAt, column: now },
+  });
+
+  const isConcerned = (member) =>
+    member.role === 'owner' || (member.userId === card.assigneeId && seesCard(member, card));
+  await notify(write, activeTeam(project).filter(isConcerned), {
+    kind: 'decision_made',
+    targetId: card._id,
+    details: { title: card.title, decision },
+  });
+  return card;
+}

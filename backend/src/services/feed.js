@@ -1,0 +1,72 @@
+import { notFound } from '@turnkey/domain/errors';
+import { may, seesCard } from '@turnkey/domain/rights';
+import { Card } from '../models/Card.js';
+import { Notification } from '../models/Notification.js';
+import { viewerOf } from './members.js';
+import { pageOf } from './paging.js';
+import { projectsOf } from './projects.js';
+
+/**
+ * Who may read each kind of row, by the rights that they have now. With the action `needs`, they
+ * read every such row of the project. Without it, they read those whose `target` record they may
+ * see: `fields` are what `sees(viewer, record)` looks at.
+ */
+const READERS = [
+  { kinds: ['stage_shift', 'stage_pause'], needs: 'viewSchedule' },
+  {
+    kinds: ['decision_needed', 'payment_needed', 'decision_made'],
+    needs: 'viewBoard',
+    target: {
+      Model: Card,
+      fields: 'type status column createdBy sharedWith decisions.decision',
+      sees: seesCard,
+    },
+  },
+];
+
+async function seenTargetIds({ Model, fields, sees }, rows, viewers) {
+  const ids = await Notification.distinct('targetId', rows);
+  if (ids.length === 0) return [];
+  const records = await Model.find({ _id: { $in: ids } }, `projectId ${fields}`).lean();
+  return records
+    .filter((record) => sees(viewers.get(record.projectId), record))
+    .map(({ _id }) => _id);
+}
+
+async function readableRows({ kinds, needs, target }, userId, viewers) {
+  const readsAll = (projectId) => needs && may(viewers.get(projectId), needs);
+  const projectIds = [...viewers.keys()];
+  const kind = { $in: kinds };
+  const conditions = [{ kind, projectId: { $in: projectIds.filter(readsAll) } }];
+
+  const others = projectIds.filter((projectId) => !readsAll(projectId));
+  if (target && others.length > 0) {
+    const rows = { kind, projectId: { $in: others } };
+    const ids = await seenTargetIds(target, { userId, ...rows }, viewers);
+    conditions.push({ ...rows, targetId: { $in: ids } });
+  }
+  return conditions;
+}
+
+/** A page of the user's feed, the count of its unread rows, and their projects by id. */
+export async function loadFeed(userId, before) {
+  const projects = await projectsOf(userId);
+  const viewers = new Map(projects.map((project) => [project._id, viewerOf(project, userId)]));
+  const conditions = await Promise.all(READERS.map((rule) => readableRows(rule, userId, viewers)));
+  const filter = { userId, $or: conditions.flat() };
+  const [page, unreadCount] = await Promise.all([
+    pageOf(Notification, filter, before),
+    Notification.countDocuments({ ...filter, readAt: null }),
+  ]);
+  return { ...page, unreadCount, projects: new Map(projects.map((each) => [each._id, each])) };
+}
+
+export async function markRead({ userId, now }, id) {
+  const row = await Notification.findOne({ _id: id, userId }).lean();
+  if (!row) throw notFound();
+  if (!row.readAt) await Notification.updateOne({ _id: id }, { readAt: now });
+  return row.readAt ?? new Date(now);
+}
+
+export const markAllRead = ({ userId, now }) =>
+  Notification.updateMany({ userId, readAt: null }, { readAt: now });

@@ -1,0 +1,150 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertRefused, worldForFile } from './support/suite.js';
+
+const world = worldForFile();
+
+async function withClient() {
+  const team = await world.ownerWithProject();
+  const { owner, project } = team;
+  const addStage = (name, durationDays) =>
+    owner.post(`/projects/${project.id}/stages`, { name, durationDays });
+  const first = await addStage('Замер', 5);
+  const second = await addStage('Планировка', 3);
+  const client = await world.member(team, 'client', {}, 'Ольга');
+  return {
+    ...team,
+    client,
+    first,
+    second,
+    addStage,
+    change: (body) => owner.post(`/stages/${first.id}/changes`, body),
+    ask: (fields) =>
+      owner.post(`/projects/${project.id}/cards`, {
+        type: 'question',
+        title: 'Цвет стен',
+        column: 'waiting_client',
+        ...fields,
+      }),
+  };
+}
+
+const rowsOf = async (person) => (await person.get('/notifications')).notifications;
+
+test('a shift within the same week is told, under the names as they are now', async () => {
+  const { owner, project, client, first, change } = await withClient();
+  await change({ kind: 'shift', days: 2, reason: 'Задержка плитки' });
+  await owner.patch('/me', { name: 'Анна Ветрова' });
+  await owner.patch(`/projects/${project.id}`, { name: 'Пресня' });
+
+  const [{ id: _id, at: _at, ...row }] = await rowsOf(client);
+  assert.deepEqual(row, {
+    kind: 'stage_shift',
+    targetId: first.id,
+    projectId: project.id,
+    projectName: 'Пресня',
+    role: 'client',
+    authorName: 'Анна Ветрова',
+    details: {
+      change: 'shift',
+      edit: null,
+      stageName: 'Замер',
+      days: 2,
+      reason: 'Задержка плитки',
+      handoverWeek: '2027-01-18',
+    },
+    readAt: null,
+  });
+  assert.deepEqual(await rowsOf(owner), []);
+});
+
+test('a pause, its end and each edit that moves the week are told', async () => {
+  const { owner, client, second, addStage, change } = await withClient();
+  await owner.patch(`/stages/${second.id}`, { durationDays: 4 });
+  assert.deepEqual(await rowsOf(client), []);
+
+  world.setTime('2027-01-13T10:00:00+03:00');
+  await change({ kind: 'pause', reason: 'Нет доступа' });
+  world.setTime('2027-01-18T10:00:00+03:00');
+  await change({ kind: 'resume' });
+  const added = await addStage('Чертежи', 10);
+  await owner.patch(`/stages/${added.id}`, { durationDays: 15 });
+  await owner.delete(`/stages/${added.id}`);
+
+  const told = (await rowsOf(client)).map(({ kind, details }) => [
+    kind,
+    details.edit?.what ?? details.change,
+    details.days,
+    details.handoverWeek,
+  ]);
+  assert.deepEqual(told, [
+    ['stage_shift', 'deleted', -15, '2027-01-25'],
+    ['stage_shift', 'duration', 5, '2027-02-15'],
+    ['stage_shift', 'added', 10, '2027-02-08'],
+    ['stage_shift', 'resume', 3, '2027-01-25'],
+    ['stage_pause', 'pause', null, '2027-01-18'],
+  ]);
+});
+
+test('a row about a card is shown only while the reader may see the card', async () => {
+  const team = await withClient();
+  const { owner, client, ask } = team;
+  const fitter = await world.member(team, 'staff');
+  const [withdrawn, deleted] = [await ask(), await ask()];
+  const invoice = await ask({ type: 'invoice', amount: '7000', assigneeId: fitter.id });
+  await owner.post(`/cards/${withdrawn.id}/move`, { column: 'todo' });
+  await owner.delete(`/cards/${deleted.id}`);
+
+  const { notifications, unreadCount } = await client.get('/notifications');
+  assert.deepEqual(
+    notifications.map(({ kind, targetId, details }) => [kind, targetId, details]),
+    [['payment_needed', invoice.id, { title: 'Цвет стен' }]],
+  );
+  assert.equal(unreadCount, 1);
+
+  await owner.put(`/cards/${invoice.id}/shares/${fitter.id}`);
+  await client.post(`/cards/${invoice.id}/decision`, { decision: 'paid' });
+  assert.equal((await rowsOf(fitter)).length, 1);
+  await owner.delete(`/cards/${invoice.id}/shares/${fitter.id}`);
+  assert.deepEqual(await rowsOf(fitter), []);
+});
+
+test('the feed drops a project that the reader has left', async () => {
+  const { owner, client, ask, change } = await withClient();
+  await ask();
+  await change({ kind: 'pause', reason: 'Нет доступа' });
+  await owner.delete(`/members/${client.membershipId}`);
+  assert.deepEqual(await client.get('/notifications'), {
+    notifications: [],
+    hasMore: false,
+    unreadCount: 0,
+  });
+});
+
+test('the feed is paged, and its rows are read one by one or all at once', async () => {
+  const { owner, client, ask } = await withClient();
+  const titles = Array.from({ length: 53 }, (_, index) => `Вопрос ${index}`);
+  for (const title of titles) await ask({ title });
+
+  const first = await client.get('/notifications');
+  const rest = await client.get(`/notifications?before=${first.notifications.at(-1).id}`);
+  assert.deepEqual([first.hasMore, rest.hasMore, first.unreadCount], [true, false, 53]);
+  const rows = [...first.notifications, ...rest.notifications];
+  assert.deepEqual(
+    rows.map(({ details }) => details.title),
+    titles.toReversed(),
+  );
+
+  const read = `/notifications/${rows[0].id}/read`;
+  await assertRefused(owner.try.post(read), 404, 'not_found');
+  await assertRefused(owner.try.get(`/notifications?before=${rows[0].id}`), 404, 'not_found');
+  await owner.post('/notifications/read');
+  const { readAt } = await client.post(read);
+  assert.equal((await client.get('/notifications')).unreadCount, 52);
+
+  world.advance(60_000);
+  assert.equal((await client.post(read)).readAt, readAt);
+  await client.post('/notifications/read');
+  const after = await client.get('/notifications');
+  assert.deepEqual([after.unreadCount, after.notifications[0].readAt], [0, readAt]);
+});
