@@ -22,6 +22,7 @@ export function createServices({ settings, tokenSecret, sms, logger }) {
 export function buildApp(services) {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', services.settings.trustProxy);
   app.use(
     pinoHttp({
       logger: services.logger,

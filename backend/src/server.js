@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { LIMITS } from '@turnkey/domain/limits';
 import { buildApp, createServices } from './app.js';
 import { createLogger } from './config/logger.js';
-import { loggingSmsGateway } from './config/smsGateway.js';
+import { smsGatewayFor } from './config/smsGateway.js';
 import { StartupError } from './config/startupError.js';
 import { loadTokenSecret } from './config/tokenSecret.js';
 import { openDatabase } from './database/connection.js';
@@ -33,7 +33,7 @@ async function drain(server) {
 /** Opens the database and listens. Resolves to `{ url, services, stop }`. */
 export async function startServer(
   settings,
-  { sms = loggingSmsGateway, logger = createLogger(settings.logLevel) } = {},
+  { sms = smsGatewayFor(settings), logger = createLogger(settings.logLevel) } = {},
 ) {
   const database = await openDatabase(settings);
   try {

@@ -6,6 +6,8 @@ import { readSettings, SETTING_NAMES } from '../src/config/settings.js';
 import { loadTokenSecret } from '../src/config/tokenSecret.js';
 import { temporaryFolder } from './support/temporaryFolder.js';
 
+const PRODUCTION = { NODE_ENV: 'production', SMS_GATEWAY_URL: 'https://sms.example/send' };
+
 describe('settings', () => {
   it('default to loopback and a data folder that lasts', () => {
     assert.deepEqual(readSettings({}), {
@@ -14,6 +16,9 @@ describe('settings', () => {
       dataDir: path.resolve('data'),
       mongodbUri: undefined,
       tokenSecret: undefined,
+      smsGatewayUrl: undefined,
+      smsGatewayToken: undefined,
+      trustProxy: 0,
       writesPerMinute: 1200,
       logLevel: 'warn',
       webDir: path.resolve(import.meta.dirname, '../../mobile/dist'),
@@ -33,6 +38,18 @@ describe('settings', () => {
     );
   });
 
+  it('take a random or a generated secret in production', () => {
+    const TOKEN_SECRET = '9f2c41d07be85a36c1f04d7e92ab6358';
+    assert.equal(readSettings({ ...PRODUCTION, TOKEN_SECRET }).tokenSecret, TOKEN_SECRET);
+    assert.equal(readSettings(PRODUCTION).tokenSecret, undefined);
+  });
+
+  it('take proxies by their number or their addresses', () => {
+    const trusted = (TRUST_PROXY) => readSettings({ TRUST_PROXY }).trustProxy;
+    assert.equal(trusted('2'), 2);
+    assert.deepEqual(trusted('loopback, 10.0.0.0/8,::1'), ['loopback', '10.0.0.0/8', '::1']);
+  });
+
   for (const [env, message] of [
     [{ PORT: 'http' }, /^PORT must be a whole number from 0 to 65535\.$/],
     [{ PORT: '65536' }, /^PORT must be/],
@@ -41,6 +58,15 @@ describe('settings', () => {
     [{ LOG_LEVEL: 'loud' }, /^LOG_LEVEL must be one of/],
     [{ MONGODB_URI: 'mongodb://127.0.0.1/turnkey' }, /^TOKEN_SECRET is required with MONGODB_URI/],
     [{ MONGODB_URI: 'postgres://x', TOKEN_SECRET: 's' }, /^MONGODB_URI must start with/],
+    [{ SMS_GATEWAY_URL: 'sms.example/send' }, /^SMS_GATEWAY_URL must be an http/],
+    [{ SMS_GATEWAY_URL: 'https://anna:hunter2@sms.example' }, /^SMS_GATEWAY_URL .* no password/],
+    [{ SMS_GATEWAY_TOKEN: 'ключ' }, /^SMS_GATEWAY_TOKEN must be/],
+    [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY must be the number of proxies/],
+    [{ NODE_ENV: 'production' }, /^SMS_GATEWAY_URL is required with NODE_ENV=production/],
+    ...['short-but-Varied-1', 'ab'.repeat(20) + 'c', '0123456789'.repeat(4)].map((TOKEN_SECRET) => [
+      { ...PRODUCTION, TOKEN_SECRET },
+      /^TOKEN_SECRET is too weak .*openssl rand/,
+    ]),
     [{ PORT: '-1', LOG_LEVEL: 'loud' }, /^PORT .*\nLOG_LEVEL /],
   ]) {
     it(`refuse ${JSON.stringify(env)}`, () => {

@@ -5,7 +5,7 @@ import { findChromium } from './chromium.js';
 /** Forgets the shell's server settings, so that tests and benchmarks never reach real data. */
 export async function forgetServerSettings() {
   const { SETTING_NAMES } = await import('../../backend/src/config/settings.js');
-  for (const name of [...SETTING_NAMES, 'NODE_ENV']) delete process.env[name];
+  for (const name of SETTING_NAMES) delete process.env[name];
 }
 
 /** Finds mongod once for all the processes that we go on to start. */

@@ -1,14 +1,20 @@
 import pino from 'pino';
 
-// What the database and its driver say of an error can quote a stored value.
-const mayQuoteData = (error) => /Mongo|BSON|Cast|Validation/.test(error.name);
+/** An error whose message is our own fixed wording, and so may be logged. */
+export class LoggableError extends Error {
+  name = 'LoggableError';
+}
 
+/** Any other message may quote a stored or typed value, in lines that can pass for frames. */
 function describeError(error) {
+  const { name, message = '', stack = '' } = error;
+  const messageAt = stack.indexOf(message);
+  const trace = messageAt < 0 ? '' : stack.slice(messageAt + message.length);
   return {
-    name: error.name,
+    name,
     code: error.codeName ?? error.code,
-    message: mayQuoteData(error) ? undefined : error.message,
-    frames: error.stack?.split('\n').filter((line) => /^\s+at /.test(line)),
+    message: error instanceof LoggableError ? message : undefined,
+    frames: trace.split('\n').filter((line) => /^\s+at /.test(line)),
   };
 }
 

@@ -18,8 +18,37 @@ function wholeNumber(min, max) {
     .refine((value) => value >= min && value <= max, error);
 }
 
+const MIN_SECRET_LENGTH = 32;
+const MIN_SECRET_VARIETY = 8;
+
+const isStrongSecret = (secret) =>
+  secret.length >= MIN_SECRET_LENGTH &&
+  new Set(secret).size >= MIN_SECRET_VARIETY &&
+  !/^(.+)\1+$/s.test(secret);
+
+function isGatewayUrl(text) {
+  const url = URL.parse(text);
+  return /^https?:$/.test(url?.protocol) && !url.username && !url.password;
+}
+
+const proxyAddresses = z.array(
+  z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]),
+);
+
+// Express also takes `true`, under which callers could name any address and so escape its limits.
+const trustedProxies = z
+  .string()
+  .transform((text) => (/^\d+$/.test(text) ? Number(text) : text.split(/\s*,\s*/)))
+  .refine(
+    (proxies) => !Array.isArray(proxies) || proxyAddresses.safeParse(proxies).success,
+    'must be the number of proxies in front of the server, such as 1, or a list of their addresses',
+  );
+
+const inProduction = (values) => values.NODE_ENV === 'production';
+
 const variables = z
   .object({
+    NODE_ENV: z.string().optional(),
     PORT: wholeNumber(0, 65535).default(4000),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: z.string().default('./data'),
@@ -28,12 +57,40 @@ const variables = z
       .regex(/^mongodb(\+srv)?:\/\//, 'must start with mongodb:// or mongodb+srv://')
       .optional(),
     TOKEN_SECRET: z.string().optional(),
+    SMS_GATEWAY_URL: z
+      .string()
+      .refine(
+        isGatewayUrl,
+        'must be an http:// or https:// address with no password in it (see SMS_GATEWAY_TOKEN)',
+      )
+      .optional(),
+    SMS_GATEWAY_TOKEN: z
+      .string()
+      .regex(/^[!-~]+$/, 'must be Latin letters, digits and punctuation, with no spaces')
+      .optional(),
+    TRUST_PROXY: trustedProxies.default(0),
     WRITES_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(1200),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),
   })
   .refine((values) => !values.MONGODB_URI || values.TOKEN_SECRET, {
     path: ['TOKEN_SECRET'],
     error: 'is required with MONGODB_URI: a long random text, the same on every instance',
+  })
+  .refine(
+    (values) =>
+      !inProduction(values) || !values.TOKEN_SECRET || isStrongSecret(values.TOKEN_SECRET),
+    {
+      path: ['TOKEN_SECRET'],
+      error:
+        `is too weak for NODE_ENV=production. Set it to ${MIN_SECRET_LENGTH} or more random ` +
+        'characters, such as the output of `openssl rand -hex 32`',
+    },
+  )
+  .refine((values) => !inProduction(values) || values.SMS_GATEWAY_URL, {
+    path: ['SMS_GATEWAY_URL'],
+    error:
+      'is required with NODE_ENV=production, or sign-in codes would be printed instead of sent. ' +
+      'Set it to an address that takes a POST of {phone, text}',
   });
 
 export const SETTING_NAMES = Object.keys(variables.shape);
@@ -42,7 +99,7 @@ export function readSettings(env = process.env) {
   const given = SETTING_NAMES.map((name) => [name, env[name]?.trim() || undefined]);
   const { data, error } = variables.safeParse(Object.fromEntries(given));
   if (error) {
-    // Values stay out of the message, since two of them are secrets.
+    // Values stay out of the message, since some of them are secrets.
     const lines = error.issues.map((issue) => `${issue.path[0]} ${issue.message}.`);
     throw new StartupError(lines.join('\n'));
   }
@@ -52,8 +109,15 @@ export function readSettings(env = process.env) {
     dataDir: data.DATA_DIR === THROWAWAY_DATA_DIR ? data.DATA_DIR : path.resolve(data.DATA_DIR),
     mongodbUri: data.MONGODB_URI,
     tokenSecret: data.TOKEN_SECRET,
+    smsGatewayUrl: data.SMS_GATEWAY_URL,
+    smsGatewayToken: data.SMS_GATEWAY_TOKEN,
+    trustProxy: data.TRUST_PROXY,
     writesPerMinute: data.WRITES_PER_MINUTE,
     logLevel: data.LOG_LEVEL,
     webDir: WEB_DIR,
   };
 }
+
+/** For commands that open the database and serve no one, so production asks nothing more of them. */
+export const readDatabaseSettings = (env = process.env) =>
+  readSettings({ ...env, NODE_ENV: undefined, TOKEN_SECRET: 'unused' });

@@ -21,8 +21,13 @@ function asRefusal(error) {
 }
 
 /** Makes the one error shape, `{ code, message, field? }`. */
-export function answerError(error, request, response, next) {
-  if (response.headersSent) return next(error);
+export function answerError(error, request, response, _next) {
+  if (response.headersSent) {
+    // Express would do the same, but print the error's message, which may quote a user's text.
+    request.log.error({ err: error }, 'A reply broke off');
+    response.destroy();
+    return;
+  }
   const { status, code, field, params } = asRefusal(error);
   // pino-http logs this with the request.
   if (status >= 500) response.err = error;

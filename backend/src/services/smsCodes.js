@@ -17,22 +17,15 @@ const ADDRESS_LIMITS = [{ count: 100, windowMs: HOUR_MS, code: 'code_hourly_limi
 
 export async function sendCode({ signer, sms, logger, address, language, now }, phone) {
   const phoneKey = signer.hash('phone', phone);
+  const addressKey = signer.hash('address', address);
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+
   await spendAllowance(phoneKey, PHONE_LIMITS, now);
   try {
-    await spendAllowance(signer.hash('address', address), ADDRESS_LIMITS, now);
-    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-    await SmsCode.updateOne(
-      { _id: phoneKey },
-      {
-        codeHash: signer.hash('code', phone, code),
-        tries: 0,
-        expiresAt: now + CODE_LIFE_MS,
-        purgeAt: purgeIn(CODE_LIFE_MS),
-      },
-      { upsert: true },
-    );
-    await sms.send(phone, translate(language, 'sms_code', { code })).catch((error) => {
+    await spendAllowance(addressKey, ADDRESS_LIMITS, now);
+    await sms.send(phone, translate(language, 'sms_code', { code })).catch(async (error) => {
       logger.error({ err: error }, 'The SMS gateway failed');
+      await refundAllowance(addressKey, now);
       throw new Refusal('sms_failed', { status: 502 });
     });
   } catch (error) {
@@ -40,6 +33,17 @@ export async function sendCode({ signer, sms, logger, address, language, now }, 
     await refundAllowance(phoneKey, now);
     throw error;
   }
+  // Only now: a failed send costs nothing, so it must not earn fresh guesses or void the last code.
+  await SmsCode.updateOne(
+    { _id: phoneKey },
+    {
+      codeHash: signer.hash('code', phone, code),
+      tries: 0,
+      expiresAt: now + CODE_LIFE_MS,
+      purgeAt: purgeIn(CODE_LIFE_MS),
+    },
+    { upsert: true },
+  );
 }
 
 export async function redeemCode({ signer, now }, phone, code) {

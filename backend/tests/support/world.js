@@ -19,7 +19,7 @@ const METHODS = ['get', 'post', 'patch', 'put', 'delete'];
  * `caller.post(path, body, headers)` gives the reply's body and fails the test on a refusal;
  * `caller.try.post(…)` gives the whole response, whatever it is.
  */
-function createCaller(url, tokenOf) {
+export function createCaller(url, tokenOf) {
   const send = (method) => (path, body, headers) => {
     const token = tokenOf();
     return supertest(url)
@@ -38,6 +38,7 @@ function createCaller(url, tokenOf) {
   return { ...forEachMethod(succeed), try: forEachMethod(send) };
 }
 
+/** With SMS_GATEWAY_URL in `env`, texts go there instead of into `texts`. */
 export async function startWorld({ env, logger } = {}) {
   /** Sets the server's clock, which then keeps running. */
   function setTime(instant) {
@@ -49,7 +50,10 @@ export async function startWorld({ env, logger } = {}) {
   const texts = [];
   const sms = { send: async (phone, text) => void texts.push({ phone, text }) };
   const settings = { PORT: '0', DATA_DIR: ':memory:', WRITES_PER_MINUTE: '1000000', ...env };
-  const server = await startServer(readSettings(settings), { sms, logger });
+  const server = await startServer(readSettings(settings), {
+    sms: settings.SMS_GATEWAY_URL ? undefined : sms,
+    logger,
+  });
 
   let phoneCount = 0;
   const newPhone = () => `+7916${String((phoneCount += 1)).padStart(7, '0')}`;
