@@ -11,6 +11,9 @@ const CONNECTION_OPTIONS = {
   // While the database is away, requests fail soon instead of piling up.
   bufferCommands: false,
   serverSelectionTimeoutMS: 5000,
+  // One that falls silent is given up on after the sum of these, which ends the calls under way.
+  heartbeatFrequencyMS: 2000,
+  connectTimeoutMS: 4000,
 };
 
 /** The hosts and the database that a URI names, without its credentials or options. */
@@ -48,9 +51,12 @@ async function connect(uri) {
   }
 }
 
-/** Connects Mongoose's default connection, to MONGODB_URI or else to the embedded database. */
-export async function openDatabase({ mongodbUri, dataDir }) {
-  const embedded = mongodbUri ? undefined : await startEmbeddedDatabase(dataDir);
+/**
+ * Connects Mongoose's default connection, to MONGODB_URI or else to the embedded database, which
+ * `openEmbedded` starts or joins.
+ */
+export async function openDatabase({ mongodbUri, dataDir }, openEmbedded = startEmbeddedDatabase) {
+  const embedded = mongodbUri ? undefined : await openEmbedded(dataDir);
   const uri = mongodbUri ?? embedded.uri;
   const close = () => mongoose.disconnect().finally(() => embedded?.stop());
   try {

@@ -4,6 +4,7 @@ import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import mongoose from 'mongoose';
 import { prepareDataFolder, readDataFile, writeDataFile } from '../config/dataFolder.js';
 import { THROWAWAY_DATA_DIR } from '../config/settings.js';
 import { StartupError } from '../config/startupError.js';
@@ -17,6 +18,7 @@ const DATABASE_FOLDER = 'mongodb';
 const STATE_FILE = 'mongodb.json';
 const FOLDER_WAIT_MS = 30_000;
 const RETRY_MS = 300;
+const REVIVE_RETRY_MS = 5000;
 
 const databaseUri = (port) =>
   `mongodb://${LOOPBACK}:${port}/${DATABASE_NAME}?directConnection=true`;
@@ -92,6 +94,36 @@ async function launchWhenFree(dataDir, dbPath) {
   }
 }
 
+/** Starts mongod again, on the same port, whenever it dies. Returns the way to stop it for good. */
+function keepAlive(first, dbPath) {
+  const stopping = new AbortController();
+  let mongod = first;
+  let reviving;
+
+  async function revive(complaints) {
+    console.error(
+      ['The database stopped unexpectedly. Starting it again…', ...complaints].join('\n'),
+    );
+    while (!stopping.signal.aborted) {
+      try {
+        mongod = await launchMongod({ dbPath, port: first.port });
+        return watch();
+      } catch (error) {
+        console.error(`The database did not start, and will be tried again.\n${error.message}`);
+        await sleep(REVIVE_RETRY_MS, null, { signal: stopping.signal }).catch(() => {});
+      }
+    }
+  }
+  const watch = () => mongod.onCrash((complaints) => (reviving = revive(complaints)));
+  watch();
+
+  return async () => {
+    stopping.abort();
+    await reviving;
+    await mongod.stop();
+  };
+}
+
 async function startIn(dataDir) {
   const dbPath = path.join(dataDir, DATABASE_FOLDER);
   prepareDataFolder(dataDir);
@@ -108,13 +140,14 @@ async function startIn(dataDir) {
     if (cause instanceof StartupError) throw cause;
     throw new StartupError(`The database in ${dbPath} did not start.\n${cause.message}`, { cause });
   }
+  const stopMongod = keepAlive(mongod, dbPath);
   return {
     uri: databaseUri(mongod.port),
     async stop() {
       try {
         writeState(dataDir, { port: mongod.port });
       } finally {
-        await mongod.stop();
+        await stopMongod();
       }
     },
   };
@@ -135,4 +168,29 @@ async function startThrowaway() {
 /** Starts the MongoDB that lives in the data folder, and resolves to {uri, stop}. */
 export function startEmbeddedDatabase(dataDir) {
   return dataDir === THROWAWAY_DATA_DIR ? startThrowaway() : startIn(dataDir);
+}
+
+/** The URI of the mongod that has this folder open. A copied folder names its original's port. */
+async function findRunning(dataDir) {
+  const { port, pid } = readState(dataDir);
+  if (!isAnotherLiveProcess(pid)) return undefined;
+  const uri = databaseUri(port);
+  const client = new mongoose.mongo.MongoClient(uri, { serverSelectionTimeoutMS: 5000 });
+  try {
+    const { parsed } = await client.db('admin').command({ getCmdLineOpts: 1 });
+    const ours = fs.realpathSync(path.join(dataDir, DATABASE_FOLDER));
+    return fs.realpathSync(parsed.storage.dbPath) === ours ? uri : undefined;
+  } catch {
+    return undefined;
+  } finally {
+    await client.close();
+  }
+}
+
+export const hasEmbeddedDatabase = (dataDir) => Boolean(readState(dataDir));
+
+/** Like `startEmbeddedDatabase`, but uses the database of a server that is running on the folder. */
+export async function joinEmbeddedDatabase(dataDir) {
+  const uri = hasEmbeddedDatabase(dataDir) && (await findRunning(dataDir));
+  return uri ? { uri, stop() {} } : startEmbeddedDatabase(dataDir);
 }

@@ -65,16 +65,15 @@ export async function launchMongod({ dbPath, port }) {
     throw new Error(mongod.complaints.join('\n') || cause.message, { cause });
   }
 
-  const reportExit = () =>
-    console.error(
-      ['The database stopped unexpectedly. Restart Turnkey.', ...mongod.complaints].join('\n'),
-    );
-  mongod.once('instanceClosed', reportExit);
+  let stopping = false;
   return {
     port,
-    async stop() {
-      mongod.off('instanceClosed', reportExit);
-      await mongod.stop();
+    /** `listener` gets mongod's last complaints, if it ends without being told to. */
+    onCrash: (listener) =>
+      mongod.once('instanceClosed', () => stopping || listener(mongod.complaints)),
+    stop() {
+      stopping = true;
+      return mongod.stop();
     },
   };
 }

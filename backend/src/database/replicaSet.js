@@ -31,9 +31,15 @@ export async function becomePrimary(host) {
     directConnection: true,
   });
   const deadline = Date.now() + ELECTION_TIMEOUT_MS;
+  // mongod drops its connections on finding that its stored address is no longer its own.
+  const hello = () =>
+    client
+      .db('admin')
+      .command({ hello: 1 })
+      .catch(() => ({}));
   let refusal;
   try {
-    while (!(await client.db('admin').command({ hello: 1 })).isWritablePrimary) {
+    while (!(await hello()).isWritablePrimary) {
       if (Date.now() > deadline) throw refusal ?? new Error('It did not start taking writes.');
       // mongod refuses a configuration until it has loaded the stored one.
       refusal = await configure(client, host).catch((error) => error);

@@ -16,7 +16,7 @@ const TRANSACTION_MS = 12_000;
 export function createLanes(begin) {
   const waiting = new Map();
 
-  async function commit(batch) {
+  async function commit(batch, queue) {
     let shared;
     let hasJobFailed;
     try {
@@ -34,9 +34,12 @@ export function createLanes(begin) {
       );
       batch.forEach(({ resolve }, index) => resolve(results[index]));
     } catch (error) {
-      // All was rolled back. Alone, each job meets only its own fate.
-      if (hasJobFailed && batch.length > 1 && !isOutage(error)) {
-        for (const entry of batch) await commit([entry]);
+      if (isOutage(error)) {
+        // Those behind would each wait as long again, past the app's patience.
+        [...batch, ...queue.splice(0)].forEach(({ reject }) => reject(error));
+      } else if (hasJobFailed && batch.length > 1) {
+        // All was rolled back. Alone, each job meets only its own fate.
+        for (const entry of batch) await commit([entry], queue);
       } else {
         batch.forEach(({ reject }) => reject(error));
       }
@@ -46,7 +49,7 @@ export function createLanes(begin) {
   }
 
   async function drain(lane, queue) {
-    while (queue.length > 0) await commit(queue.splice(0, MAX_BATCH));
+    while (queue.length > 0) await commit(queue.splice(0, MAX_BATCH), queue);
     waiting.delete(lane);
   }
 
