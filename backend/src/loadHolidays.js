@@ -1,11 +1,10 @@
-// `npm run holidays -- FILE`: adds or replaces years of the production calendar.
 import { readFileSync } from 'node:fs';
 import { yearOf } from '@turnkey/domain/dates';
 import { date } from '@turnkey/domain/schemas/fields';
 import * as z from 'zod';
-import { readSettings } from './config/settings.js';
 import { StartupError } from './config/startupError.js';
 import { openDatabase } from './database/connection.js';
+import { joinEmbeddedDatabase } from './database/embedded.js';
 import { migrate } from './database/migrate.js';
 import { saveHolidays } from './services/holidays.js';
 
@@ -29,14 +28,12 @@ function readHolidays(file) {
   return holidays;
 }
 
-try {
-  const holidays = readHolidays(process.argv[2]);
-  const database = await openDatabase(readSettings());
+/** Adds or replaces the file's years of the production calendar, and returns them. */
+export async function loadHolidayFile(settings, file) {
+  const holidays = readHolidays(file);
+  const database = await openDatabase(settings, joinEmbeddedDatabase);
   await migrate()
     .then(() => saveHolidays(holidays))
     .finally(database.close);
-  console.log(`Loaded the days off of ${Object.keys(holidays).join(', ')}.`);
-} catch (error) {
-  console.error(error instanceof StartupError ? error.message : error);
-  process.exitCode = 1;
+  return Object.keys(holidays);
 }

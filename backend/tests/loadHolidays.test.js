@@ -8,7 +8,7 @@ import { loadHolidays } from '../src/services/holidays.js';
 import { temporaryFolder } from './support/temporaryFolder.js';
 import { startWorld } from './support/world.js';
 
-const COMMAND = fileURLToPath(new URL('../src/loadHolidays.js', import.meta.url));
+const COMMAND = fileURLToPath(new URL('../../bin/turnkey.js', import.meta.url));
 
 test('one command loads a year, and a date under the wrong year loads nothing', async () => {
   const folder = await temporaryFolder();
@@ -16,7 +16,9 @@ test('one command loads a year, and a date under the wrong year loads nothing', 
   const file = path.join(folder, 'days.json');
   const load = (holidays) => {
     writeFileSync(file, `\ufeff${JSON.stringify(holidays)}`);
-    return spawnSync(process.execPath, [COMMAND, file], { env: { ...process.env, ...env } });
+    return spawnSync(process.execPath, [COMMAND, 'holidays', file], {
+      env: { ...process.env, ...env },
+    });
   };
   assert.match(String(load({ 2029: ['2028-01-03'] }).stderr), /2028-01-03 is listed under 2029/);
   assert.equal(load({ 2028: ['2028-01-03'] }).status, 0);

@@ -4,6 +4,10 @@ import { withProgress } from './command.js';
 import { ROOT } from './paths.js';
 import { runNpm } from './run.js';
 
+// NODE_ENV=production would leave out the tools that build and test, and an npm command that runs
+// us, such as `npm install --global` or `npm pack --dry-run`, hands its own flags down.
+const WHATEVER_IS_SET = ['--include=dev', '--no-global', '--location=project', '--no-dry-run'];
+
 const lockedPackages = (file) => JSON.parse(fs.readFileSync(file, 'utf8')).packages;
 
 /** Compares the lockfile with the record that npm writes when an install has finished. */
@@ -24,7 +28,6 @@ export function isInstalled(root = ROOT) {
 export async function install() {
   if (isInstalled()) return;
   await withProgress('Installing packages, which takes a minute or two', () =>
-    // Without the flag, NODE_ENV=production would leave out the tools that build and test.
-    runNpm(['ci', '--include=dev', '--loglevel=error']),
+    runNpm(['ci', '--loglevel=error', ...WHATEVER_IS_SET]),
   );
 }

@@ -8,8 +8,16 @@ const MIGRATIONS = [holidays];
 
 const Migration = defineModel('Migration', { _id: Number });
 
+/** A collection that exists from the start of a restore until it has succeeded. */
+export const RESTORE_MARK = 'unfinished_restore';
+
 /** Brings the database to this release's format. Several instances may do so at once. */
 export async function migrate(migrations = MIGRATIONS) {
+  if (await mongoose.connection.db.listCollections({ name: RESTORE_MARK }).next()) {
+    throw new StartupError(
+      'A restore into this database has not finished. Run `turnkey restore FILE --replace` again.',
+    );
+  }
   if (await Migration.exists({ _id: { $gt: migrations.length } })) {
     throw new StartupError('This database was written by a newer release of Turnkey. Upgrade.');
   }
