@@ -9,6 +9,7 @@ import { loadTokenSecret } from './config/tokenSecret.js';
 import { openDatabase } from './database/connection.js';
 import { migrate } from './database/migrate.js';
 import { startSweepingFiles } from './services/files.js';
+import { attachSocketServer } from './socketServer.js';
 
 // How long requests under way get to finish when the server stops.
 const DRAIN_MS = 10_000;
@@ -44,7 +45,11 @@ export async function startServer(
     const server = createServer({ requestTimeout: LIMITS.uploadMs }, buildApp(services));
     const url = await listen(server, settings);
     const stopSweeping = startSweepingFiles(logger);
-    const stop = () => drain(server).finally(stopSweeping).finally(database.close);
+    const sockets = attachSocketServer(server, services);
+    function stop() {
+      sockets.hangUp();
+      return drain(server).then(sockets.close).finally(stopSweeping).finally(database.close);
+    }
     return { url, services, stop };
   } catch (error) {
     await database.close();

@@ -63,6 +63,13 @@ const ALLOWED = {
 export const may = (viewer, action, subject) =>
   ALLOWED[action].some((allows) => allows(viewer, subject));
 
+/**
+ * Whether a member is told that a part of the project has changed. Anyone may have cards to see on
+ * the board, and a client has a view of every part.
+ */
+export const mayFollow = (viewer, part) =>
+  part === 'project' || part === 'board' || viewer.role !== 'staff' || staff(part, 'view')(viewer);
+
 /** A draft does not exist for anyone but its author, whatever their rights. */
 export const isOthersDraft = (viewer, record) =>
   record.status === 'draft' && record.createdBy !== viewer.userId;

@@ -7,11 +7,17 @@ import { withProgress } from './command.js';
 import { APP_DIR, bundledSettings, exportApp } from './expo.js';
 import { fingerprint } from './fingerprint.js';
 import { fromRoot, listFiles } from './paths.js';
+import { writeServiceWorker } from './serviceWorker.js';
 
 const WEB_DIR = path.join(APP_DIR, 'dist');
 const STAMP_FILE = '.built-from';
 const SOURCE_PACKAGES = ['mobile', 'domain'];
-const OTHER_INPUTS = ['package-lock.json', 'scripts/steps/buildWeb.js', 'scripts/steps/expo.js'];
+const OTHER_INPUTS = [
+  'package-lock.json',
+  'scripts/steps/buildWeb.js',
+  'scripts/steps/expo.js',
+  'scripts/steps/serviceWorker.js',
+];
 const NOT_INPUTS = new Set(['node_modules', 'tests', 'dist', 'dist-native', 'android', 'ios']);
 const COMPRESSIBLE = /\.(html|js|css|json|webmanifest|svg|ico|ttf|otf|txt)$/;
 // Level 11 takes ten times as long.
@@ -41,6 +47,7 @@ async function build(settings, stamp) {
   const staging = path.join(APP_DIR, '.expo', `web-${process.pid}`);
   try {
     await exportApp(['--platform', 'web', '--output-dir', staging], settings);
+    await writeServiceWorker(staging);
     const files = listFiles(staging).filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(files.map(compress));
     await fs.writeFile(path.join(staging, STAMP_FILE), stamp);

@@ -1,8 +1,6 @@
 import { Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
-
-// Expo puts a content hash in the name of every script and asset.
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+import { HASHED_NAME } from '../config/webFiles.js';
 
 /** Serves the built web app. Every address that is not a file is one of its screens. */
 export function serveWebApp(webDir) {

@@ -1,7 +1,8 @@
 import { Notification } from '../models/Notification.js';
 
 /** Adds a row to each member's feed, in the transaction of its cause. Its author gets none. */
-export async function notify({ project, userId, now }, members, { kind, targetId, details }) {
+export async function notify(write, members, { kind, targetId, details }) {
+  const { project, userId, now } = write;
   const rows = members
     .filter((member) => member.userId !== userId)
     .map((member) => ({
@@ -13,5 +14,10 @@ export async function notify({ project, userId, now }, members, { kind, targetId
       details,
       at: now,
     }));
-  if (rows.length > 0) await Notification.insertMany(rows);
+  if (rows.length === 0) return;
+  await Notification.insertMany(rows);
+  write.hint(
+    rows.map((row) => row.userId),
+    ['notifications'],
+  );
 }

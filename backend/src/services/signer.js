@@ -28,6 +28,8 @@ export function createSigner(secret) {
     verify,
     signAccess: (userId, now) => sign('access', userId, now, ACCESS_TOKEN_SECONDS),
     verifyAccess: (token, now) => verify('access', token, now),
+    /** When a token that has been verified runs out, in milliseconds. */
+    expiryOf: (token) => jwt.decode(token).exp * 1000,
     hash: (...parts) => createHmac('sha256', key).update(JSON.stringify(parts)).digest('base64url'),
   };
 }

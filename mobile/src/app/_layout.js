@@ -4,11 +4,15 @@ import { StatusBar } from 'expo-status-bar';
 import { ConfirmHost } from '@/components/Confirm';
 import { ToastHost } from '@/components/Toast';
 import { UserProvider, useUser } from '@/context/UserContext';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useServiceWorker } from '@/hooks/useServiceWorker';
 import { stackOptions, useAppFonts } from '@/theme';
 
 function Screens() {
   const user = useUser();
   const isReady = Boolean(user?.name);
+  useLiveUpdates(user?.id);
+  useServiceWorker();
   return (
     <Stack screenOptions={stackOptions}>
       <Stack.Protected guard={isReady}>

@@ -1,6 +1,7 @@
 import { PARTS, Project } from '../../models/Project.js';
 import { Receipt } from '../../models/Receipt.js';
 import { loadProject } from '../access.js';
+import { activeMembers, viewerOf } from '../members.js';
 
 /**
  * What the writes in one transaction share: each project is read once and its revisions are
@@ -8,12 +9,22 @@ import { loadProject } from '../access.js';
  */
 export function beginTransaction({ changes, logger }) {
   const projects = new Map();
+  // Who was in each project when it was read. Whoever leaves gets one last hint.
+  const membersOf = new Map();
   const touched = new Set();
   const receipts = [];
   const followUps = [];
 
-  const track = (project) =>
-    projects.get(project._id) ?? projects.set(project._id, project).get(project._id);
+  function track(project) {
+    if (!projects.has(project._id)) {
+      projects.set(project._id, project);
+      membersOf.set(
+        project._id,
+        activeMembers(project).map(({ userId }) => userId),
+      );
+    }
+    return projects.get(project._id);
+  }
 
   async function findProject(id) {
     const project = projects.get(id) ?? (await loadProject(id));
@@ -29,17 +40,26 @@ export function beginTransaction({ changes, logger }) {
       followUps.push(() => changes.emit('changed', { project, parts, origin }));
     }
 
+    /** Has these people's devices refetch, whatever their rights in the project now are. */
+    function hint(userIds, parts, project = ownProject) {
+      followUps.push(() => changes.emit('changed', { project, parts, origin, userIds }));
+    }
+
     async function updateProject(fields, loaded = ownProject, parts = ['project']) {
       const updated = await Project.findByIdAndUpdate(loaded._id, fields, {
         returnDocument: 'after',
         projection: { revisions: 0 },
       }).lean();
-      Object.assign(track(loaded), updated);
+      const project = track(loaded);
+      const leavers = membersOf.get(project._id).filter((userId) => !viewerOf(updated, userId));
+      if (leavers.length > 0) hint(leavers, ['project', 'notifications'], project);
+      Object.assign(project, updated);
       touch(parts, loaded);
     }
 
     return {
       touch,
+      hint,
       updateProject,
       // Who the members are decides what every part shows, and to whom.
       updateMembers: (members, project) => updateProject({ members }, project, PARTS),

@@ -1,0 +1,81 @@
+import { MINUTE_MS } from '@turnkey/domain/dates';
+import { DESKTOP } from '../support/devices.js';
+import { button, expect, field, test } from '../support/fixtures.js';
+import { centreOf } from '../support/touch.js';
+
+const card = (scope, title) => scope.getByTestId('card').filter({ hasText: title });
+const column = (page, name) => page.getByTestId(`column-${name}`);
+
+async function studio(world) {
+  const { owner, project } = await world.ownerWithProject();
+  const foreman = await world.member({ project }, 'staff', { board: 'edit' });
+  const path = `/projects/${project.id}`;
+  const add = (title) => owner.post(`${path}/cards`, { type: 'task', title });
+  const move = ({ id }, to) => owner.post(`/cards/${id}/move`, { column: to });
+  return { owner, foreman, add, move, link: `${path}/board` };
+}
+
+test('a board follows others under a held card and an open form', async ({ world, open }) => {
+  const { owner, foreman, add, move, link } = await studio(world);
+  const [survey, collage] = [await add('Обмеры'), await add('Коллаж')];
+  const page = await open(foreman, 'about:blank', DESKTOP);
+  const sockets = [];
+  page.on('websocket', (socket) => {
+    const frames = [];
+    sockets.push(frames);
+    socket.on('framereceived', ({ payload }) => frames.push(payload));
+  });
+  const admitted = () => sockets.filter((frames) => frames.some((each) => each.startsWith('40')));
+  await page.goto(link);
+  await expect.poll(admitted).toHaveLength(1);
+
+  const from = await centreOf(card(page, 'Коллаж'));
+  const to = await centreOf(column(page, 'done'));
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(to.x, to.y, { steps: 10 });
+  await move(survey, 'in_progress');
+  await expect(card(column(page, 'in_progress'), 'Обмеры')).toBeVisible();
+  expect(sockets[0].join()).toContain('["board"]');
+  await expect(page.getByTestId('held-card')).toContainText('Коллаж');
+  await page.mouse.up();
+  await expect.poll(async () => (await owner.get(`/cards/${collage.id}`)).column).toBe('done');
+
+  await button(page, 'Добавить карточку: В работе').click();
+  await field(page, 'Название').fill('Смета');
+  world.advance(16 * MINUTE_MS);
+  await expect.poll(admitted).toHaveLength(2);
+  await add('Развёртки');
+  await expect(card(page, 'Развёртки')).toBeAttached();
+  await expect(field(page, 'Название')).toHaveValue('Смета');
+  await expect(field(page, 'Название')).toBeFocused();
+
+  await owner.delete(`/members/${foreman.membershipId}`);
+  await expect(page.getByTestId('card')).toHaveCount(0);
+});
+
+test('with the socket blocked, a timer and a return keep it right', async ({ world, open }) => {
+  const { foreman, add, move, link } = await studio(world);
+  const survey = await add('Обмеры');
+  const page = await open(foreman, 'about:blank', DESKTOP);
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.clock.install();
+  await page.goto(link);
+  await expect(card(column(page, 'todo'), 'Обмеры')).toBeVisible();
+
+  await move(survey, 'in_progress');
+  await page.clock.fastForward(15_000);
+  await expect(card(column(page, 'in_progress'), 'Обмеры')).toBeVisible();
+
+  const setVisibility = (value) =>
+    page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    }, value);
+  await setVisibility('hidden');
+  await move(survey, 'done');
+  await page.clock.fastForward(15_000);
+  await setVisibility('visible');
+  // Sooner than the timer's next turn.
+  await expect(card(column(page, 'done'), 'Обмеры')).toBeVisible({ timeout: 10_000 });
+});
