@@ -1,12 +1,10 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, sizes, space } from '@/theme';
 import { Icon } from './Icon';
+import { afterClosing } from './overlay/afterClosing';
 import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-
-// iOS refuses to present a window while the last one is still being dismissed.
-const IOS_DISMISS_MS = 150;
 
 /**
  * `actions` is `[{ icon, label, onPress, danger?, disabled? }]`; falsy entries are skipped.
@@ -15,8 +13,7 @@ const IOS_DISMISS_MS = 150;
 export function MenuSheet({ title, actions, onClose }) {
   const choose = (run) => {
     onClose();
-    if (Platform.OS === 'ios') setTimeout(run, IOS_DISMISS_MS);
-    else run();
+    afterClosing(run);
   };
 
   return (

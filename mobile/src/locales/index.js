@@ -3,6 +3,7 @@ import { LANGUAGES, messages } from '@turnkey/domain/messages/index';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import account from './account';
 import board from './board';
 import budget from './budget';
 import budgetTable from './budgetTable';
@@ -16,8 +17,10 @@ import projects from './projects';
 import schedule from './schedule';
 import signIn from './signIn';
 import sync from './sync';
+import voice from './voice';
 
 const areas = {
+  account,
   board,
   budget,
   budgetTable,
@@ -32,6 +35,7 @@ const areas = {
   schedule,
   signIn,
   sync,
+  voice,
 };
 
 const textsIn = (language) =>

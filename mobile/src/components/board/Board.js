@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardSheet } from '@/components/card/CardSheet';
 import { MoveMenu } from '@/components/card/MoveMenu';
+import { useVoiceCapture } from '@/components/voice/useVoiceCapture';
 import { useProject } from '@/context/ProjectContext';
 import { space, useIsWide } from '@/theme';
 import { Columns } from './Columns';
@@ -20,6 +21,7 @@ export function Board({ columns }) {
   const [size, setSize] = useState({ width, height });
   const [addingTo, setAddingTo] = useState(null);
   const [moving, setMoving] = useState(null);
+  const [dictate, voiceSheet] = useVoiceCapture(columns.todo);
 
   function measure({ nativeEvent: { layout } }) {
     // On the web a screen that lies under another measures zero.
@@ -34,12 +36,14 @@ export function Board({ columns }) {
             columns={columns}
             layout={boardLayout({ ...size, isWide, fontScale })}
             onAdd={can('editBoard') ? setAddingTo : undefined}
+            onDictate={can('editBoard') ? dictate : undefined}
             onOpen={openCard}
             onMove={setMoving}
           />
         </View>
       </GestureHandlerRootView>
       {addingTo && <CardSheet column={addingTo} onClose={() => setAddingTo(null)} />}
+      {voiceSheet}
       {moving && <MoveMenu card={moving} onClose={() => setMoving(null)} />}
     </>
   );

@@ -8,7 +8,7 @@ import { GUTTER, HEADER_HEIGHT, INSET } from './geometry';
 
 const idOf = ({ id }) => id;
 
-export function Column({ name, cards, layout, drag, held, onAdd, onOpen, onMove }) {
+export function Column({ name, cards, layout, drag, held, onAdd, onDictate, onOpen, onMove }) {
   const { t } = useTranslation();
   const title = t(`card.column.${name}`);
   const { row, cardHeight, stride } = layout;
@@ -49,6 +49,14 @@ export function Column({ name, cards, layout, drag, held, onAdd, onOpen, onMove 
         <Text variant="label" tone="faint" tabular style={styles.count}>
           {cards.length}
         </Text>
+        {onDictate && (
+          <IconButton
+            icon="mic-outline"
+            variant="plain"
+            label={t('voice.dictate')}
+            onPress={onDictate}
+          />
+        )}
         {onAdd && (
           <IconButton
             icon="add"

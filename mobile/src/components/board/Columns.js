@@ -15,7 +15,7 @@ import { GUTTER } from './geometry';
 import { useScrollLock } from './useScrollLock';
 
 /** The four columns, and the card that is being carried over them. */
-export function Columns({ columns, layout, onAdd, onOpen, onMove }) {
+export function Columns({ columns, layout, onAdd, onDictate, onOpen, onMove }) {
   const { can } = useProject();
   const surface = useRef(null);
   const corner = useSharedValue({ x: 0, y: 0 });
@@ -61,6 +61,7 @@ export function Columns({ columns, layout, onAdd, onOpen, onMove }) {
               drag={drag}
               held={held}
               onAdd={onAdd}
+              onDictate={name === 'todo' ? onDictate : undefined}
               onOpen={open}
               onMove={move}
             />

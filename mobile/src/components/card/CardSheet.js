@@ -13,6 +13,7 @@ import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
+import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { CARD_ICONS } from './cardLook';
 
@@ -77,6 +78,7 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form} onPress={save} />}
     >
+      {opened.status === 'draft' && <Notice icon="eye-off-outline">{t('card.draftNote')}</Notice>}
       <TextField {...field('title')} autoFocus={!card} onSubmitEditing={save} />
       <ChoiceField {...field('type')} options={types} />
       {hasAmount && <TextField {...field('amount')} keyboard="decimal" />}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform, StyleSheet } from 'react-native';
+import { useProject } from '@/context/ProjectContext';
+import { submitEdit } from '@/sync';
+import { messageOf } from '@/utils/errors';
+import { Button } from '../Button';
+import { InfoRow } from '../InfoRow';
+import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { useDictation } from './useDictation';
+import { VoiceProblem } from './VoiceProblem';
+
+function Attempt({ onDraft, onRetry, onType, onClose }) {
+  const { t } = useTranslation();
+  const { project } = useProject();
+  const [failure, setFailure] = useState(null);
+  const { step, text, problem, stop } = useDictation((fields) => {
+    const body = { ...fields, status: 'draft', afterId: null };
+    submitEdit('createCard', { projectId: project.id, body, label: fields.title }).then(
+      ({ id }) => onDraft(id),
+      (error) => setFailure(messageOf(error)),
+    );
+  });
+
+  const retry = { label: t('voice.again'), onPress: onRetry };
+  const actions = {
+    silence: retry,
+    failed: retry,
+    denied: {
+      label: t('voice.openSettings'),
+      onPress() {
+        onClose();
+        Linking.openSettings();
+      },
+    },
+  };
+  const footer = step && !failure && (
+    <Button
+      icon="stop"
+      title={t('voice.stop')}
+      disabled={step === 'starting'}
+      busy={step === 'stopping'}
+      onPress={stop}
+    />
+  );
+
+  return (
+    <Sheet title={t('voice.title')} dirty={Boolean(text)} footer={footer} onClose={onClose}>
+      {problem ? (
+        <VoiceProblem
+          problem={problem === 'unavailable' ? Platform.OS : problem}
+          action={actions[problem]}
+          onType={onType}
+        />
+      ) : (
+        <>
+          {failure ? (
+            <Notice tone="danger">{failure}</Notice>
+          ) : (
+            <InfoRow icon="mic" tone={step === 'listening' ? 'link' : 'muted'}>
+              {t(`voice.${step}`)}
+            </InfoRow>
+          )}
+          <Text variant="input" tone={text ? 'text' : 'faint'} selectable style={styles.words}>
+            {text || t('voice.example')}
+          </Text>
+          <InfoRow icon="lock-closed-outline">{t('voice.private')}</InfoRow>
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+/** Listens, queues what was said as a draft at the top of the board, and calls `onDraft(id)`. */
+export function VoiceSheet(props) {
+  const [attempt, setAttempt] = useState(0);
+  return <Attempt key={attempt} onRetry={() => setAttempt(attempt + 1)} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  words: { minHeight: 96 },
+});
