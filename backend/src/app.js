@@ -31,8 +31,13 @@ export function buildApp(services) {
       customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
     }),
   );
+  const connectSrc = ["'self'", services.settings.crashReportsOrigin].filter(Boolean);
   // On the local network the app is served over plain HTTP, where an upgrade would break it.
-  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(
+    helmet({
+      contentSecurityPolicy: { directives: { connectSrc, upgradeInsecureRequests: null } },
+    }),
+  );
   app.use('/api', compression(), createApi(routes, services));
   app.use(serveWebApp(services.settings.webDir));
   app.use(answerError);

@@ -18,6 +18,7 @@ describe('settings', () => {
       tokenSecret: undefined,
       smsGatewayUrl: undefined,
       smsGatewayToken: undefined,
+      crashReportsOrigin: undefined,
       trustProxy: 0,
       writesPerMinute: 1200,
       logLevel: 'warn',

@@ -68,6 +68,9 @@ const variables = z
       .string()
       .regex(/^[!-~]+$/, 'must be Latin letters, digits and punctuation, with no spaces')
       .optional(),
+    EXPO_PUBLIC_SENTRY_DSN: z
+      .url({ protocol: /^https?$/, error: 'must be a Sentry DSN, such as https://key@host/1' })
+      .optional(),
     TRUST_PROXY: trustedProxies.default(0),
     WRITES_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(1200),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),
@@ -111,6 +114,7 @@ export function readSettings(env = process.env) {
     tokenSecret: data.TOKEN_SECRET,
     smsGatewayUrl: data.SMS_GATEWAY_URL,
     smsGatewayToken: data.SMS_GATEWAY_TOKEN,
+    crashReportsOrigin: data.EXPO_PUBLIC_SENTRY_DSN && new URL(data.EXPO_PUBLIC_SENTRY_DSN).origin,
     trustProxy: data.TRUST_PROXY,
     writesPerMinute: data.WRITES_PER_MINUTE,
     logLevel: data.LOG_LEVEL,

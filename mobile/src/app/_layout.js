@@ -8,6 +8,8 @@ import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useServiceWorker } from '@/hooks/useServiceWorker';
 import { stackOptions, useAppFonts } from '@/theme';
 
+export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+
 function Screens() {
   const user = useUser();
   const isReady = Boolean(user?.name);
