@@ -1,3 +1,4 @@
+import { deleteAccount } from '../services/deletion.js';
 import { editProfile } from '../services/users.js';
 
 export const presentUser = ({ _id, phone, name, workspace, createdAt }) => ({
@@ -10,3 +11,8 @@ export const presentUser = ({ _id, phone, name, workspace, createdAt }) => ({
 
 export const show = ({ user }) => presentUser(user);
 export const edit = async (write) => presentUser(await editProfile(write, write.body));
+
+export async function remove(write) {
+  await deleteAccount(write);
+  return { id: write.userId };
+}

@@ -1,7 +1,9 @@
 import { highlightOf } from '@turnkey/domain/board/highlight';
 import { may, SECTIONS, seesCard } from '@turnkey/domain/rights';
 import { loadLateCards } from '../services/board.js';
+import { deleteProject } from '../services/deletion.js';
 import { activeTeam, viewerOf } from '../services/members.js';
+import { transferProject } from '../services/ownership.js';
 import { createProject, editProject, projectsOf } from '../services/projects.js';
 import { loadSchedules } from '../services/schedule.js';
 import { cardAsSeenBy } from './presentCard.js';
@@ -64,4 +66,14 @@ export const create = async (write) =>
 export async function edit(write) {
   await editProject(write, write.body);
   return show(write);
+}
+
+export async function transfer(write) {
+  await transferProject(write, write.body.memberId);
+  return show(write);
+}
+
+export async function remove(write) {
+  await deleteProject(write);
+  return { id: write.project._id };
 }

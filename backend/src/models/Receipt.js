@@ -11,7 +11,9 @@ export const Receipt = defineModel(
     revision: Number,
     recordId: String,
     json: String,
+    // Whose number the reply holds, to find it when they delete their account.
+    phone: String,
     purgeAt: Date,
   },
-  [[{ projectId: 1 }], [{ userId: 1 }], PURGE_INDEX],
+  [[{ projectId: 1 }], [{ userId: 1 }], [{ phone: 1 }, { sparse: true }], PURGE_INDEX],
 );

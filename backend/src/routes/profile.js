@@ -5,4 +5,5 @@ import { route } from './define.js';
 export default [
   route('GET /me', {}, profile.show),
   route('PATCH /me', { body: profileSchema }, profile.edit),
+  route('DELETE /me', {}, profile.remove),
 ];

@@ -1,4 +1,8 @@
-import { newProjectSchema, projectEditSchema } from '@turnkey/domain/schemas/project';
+import {
+  newProjectSchema,
+  projectEditSchema,
+  transferSchema,
+} from '@turnkey/domain/schemas/project';
 import * as projects from '../controllers/projects.js';
 import { projectTarget } from '../services/access.js';
 import { route } from './define.js';
@@ -10,4 +14,6 @@ export default [
   route('POST /projects', { body: newProjectSchema, status: 201 }, projects.create),
   route('GET /projects/:id', { target: projectTarget, needs: 'viewProject' }, projects.show),
   route('PATCH /projects/:id', { ...manage, body: projectEditSchema }, projects.edit),
+  route('DELETE /projects/:id', manage, projects.remove),
+  route('POST /projects/:id/transfer', { ...manage, body: transferSchema }, projects.transfer),
 ];

@@ -25,6 +25,7 @@ export async function admit(route, { userId, params }, findProject = loadProject
   const target = await route.target(params.id);
   const project = target && (await findProject(target.projectId));
   const viewer = project && viewerOf(project, userId);
+  if (!viewer && !(await User.exists({ _id: userId }))) throw signedOut();
   if (!viewer || isOthersDraft(viewer, target)) throw notFound();
   if (!may(viewer, route.needs, target)) throw forbidden();
   return { project, viewer, target };

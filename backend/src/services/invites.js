@@ -6,19 +6,14 @@ import { SEATS, seatedAs } from '@turnkey/domain/people';
 import { rightsAt } from '@turnkey/domain/rights';
 import { translate } from '../config/translate.js';
 import { Project } from '../models/Project.js';
-import { User } from '../models/User.js';
 import { spendAllowance } from './allowances.js';
-import { acceptInvites } from './users.js';
+import { acceptInvites, holdUser } from './users.js';
 
 const DAILY_LIMIT = [{ count: LIMITS.invitesPerDay, windowMs: DAY_MS, code: 'too_many_invites' }];
 // An SMS is paid for by length.
 const SMS_NAME_LENGTH = 40;
 
 export const inviteAllowanceOf = (signer, ownerId) => signer.hash('invites', ownerId);
-
-// A write and not a read, so that it cannot interleave with a rename or the account's deletion,
-// which would leave the project with a stale copy of the name.
-const holdUser = (phone) => User.findOneAndUpdate({ phone }, { $inc: { holds: 1 } }).lean();
 
 /** A first sign-in that ran beside the invite saw no invite, and the invite saw no user. */
 const acceptIfSignedUp = (writer, phone) =>

@@ -2,6 +2,7 @@ import { rightsAt } from '@turnkey/domain/rights';
 import { insert } from '../models/define.js';
 import { Project } from '../models/Project.js';
 import { applyEdit, createSchedule } from './schedule.js';
+import { holdUser } from './users.js';
 
 export const projectsOf = (userId) =>
   Project.find({ members: { $elemMatch: { userId, status: 'active' } } })
@@ -15,6 +16,7 @@ export const phaseKindOf = ({ currentPhase }) =>
 
 export async function createProject(write, { id, name, address, designStartDate }) {
   const { _id: userId, phone, workspace } = write.user;
+  await holdUser(phone);
   const owner = { userId, phone, name: write.user.name, role: 'owner', status: 'active' };
   const project = await insert(Project, {
     _id: id,

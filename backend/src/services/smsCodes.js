@@ -15,8 +15,10 @@ const PHONE_LIMITS = [
 ];
 const ADDRESS_LIMITS = [{ count: 100, windowMs: HOUR_MS, code: 'code_hourly_limit' }];
 
+export const phoneKeyOf = (signer, phone) => signer.hash('phone', phone);
+
 export async function sendCode({ signer, sms, logger, address, language, now }, phone) {
-  const phoneKey = signer.hash('phone', phone);
+  const phoneKey = phoneKeyOf(signer, phone);
   const addressKey = signer.hash('address', address);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 
@@ -47,7 +49,7 @@ export async function sendCode({ signer, sms, logger, address, language, now }, 
 }
 
 export async function redeemCode({ signer, now }, phone, code) {
-  const _id = signer.hash('phone', phone);
+  const _id = phoneKeyOf(signer, phone);
   const refused = (refusal) => Object.assign(refusal, { field: 'code' });
 
   // The try is counted before it is judged, so guesses sent together cannot pass the limit.

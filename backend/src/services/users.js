@@ -9,6 +9,10 @@ export const findOrCreateUser = (phone, now) =>
     { upsert: true, returnDocument: 'after' },
   ).lean();
 
+// A write and not a read, so that it cannot interleave with a rename or the account's deletion,
+// which would leave the project with a stale copy of the name.
+export const holdUser = (phone) => User.findOneAndUpdate({ phone }, { $inc: { holds: 1 } }).lean();
+
 /** Sets fields of the user's membership in every project, and announces the change. */
 async function updateMemberships(write, match, changes) {
   const projects = await Project.find({ members: { $elemMatch: match } }).lean();

@@ -28,6 +28,7 @@ const refreshToken = async ({ people }) => ({
 const newPhone = ({ world }) => ({ phone: world.newPhone() });
 const invite = (scene) => ({ ...newPhone(scene), role: 'staff' });
 const cardOnly = ({ people }) => ({ userId: people.cardOnly.id });
+const heir = ({ people }) => ({ memberId: people.view.membershipId });
 const itsExpense = (_scene, item) => ({ expenseId: item.expenses[0].id });
 const anEstimate = async ({ make }) => ({ documentId: (await make.estimate()).id });
 const ownersLink = async ({ people }, { id }) => ({
@@ -49,11 +50,14 @@ export const ROUTE_TABLE = [
   row('POST /auth/sign-out',                            '200 200 200 200 200 200 200 200 200 200', { body: refreshToken }),
   row('GET /me',                                        '200 200 200 200 200 200 200 200 200 401'),
   row('PATCH /me',                                      '200 200 200 200 200 200 200 200 200 401', { body: { name: 'Вера' } }),
+  row('DELETE /me',                                     '422 200 200 200 200 200 200 200 422 401', { fresh: true }),
 
   row('POST /projects',                                 '201 201 201 201 201 201 201 201 201 401', { body: { name: 'Дом', designStartDate: '2027-02-01' } }),
   row('GET /projects',                                  '200 200 200 200 200 200 200 200 200 401'),
   row('GET /projects/:id',                              '200 200 200 200 200 200 200 404 404 401'),
   row('PATCH /projects/:id',                            '200 403 403 403 403 403 403 404 404 401', { body: { name: 'Лофт' } }),
+  row('DELETE /projects/:id',                           '200 403 403 403 403 403 403 404 404 401', { fresh: true }),
+  row('POST /projects/:id/transfer',                    '200 403 403 403 403 403 403 404 404 401', { body: heir, fresh: true }),
 
   row('GET /projects/:id/members',                      '200 403 403 403 403 403 403 404 404 401'),
   row('POST /projects/:id/members',                     '201 403 403 403 403 403 403 404 404 401', { body: invite }),

@@ -1,3 +1,4 @@
+import account from './account.js';
 import board from './board.js';
 import budget from './budget.js';
 import documents from './documents.js';
@@ -10,7 +11,18 @@ import signIn from './signIn.js';
 
 export const LANGUAGES = ['ru', 'en'];
 
-const areas = [general, numbers, signIn, people, schedule, board, budget, estimate, documents];
+const areas = [
+  general,
+  numbers,
+  signIn,
+  account,
+  people,
+  schedule,
+  board,
+  budget,
+  estimate,
+  documents,
+];
 
 /** The wording of every refusal code, per language, as i18next resources. */
 export const messages = Object.fromEntries(

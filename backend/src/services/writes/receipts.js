@@ -17,7 +17,8 @@ const fingerprintOf = (route, { params, rawBody }) =>
     .digest('base64url');
 
 export function receiptOf(route, write, { record, json, revision }) {
-  const { viewer } = write;
+  // As the write left them: it may have passed the project on, or deleted it.
+  const viewer = write.project && viewerOf(write.project, write.userId);
   return {
     _id: receiptIdOf(write),
     userId: write.userId,
@@ -25,6 +26,7 @@ export function receiptOf(route, write, { record, json, revision }) {
     access: viewer && accessKeyOf(viewer),
     fingerprint: fingerprintOf(route, write),
     recordId: record.id,
+    phone: record.phone,
     json,
     revision,
     purgeAt: purgeIn(RECEIPT_LIFE_MS),
@@ -46,4 +48,15 @@ export async function firstResultOf(route, call) {
     if (accessKeyOf(viewer) !== receipt.access) json = null;
   }
   return { json: json ?? JSON.stringify({ id: receipt.recordId }), revision: receipt.revision };
+}
+
+/**
+ * Drops the stored replies that may name a user: those that hold their id in one of their
+ * `projects`, and those to an invite of their phone. A repeat then gets the record's id alone.
+ */
+export async function forgetRepliesAbout({ _id, phone }, projects) {
+  const forget = { $unset: { json: 1, phone: 1 } };
+  const projectId = { $in: projects.map((project) => project._id) };
+  await Receipt.updateMany({ projectId, json: { $regex: _id } }, forget);
+  await Receipt.updateMany({ phone }, forget);
 }

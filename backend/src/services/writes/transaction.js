@@ -31,6 +31,10 @@ export function beginTransaction({ changes, logger }) {
     return project && track(project);
   }
 
+  async function storeReceipts() {
+    if (receipts.length > 0) await Receipt.insertMany(receipts.splice(0), { lean: true });
+  }
+
   /** The means that a service has to write, for a call in `ownProject` or in none. */
   function toolsFor({ origin }, ownProject) {
     function touch(parts, loaded = ownProject) {
@@ -63,6 +67,8 @@ export function beginTransaction({ changes, logger }) {
       updateProject,
       // Who the members are decides what every part shows, and to whom.
       updateMembers: (members, project) => updateProject({ members }, project, PARTS),
+      /** Stores those of earlier writes in this transaction now, so that a deletion finds them. */
+      storeReceipts,
       /** For what cannot be rolled back, such as an SMS. It does not delay or fail the reply. */
       afterCommit: (followUp) => followUps.push(followUp),
     };
@@ -75,7 +81,7 @@ export function beginTransaction({ changes, logger }) {
 
     async finish() {
       for (const { _id, revisions } of touched) await Project.updateOne({ _id }, { revisions });
-      if (receipts.length > 0) await Receipt.insertMany(receipts, { lean: true });
+      await storeReceipts();
     },
 
     committed() {

@@ -18,6 +18,7 @@ import { useToday } from '@/hooks/useNow';
 import { useIsPending } from '@/hooks/useResource';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { colors, space } from '@/theme';
+import { authorLabel } from '@/utils/authorName';
 import { formatDate } from '@/utils/dates';
 import { showFailure } from '@/utils/errors';
 import { PlanFact } from './PlanFact';
@@ -42,7 +43,7 @@ function ExpenseRow({ expense, onDelete }) {
       <View style={styles.grow}>
         <Text>{note || (isRefund(amount) ? t('budget.refund') : t('budget.expense'))}</Text>
         <Text variant="small" tone="muted">
-          {formatDate(date, i18n.language, { year: true })} · {authorName}
+          {formatDate(date, i18n.language, { year: true })} · {authorLabel(authorName)}
         </Text>
         {isPending && <PendingMark />}
       </View>

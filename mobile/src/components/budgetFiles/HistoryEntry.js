@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
 import { useUndoImport } from '@/hooks/useBudgetHistory';
 import { useToday } from '@/hooks/useNow';
+import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
 import { showFailure } from '@/utils/errors';
 import { Badge } from '../Badge';
@@ -73,7 +74,7 @@ export function HistoryEntry({ entry }) {
           {details.join('\n')}
         </Text>
       )}
-      <InfoRow icon="time-outline">{[entry.authorName, when].filter(Boolean).join(' · ')}</InfoRow>
+      <InfoRow icon="time-outline">{`${authorLabel(entry.authorName)} · ${when}`}</InfoRow>
       {entry.undone && <Badge>{t('budgetFiles.undone')}</Badge>}
       {entry.kind === 'import' && !entry.undone && can('editBudget') && (
         <UndoImport projectId={project.id} importId={entry.id} />

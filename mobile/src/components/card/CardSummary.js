@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '@/hooks/useResource';
 import { space } from '@/theme';
+import { authorLabel } from '@/utils/authorName';
 import { formatDate, formatMoment } from '@/utils/dates';
 import { Badge } from '../Badge';
 import { InfoRow } from '../InfoRow';
@@ -48,7 +49,7 @@ export function CardSummary({ card }) {
       <InfoRow icon="person-outline">{card.assigneeName ?? t('card.noAssignee')}</InfoRow>
       {card.decisions.map(({ decision, authorName, at }) => (
         <InfoRow key={at} icon="chatbubble-ellipses-outline">
-          {`${t(`card.decision.${decision}`)} · ${authorName} · ${formatMoment(at, i18n.language)}`}
+          {`${t(`card.decision.${decision}`)} · ${authorLabel(authorName)} · ${formatMoment(at, i18n.language)}`}
         </InfoRow>
       ))}
       {isRequest(card) && <InfoRow icon="eye-outline">{t('card.clientSees')}</InfoRow>}

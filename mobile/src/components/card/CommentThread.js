@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useComments } from '@/hooks/useCard';
 import { useIsPending } from '@/hooks/useResource';
 import { space } from '@/theme';
+import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
 import { InfoRow } from '../InfoRow';
 import { Panel } from '../Panel';
@@ -17,7 +18,7 @@ function Comment({ comment }) {
   return (
     <Panel>
       <View style={styles.byline}>
-        <Text variant="label">{comment.authorName}</Text>
+        <Text variant="label">{authorLabel(comment.authorName)}</Text>
         <Text variant="caption" tone="faint">
           {formatMoment(comment.at, i18n.language)}
         </Text>

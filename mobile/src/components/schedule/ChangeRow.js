@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsPending } from '@/hooks/useResource';
 import { space } from '@/theme';
+import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
 import { InfoRow } from '../InfoRow';
 import { Panel } from '../Panel';
@@ -28,7 +29,7 @@ export function ChangeRow({ change, today }) {
           {weeks.map((week) => weekWords(week, today, translation)).join(' → ')}
         </InfoRow>
       )}
-      <InfoRow icon="person-outline">{[authorName, when].filter(Boolean).join(' · ')}</InfoRow>
+      <InfoRow icon="person-outline">{`${authorLabel(authorName)} · ${when}`}</InfoRow>
       {isPending && <PendingMark />}
     </Panel>
   );
