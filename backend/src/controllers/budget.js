@@ -25,14 +25,15 @@ const sectionReply = ({ _id, projectId, name }) => ({ id: _id, projectId, name }
 
 export const createSection = async (write) =>
   sectionReply(await sections.createSection(write, write.body));
-export const moveSection = async (write) =>
-  sectionReply(await sections.moveSection(write, write.body));
 export const restoreSection = async (write) => sectionReply(await sections.restoreSection(write));
 
-export async function editSection(write) {
-  const { section, superseded } = await sections.editSection(write, write.body);
-  return withSuperseded(sectionReply(section), superseded);
-}
+const editedSectionReply = ({ section, superseded }) =>
+  withSuperseded(sectionReply(section), superseded);
+
+export const editSection = async (write) =>
+  editedSectionReply(await sections.editSection(write, write.body));
+export const moveSection = async (write) =>
+  editedSectionReply(await sections.moveSection(write, write.body));
 
 export async function deleteSection(write) {
   await sections.deleteSection(write);

@@ -6,6 +6,7 @@ import { activeTeam, viewerOf } from '../services/members.js';
 import { transferProject } from '../services/ownership.js';
 import { createProject, editProject, projectsOf } from '../services/projects.js';
 import { loadSchedules } from '../services/schedule.js';
+import { withSuperseded } from '../services/writes/lastWriteWins.js';
 import { cardAsSeenBy } from './presentCard.js';
 
 const startOf = (schedule, kind) =>
@@ -64,8 +65,8 @@ export const create = async (write) =>
   show({ ...write, project: await createProject(write, write.body) });
 
 export async function edit(write) {
-  await editProject(write, write.body);
-  return show(write);
+  const superseded = await editProject(write, write.body);
+  return withSuperseded(await show(write), superseded);
 }
 
 export async function transfer(write) {

@@ -41,13 +41,13 @@ export const addStages = async (write) => ({
   stages: await schedules.addStages(write, write.body.stages),
 });
 
-export async function editStage(write) {
-  const edited = await schedules.editStage(write, write.body);
+const contested = (edit) => async (write) => {
+  const edited = await edit(write, write.body);
   return withSuperseded(targetIn(edited, write), edited.superseded);
-}
+};
 
-export const moveStage = async (write) =>
-  targetIn(await schedules.moveStage(write, write.body), write);
+export const editStage = contested(schedules.editStage);
+export const moveStage = contested(schedules.moveStage);
 
 export async function deleteStage(write) {
   await editTarget(write, 'deleteStage');

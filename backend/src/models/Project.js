@@ -29,6 +29,8 @@ export const Project = defineModel(
     members: [member],
     revisions: Object.fromEntries(PARTS.map((part) => [part, { type: Number, default: 0 }])),
     createdAt: Date,
+    // Absent until the first edit: see `lastWriteWins`.
+    editedAt: Object,
   },
   [[{ 'members.userId': 1 }], [{ 'members.phone': 1 }], [{ 'members.id': 1 }, { unique: true }]],
 );

@@ -16,7 +16,7 @@ import { activeClients, activeTeam } from './members.js';
 import { notify } from './notifications.js';
 import { positionAfter } from './ordering.js';
 import { phaseKindOf } from './projects.js';
-import { lastWriteWins } from './writes/lastWriteWins.js';
+import { judgeMove, lastWriteWins } from './writes/lastWriteWins.js';
 
 function checkFields({ project, viewer }, card, fields) {
   const { assigneeId, amount } = fields;
@@ -84,10 +84,11 @@ export async function editCard(write, fields) {
   return { card, superseded };
 }
 
-export async function moveCard(write, { column, afterId, askAgain = true }) {
+export async function moveCard(write, { column, fromColumn, afterId, askAgain = true }) {
   const before = write.target;
-  const { accepted, superseded } = lastWriteWins(before, { column }, write.editedAt);
-  if (!accepted.column) return { card: before, superseded };
+  const move = { field: 'column', from: fromColumn, to: column };
+  const { takesPlace, accepted, superseded } = judgeMove(before, write.editedAt, move);
+  if (!takesPlace) return { card: await saveCard(write, accepted), superseded };
 
   if (asksAgain(before, column)) {
     if (!askAgain) return { card: before, superseded: ['column'] };

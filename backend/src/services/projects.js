@@ -3,6 +3,8 @@ import { insert } from '../models/define.js';
 import { Project } from '../models/Project.js';
 import { applyEdit, createSchedule } from './schedule.js';
 import { holdUser } from './users.js';
+import { applyEdit, createSchedule, loadSchedule } from './schedule.js';
+import { lastWriteWins } from './writes/lastWriteWins.js';
 
 export const projectsOf = (userId) =>
   Project.find({ members: { $elemMatch: { userId, status: 'active' } } })
@@ -32,8 +34,14 @@ export async function createProject(write, { id, name, address, designStartDate 
   return project;
 }
 
-export async function editProject(write, changes) {
-  const { designStartDate, renovationStartDate, reason, ...details } = changes;
+/** Resolves to the names of the fields that lost to a later edit. */
+export async function editProject(write, { reason, ...changes }) {
+  const { phases } = await loadSchedule(write.project, write.now);
+  const current = { ...write.project };
+  for (const { kind, startDate } of phases) current[`${kind}StartDate`] = startDate;
+  const { accepted, superseded } = lastWriteWins(current, changes, write.editedAt);
+
+  const { designStartDate, renovationStartDate, ...details } = accepted;
   const starts = { design: designStartDate, renovation: renovationStartDate };
   for (const [kind, startDate] of Object.entries(starts)) {
     if (!startDate) continue;
@@ -41,4 +49,5 @@ export async function editProject(write, changes) {
     write.touch(['schedule']);
   }
   await write.updateProject(details);
+  return superseded;
 }

@@ -10,7 +10,7 @@ import { StageChange } from '../models/StageChange.js';
 import { loadHolidays } from './holidays.js';
 import { activeClients } from './members.js';
 import { notify } from './notifications.js';
-import { lastWriteWins } from './writes/lastWriteWins.js';
+import { judgeReorder, lastWriteWins } from './writes/lastWriteWins.js';
 
 export async function stageTarget(id) {
   const schedule = await Schedule.findOne({ 'phases.stages.id': id }).lean();
@@ -35,6 +35,9 @@ export async function loadSchedules(projects, now) {
     describeSchedule(planOf(byId.get(schedule._id), schedule), calendar, moscowDate(now));
   return { holidays, schedules: new Map(stored.map((each) => [each._id, describe(each)])) };
 }
+
+export const loadSchedule = async (project, now) =>
+  (await loadSchedules([project], now)).schedules.get(project._id);
 
 export const loadChanges = (project) =>
   StageChange.find({ projectId: project._id }).sort(NEWEST_FIRST).lean();
@@ -103,5 +106,9 @@ export async function moveStage(write, { afterId }) {
   if (afterId && (await holdsStage([afterId], write))) {
     throw new Refusal('other_project', { field: 'afterId' });
   }
-  return applyEdit(write, 'moveStage', { stageId: write.target.id, afterId });
+  const { project, target, now } = write;
+  const { takesPlace, accepted, superseded } = judgeReorder(target, write.editedAt);
+  if (!takesPlace) return { schedule: await loadSchedule(project, now), superseded };
+  const input = { stageId: target.id, afterId };
+  return { ...(await applyEdit(write, 'moveStage', input, { stageFields: accepted })), superseded };
 }

@@ -45,6 +45,8 @@ export const cardEditSchema = perLanguage((language) =>
 
 export const cardMoveSchema = z.strictObject({
   column,
+  // Where its author saw the card, which tells a reorder from a move however late it arrives.
+  fromColumn: column.optional(),
   afterId,
   // False from a device whose user was not asked to confirm: it had not seen the decision.
   askAgain: z.boolean().optional(),

@@ -20,7 +20,7 @@ const confirmAskingAgain = () =>
 export async function moveCard(card, column, afterId) {
   const askAgain = asksAgain(card, column);
   if (askAgain && !(await confirmAskingAgain())) return;
-  const body = { column, afterId, askAgain };
+  const body = { column, fromColumn: card.column, afterId, askAgain };
   await submitCardEdit('moveCard', card, { body }).catch(showFailure);
 }
 

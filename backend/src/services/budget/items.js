@@ -3,7 +3,7 @@ import { spentOf } from '@turnkey/domain/budget/figures';
 import { lineChanges, newLine, withFields } from '@turnkey/domain/budget/rules';
 import { BudgetItem } from '../../models/BudgetItem.js';
 import { insert } from '../../models/define.js';
-import { lastWriteWins } from '../writes/lastWriteWins.js';
+import { judgeMove, lastWriteWins } from '../writes/lastWriteWins.js';
 import { logExpense, newExpense } from './expenses.js';
 import { aboutItem, logChange } from './history.js';
 import { countItems, inSight, itemPosition, loadSection, targetItem } from './store.js';
@@ -60,9 +60,10 @@ export async function editItem(write, { expenseId, ...fields }) {
 export async function moveItem(write, { sectionId = write.target.sectionId, afterId }) {
   const { item: before, section: from } = await targetItem(write);
   const to = sectionId === from._id ? from : await loadSection(write, sectionId);
-  const { accepted, superseded } = lastWriteWins(before, { sectionId }, write.editedAt);
+  const move = { field: 'sectionId', to: sectionId };
+  const { takesPlace, accepted, superseded } = judgeMove(before, write.editedAt, move);
   const staysPut = to === from && afterId === before._id;
-  if (!accepted.sectionId || staysPut) return { item: before, superseded };
+  if (!takesPlace || staysPut) return { item: before, superseded };
 
   const position = await itemPosition(write, sectionId, before._id, afterId);
   const item = await saveItem(write, { ...accepted, position });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { requireSectionRoom } from '@turnkey/domain/budget/rules';
 import { BudgetSection } from '../../models/BudgetSection.js';
 import { insert } from '../../models/define.js';
-import { lastWriteWins } from '../writes/lastWriteWins.js';
+import { judgeReorder, lastWriteWins } from '../writes/lastWriteWins.js';
 import { aboutSection, logChange } from './history.js';
 import { countItems, inSight, loadItems, sectionPosition } from './store.js';
 
@@ -42,8 +42,10 @@ export async function editSection(write, fields) {
 
 export async function moveSection(write, { afterId }) {
   const section = inSight(write.target);
-  if (afterId === section._id) return section;
-  return saveSection(write, { position: await sectionPosition(write, section._id, afterId) });
+  const { takesPlace, accepted, superseded } = judgeReorder(section, write.editedAt);
+  if (!takesPlace || afterId === section._id) return { section, superseded };
+  const position = await sectionPosition(write, section._id, afterId);
+  return { section: await saveSection(write, { ...accepted, position }), superseded };
 }
 
 export async function deleteSection(write) {

@@ -68,8 +68,9 @@ export const boardEdits = {
     schema: schemas.cardMoveSchema,
     apply: {
       cards(board, edit) {
-        const { column, afterId, askAgain } = edit.body;
+        const { column, fromColumn, afterId, askAgain } = edit.body;
         const card = findCard(board, edit.targetId);
+        if (fromColumn === column && card.column !== column) return board;
         if (asksAgain(card, column) && askAgain === false) return board;
         return place(board, changed(card, { column }, edit), afterId);
       },
