@@ -30,6 +30,11 @@ const STEPS = {
   app: () => runNpm(['test', '--workspace', 'mobile']),
   native: exportForPhones,
   web: buildWeb,
+  async package() {
+    await buildWeb();
+    await provideMongod();
+    await runNodeTests('e2e/package');
+  },
   async browser() {
     await buildWeb();
     await provideMongod();
