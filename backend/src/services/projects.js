@@ -1,9 +1,8 @@
 import { rightsAt } from '@turnkey/domain/rights';
 import { insert } from '../models/define.js';
 import { Project } from '../models/Project.js';
-import { applyEdit, createSchedule } from './schedule.js';
-import { holdUser } from './users.js';
 import { applyEdit, createSchedule, loadSchedule } from './schedule.js';
+import { holdUser } from './users.js';
 import { lastWriteWins } from './writes/lastWriteWins.js';
 
 export const projectsOf = (userId) =>
