@@ -169,7 +169,9 @@ test('a shared card is all that its reader sees, until it is closed again', asyn
   await owner.put(share);
   assert.deepEqual((await owner.put(share)).sharedWith, [fitter.id]);
   assert.deepEqual(await seen(), [[card.id, undefined]]);
+  assert.equal((await fitter.get(path)).hasSharedCards, true);
   await owner.delete(share);
+  assert.equal((await fitter.get(path)).hasSharedCards, false);
   assert.deepEqual(await seen(), []);
 
   for (const { id } of [owner, await world.member(studio, 'client')]) {

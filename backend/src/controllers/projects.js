@@ -6,13 +6,14 @@ import { activeTeam, viewerOf } from '../services/members.js';
 import { transferProject } from '../services/ownership.js';
 import { createProject, editProject, projectsOf } from '../services/projects.js';
 import { loadSchedules } from '../services/schedule.js';
+import { projectsSharingWith } from '../services/shares.js';
 import { withSuperseded } from '../services/writes/lastWriteWins.js';
 import { cardAsSeenBy } from './presentCard.js';
 
 const startOf = (schedule, kind) =>
   schedule?.phases.find((phase) => phase.kind === kind)?.startDate ?? null;
 
-function presentProject(project, viewer, fullSchedule, highlightCount) {
+function presentProject(project, viewer, fullSchedule, { highlightCount, hasSharedCards }) {
   const schedule = may(viewer, 'viewSchedule') ? fullSchedule : undefined;
   const hasOnlyCards =
     viewer.role === 'staff' && SECTIONS.every((section) => viewer.rights[section] === 'none');
@@ -31,6 +32,7 @@ function presentProject(project, viewer, fullSchedule, highlightCount) {
     handoverPhase: schedule?.handoverPhase ?? null,
     handoverProvisional: schedule?.handoverProvisional ?? false,
     highlightCount,
+    hasSharedCards,
     team: may(viewer, 'viewBoard')
       ? activeTeam(project).map(({ userId, name, role }) => ({ id: userId, name, role }))
       : [],
@@ -49,9 +51,15 @@ export async function presentProjects({ userId, now }, projects) {
       counts.set(card.projectId, (counts.get(card.projectId) ?? 0) + 1);
     }
   }
+  const asStaff = projects.filter(({ _id }) => viewers.get(_id).role === 'staff');
+  const sharing = await projectsSharingWith(userId, asStaff);
+
   return projects.map((project) => {
     const { _id } = project;
-    return presentProject(project, viewers.get(_id), schedules.get(_id), counts.get(_id) ?? 0);
+    return presentProject(project, viewers.get(_id), schedules.get(_id), {
+      highlightCount: counts.get(_id) ?? 0,
+      hasSharedCards: sharing.includes(_id),
+    });
   });
 }
 

@@ -36,5 +36,9 @@ export const Card = defineModel(
     createdAt: Date,
     ...editTimes,
   },
-  [[{ projectId: 1, column: 1, position: 1 }], [{ projectId: 1, column: 1, dueDate: 1 }]],
+  [
+    [{ projectId: 1, column: 1, position: 1 }],
+    [{ projectId: 1, column: 1, dueDate: 1 }],
+    [{ sharedWith: 1, projectId: 1 }],
+  ],
 );

@@ -1,4 +1,5 @@
-import { inviteSchema, rightsEditSchema } from '@turnkey/domain/schemas/people';
+import { inviteSchemaWith, rightsEditSchema } from '@turnkey/domain/schemas/people';
+import { phone } from '@turnkey/domain/schemas/phone';
 import * as people from '../controllers/people.js';
 import { Card } from '../models/Card.js';
 import { projectTarget, recordTarget } from '../services/access.js';
@@ -13,7 +14,7 @@ export default [
   route('GET /projects/:id/members', onProject, people.list),
   route(
     'POST /projects/:id/members',
-    { ...onProject, body: inviteSchema, status: 201 },
+    { ...onProject, body: inviteSchemaWith(phone), status: 201 },
     people.create,
   ),
   route('PATCH /members/:id', { ...onMember, body: rightsEditSchema }, people.edit),

@@ -12,6 +12,7 @@ import card from './card';
 import client from './client';
 import common from './common';
 import notifications from './notifications';
+import people from './people';
 import profile from './profile';
 import projects from './projects';
 import schedule from './schedule';
@@ -30,6 +31,7 @@ const areas = {
   common,
   errors: messages,
   notifications,
+  people,
   profile,
   projects,
   schedule,

@@ -8,6 +8,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { space } from '@/theme';
 import { Button } from '../Button';
 import { goBack, Header } from '../Header';
+import { CardSharing } from '../people/CardSharing';
 import { Screen } from '../Screen';
 import { CardSheet } from './CardSheet';
 import { CardSummary } from './CardSummary';
@@ -51,6 +52,7 @@ export function CardPage({ card, back }) {
           <Button icon="swap-horizontal" title={t('card.move')} {...opens('move')} />
         </View>
       )}
+      {can('managePeople') && card.status === 'active' && <CardSharing card={card} />}
       <CommentThread card={card} />
       {can('commentOnCard', card) && <CommentComposer card={card} form={comment} />}
       {sheet === 'edit' && <CardSheet card={card} onClose={close} />}

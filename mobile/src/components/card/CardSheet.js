@@ -68,7 +68,8 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
   }));
   const assignees = [
     { value: null, label: t('card.nobody') },
-    ...project.team.map(({ id, name }) => ({ value: id, label: name })),
+    // Someone who has entered their code and not yet their name cannot be told from others.
+    ...project.team.filter(({ name }) => name).map(({ id, name }) => ({ value: id, label: name })),
   ];
 
   return (

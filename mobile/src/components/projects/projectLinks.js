@@ -5,9 +5,15 @@ export const TEAM_SECTIONS = [
   { name: 'board', needs: 'viewProject' },
   { name: 'schedule', needs: 'viewSchedule' },
   { name: 'budget', needs: 'viewBudget' },
+  { name: 'people', needs: 'managePeople' },
 ];
 
-export const sectionsFor = (project) => TEAM_SECTIONS.filter(({ needs }) => may(project, needs));
+/** The sections to offer. A board with nothing for this person stays only if it is all they have. */
+export function sectionsFor(project) {
+  const allowed = TEAM_SECTIONS.filter(({ needs }) => may(project, needs));
+  const keepsBoard = may(project, 'viewBoard') || project.hasSharedCards || allowed.length === 1;
+  return allowed.filter(({ name }) => keepsBoard || name !== 'board');
+}
 
 /** The route group that shows a project to this person. */
 export const audienceOf = ({ role }) => (role === 'client' ? 'client' : 'team');
@@ -21,7 +27,7 @@ export const sectionLink = (project, section) => `${rootOf(project)}/${section}`
 export function projectLink(project) {
   if (audienceOf(project) === 'client') return rootOf(project);
   const isUnplanned = project.role === 'owner' && !project.handoverWeek;
-  return sectionLink(project, isUnplanned ? 'schedule' : 'board');
+  return sectionLink(project, isUnplanned ? 'schedule' : sectionsFor(project)[0].name);
 }
 
 const SHARED_SCREENS = ['schedule', 'budget', 'documents', 'chat', 'cards'];

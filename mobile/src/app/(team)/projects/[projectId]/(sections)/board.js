@@ -1,9 +1,26 @@
+import { Redirect } from 'expo-router';
 import { Board } from '@/components/board/Board';
+import { SharedCards } from '@/components/people/SharedCards';
+import { projectLink, sectionsFor } from '@/components/projects/projectLinks';
 import { QueryState } from '@/components/QueryState';
 import { useProject } from '@/context/ProjectContext';
 import { useBoard } from '@/hooks/useBoard';
 
 export default function BoardScreen() {
-  const board = useBoard(useProject().project.id);
-  return <QueryState query={board}>{(columns) => <Board columns={columns} />}</QueryState>;
+  const { project, can } = useProject();
+  const board = useBoard(project.id);
+  if (!sectionsFor(project).some(({ name }) => name === 'board')) {
+    return <Redirect href={projectLink(project)} />;
+  }
+  return (
+    <QueryState query={board}>
+      {(columns) =>
+        can('viewBoard') ? (
+          <Board columns={columns} />
+        ) : (
+          <SharedCards columns={columns} refetch={board.refetch} />
+        )
+      }
+    </QueryState>
+  );
 }

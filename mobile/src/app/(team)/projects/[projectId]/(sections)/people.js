@@ -1,0 +1,9 @@
+import { People } from '@/components/people/People';
+import { QueryState } from '@/components/QueryState';
+import { useProject } from '@/context/ProjectContext';
+import { useMembers } from '@/hooks/usePeople';
+
+export default function PeopleScreen() {
+  const query = useMembers(useProject().project.id);
+  return <QueryState query={query}>{({ members }) => <People members={members} />}</QueryState>;
+}

@@ -1,0 +1,56 @@
+import { rightsEditSchema } from '@turnkey/domain/schemas/people';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { changeRights, revoke } from '@/hooks/usePeople';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { changedFields } from '@/utils/changedFields';
+import { showFailure } from '@/utils/errors';
+import { Button } from '../Button';
+import { confirm } from '../Confirm';
+import { SubmitButton } from '../form/SubmitButton';
+import { Sheet } from '../Sheet';
+import { AccessFields } from './AccessFields';
+import { memberTitle } from './memberTitle';
+
+function RevokeButton({ member }) {
+  const { t } = useTranslation();
+  const [isBusy, setBusy] = useState(false);
+  const words = `people.revoke.${member.status === 'pending' ? 'pending' : member.role}`;
+
+  async function ask() {
+    const agreed = await confirm({
+      title: t(`${words}.title`),
+      text: t(`${words}.text`, { name: memberTitle(member) }),
+      confirmLabel: t(`${words}.confirm`),
+      danger: true,
+    });
+    if (!agreed) return;
+    setBusy(true);
+    await revoke(member).catch(showFailure);
+    setBusy(false);
+  }
+
+  return <Button variant="danger" title={t(`${words}.action`)} busy={isBusy} onPress={ask} />;
+}
+
+export function MemberSheet({ member, onClose }) {
+  const [opened] = useState(member.rights);
+  const form = useSchemaForm(rightsEditSchema, { rights: opened });
+
+  const save = form.submit(async ({ rights }) => {
+    await changeRights(member, changedFields(opened, rights));
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={memberTitle(member)}
+      dirty={form.isDirty}
+      onClose={onClose}
+      footer={member.role === 'staff' && <SubmitButton form={form} onPress={save} />}
+    >
+      <AccessFields kind={member.role} control={form.control} />
+      <RevokeButton member={member} />
+    </Sheet>
+  );
+}
