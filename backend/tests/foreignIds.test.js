@@ -12,6 +12,7 @@ const world = worldForFile();
 const CASES = [
   ['POST /projects', 'id', 'project', 409, 'id_taken'],
   ['POST /projects/:id/members', 'id', 'member', 409, 'id_taken'],
+  ['POST /projects/:id/transfer', 'memberId', 'member', 422, 'transfer_needs_staff'],
   ['PUT /cards/:id/shares/:userId', ':userId', 'staff', 422, 'share_needs_staff'],
   ['DELETE /cards/:id/shares/:userId', ':userId', 'staff', 422, 'share_needs_staff'],
 
