@@ -2,6 +2,7 @@ import '@/locales';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { ConfirmHost } from '@/components/Confirm';
+import { AlertHost } from '@/components/notifications/AlertHost';
 import { ToastHost } from '@/components/Toast';
 import { UserProvider, useUser } from '@/context/UserContext';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -35,6 +36,7 @@ export default function RootLayout() {
     <UserProvider>
       <StatusBar style="dark" />
       <Screens />
+      <AlertHost />
       <ToastHost />
       <ConfirmHost />
     </UserProvider>

@@ -75,8 +75,6 @@ export default {
     historyTitle: 'Почему изменился итог',
     noHistoryTitle: 'Изменений пока нет',
     noHistoryText: 'Здесь будет видно, кто и что поменял в бюджете и как это сказалось на итоге.',
-    more: 'Показать ещё',
-    moreFailed: 'Не загрузилось. Повторить',
     kinds: {
       section_added: 'Добавлен раздел',
       section_renamed: 'Раздел переименован',
@@ -182,8 +180,6 @@ export default {
     noHistoryTitle: 'No changes yet',
     noHistoryText:
       'You will see here who changed what in the budget, and what it did to the total.',
-    more: 'Show more',
-    moreFailed: 'Could not load. Retry',
     kinds: {
       section_added: 'Section added',
       section_renamed: 'Section renamed',

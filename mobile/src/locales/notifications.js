@@ -1,12 +1,38 @@
 export default {
   ru: {
     title: 'Уведомления',
+    titleWithCount: 'Уведомления, новых: {{count}}',
     emptyTitle: 'Пока ничего нового',
     emptyText: 'Здесь появятся сдвиги сроков, запросы и ответы клиентов.',
+    unread: 'Не прочитано',
+    readAll: 'Прочитать все',
+    hide: 'Скрыть уведомление',
+    more: 'И ещё {{count}}',
+    handover: 'Сдача — {{week}}',
+    kind: {
+      decision_needed: 'Нужно ваше решение',
+      payment_needed: 'Счёт к оплате',
+      approved: 'Клиент согласовал',
+      rejected: 'Клиент отклонил',
+      paid: 'Клиент отметил оплату',
+    },
   },
   en: {
     title: 'Notifications',
+    titleWithCount: 'Notifications, {{count}} new',
     emptyTitle: 'Nothing new yet',
     emptyText: "Shifts, requests and clients' answers will appear here.",
+    unread: 'Unread',
+    readAll: 'Mark all read',
+    hide: 'Hide the notification',
+    more: '{{count}} more',
+    handover: 'Handover: {{week}}',
+    kind: {
+      decision_needed: 'Your decision is needed',
+      payment_needed: 'An invoice to pay',
+      approved: 'Approved by the client',
+      rejected: 'Rejected by the client',
+      paid: 'Marked paid by the client',
+    },
   },
 };

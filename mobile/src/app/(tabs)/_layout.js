@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
-import { colors, typography } from '@/theme';
+import { useUnreadCount } from '@/hooks/useNotifications';
+import { colors, fonts, typography } from '@/theme';
 
 const BAR_HEIGHT = 58;
+const MOST_COUNTED = 99;
 
 const tabOptions = (title, icon) => ({
   title,
@@ -17,6 +19,12 @@ const tabOptions = (title, icon) => ({
 export default function TabsLayout() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const count = useUnreadCount();
+  const unread = count > 0 && {
+    tabBarBadge: count > MOST_COUNTED ? `${MOST_COUNTED}+` : count,
+    tabBarBadgeStyle: styles.count,
+    tabBarAccessibilityLabel: t('notifications.titleWithCount', { count }),
+  };
   return (
     <Tabs
       screenOptions={{
@@ -31,7 +39,7 @@ export default function TabsLayout() {
       <Tabs.Screen name="index" options={tabOptions(t('projects.title'), 'home')} />
       <Tabs.Screen
         name="notifications"
-        options={tabOptions(t('notifications.title'), 'notifications')}
+        options={{ ...tabOptions(t('notifications.title'), 'notifications'), ...unread }}
       />
       <Tabs.Screen name="profile" options={tabOptions(t('profile.title'), 'person')} />
     </Tabs>
@@ -40,4 +48,5 @@ export default function TabsLayout() {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface, borderTopColor: colors.line },
+  count: { ...fonts.bold, color: colors.text, backgroundColor: colors.accent },
 });

@@ -2,7 +2,7 @@ import { highlightOf } from '@turnkey/domain/board/highlight';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { CARD_ICONS, HighlightNote } from '@/components/card/cardLook';
+import { CARD_ICONS, DecisionBadge, HighlightNote } from '@/components/card/cardLook';
 import { Icon } from '@/components/Icon';
 import { InfoRow } from '@/components/InfoRow';
 import { Money } from '@/components/Money';
@@ -14,14 +14,12 @@ import { radius, space, tones } from '@/theme';
 import { formatDate } from '@/utils/dates';
 
 const EDGE = 5;
-const DECISION_TONES = { approved: 'success', paid: 'success', rejected: 'danger' };
 
 /** A card as it looks in a column and under the finger. Takes Panel's props. */
 export function CardFace({ card, style, ...props }) {
   const { t, i18n } = useTranslation();
   const highlight = highlightOf(card, useNow());
   const isPending = useIsPending(card.id);
-  const decisionTone = DECISION_TONES[card.clientDecision];
 
   return (
     <Panel testID="card" style={[styles.card, highlights[highlight], style]} {...props}>
@@ -57,9 +55,7 @@ export function CardFace({ card, style, ...props }) {
           )}
         </View>
         {card.status === 'draft' && <Badge>{t('card.draft')}</Badge>}
-        {decisionTone && (
-          <Badge tone={decisionTone}>{t(`card.decision.${card.clientDecision}`)}</Badge>
-        )}
+        <DecisionBadge card={card} />
         {isPending && (
           <View role="img" accessible aria-label={t('common.pending')}>
             <Icon name="cloud-upload-outline" size={18} tone="muted" />

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '@/hooks/useResource';
 import { space } from '@/theme';
-import { authorLabel } from '@/utils/authorName';
-import { formatDate, formatMoment } from '@/utils/dates';
+import { formatDate } from '@/utils/dates';
 import { Badge } from '../Badge';
 import { InfoRow } from '../InfoRow';
 import { Money } from '../Money';
@@ -12,12 +11,13 @@ import { Notice } from '../Notice';
 import { Panel } from '../Panel';
 import { PendingMark } from '../PendingMark';
 import { Text } from '../Text';
-import { HighlightNote } from './cardLook';
+import { DecisionBadge, HighlightNote } from './cardLook';
+import { DecisionHistory } from './DecisionHistory';
 
 export function CardSummary({ card }) {
   const { t, i18n } = useTranslation();
   const isPending = useIsPending(card.id);
-  const { clientDecision, dueDate } = card;
+  const { dueDate } = card;
 
   return (
     <Panel>
@@ -25,11 +25,7 @@ export function CardSummary({ card }) {
         <Badge tone={card.column === 'done' ? 'success' : 'neutral'}>
           {t(`card.column.${card.column}`)}
         </Badge>
-        {clientDecision !== 'none' && (
-          <Badge tone={clientDecision === 'rejected' ? 'danger' : 'success'}>
-            {t(`card.decision.${clientDecision}`)}
-          </Badge>
-        )}
+        <DecisionBadge card={card} />
       </View>
       <Text role="heading" aria-level={2} variant="title" selectable>
         {card.title}
@@ -47,11 +43,7 @@ export function CardSummary({ card }) {
         </InfoRow>
       )}
       <InfoRow icon="person-outline">{card.assigneeName ?? t('card.noAssignee')}</InfoRow>
-      {card.decisions.map(({ decision, authorName, at }) => (
-        <InfoRow key={at} icon="chatbubble-ellipses-outline">
-          {`${t(`card.decision.${decision}`)} · ${authorLabel(authorName)} · ${formatMoment(at, i18n.language)}`}
-        </InfoRow>
-      ))}
+      <DecisionHistory card={card} />
       {isRequest(card) && <InfoRow icon="eye-outline">{t('card.clientSees')}</InfoRow>}
       {card.status === 'draft' && <Notice icon="eye-off-outline">{t('card.draftNote')}</Notice>}
       {isPending && <PendingMark />}

@@ -1,5 +1,6 @@
 import { isRequest, wasAnswered } from '@turnkey/domain/board/cards';
 import { useTranslation } from 'react-i18next';
+import { useProject } from '@/context/ProjectContext';
 import { submitCardEdit } from '@/hooks/useCard';
 import { ChoiceField } from '../form/ChoiceField';
 import { SubmitButton } from '../form/SubmitButton';
@@ -10,6 +11,8 @@ export function CommentComposer({ card, form }) {
   const { t } = useTranslation();
   const { control } = form;
   const clientSeesCard = isRequest(card) || wasAnswered(card);
+  const isClient = useProject().viewer.role === 'client';
+  const choosesReaders = clientSeesCard && !isClient;
 
   const send = form.submit(async ({ text, forClient }) => {
     const body = { text, forClient: clientSeesCard && forClient };
@@ -23,10 +26,10 @@ export function CommentComposer({ card, form }) {
         control={control}
         name="text"
         label={t('card.comment')}
-        hint={clientSeesCard ? undefined : t('card.teamReads')}
+        hint={choosesReaders ? undefined : t(isClient ? 'card.allRead' : 'card.teamReads')}
         multiline
       />
-      {clientSeesCard && (
+      {choosesReaders && (
         <ChoiceField
           control={control}
           name="forClient"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useProject } from '@/context/ProjectContext';
 import { useComments } from '@/hooks/useCard';
 import { useIsPending } from '@/hooks/useResource';
 import { space } from '@/theme';
@@ -15,6 +16,7 @@ import { Text } from '../Text';
 function Comment({ comment }) {
   const { t, i18n } = useTranslation();
   const isPending = useIsPending(comment.id);
+  const isTeam = useProject().viewer.role !== 'client';
   return (
     <Panel>
       <View style={styles.byline}>
@@ -24,7 +26,7 @@ function Comment({ comment }) {
         </Text>
       </View>
       <Text selectable>{comment.text}</Text>
-      {comment.forClient && <InfoRow icon="eye-outline">{t('card.clientReads')}</InfoRow>}
+      {isTeam && comment.forClient && <InfoRow icon="eye-outline">{t('card.clientReads')}</InfoRow>}
       {isPending && <PendingMark />}
     </Panel>
   );
@@ -33,7 +35,8 @@ function Comment({ comment }) {
 export function CommentThread({ card }) {
   const { t } = useTranslation();
   const thread = useComments(card);
-  const awaitsEarlier = card.commentCount > 0 && thread.isPlaceholderData;
+  // A client is not told the count, so there may be some.
+  const awaitsEarlier = card.commentCount !== 0 && thread.isPlaceholderData;
 
   return (
     <View style={styles.thread}>

@@ -1,6 +1,7 @@
 import { highlightDays, highlightOf } from '@turnkey/domain/board/highlight';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/hooks/useNow';
+import { Badge } from '../Badge';
 import { InfoRow } from '../InfoRow';
 
 export const CARD_ICONS = {
@@ -25,5 +26,16 @@ export function HighlightNote({ card }) {
     <InfoRow {...HIGHLIGHT_LOOKS[highlight]} numberOfLines={1}>
       {t(`card.highlight.${highlight}`, { count: highlightDays(card, now) })}
     </InfoRow>
+  );
+}
+
+/** The client's answer, while it stands. */
+export function DecisionBadge({ card: { clientDecision } }) {
+  const { t } = useTranslation();
+  if (clientDecision === 'none') return null;
+  return (
+    <Badge tone={clientDecision === 'rejected' ? 'danger' : 'success'}>
+      {t(`card.decision.${clientDecision}`)}
+    </Badge>
   );
 }

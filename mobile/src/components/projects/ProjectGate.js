@@ -1,4 +1,5 @@
 import { Redirect, useLocalSearchParams, usePathname } from 'expo-router';
+import { useState } from 'react';
 import { ProjectContext } from '@/context/ProjectContext';
 import { useProjectQuery } from '@/hooks/useProjects';
 import { Header } from '../Header';
@@ -7,16 +8,14 @@ import { Screen } from '../Screen';
 import { Unavailable } from '../Unavailable';
 import { audienceOf, ownLink } from './projectLinks';
 
-function ToOwnArea({ project }) {
-  return <Redirect href={ownLink(project, usePathname())} />;
-}
-
 /**
  * Loads the project that the address names, and shows `children(project)` to those of its members
  * who are the `audience`. The others are sent to their own area.
  */
 export function ProjectGate({ audience, children }) {
   const query = useProjectQuery(useLocalSearchParams().projectId);
+  // The address loses its end while no navigator below is mounted, so it is read at the start.
+  const [openedPath] = useState(usePathname());
   if (query.error?.status === 404) return <Unavailable />;
   if (!query.data) {
     return (
@@ -25,6 +24,8 @@ export function ProjectGate({ audience, children }) {
       </Screen>
     );
   }
-  if (audienceOf(query.data) !== audience) return <ToOwnArea project={query.data} />;
+  if (audienceOf(query.data) !== audience) {
+    return <Redirect href={ownLink(query.data, openedPath)} />;
+  }
   return <ProjectContext value={query.data}>{children(query.data)}</ProjectContext>;
 }

@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useProject } from '@/context/ProjectContext';
+import { useResource } from '@/hooks/useResource';
+import { Header } from '../Header';
+import { sectionLink } from '../projects/projectLinks';
+import { QueryState } from '../QueryState';
+import { Screen } from '../Screen';
+import { Spinner } from '../Spinner';
+import { Unavailable } from '../Unavailable';
+
+/** Finds the card that the address names and shows it in `Page`. The way back is to `section`. */
+export function CardGate({ section, Page }) {
+  const { t } = useTranslation();
+  const { cardId } = useLocalSearchParams();
+  const { project } = useProject();
+  const board = useResource('cards', project.id);
+  const card = board.data?.cards.find(({ id }) => id === cardId);
+  const back = sectionLink(project, section);
+
+  if (card) return <Page key={card.id} card={card} back={back} />;
+  // A link may name a card that is newer than the board last loaded.
+  if (board.data && !board.isFetching) return <Unavailable back={back} />;
+  return (
+    <Screen header={<Header title={t('card.card')} subtitle={project.name} back={back} />}>
+      <QueryState query={board}>{() => <Spinner />}</QueryState>
+    </Screen>
+  );
+}

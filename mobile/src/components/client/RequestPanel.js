@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useProject } from '@/context/ProjectContext';
+import { space } from '@/theme';
+import { formatDate, formatMoment } from '@/utils/dates';
+import { CARD_ICONS, DecisionBadge } from '../card/cardLook';
+import { DecisionHistory } from '../card/DecisionHistory';
+import { InfoRow } from '../InfoRow';
+import { Money } from '../Money';
+import { Panel } from '../Panel';
+import { sectionLink } from '../projects/projectLinks';
+import { Text } from '../Text';
+
+/** A request as a client reads it: `whole` on its own page, and otherwise a way to that page. */
+export function RequestPanel({ card, whole }) {
+  const { t, i18n } = useTranslation();
+  const { project } = useProject();
+  const { type, title, description, amount, dueDate, waitingSince } = card;
+  const open = () => router.push(sectionLink(project, `cards/${card.id}`));
+
+  return (
+    <Panel testID="request" onPress={whole ? undefined : open}>
+      <View style={styles.row}>
+        <InfoRow icon={CARD_ICONS[type]}>{t(`card.type.${type}`)}</InfoRow>
+        <DecisionBadge card={card} />
+      </View>
+      <Text variant={whole ? 'title' : 'heading'} selectable={whole}>
+        {title}
+      </Text>
+      {amount ? <Money amount={amount} variant={whole ? 'headline' : 'heading'} /> : null}
+      {description ? (
+        <Text numberOfLines={whole ? undefined : 2} selectable={whole}>
+          {description}
+        </Text>
+      ) : null}
+      {waitingSince && (
+        <InfoRow icon="time-outline">
+          {t('client.askedAt', { date: formatMoment(waitingSince, i18n.language) })}
+        </InfoRow>
+      )}
+      {dueDate && (
+        <InfoRow icon="calendar-outline">
+          {t('card.due', { date: formatDate(dueDate, i18n.language, { weekday: true }) })}
+        </InfoRow>
+      )}
+      {whole && <DecisionHistory card={card} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+});

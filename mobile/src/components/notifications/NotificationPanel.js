@@ -1,0 +1,62 @@
+import { moscowDate, yearOf } from '@turnkey/domain/dates';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '@/hooks/useNow';
+import { colors, radius, space, tones } from '@/theme';
+import { authorLabel } from '@/utils/authorName';
+import { formatMoment } from '@/utils/dates';
+import { Icon } from '../Icon';
+import { Panel } from '../Panel';
+import { Text } from '../Text';
+import { describeNotification, openNotification } from './kinds';
+
+export function NotificationPanel({ row }) {
+  const translation = useTranslation();
+  const today = useToday();
+  const { icon, title, lines } = describeNotification(row, today, translation);
+  const { ground, text: color } = tones[row.readAt ? 'neutral' : 'accent'];
+  const year = yearOf(moscowDate(row.at)) !== yearOf(today);
+  const when = formatMoment(row.at, translation.i18n.language, { year });
+
+  return (
+    <Panel testID="notification" onPress={() => openNotification(row)} style={styles.panel}>
+      <View style={[styles.circle, { backgroundColor: ground }]}>
+        <Icon name={icon} color={color} />
+      </View>
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={3}>
+          {title}
+        </Text>
+        {lines.map((line, index) => (
+          <Text key={index} numberOfLines={3}>
+            {line}
+          </Text>
+        ))}
+        <Text variant="caption" tone="faint">
+          {[row.projectName, authorLabel(row.authorName), when].join(' · ')}
+        </Text>
+      </View>
+      {!row.readAt && (
+        <View
+          role="img"
+          accessible
+          aria-label={translation.t('notifications.unread')}
+          style={styles.dot}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  circle: { padding: space.sm, borderRadius: radius.round },
+  words: { flex: 1, gap: 2 },
+  dot: {
+    width: space.md,
+    height: space.md,
+    marginTop: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.link,
+  },
+});

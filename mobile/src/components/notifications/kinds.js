@@ -1,0 +1,61 @@
+import { refreshParts } from '@/config/queryClient';
+import { markRead } from '@/hooks/useNotifications';
+import { openLink } from '@/utils/openLink';
+import { weekWords } from '../projects/handoverWords';
+import { sectionLink } from '../projects/projectLinks';
+import { changeTitle } from '../schedule/scheduleWords';
+
+const aboutSchedule = (icon) => ({
+  icon,
+  part: 'schedule',
+  screen: () => 'schedule',
+  words({ details }, today, translation) {
+    const { change, reason, handoverWeek } = details;
+    // A paused project has no week that a client could rely on.
+    const week = change !== 'pause' && handoverWeek && weekWords(handoverWeek, today, translation);
+    return [
+      changeTitle({ ...details, kind: change }, today, translation),
+      reason,
+      week && translation.t('notifications.handover', { week }),
+    ];
+  },
+});
+
+const aboutCard = (icon) => ({
+  icon,
+  part: 'board',
+  screen: ({ targetId }) => `cards/${targetId}`,
+  words: ({ kind, details }, _today, { t }) => [
+    t(`notifications.kind.${details.decision ?? kind}`),
+    details.title,
+  ],
+});
+
+/**
+ * For each kind of row: its icon, the `part` of the project that it is about, the `screen` that it
+ * opens, and its `words`: a title and any further lines.
+ */
+const KINDS = {
+  stage_shift: aboutSchedule('calendar-outline'),
+  stage_pause: aboutSchedule('pause-circle-outline'),
+  decision_needed: aboutCard('help-circle-outline'),
+  payment_needed: aboutCard('receipt-outline'),
+  decision_made: aboutCard('checkmark-done-outline'),
+};
+
+export function describeNotification(row, today, translation) {
+  const { icon, words } = KINDS[row.kind];
+  const [title, ...lines] = words(row, today, translation);
+  return { icon, title, lines: lines.filter(Boolean) };
+}
+
+export const notificationLink = (row) =>
+  sectionLink({ id: row.projectId, role: row.role }, KINDS[row.kind].screen(row));
+
+export function openNotification(row) {
+  // The row may be newer than what was last loaded of its target.
+  refreshParts(row.projectId, [KINDS[row.kind].part]);
+  // Without a connection the target still opens, and the row stays unread.
+  if (!row.readAt) markRead(row).catch(() => {});
+  openLink(notificationLink(row));
+}
