@@ -26,6 +26,7 @@ async function makeRelease(builtDir, webDir, digit) {
 /** A second address of the real server, whose release the test can change or take away. */
 async function startSite({ services }, folder) {
   let answer;
+  const unanswered = [];
   const server = createServer((request, response) => answer(request, response));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
@@ -34,12 +35,14 @@ async function startSite({ services }, folder) {
       const webDir = path.join(folder, `release-${digit}`);
       await makeRelease(services.settings.webDir, webDir, digit);
       answer = buildApp({ ...services, settings: { ...services.settings, webDir } });
+      // A check for a new worker that was left unanswered would hold up the next one.
+      unanswered.forEach((response) => response.destroy());
     },
     /** The API goes on answering, so that a screen shows all that it has. */
     loseFiles(fail) {
       const app = buildApp(services);
       answer = (request, response) =>
-        request.url.startsWith('/api/') ? app(request, response) : fail(response);
+        request.url.startsWith('/api/') ? app(request, response) : fail(response, unanswered);
     },
     stop: () => server.close().closeAllConnections(),
   };
@@ -75,7 +78,7 @@ test('the app starts from its stored files, and takes a new release', async ({ w
     for (const fail of [
       (response) => response.destroy(),
       (response) => response.writeHead(502).end('Bad Gateway'),
-      () => {},
+      (response, unanswered) => unanswered.push(response),
     ]) {
       site.loseFiles(fail);
       await page.goto(`${link}/cards/${card.id}`);
