@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import { test } from 'node:test';
+import { startEmbeddedDatabase } from '../src/database/embedded.js';
 import { eventually, mongodOf, serveTurnkey } from './support/serverProcess.js';
 import { assertRefused } from './support/suite.js';
 import { temporaryFolder } from './support/temporaryFolder.js';
@@ -14,8 +15,12 @@ const SIGNALS = { skip: process.platform === 'win32' };
 
 const isHealthy = async ({ anonymous }) => (await anonymous.try.get('/health')).ok;
 
-async function startStudio(t) {
-  const env = { DATA_DIR: temporaryFolder() };
+const assertAllRefused = (calls) =>
+  Promise.all(
+    calls.map((call) => assertRefused(call.timeout(APP_TIMEOUT_MS), 503, 'database_away')),
+  );
+
+async function startStudio(t, env = { DATA_DIR: temporaryFolder() }) {
   const server = await serveTurnkey(t, env);
   const { owner, token, project } = await server.ownerWithProject();
   return { env, server, owner, token, project, cards: `/projects/${project.id}/cards` };
@@ -77,9 +82,7 @@ test(
         addCard(),
         ...['Аня', 'Анна'].map((name) => owner.try.patch('/me', { name })),
       ];
-      await Promise.all(
-        calls.map((call) => assertRefused(call.timeout(APP_TIMEOUT_MS), 503, 'database_away')),
-      );
+      await assertAllRefused(calls);
     } finally {
       process.kill(mongod, 'SIGCONT');
     }
@@ -89,6 +92,20 @@ test(
     assert.equal((await owner.get(cards)).cards.length, 1);
   },
 );
+
+test('an outside database that is shut down gives 503, and is used again when it is back', async (t) => {
+  const dataDir = temporaryFolder();
+  let database = await startEmbeddedDatabase(dataDir);
+  const env = { MONGODB_URI: database.uri, TOKEN_SECRET: 'test' };
+  const { server, owner, cards } = await startStudio(t, env).finally(database.stop);
+  const addCard = () => owner.try.post(cards, { title: 'Замер' });
+  await assertAllRefused([server.anonymous.try.get('/health'), owner.try.get(cards), addCard()]);
+
+  database = await startEmbeddedDatabase(dataDir);
+  t.after(database.stop);
+  await eventually(() => isHealthy(server));
+  assert.equal((await addCard()).status, 201);
+});
 
 test('on SIGTERM a request under way is finished, and no new one is taken', SIGNALS, async (t) => {
   const { server, token, cards } = await startStudio(t);
