@@ -11,11 +11,11 @@ import { forgetServerSettings, provideChromium, provideMongod } from './steps/sa
 // Each API test file runs a mongod of its own.
 const FILES_AT_ONCE = Math.min(4, os.availableParallelism());
 
-function runNodeTests(folder) {
-  const files = listFiles(fromRoot(folder)).filter((file) => file.endsWith('.test.js'));
+function runNodeTests(folder, nodeFlags = []) {
+  const files = listFiles(fromRoot(folder)).filter((file) => /\.test\.m?js$/.test(file));
   if (files.length === 0) throw new StartupError(`There are no tests in ${folder}.`);
   const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${FILES_AT_ONCE}`];
-  return runNode([...flags, ...files], { name: `A test in ${folder}` });
+  return runNode([...nodeFlags, ...flags, ...files], { name: `A test in ${folder}` });
 }
 
 const STEPS = {
@@ -26,6 +26,11 @@ const STEPS = {
   async api() {
     await provideMongod();
     await runNodeTests('backend/tests');
+  },
+  async sync() {
+    await provideMongod();
+    // Expo's config files are CommonJS, so the app's package cannot declare itself a module.
+    await runNodeTests('mobile/tests/sync', ['--disable-warning=MODULE_TYPELESS_PACKAGE_JSON']);
   },
   app: () => runNpm(['test', '--workspace', 'mobile']),
   native: exportForPhones,

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@turnkey/domain/dates';
+import { card, carryToDone, column, pickUp } from '../support/board.js';
 import { DESKTOP } from '../support/devices.js';
 import { button, expect, field, test } from '../support/fixtures.js';
 import { centreOf, finger } from '../support/touch.js';
@@ -7,8 +8,6 @@ const WHITE = 'rgb(255, 255, 255)';
 const AMBER = 'rgb(254, 243, 199)';
 const RED = 'rgb(254, 226, 226)';
 
-const card = (scope, title) => scope.getByTestId('card').filter({ hasText: title });
-const column = (page, name) => page.getByTestId(`column-${name}`);
 const tasks = (...titles) => titles.map((title) => ({ title }));
 const longColumn = () => tasks(...Array.from({ length: 60 }, (_, index) => `Дело ${index + 1}.`));
 
@@ -19,20 +18,6 @@ async function boardWith(world, cards) {
   const saved = async (name) =>
     (await owner.get(path)).cards.filter((each) => each.column === name).map(({ title }) => title);
   return { owner, saved, link: `/projects/${project.id}/board` };
-}
-
-async function pickUp(page, title) {
-  const touch = await finger(page);
-  await touch.down(await centreOf(card(page, title)));
-  await expect(page.getByTestId('held-card')).toContainText(title);
-  return touch;
-}
-
-async function carryToDone(page, touch) {
-  await touch.moveTo({ x: page.viewportSize().width - 10 });
-  await expect(column(page, 'done')).toBeInViewport({ ratio: 0.95 });
-  await expect(column(page, 'done').getByTestId('landing-gap')).toBeVisible();
-  await touch.up();
 }
 
 function watchWrites(page) {

@@ -121,7 +121,7 @@ describe('QueryState', () => {
 
   test('offline with nothing cached says so', () => {
     show({ fetchStatus: 'paused' });
-    expect(screen.getByText('Нет связи')).toBeOnTheScreen();
+    expect(screen.getByText('Недоступно без сети')).toBeOnTheScreen();
   });
 });
 

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { outbox } from '@/sync';
+import { useStore } from '@/utils/createStore';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
 
 /** Calls `children(data)` once a React Query result has data, even if a refetch has failed. */
 export function QueryState({ query, children }) {
   const { t } = useTranslation();
+  const isRestoring = useStore(outbox.restoring);
 
   if (query.data !== undefined) return children(query.data);
   if (query.fetchStatus === 'paused') {
+    if (isRestoring) return <Spinner />;
     return (
       <EmptyState
         icon="cloud-offline-outline"

@@ -2,10 +2,12 @@ import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/theme';
 import { FormScrollView } from './FormScrollView';
+import { SyncBanner } from './sync/SyncBanner';
 
 /**
  * A page. `header` and `footer` stay put while `scroll` moves the content between them.
- * Inside another Screen, pass `edges={[]}`.
+ * Inside another Screen, pass `edges={[]}`. The outer one has the sync banner, which does not
+ * lead to "Not sent" from the page that `listsProblems`.
  */
 export function Screen({
   header,
@@ -13,6 +15,7 @@ export function Screen({
   scroll,
   edges = ['top', 'left', 'right'],
   contentStyle,
+  listsProblems,
   children,
 }) {
   return (
@@ -23,6 +26,7 @@ export function Screen({
         style={styles.fill}
       >
         {header}
+        {edges.includes('top') && <SyncBanner listsProblems={listsProblems} />}
         {scroll ? (
           <FormScrollView contentContainerStyle={[styles.column, contentStyle]}>
             {children}

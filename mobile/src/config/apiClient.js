@@ -14,14 +14,26 @@ export class ApiError extends Error {
   }
 }
 
-/** The axios client: it signs calls, renews an expired token once, and fails with an ApiError. */
-export function createApiClient({ baseURL, session, clock, i18n, originId }) {
+/**
+ * The axios client: it signs calls, renews an expired token once, and fails with an ApiError.
+ * While `isOnline()` is false a call fails at once; `onNoAnswer` hears of one that got no reply.
+ */
+export function createApiClient({
+  baseURL,
+  session,
+  clock,
+  i18n,
+  originId,
+  isOnline = () => true,
+  onNoAnswer,
+}) {
   const client = axios.create({ baseURL, timeout: LIMITS.requestMs });
 
   function toApiError({ response, code }) {
     // Anything but our own error shape came from a proxy or a captive portal, not from the server.
     if (!response?.data?.code) {
       const cause = code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
+      onNoAnswer?.();
       return new ApiError({ code: cause, message: i18n.t(`sync.${cause}`) });
     }
     const retryAfterMs = Number(response.headers['retry-after'] ?? 0) * 1000;
@@ -44,6 +56,7 @@ export function createApiClient({ baseURL, session, clock, i18n, originId }) {
   let renewal;
 
   client.interceptors.request.use((config) => {
+    if (!isOnline()) throw new ApiError({ code: 'offline', message: i18n.t('sync.offline') });
     const signedIn = session.get();
     // A call belongs to whoever made it, and is never repeated under another's name.
     config.userId ??= signedIn?.user.id;
@@ -62,7 +75,7 @@ export function createApiClient({ baseURL, session, clock, i18n, originId }) {
       return response;
     },
     async (error) => {
-      if (axios.isCancel(error)) throw error;
+      if (axios.isCancel(error) || error instanceof ApiError) throw error;
       const { config, response } = error;
       const mayRenew = config?.accessToken && !config.isRepeat && !config.url.startsWith('/auth/');
       if (response?.status !== 401 || !mayRenew) throw toApiError(error);

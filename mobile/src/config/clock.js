@@ -2,7 +2,8 @@ import { MINUTE_MS } from '@turnkey/domain/dates';
 import { createStore } from '@/utils/createStore';
 import { createServerClock } from './serverClock';
 
-export const clock = createServerClock({ onCorrected: () => tick() });
+export const clock = createServerClock();
+clock.subscribe(tick);
 
 /** The server's time, moving once a minute, for what changes on screen as time passes. */
 export const minute = createStore(clock.now());

@@ -1,5 +1,6 @@
+// The queue's tests run this file in plain Node, so its imports name their files in full.
 import { QueryClient } from '@tanstack/react-query';
-import { keepUnchanged } from '@/utils/keepUnchanged';
+import { keepUnchanged } from '../utils/keepUnchanged.js';
 
 export const queryClient = new QueryClient({
   defaultOptions: {

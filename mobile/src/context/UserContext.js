@@ -1,4 +1,3 @@
-import '@/config/network';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState } from 'react';
 import { tick } from '@/config/clock';
@@ -13,25 +12,16 @@ const UserContext = createContext(null);
 /** The signed-in user, or null. */
 export const useUser = () => use(UserContext);
 
-/** Says who is signed in, and sees to it that nobody is shown what was fetched for another. */
+/** Says who is signed in, and holds the screens back until their unsent edits have been read. */
 export function UserProvider({ children }) {
   const user = useStore(session)?.user ?? null;
   const [isReady, setReady] = useState(false);
-  const userId = user?.id;
 
   useEffect(() => {
-    restoreLanguage().finally(() => setReady(true));
+    Promise.allSettled([restoreLanguage(), outbox.ready()]).then(() => setReady(true));
     const timer = setInterval(tick, 1000);
     return () => clearInterval(timer);
   }, []);
-
-  useEffect(() => {
-    if (!userId) return;
-    return () => {
-      queryClient.clear();
-      outbox.forget(() => true);
-    };
-  }, [userId]);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -4,7 +4,8 @@ import { confirm } from '@/components/Confirm';
 import { api, fetchJson } from '@/config/api';
 import { session } from '@/config/session';
 import { i18n } from '@/locales';
-import { hasUnsentEdits } from '@/sync';
+import { hasUnsentEdits, outbox } from '@/sync';
+import { hasProblem } from '@/sync/problems';
 
 /** Resolves to the time, on this device's clock, from which another code may be asked for. */
 export async function requestCode(phone) {
@@ -34,12 +35,18 @@ const agreesToLoseEdits = () =>
     danger: true,
   });
 
+/** Ends the sign-in on this device, and removes the user's queue and cached projects from it. */
+export const wipeDevice = outbox.wipe;
+
 export async function signOut() {
-  if (hasUnsentEdits() && !(await agreesToLoseEdits())) return;
-  const { refreshToken } = session.get();
-  session.set(null);
+  const userId = session.get().user.id;
+  const hasEditsToLose = hasUnsentEdits() || outbox.edits.get().some(hasProblem);
+  if (hasEditsToLose && !(await agreesToLoseEdits())) return;
+  const refreshToken = session.get()?.refreshToken;
+  const wiped = wipeDevice(userId);
   // Leaving must work offline too, and the only copy of the token is gone either way.
   api.post('/auth/sign-out', { refreshToken }).catch(() => {});
+  await wiped;
 }
 
 /** Picks up a name that was changed on another device. */

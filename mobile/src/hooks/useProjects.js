@@ -2,8 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { api, fetchJson } from '@/config/api';
 import { projectKey, PROJECTS_KEY, queryClient, refreshParts } from '@/config/queryClient';
 
-export const useProjects = () =>
-  useQuery({ queryKey: PROJECTS_KEY, queryFn: () => fetchJson('/projects') });
+export const projectsQuery = { queryKey: PROJECTS_KEY, queryFn: () => fetchJson('/projects') };
+
+export const useProjects = () => useQuery(projectsQuery);
 
 const listed = (projectId) =>
   queryClient.getQueryData(PROJECTS_KEY)?.projects.find(({ id }) => id === projectId);

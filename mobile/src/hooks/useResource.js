@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { outbox, resourceQuery } from '@/sync';
+import { useSyncExternalStore } from 'react';
+import { hasUnsentEdits, outbox, resourceQuery } from '@/sync';
+import { isPending } from '@/sync/outbox';
 import { idsTouchedBy, withEdits } from '@/sync/overlay';
 import { useStore } from '@/utils/createStore';
-import { useSyncExternalStore } from 'react';
 
 /**
  * One of RESOURCES with this device's unsent edits applied, as a query result that QueryState
@@ -11,7 +12,11 @@ import { useSyncExternalStore } from 'react';
 export function useResource(resource, projectId, id, options) {
   const query = useQuery({ ...resourceQuery(resource, projectId, id), ...options });
   const edits = useStore(outbox.edits);
-  const { data: reply, error, fetchStatus, isFetching, isPlaceholderData, refetch } = query;
+  const { error, fetchStatus, isFetching, refetch } = query;
+  // React Query drops a placeholder when the call fails, and with it would go the edits shown on it.
+  const standIn = !query.data && error?.isPassing ? options?.placeholderData : undefined;
+  const reply = query.data ?? standIn;
+  const isPlaceholderData = query.isPlaceholderData || Boolean(standIn);
   const data = reply && withEdits(reply, edits, { resource, projectId });
   return { data, error, fetchStatus, isFetching, isPlaceholderData, refetch };
 }
@@ -21,7 +26,7 @@ const pendingIdsByQueue = new WeakMap();
 function pendingIds() {
   const edits = outbox.edits.get();
   if (!pendingIdsByQueue.has(edits)) {
-    const pending = edits.filter(({ state }) => state === 'pending');
+    const pending = edits.filter(isPending);
     pendingIdsByQueue.set(edits, new Set(pending.flatMap(idsTouchedBy)));
   }
   return pendingIdsByQueue.get(edits);
@@ -30,3 +35,6 @@ function pendingIds() {
 /** Whether a record has an edit that the server has not yet answered. */
 export const useIsPending = (id) =>
   useSyncExternalStore(outbox.edits.subscribe, () => pendingIds().has(id));
+
+export const useHasUnsentEdits = (projectId) =>
+  useSyncExternalStore(outbox.edits.subscribe, () => hasUnsentEdits(projectId));

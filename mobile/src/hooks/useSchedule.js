@@ -2,8 +2,6 @@ import { createCalendar } from '@turnkey/domain/calendar';
 import { describeSchedule } from '@turnkey/domain/schedule/describe';
 import { api } from '@/config/api';
 import { refreshParts } from '@/config/queryClient';
-import { outbox } from '@/sync';
-import { useStore } from '@/utils/createStore';
 import { useToday } from './useNow';
 import { useResource } from './useResource';
 
@@ -18,10 +16,6 @@ export function useSchedule(projectId) {
   const calendar = createCalendar(query.data.holidays);
   return { ...query, data: { ...describeSchedule(query.data, calendar, today), calendar, today } };
 }
-
-/** A change of phase goes straight to the server, so it has to wait for the queue to empty. */
-export const useHasUnsentEdits = (projectId) =>
-  useStore(outbox.edits).some((edit) => edit.projectId === projectId && edit.state === 'pending');
 
 async function changePhase(projectId, request) {
   await request;

@@ -7,9 +7,21 @@ import { EDIT_KINDS } from './edits/index.js';
 export const isCoveredBy = (edit, reply) =>
   edit.state === 'sent' && edit.revision <= reply.revision;
 
+/** The fields of an edit that lost to a later one (`lost`), or that did not. A move is all one. */
+export function splitSuperseded({ kind, body, superseded }) {
+  if (!EDIT_KINDS[kind].request.startsWith('PATCH')) return { lost: body };
+  const pick = (isLost) =>
+    Object.fromEntries(
+      Object.entries(body).filter(([name]) => superseded.includes(name) === isLost),
+    );
+  return { lost: pick(true), kept: pick(false) };
+}
+
 function applyIfStillValid(data, edit, resource) {
+  const body = edit.superseded ? splitSuperseded(edit).kept : edit.body;
+  if (!body) return data;
   try {
-    return EDIT_KINDS[edit.kind].apply[resource](data, edit);
+    return EDIT_KINDS[edit.kind].apply[resource](data, { ...edit, body });
   } catch (error) {
     // Others have changed things since. The server has the last word, and will give its reason.
     if (error instanceof Refusal) return data;
@@ -19,6 +31,7 @@ function applyIfStillValid(data, edit, resource) {
 
 // A new edit is applied to the last result for that reply, not to the reply all over again.
 const lastResults = new WeakMap();
+const effectOf = ({ key, superseded }) => (superseded ? `${key} superseded` : key);
 
 export function withEdits(reply, allEdits, { resource, projectId }) {
   const edits = allEdits.filter(
@@ -28,14 +41,15 @@ export function withEdits(reply, allEdits, { resource, projectId }) {
       !isCoveredBy(edit, reply) &&
       resource in EDIT_KINDS[edit.kind].apply,
   );
+  const effects = edits.map(effectOf);
   const last = lastResults.get(reply);
-  const start = last?.keys.every((key, index) => edits[index]?.key === key)
+  const start = last?.effects.every((effect, index) => effects[index] === effect)
     ? last
-    : { keys: [], data: reply };
+    : { effects: [], data: reply };
   const data = edits
-    .slice(start.keys.length)
+    .slice(start.effects.length)
     .reduce((current, edit) => applyIfStillValid(current, edit, resource), start.data);
-  lastResults.set(reply, { keys: edits.map(({ key }) => key), data });
+  lastResults.set(reply, { effects, data });
   return data;
 }
 

@@ -4,6 +4,7 @@ import { CodeForm } from '@/components/signIn/CodeForm';
 import { NameForm } from '@/components/signIn/NameForm';
 import { PhoneForm } from '@/components/signIn/PhoneForm';
 import { Welcome } from '@/components/signIn/Welcome';
+import { WaitingEdits } from '@/components/sync/WaitingEdits';
 import { useUser } from '@/context/UserContext';
 
 export default function SignInScreen() {
@@ -19,6 +20,7 @@ export default function SignInScreen() {
   return (
     <Screen scroll edges={['top', 'left', 'right', 'bottom']}>
       <Welcome>
+        {!user && <WaitingEdits />}
         {user && <NameForm />}
         {!user && !isEnteringCode && <PhoneForm phone={sent?.phone} onSent={askForCode} />}
         {!user && isEnteringCode && (

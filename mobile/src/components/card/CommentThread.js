@@ -44,7 +44,7 @@ export function CommentThread({ card }) {
         {t('card.comments')}
       </Text>
       {awaitsEarlier &&
-        (thread.fetchStatus === 'paused' ? (
+        (!thread.isFetching ? (
           <InfoRow icon="cloud-offline-outline">{t('card.commentsOffline')}</InfoRow>
         ) : (
           <Spinner />

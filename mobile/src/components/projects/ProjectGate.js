@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams, usePathname } from 'expo-router';
 import { useState } from 'react';
 import { ProjectContext } from '@/context/ProjectContext';
+import { useKeptOnDevice } from '@/hooks/useOffline';
 import { useProjectQuery } from '@/hooks/useProjects';
 import { Header } from '../Header';
 import { QueryState } from '../QueryState';
@@ -16,6 +17,7 @@ export function ProjectGate({ audience, children }) {
   const query = useProjectQuery(useLocalSearchParams().projectId);
   // The address loses its end while no navigator below is mounted, so it is read at the start.
   const [openedPath] = useState(usePathname());
+  useKeptOnDevice(query.data);
   if (query.error?.status === 404) return <Unavailable />;
   if (!query.data) {
     return (

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/hooks/useNow';
+import { useProjectWithEdits } from '@/hooks/useProjectWithEdits';
 import { colors, space } from '@/theme';
 import { Badge } from '../Badge';
 import { InfoRow } from '../InfoRow';
 import { Panel } from '../Panel';
+import { OfflineMarks } from '../sync/OfflineMarks';
 import { Text } from '../Text';
 import { handoverTitle, weekWords } from './handoverWords';
 import { projectLink } from './projectLinks';
@@ -28,8 +30,9 @@ function Handover({ project }) {
   );
 }
 
-export function ProjectPanel({ project }) {
+export function ProjectPanel({ project: listed }) {
   const { t } = useTranslation();
+  const project = useProjectWithEdits(listed);
   const { name, address, currentPhase, currentStage, pauseReason, highlightCount } = project;
   // A paused project has no week that a client could rely on.
   const showsWeek = Boolean(project.handoverWeek) && !(pauseReason && project.role === 'client');
@@ -53,6 +56,7 @@ export function ProjectPanel({ project }) {
           {t('projects.paused', { reason: pauseReason })}
         </InfoRow>
       )}
+      <OfflineMarks projectId={project.id} />
       {(showsWeek || highlightCount > 0) && (
         <View style={[styles.row, styles.foot]}>
           {showsWeek && <Handover project={project} />}

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
-import { handOver, undoHandover, useHasUnsentEdits } from '@/hooks/useSchedule';
+import { useHasUnsentEdits } from '@/hooks/useResource';
+import { handOver, undoHandover } from '@/hooks/useSchedule';
 import { showFailure } from '@/utils/errors';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
@@ -13,6 +14,7 @@ import { Text } from '../Text';
 function PhaseStep({ schedule, actions }) {
   const { t } = useTranslation();
   const projectId = useProject().project.id;
+  // A change of phase goes straight to the server, so it has to wait for the queue to empty.
   const isWaiting = useHasUnsentEdits(projectId);
   const [isBusy, setBusy] = useState(false);
 

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { session } from '@/config/session';
+import { useIsOnline } from '@/context/NetworkContext';
+import { useLastSynced } from '@/hooks/useOffline';
+import { outbox } from '@/sync';
+import { isPending } from '@/sync/outbox';
+import { hasProblem } from '@/sync/problems';
+import { sizes, space, tones } from '@/theme';
+import { useStore } from '@/utils/createStore';
+import { formatMoment } from '@/utils/dates';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+// Most edits are answered sooner, and the page must not jump for each of them.
+const SLOW_MS = 2000;
+
+/** Whether the queue has been busy for a while. */
+function useIsSlow(isBusy) {
+  const [isSlow, setSlow] = useState(false);
+  if (isSlow && !isBusy) setSlow(false);
+  useEffect(() => {
+    if (!isBusy) return;
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, [isBusy]);
+  return isSlow;
+}
+
+function Strip({ tone, icon, onPress, children }) {
+  const { ground, text: color } = tones[tone];
+  const Row = onPress ? Tappable : View;
+  return (
+    <View role={onPress ? 'alert' : 'status'} style={{ backgroundColor: ground }}>
+      <Row {...(onPress && { onPress })} style={[styles.strip, onPress && styles.tappable]}>
+        <Icon name={icon} size={16} color={color} />
+        <Text variant={onPress ? 'label' : 'small'} style={[styles.text, { color }]}>
+          {children}
+        </Text>
+        {onPress && <Icon name="chevron-forward" size={16} color={color} />}
+      </Row>
+    </View>
+  );
+}
+
+function OfflineStrip({ count }) {
+  const { t, i18n } = useTranslation();
+  const syncedAt = useLastSynced();
+  const words = [
+    t('sync.noConnection'),
+    syncedAt && t('sync.syncedAt', { moment: formatMoment(syncedAt, i18n.language) }),
+    count > 0 && t('sync.queued', { count }),
+  ];
+  return (
+    <Strip tone="neutral" icon="cloud-offline-outline">
+      {words.filter(Boolean).join(' · ')}
+    </Strip>
+  );
+}
+
+/** Says that the device is offline, that it is sending, and that some edits were not sent. */
+export function SyncBanner({ listsProblems }) {
+  const { t } = useTranslation();
+  const isSignedIn = Boolean(useStore(session));
+  const isOnline = useIsOnline();
+  const edits = useStore(outbox.edits);
+  const pending = edits.filter(isPending);
+  const problems = edits.filter(hasProblem).length;
+  const isSlow = useIsSlow(pending.length > 0);
+  if (!isSignedIn) return null;
+
+  return (
+    <View testID="sync-banner">
+      {!isOnline && <OfflineStrip count={pending.length} />}
+      {isOnline && isSlow && (
+        <Strip tone="info" icon="cloud-upload-outline">
+          {t('sync.sending', { count: pending.length })}
+        </Strip>
+      )}
+      {problems > 0 && !listsProblems && (
+        <Strip tone="danger" icon="alert-circle" onPress={() => router.push('/not-sent')}>
+          {t('sync.notSentCount', { count: problems })}
+        </Strip>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  tappable: { minHeight: sizes.touch },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,58 @@
+import { notifyManager } from '@tanstack/react-query';
+import { MINUTE_MS } from '@turnkey/domain/dates';
+import { may } from '@turnkey/domain/rights';
+import { useEffect, useSyncExternalStore } from 'react';
+import { clock } from '@/config/clock';
+import { PROJECTS_KEY, queryClient } from '@/config/queryClient';
+import { useIsOnline } from '@/context/NetworkContext';
+import { outbox, resourceQuery } from '@/sync';
+import { partsOfKey } from '@/sync/queryKinds';
+import { RESOURCES } from '@/sync/resources';
+import { projectsQuery } from './useProjects';
+
+// The open section comes first.
+const PREFETCH_AFTER_MS = 1500;
+const RECENT_MS = 10 * MINUTE_MS;
+
+async function prefetchUnlessRecent(query) {
+  const storedAt = (await outbox.storedAt(query.queryKey)) ?? 0;
+  if (Date.now() - storedAt < RECENT_MS) return;
+  await queryClient.prefetchQuery({ ...query, staleTime: RECENT_MS });
+}
+
+/** Stores the board, schedule and budget of an open project, whichever of them is looked at. */
+export function useKeptOnDevice(project) {
+  const isOnline = useIsOnline();
+  const projectId = project?.id;
+  const seesSchedule = project && may(project, 'viewSchedule');
+  const seesBudget = project && may(project, 'viewBudget');
+
+  useEffect(() => {
+    if (!projectId || !isOnline) return;
+    const resources = ['cards', seesSchedule && 'schedule', seesBudget && 'budget'].filter(Boolean);
+    const queries = [projectsQuery, ...resources.map((name) => resourceQuery(name, projectId))];
+    const timer = setTimeout(() => queries.forEach(prefetchUnlessRecent), PREFETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [projectId, isOnline, seesSchedule, seesBudget]);
+}
+
+// A query may be made while a component renders, so the news of it has to wait.
+const watchQueries = (onChange) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
+
+function oldestOnScreen() {
+  const times = queryClient
+    .getQueryCache()
+    .findAll({ type: 'active' })
+    .filter(({ queryKey, state }) => state.data && partsOfKey(queryKey).resource in RESOURCES)
+    .map(({ state }) => state.dataUpdatedAt);
+  return times.length > 0
+    ? Math.min(...times)
+    : queryClient.getQueryState(PROJECTS_KEY)?.dataUpdatedAt;
+}
+
+/** When, on the server's clock, what is on screen was fetched; undefined if nothing was. */
+export function useLastSynced() {
+  const fetchedAt = useSyncExternalStore(watchQueries, oldestOnScreen);
+  return fetchedAt ? clock.toServerTime(fetchedAt) : undefined;
+}

@@ -1,0 +1,145 @@
+// The whole of offline work, wired from what it is given. Nothing under here imports React Native,
+// so it also runs in plain Node.
+import { signedOut } from '@turnkey/domain/errors';
+import { projectKey } from '../config/queryClient.js';
+import { createStore } from '../utils/createStore.js';
+import { createTurns } from '../utils/createTurns.js';
+import { isPending } from './outbox.js';
+import { partsOfKey } from './queryKinds.js';
+import { queryOf } from './resources.js';
+import { eraseOthersCopies } from './storedCopies.js';
+import { countWaitingEdits, createStoredEdits } from './storedEdits.js';
+import { openUserSync } from './userSync.js';
+
+const CLOCK_KEY = 'turnkey.clockOffset';
+
+const ignore = () => {};
+
+/**
+ * Follows `session`, and keeps the queue and the cache of whoever is signed in.
+ *
+ * Needs `storage` (AsyncStorage's interface), `api` (createApiClient), `clock` (createServerClock),
+ * `session`, `queryClient`, `i18n` and `newId`. May be given `onAnswered(edit)`,
+ * `refresh(projectId, parts)` to refetch what shows a change, and `exclusively(job)`, a lock
+ * between tabs.
+ */
+export function createSync(given) {
+  const { storage, api, clock, session, queryClient } = given;
+  const edits = createStore([]);
+  const waitingForSignIn = createStore(0);
+  const tooLarge = createStore([]);
+  const restores = createStore(0);
+  const inTurn = createTurns();
+  let current;
+
+  const device = {
+    onAnswered: ignore,
+    exclusively: (job) => job(),
+    refresh: (projectId, [part]) =>
+      queryClient.invalidateQueries({ queryKey: projectKey(projectId, part) }),
+    ...given,
+    edits,
+    onRestored: () => restores.set(restores.get() + 1),
+    onFit(queryKey, hasFitted) {
+      const { projectId, resource } = partsOfKey(queryKey);
+      if (!resource || resource === 'comments') return;
+      const others = tooLarge
+        .get()
+        .filter((each) => each.projectId !== projectId || each.resource !== resource);
+      if (!hasFitted) tooLarge.set([...others, { projectId, resource }]);
+      else if (others.length < tooLarge.get().length) tooLarge.set(others);
+    },
+  };
+
+  function leave() {
+    const closed = current?.close();
+    if (current) queryClient.clear();
+    current = undefined;
+    edits.set([]);
+    tooLarge.set([]);
+    return inTurn(() => closed);
+  }
+
+  const countWaiting = () =>
+    inTurn(async () => waitingForSignIn.set(current ? 0 : await countWaitingEdits(storage))).catch(
+      ignore,
+    );
+
+  function followSession() {
+    const userId = session.get()?.user.id;
+    if (current && current.userId === userId) return;
+    leave();
+    // A queue waits for its author's return. Replies can be fetched again, and so do not stay.
+    inTurn(() => eraseOthersCopies(storage, session.get()?.user.id)).catch(ignore);
+    current = userId && openUserSync(userId, device);
+    // Its failure is met by each edit, which then says that it was not saved.
+    current?.ready.catch(ignore);
+    countWaiting();
+  }
+
+  const clockResumed = storage.getItem(CLOCK_KEY).then((text) => {
+    if (text && Number.isFinite(Number(text))) clock.resume(Number(text));
+  }, ignore);
+  const subscriptions = [
+    clock.subscribe((offset) => storage.setItem(CLOCK_KEY, String(offset)).catch(ignore)),
+    session.subscribe(followSession),
+  ];
+  followSession();
+
+  function signedIn() {
+    if (!current) throw signedOut();
+    return current;
+  }
+
+  return {
+    /** The user's edits in order: pending, sent but not yet refetched, and those with a problem. */
+    edits,
+    /** While nobody is signed in, how many edits the device holds unsent. */
+    waitingForSignIn,
+    /** `{ projectId, resource }` of what did not fit on the device. */
+    tooLarge,
+    restoring: { subscribe: restores.subscribe, get: () => Boolean(current?.cache.isRestoring()) },
+
+    /** Resolves once the clock, the queue and the project list have been read from disk. */
+    ready: () => Promise.allSettled([clockResumed, current?.ready, inTurn(ignore)]),
+    query: (resource, projectId, id) => queryOf(api, resource, projectId, id),
+
+    /**
+     * Checks an edit on the device, stores it, shows it and queues it. Resolves to its checked body,
+     * which holds the id of what it creates; rejects with a Refusal. See EDIT_KINDS for the fields.
+     */
+    submit: async (kind, fields) => signedIn().submit(kind, fields),
+    retry: async (edit) => signedIn().retry(edit),
+    dismiss: async (...listed) => signedIn().outbox.dismiss(listed.map(({ key }) => key)),
+    flush: async () => current?.outbox.flush(),
+    hasUnsent: (projectId) =>
+      edits.get().some((edit) => isPending(edit) && (!projectId || edit.projectId === projectId)),
+
+    /** Stores the latest replies now, as before the app goes to the background. */
+    saveReplies: async () => current?.cache.save().catch(ignore),
+    /** When the stored copy of a query was fetched, if there is one. */
+    storedAt: async (queryKey) => current?.syncedAt(queryKey).catch(ignore),
+
+    /** Tells of another tab's change to storage. */
+    follow(key, text) {
+      if (current) current.outbox.follow(key, text);
+      else if (text === null && waitingForSignIn.get() > 0) countWaiting();
+    },
+
+    reread: async () => current?.outbox.reread(),
+
+    /** Ends the sign-in, and removes all that the device holds for the user. */
+    async wipe(userId = current?.userId) {
+      leave();
+      const erased = inTurn(() => createStoredEdits({ storage, userId }).erase());
+      session.set(null);
+      await Promise.all([erased, inTurn(ignore)]);
+    },
+
+    /** Stops all work and leaves the disk as it is, as closing the app does. */
+    close() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      return leave();
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import { nothing } from '@turnkey/domain/schemas/fields';
+import { validate } from '@turnkey/domain/schemas/validate';
+import { createCache } from './cache.js';
+import { createCatchUp } from './catchUp.js';
+import { EDIT_KINDS } from './edits/index.js';
+import { createAccessWatch } from './lostAccess.js';
+import { createOutbox, isPending } from './outbox.js';
+import { splitSuperseded, withEdits } from './overlay.js';
+import { isDenial, isProjectList } from './queryKinds.js';
+import { queryOf, resourcesOf } from './resources.js';
+import { sendEdit } from './sendEdit.js';
+import { createStoredCopies } from './storedCopies.js';
+import { createStoredEdits } from './storedEdits.js';
+
+/** The queue and the cache of one user, from sign-in until `close`. See createSync for `device`. */
+export function openUserSync(userId, device) {
+  const { storage, api, clock, session, i18n, newId, queryClient, edits } = device;
+
+  const copies = createStoredCopies({ storage, userId, newId, isVital: isProjectList });
+  const accessWatch = createAccessWatch({
+    queryClient,
+    remove: (matches) => cache.remove(matches),
+  });
+  const { onFit, onRestored } = device;
+  const { onReply, onDenied } = accessWatch;
+  const cache = createCache({ queryClient, copies, onFit, onRestored, onReply, onDenied });
+
+  const stored = createStoredEdits({ storage, userId, makeRoom: copies.giveWay });
+  const outbox = createOutbox({
+    stored,
+    send: (edit) => sendEdit(api, edit),
+    exclusively: device.exclusively,
+    onChange: edits.set,
+    onAnswered(edit, { isOwn }) {
+      if (isOwn) device.onAnswered(edit);
+      if (isDenial(edit.problem)) accessWatch.recheck(edit.projectId);
+      catchUp.after(edit);
+    },
+  });
+  const { refresh } = device;
+  const catchUp = createCatchUp({ api, queryClient, cache, edits, refresh, forget: outbox.forget });
+
+  /** Throws the Refusal that the server would give, as far as this device can tell. */
+  function check(edit) {
+    for (const [resource, projectId, id] of resourcesOf(edit)) {
+      const reply = queryClient.getQueryData(queryOf(api, resource, projectId, id).queryKey);
+      if (!reply) continue;
+      const shown = withEdits(reply, edits.get(), { resource, projectId });
+      EDIT_KINDS[edit.kind].apply[resource](shown, edit);
+    }
+  }
+
+  function enqueue(fields) {
+    const { name } = session.get().user;
+    const now = Math.round(clock.now());
+    return outbox.add(() => {
+      // If the clock was put right meanwhile, a person's edit must not lose to their earlier one.
+      const editedAt = Math.max(now, edits.get().findLast(isPending)?.editedAt ?? 0);
+      const edit = { ...fields, key: newId(), author: { id: userId, name }, editedAt };
+      check(edit);
+      return edit;
+    });
+  }
+
+  async function resume() {
+    await Promise.all([outbox.loaded, cache.restored()]);
+    for (const edit of edits.get()) if (edit.state === 'sent' && !edit.problem) catchUp.after(edit);
+    outbox.flush();
+  }
+
+  return {
+    userId,
+    ready: resume(),
+    outbox,
+    cache,
+    syncedAt: copies.syncedAt,
+
+    async submit(kind, { body = {}, ...fields }) {
+      const { schema = nothing, creates } = EDIT_KINDS[kind];
+      const checked = validate(schema, creates ? { id: newId(), ...body } : body, i18n.language);
+      await enqueue({ targetId: fields.projectId, ...fields, kind, body: checked });
+      return checked;
+    },
+
+    /** Makes a refused or superseded edit afresh, as of now. */
+    async retry(edit) {
+      const { kind, projectId, targetId, params, local, label } = edit;
+      const body = edit.superseded ? splitSuperseded(edit).lost : edit.body;
+      await enqueue({ kind, projectId, targetId, params, local, label, body });
+      await outbox.dismiss([edit.key]);
+    },
+
+    close() {
+      catchUp.close();
+      return Promise.all([outbox.close(), cache.close()]);
+    },
+  };
+}
