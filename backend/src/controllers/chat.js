@@ -1,4 +1,4 @@
-import { addMessage, loadMessages } from '../services/chat.js';
+import { addMessage, countMessages, loadMessages } from '../services/chat.js';
 import { addAttachment } from '../services/documents.js';
 import { nameOf } from '../services/members.js';
 import { presentDocument } from './documents.js';
@@ -23,6 +23,7 @@ export async function list(call) {
       presentMessage(call.project, message, documents.get(message.documentId)),
     ),
     hasMore,
+    total: call.query.before ? undefined : await countMessages(call),
     revision: call.project.revisions.chat,
   };
 }

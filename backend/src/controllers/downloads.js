@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import { isPicture } from '@turnkey/domain/documents/files';
 import { Refusal } from '@turnkey/domain/errors';
 import { Document } from '../models/Document.js';
 import { admit, recordTarget } from '../services/access.js';
@@ -41,7 +42,8 @@ export async function send({ signer, params, query, now }) {
       'Content-Security-Policy': "default-src 'none'; sandbox",
       // The app draws photos from here, and may be served from another origin.
       'Cross-Origin-Resource-Policy': 'cross-origin',
-      'Cache-Control': 'no-store, no-transform',
+      // A page asks for a picture more than once to draw it.
+      'Cache-Control': `${isPicture(document) ? `private, max-age=${LINK_SECONDS}` : 'no-store'}, no-transform`,
     });
     if (request.method === 'HEAD') return void response.end();
     const file = openFile(document.storageKey);

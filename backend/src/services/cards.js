@@ -8,6 +8,7 @@ import {
 } from '@turnkey/domain/board/cards';
 import { Refusal, requireRoom } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
+import { phaseKindOf } from '@turnkey/domain/phases';
 import { may } from '@turnkey/domain/rights';
 import { Card } from '../models/Card.js';
 import { Comment } from '../models/Comment.js';
@@ -15,7 +16,6 @@ import { insert } from '../models/define.js';
 import { activeClients, activeTeam } from './members.js';
 import { notify } from './notifications.js';
 import { positionAfter } from './ordering.js';
-import { phaseKindOf } from './projects.js';
 import { judgeMove, lastWriteWins } from './writes/lastWriteWins.js';
 
 function checkFields({ project, viewer }, card, fields) {

@@ -1,4 +1,5 @@
 import { forbidden, notFound } from '@turnkey/domain/errors';
+import { phaseKindOf } from '@turnkey/domain/phases';
 import { may } from '@turnkey/domain/rights';
 import { insert } from '../models/define.js';
 import { Document } from '../models/Document.js';
@@ -7,7 +8,6 @@ import { Notification } from '../models/Notification.js';
 import { activeMembers } from './members.js';
 import { notify } from './notifications.js';
 import { pageOf } from './paging.js';
-import { phaseKindOf } from './projects.js';
 
 /** A page of the thread, and by id those of its documents that the viewer may read. */
 export async function loadMessages({ project, viewer, query }) {
@@ -39,6 +39,8 @@ async function announce(write, message) {
   });
   await notify(write, readers, { kind: 'message', targetId: message._id, details: {} });
 }
+
+export const countMessages = ({ project }) => Message.countDocuments({ projectId: project._id });
 
 export async function addMessage(write, { id, text, documentId }) {
   const { project, userId, now } = write;

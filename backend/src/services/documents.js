@@ -1,4 +1,5 @@
 import { Refusal } from '@turnkey/domain/errors';
+import { phaseKindOf } from '@turnkey/domain/phases';
 import { may } from '@turnkey/domain/rights';
 import { insert, NEWEST_FIRST } from '../models/define.js';
 import { Document } from '../models/Document.js';
@@ -6,7 +7,6 @@ import { Notification } from '../models/Notification.js';
 import { discardFile, keepFile, releaseFile } from './files.js';
 import { activeMembers } from './members.js';
 import { notify } from './notifications.js';
-import { phaseKindOf } from './projects.js';
 import { lastWriteWins } from './writes/lastWriteWins.js';
 
 const readersOf = (project, document) =>

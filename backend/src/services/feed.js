@@ -1,6 +1,7 @@
 import { notFound } from '@turnkey/domain/errors';
 import { may, seesCard } from '@turnkey/domain/rights';
 import { Card } from '../models/Card.js';
+import { Document } from '../models/Document.js';
 import { Notification } from '../models/Notification.js';
 import { viewerOf } from './members.js';
 import { pageOf } from './paging.js';
@@ -22,6 +23,15 @@ const READERS = [
       sees: seesCard,
     },
   },
+  {
+    kinds: ['new_document'],
+    target: {
+      Model: Document,
+      fields: 'inChat category clientVisible',
+      sees: (viewer, document) => may(viewer, 'viewDocument', document),
+    },
+  },
+  { kinds: ['message'], needs: 'viewChat' },
 ];
 
 async function seenTargetIds({ Model, fields, sees }, rows, viewers) {

@@ -11,10 +11,6 @@ export const projectsOf = (userId) =>
     .batchSize(1000)
     .lean();
 
-/** The phase that new cards, files and messages are tagged with. */
-export const phaseKindOf = ({ currentPhase }) =>
-  currentPhase === 'design' ? 'design' : 'renovation';
-
 export async function createProject(write, { id, name, address, designStartDate }) {
   const { _id: userId, phone, workspace } = write.user;
   await holdUser(phone);

@@ -27,10 +27,13 @@ export const documentEditSchema = documentSettingsSchema.partial();
 
 export const linkQuery = z.object({ token: z.string().optional() });
 
-export const newMessageSchema = z
-  .strictObject({
+export const messageTextSchema = z.strictObject({
+  text: optionalText(LIMITS.messageLength).default(''),
+});
+
+export const newMessageSchema = messageTextSchema
+  .extend({
     id: id.optional(),
-    text: optionalText(LIMITS.messageLength).default(''),
     documentId: id.nullable().default(null),
   })
   .refine(({ text, documentId }) => text || documentId, {

@@ -5,10 +5,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useState } from 'react';
 import { showToast } from '@/components/Toast';
 import { api } from '@/config/api';
-import { ApiError } from '@/config/apiClient';
 import { refreshParts } from '@/config/queryClient';
-import { i18n } from '@/locales';
-import { messageOf } from '@/utils/errors';
+import { fileFailure } from '@/utils/errors';
 import { fileBytes } from '@/utils/fileBytes';
 import { newId } from '@/utils/newId';
 import { saveFile } from '@/utils/saveFile';
@@ -18,10 +16,6 @@ const timeout = 4 * LIMITS.requestMs;
 
 /** UTF-8 with exactly one BOM, so that neither Excel nor the server has to guess the encoding. */
 const markedUtf8 = (text) => new TextEncoder().encode(text.replace(/^\uFEFF?/, '\uFEFF'));
-
-/** The device's file system fails with errors of its own, which `fallback` puts into words. */
-export const fileFailure = (error, fallback) =>
-  error instanceof ApiError || error instanceof Refusal ? messageOf(error) : i18n.t(fallback);
 
 function requireEstimateSize(size) {
   if (size > LIMITS.estimateBytes) {

@@ -9,8 +9,10 @@ import budget from './budget';
 import budgetTable from './budgetTable';
 import budgetFiles from './budgetFiles';
 import card from './card';
+import chat from './chat';
 import client from './client';
 import common from './common';
+import documents from './documents';
 import notifications from './notifications';
 import people from './people';
 import profile from './profile';
@@ -27,8 +29,10 @@ const areas = {
   budgetTable,
   budgetFiles,
   card,
+  chat,
   client,
   common,
+  documents,
   errors: messages,
   notifications,
   people,

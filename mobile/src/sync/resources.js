@@ -7,6 +7,8 @@ export const RESOURCES = {
   comments: { part: 'board', path: (cardId) => `/cards/${cardId}/comments` },
   schedule: { part: 'schedule', path: (projectId) => `/projects/${projectId}/schedule` },
   budget: { part: 'budget', path: (projectId) => `/projects/${projectId}/budget` },
+  documents: { part: 'documents', path: (projectId) => `/projects/${projectId}/documents` },
+  messages: { part: 'chat', path: (projectId) => `/projects/${projectId}/messages` },
 };
 
 /** The React Query options of a resource. `id` is needed when it is not the project's. */

@@ -15,3 +15,7 @@ export function messageOf(error) {
 
 /** For a failure with no form to show it in: `submitEdit(…).catch(showFailure)`. */
 export const showFailure = (error) => showToast({ text: messageOf(error), tone: 'danger' });
+
+/** The device's file system fails with errors of its own, which `fallback` puts into words. */
+export const fileFailure = (error, fallback) =>
+  error instanceof ApiError || error instanceof Refusal ? messageOf(error) : i18n.t(fallback);

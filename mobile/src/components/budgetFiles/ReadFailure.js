@@ -1,4 +1,4 @@
-import { fileFailure } from '@/hooks/useBudgetFiles';
+import { fileFailure } from '@/utils/errors';
 import { Notice } from '../Notice';
 
 export function ReadFailure({ error }) {

@@ -11,6 +11,8 @@ export function HomeTiles() {
   const { project } = useProject();
   const awaiting = useRequests(project.id).data?.awaiting.length;
   const lines = useResource('budget', project.id).data?.sections.flatMap(({ items }) => items);
+  const files = useResource('documents', project.id).data?.documents;
+  const thread = useResource('messages', project.id).data;
 
   return (
     <View style={styles.tiles}>
@@ -27,6 +29,18 @@ export function HomeTiles() {
         note={
           awaiting === 0 ? t('client.noNew') : awaiting && t('client.waiting', { count: awaiting })
         }
+      />
+      <Tile
+        section="documents"
+        icon="folder-open-outline"
+        title={t('projects.section.documents')}
+        note={files && t('documents.count', { count: files.length })}
+      />
+      <Tile
+        section="chat"
+        icon="chatbubbles-outline"
+        title={t('projects.section.chat')}
+        note={thread && t('chat.count', { count: thread.total })}
       />
     </View>
   );

@@ -8,7 +8,7 @@ import { FieldBox } from './FieldBox';
 
 /**
  * `keyboard` is an input mode: `decimal`, `numeric`, `tel` or `search`. `style` is for the whole
- * field; other props go to the TextInput.
+ * field and `inputStyle` for the text; other props go to the TextInput.
  */
 export function TextField({
   control,
@@ -20,6 +20,7 @@ export function TextField({
   keyboard,
   ref,
   style,
+  inputStyle,
   onChangeText,
   onFocus,
   onBlur,
@@ -63,7 +64,7 @@ export function TextField({
           multiline={multiline}
           autoComplete="off"
           placeholderTextColor={colors.faint}
-          style={[styles.input, multiline && styles.multiline]}
+          style={[styles.input, multiline && styles.multiline, inputStyle]}
           {...props}
         />
       </FieldBox>

@@ -5,6 +5,8 @@ export const TEAM_SECTIONS = [
   { name: 'board', needs: 'viewProject' },
   { name: 'schedule', needs: 'viewSchedule' },
   { name: 'budget', needs: 'viewBudget' },
+  { name: 'documents', needs: 'viewDocuments' },
+  { name: 'chat', needs: 'viewChat' },
   { name: 'people', needs: 'managePeople' },
 ];
 

@@ -1,5 +1,6 @@
 import { boardEdits } from './board.js';
 import { budgetEdits } from './budget.js';
+import { documentEdits } from './documents.js';
 import { scheduleEdits } from './schedule.js';
 
 /**
@@ -15,4 +16,4 @@ import { scheduleEdits } from './schedule.js';
  * An edit is `{ key, kind, projectId, targetId, params, body, local, label, author, editedAt }`.
  * `local` is anything that `apply` needs and the server does not; `label` names it to the user.
  */
-export const EDIT_KINDS = { ...boardEdits, ...scheduleEdits, ...budgetEdits };
+export const EDIT_KINDS = { ...boardEdits, ...scheduleEdits, ...budgetEdits, ...documentEdits };

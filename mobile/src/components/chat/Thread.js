@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProject } from '@/context/ProjectContext';
+import { useThread } from '@/hooks/useChat';
+import { space } from '@/theme';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { UploadPanel } from '../files/UploadPanel';
+import { useFileOpener } from '../files/useFileOpener';
+import { PanelList } from '../PanelList';
+import { MessageRow } from './MessageRow';
+
+/** The list is upside down: it opens at its newest row, and older pages do not move it. */
+export function Thread({ latest, uploads, ref }) {
+  const { t } = useTranslation();
+  const { project } = useProject();
+  const { messages, hasEarlier, loadEarlier, isLoadingEarlier, earlierError } = useThread(
+    project.id,
+    latest,
+  );
+  const { open, preview } = useFileOpener();
+  const sentIds = new Set(messages.map(({ documentId }) => documentId));
+  const rows = [...uploads.filter(({ id }) => !sentIds.has(id)), ...messages];
+
+  if (rows.length === 0) {
+    return (
+      <EmptyState icon="chatbubbles-outline" title={t('chat.none')} text={t('chat.whoReads')} />
+    );
+  }
+
+  const renderItem = ({ item, index }) =>
+    item.file ? (
+      <UploadPanel upload={item} style={styles.upload} />
+    ) : (
+      <MessageRow message={item} previous={rows[index + 1]} onOpen={open} />
+    );
+  const earlier = (
+    <Button
+      variant="plain"
+      title={t(earlierError ? 'chat.earlierFailed' : 'chat.earlier')}
+      busy={isLoadingEarlier}
+      onPress={loadEarlier}
+    />
+  );
+
+  return (
+    <>
+      <PanelList
+        ref={ref}
+        inverted
+        testID="thread"
+        tabIndex={0}
+        data={rows}
+        renderItem={renderItem}
+        initialNumToRender={20}
+        onEndReached={() => !earlierError && loadEarlier()}
+        ListFooterComponent={hasEarlier ? earlier : null}
+        // Keeps the reader's place when a message arrives, unless they are at the newest.
+        maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
+        contentContainerStyle={styles.list}
+      />
+      {preview}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  upload: { width: '85%', alignSelf: 'flex-end' },
+});

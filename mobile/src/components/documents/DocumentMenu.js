@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { deleteDocument, editDocument } from '@/hooks/useDocuments';
+import { downloadDocument } from '@/hooks/useFiles';
+import { showFailure } from '@/utils/errors';
+import { MenuSheet } from '../MenuSheet';
+
+export function DocumentMenu({ document, onEdit, onClose }) {
+  const { t } = useTranslation();
+  const { clientVisible } = document;
+  const actions = [
+    {
+      icon: 'download-outline',
+      label: t('documents.download'),
+      onPress: () => downloadDocument(document),
+    },
+    {
+      icon: clientVisible ? 'eye-off-outline' : 'eye-outline',
+      label: t(clientVisible ? 'documents.hideFromClient' : 'documents.showToClient'),
+      onPress: () => editDocument(document, { clientVisible: !clientVisible }).catch(showFailure),
+    },
+    { icon: 'folder-outline', label: t('documents.changeCategory'), onPress: onEdit },
+    {
+      icon: 'trash-outline',
+      label: t('common.delete'),
+      danger: true,
+      onPress: () => deleteDocument(document),
+    },
+  ];
+  return <MenuSheet title={document.fileName} actions={actions} onClose={onClose} />;
+}

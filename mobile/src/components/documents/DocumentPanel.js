@@ -1,0 +1,60 @@
+import { moscowDate } from '@turnkey/domain/dates';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useProject } from '@/context/ProjectContext';
+import { useIsDownloading } from '@/hooks/useFiles';
+import { useIsPending } from '@/hooks/useResource';
+import { radius, space } from '@/theme';
+import { formatDate } from '@/utils/dates';
+import { Badge } from '../Badge';
+import { FileLabel } from '../files/FileLabel';
+import { IconButton } from '../IconButton';
+import { Panel } from '../Panel';
+import { PendingMark } from '../PendingMark';
+import { Tappable } from '../Tappable';
+
+export function DocumentPanel({ document, onOpen, onMenu }) {
+  const { t, i18n } = useTranslation();
+  const { viewer, can } = useProject();
+  const isPending = useIsPending(document.id);
+  const isDownloading = useIsDownloading(document);
+  const { fileName, sizeBytes, category, phaseKind, clientVisible, at } = document;
+  const date = formatDate(moscowDate(at), i18n.language, { year: true });
+
+  return (
+    <Panel testID="document">
+      <View style={styles.top}>
+        <Tappable onPress={() => onOpen(document)} style={styles.file}>
+          <FileLabel name={fileName} size={sizeBytes} note={date} busy={isDownloading} />
+        </Tappable>
+        {can('editDocument', document) && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            variant="plain"
+            label={t('documents.actions', { name: fileName })}
+            onPress={() => onMenu(document)}
+          />
+        )}
+      </View>
+      <View style={styles.badges}>
+        <Badge>{t(`documents.category.${category}`)}</Badge>
+        <Badge>{t(`projects.phase.${phaseKind}`)}</Badge>
+        {viewer.role !== 'client' && (
+          <Badge
+            tone={clientVisible ? 'success' : 'neutral'}
+            icon={clientVisible ? 'eye-outline' : 'eye-off-outline'}
+          >
+            {t(clientVisible ? 'documents.clientSees' : 'documents.teamOnly')}
+          </Badge>
+        )}
+      </View>
+      {isPending && <PendingMark />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  file: { flex: 1, borderRadius: radius.md },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

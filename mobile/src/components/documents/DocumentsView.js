@@ -1,0 +1,160 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useProject } from '@/context/ProjectContext';
+import { editDocument, uploadDocuments, useDocuments } from '@/hooks/useDocuments';
+import { fromFiles, pickFiles } from '@/hooks/useFiles';
+import { space } from '@/theme';
+import { changedFields } from '@/utils/changedFields';
+import { BottomBar } from '../BottomBar';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { FileLabel } from '../files/FileLabel';
+import { PickProblems } from '../files/PickProblems';
+import { UploadPanel } from '../files/UploadPanel';
+import { useFileOpener } from '../files/useFileOpener';
+import { PanelList } from '../PanelList';
+import { Pills } from '../Pills';
+import { QueryState } from '../QueryState';
+import { DocumentMenu } from './DocumentMenu';
+import { DocumentPanel } from './DocumentPanel';
+import { SettingsSheet } from './SettingsSheet';
+import { useCategories } from './useCategories';
+
+const ALL = 'all';
+
+const within = (filter, documents) =>
+  documents.filter(({ category }) => filter === ALL || category === filter);
+
+function CategoryFilter({ documents, value, onChange }) {
+  const { t } = useTranslation();
+  const options = [ALL, ...useCategories()].map((category) => ({
+    value: category,
+    label: t(`documents.filter.${category}`),
+    count: within(category, documents).length || undefined,
+  }));
+  const label = t('documents.categoryLabel');
+  return <Pills label={label} options={options} value={value} onChange={onChange} />;
+}
+
+function NoDocuments({ isFiltered }) {
+  const { t } = useTranslation();
+  const { can } = useProject();
+  return (
+    <EmptyState
+      icon="folder-open-outline"
+      title={t(isFiltered ? 'documents.noneInCategory' : 'documents.none')}
+      text={t(can('editDocuments') ? 'documents.noneForEditor' : 'documents.noneForReader')}
+    />
+  );
+}
+
+function EditSheet({ document, onClose }) {
+  const { t } = useTranslation();
+  const initial = { category: document.category, clientVisible: document.clientVisible };
+  async function save(settings) {
+    const changes = changedFields(initial, settings);
+    if (Object.keys(changes).length > 0) await editDocument(document, changes);
+  }
+  return (
+    <SettingsSheet
+      title={document.fileName}
+      action={t('common.save')}
+      initial={initial}
+      onSave={save}
+      onClose={onClose}
+    />
+  );
+}
+
+export function DocumentsView() {
+  const { t } = useTranslation();
+  const { project, can } = useProject();
+  const { query, documents, unsent } = useDocuments(project.id);
+  const { open, preview } = useFileOpener();
+  const [filter, setFilter] = useState(ALL);
+  const [sheet, setSheet] = useState({});
+  const [problems, setProblems] = useState([]);
+  const list = useRef(null);
+  const close = () => setSheet({});
+
+  async function pick() {
+    const picked = await pickFiles(fromFiles);
+    setProblems(picked.problems);
+    if (picked.files.length > 0) setSheet({ files: picked.files });
+  }
+
+  function upload(settings) {
+    uploadDocuments(project.id, sheet.files, settings);
+    if (settings.category !== filter) setFilter(ALL);
+    list.current.scrollToOffset({ offset: 0 });
+  }
+
+  const renderItem = ({ item }) =>
+    item.file ? (
+      <UploadPanel upload={item} />
+    ) : (
+      <DocumentPanel document={item} onOpen={open} onMenu={(menu) => setSheet({ menu })} />
+    );
+
+  return (
+    <View style={styles.fill}>
+      {documents.length > 0 && (
+        <CategoryFilter documents={documents} value={filter} onChange={setFilter} />
+      )}
+      <PanelList
+        key={filter}
+        ref={list}
+        data={[...unsent, ...within(filter, documents)]}
+        renderItem={renderItem}
+        refetch={query.refetch}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <QueryState query={query}>
+            {() => <NoDocuments isFiltered={documents.length > 0} />}
+          </QueryState>
+        }
+      />
+      {can('editDocuments') && (
+        <BottomBar>
+          <PickProblems problems={problems} onDismiss={() => setProblems([])} style={styles.row} />
+          <Button
+            icon="cloud-upload-outline"
+            title={t('documents.pick')}
+            onPress={pick}
+            style={styles.row}
+          />
+        </BottomBar>
+      )}
+      {sheet.files && (
+        <SettingsSheet
+          title={t('documents.uploadTitle', { count: sheet.files.length })}
+          action={t('documents.upload')}
+          initial={{ category: filter === ALL ? undefined : filter, clientVisible: false }}
+          onSave={upload}
+          onClose={close}
+        >
+          <PickProblems problems={problems} />
+          {sheet.files.map(({ uri, name, size }) => (
+            <FileLabel key={uri} name={name} size={size} />
+          ))}
+        </SettingsSheet>
+      )}
+      {sheet.menu && (
+        <DocumentMenu
+          document={sheet.menu}
+          onEdit={() => setSheet({ edited: sheet.menu })}
+          onClose={close}
+        />
+      )}
+      {sheet.edited && <EditSheet document={sheet.edited} onClose={close} />}
+      {preview}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  list: { flexGrow: 1, paddingTop: space.sm },
+  row: { width: '100%' },
+});

@@ -1,0 +1,70 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { phaseKindOf } from '@turnkey/domain/phases';
+import { useState } from 'react';
+import { fetchJson } from '@/config/api';
+import { onUserChange } from '@/config/onUserChange';
+import { projectKey } from '@/config/queryClient';
+import { submitEdit } from '@/sync';
+import { addUpload } from '@/sync/uploads';
+
+const LABEL_CHARACTERS = 40;
+
+/** By project, what was typed and not sent, so that a look at another section does not lose it. */
+export const drafts = new Map();
+onUserChange(() => drafts.clear());
+
+/**
+ * The whole thread that has been scrolled to, newest first. `latest` is the `messages` resource:
+ * the newest page, which is kept on the device and shows unsent messages.
+ */
+export function useThread(projectId, latest) {
+  const [hasScrolledBack, setScrolledBack] = useState(false);
+  // It starts from the newest page too, so that no message falls between the two as new ones come.
+  const history = useInfiniteQuery({
+    queryKey: projectKey(projectId, 'chat', 'history'),
+    queryFn: ({ pageParam, signal }) =>
+      fetchJson(`/projects/${projectId}/messages`, { params: { before: pageParam }, signal }),
+    initialPageParam: null,
+    getNextPageParam: ({ messages, hasMore }) => (hasMore ? messages.at(-1).id : null),
+    enabled: hasScrolledBack,
+    gcTime: 0,
+  });
+
+  const pages = history.data?.pages ?? [];
+  const all = pages.flatMap(({ messages }) => messages);
+  const oldestShown = latest.messages.at(-1);
+  const earlier = all.slice(all.findIndex(({ id }) => id === oldestShown?.id) + 1);
+  const hasEarlier = (pages.at(-1) ?? latest).hasMore;
+
+  async function loadEarlier() {
+    if (!hasEarlier || history.isFetching) return;
+    if (!history.data && !(await history.refetch()).data) return;
+    setScrolledBack(true);
+    await history.fetchNextPage();
+  }
+
+  return {
+    messages: [...new Map([...latest.messages, ...earlier].map((one) => [one.id, one])).values()],
+    hasEarlier,
+    loadEarlier,
+    isLoadingEarlier: history.isFetching,
+    earlierError: history.error,
+  };
+}
+
+const submitMessage = (project, body, document) =>
+  submitEdit('sendMessage', {
+    projectId: project.id,
+    body,
+    local: { phaseKind: phaseKindOf(project), document },
+    label: document?.fileName ?? [...body.text].slice(0, LABEL_CHARACTERS).join(''),
+  });
+
+/** The text goes first and alone, so that no slow or failed upload holds it up or loses it. */
+export async function sendToChat(project, text, files) {
+  if (text) await submitMessage(project, { text });
+  const path = `/projects/${project.id}/messages/attachments`;
+  const onStored = (document) => submitMessage(project, { documentId: document.id }, document);
+  for (const file of files)
+    addUpload({ projectId: project.id, part: 'chat', path, file, onStored });
+}

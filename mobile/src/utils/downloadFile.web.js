@@ -1,0 +1,3 @@
+export async function downloadFile(href, { fileName }) {
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}

@@ -1,0 +1,1 @@
+export const formFile = (asset) => asset.file;
