@@ -105,6 +105,7 @@ test('a name is kept both ways, however it was sent', async () => {
     [encodeURIComponent(name), name, XLSX],
     ['Стройка.pdf'.normalize('NFD'), 'Стройка.pdf'],
     ['Аванс 50% "Кухня".pdf', 'Аванс 50% "Кухня".pdf'],
+    [encodeURIComponent('Акт "Кухня".pdf'), 'Акт "Кухня".pdf'],
     ['plan.pdf', 'plan.pdf'],
     ['План 12.05', 'План 12.05.pdf'],
     ['page.html', 'page.html.pdf'],

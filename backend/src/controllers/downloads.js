@@ -3,7 +3,7 @@ import { isPicture } from '@turnkey/domain/documents/files';
 import { Refusal } from '@turnkey/domain/errors';
 import { Document } from '../models/Document.js';
 import { admit, recordTarget } from '../services/access.js';
-import { openFile } from '../services/files.js';
+import { readFile } from '../services/files.js';
 
 const LINK_SECONDS = 5 * 60;
 
@@ -46,12 +46,9 @@ export async function send({ signer, params, query, now }) {
       'Cache-Control': `${isPicture(document) ? `private, max-age=${LINK_SECONDS}` : 'no-store'}, no-transform`,
     });
     if (request.method === 'HEAD') return void response.end();
-    const file = openFile(document.storageKey);
     try {
-      await pipeline(file, response);
+      await pipeline(readFile(document), response);
     } catch (error) {
-      // Destroying the stream leaves its cursor open.
-      await file.abort();
       if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') request.log.error({ err: error });
     }
   };

@@ -67,7 +67,9 @@ async function typeOf(storageKey, size, extension) {
 function decodeName(sent) {
   try {
     const decoded = decodeURIComponent(sent);
-    return encodeURIComponent(decoded) === sent ? decoded : sent;
+    // Multer has already decoded quotes and line breaks.
+    const asSent = sent.replace(/["\r\n]/g, encodeURIComponent);
+    return encodeURIComponent(decoded) === asSent ? decoded : sent;
   } catch {
     return sent;
   }

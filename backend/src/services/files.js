@@ -1,6 +1,5 @@
 // The bytes of documents, in GridFS, under their `storageKey`.
 import { createHash } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { MINUTE_MS } from '@turnkey/domain/dates';
 import { Refusal } from '@turnkey/domain/errors';
@@ -62,10 +61,15 @@ export async function deleteFilesOf(projectId) {
   }
 }
 
-export const openFile = (storageKey, range) => bucket().openDownloadStream(storageKey, range);
+export const readFilePart = async (storageKey, start, end) =>
+  Buffer.concat(await bucket().openDownloadStream(storageKey, { start, end }).toArray());
 
-export const readFilePart = (storageKey, start, end) =>
-  buffer(openFile(storageKey, { start, end }));
+/** A chunk at a time: left to itself, the driver holds batches of 16 MB for each reader. */
+export async function* readFile({ storageKey, sizeBytes }) {
+  for (let start = 0; start < sizeBytes; start += CHUNK_BYTES) {
+    yield readFilePart(storageKey, start, Math.min(start + CHUNK_BYTES, sizeBytes));
+  }
+}
 
 /** Erases what a crash left behind: unfinished uploads, and the files of what was deleted. */
 export async function sweepFiles() {
