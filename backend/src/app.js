@@ -11,6 +11,9 @@ import { routes } from './routes/index.js';
 import { createSigner } from './services/signer.js';
 import { createWriter } from './services/writes/writer.js';
 
+// The photo picker measures a picture through a blob: address.
+const imgSrc = ["'self'", 'data:', 'blob:'];
+
 /** What the server's parts share. Every call to a controller carries these. */
 export function createServices({ settings, tokenSecret, sms, logger }) {
   const changes = new EventEmitter();
@@ -35,7 +38,7 @@ export function buildApp(services) {
   // On the local network the app is served over plain HTTP, where an upgrade would break it.
   app.use(
     helmet({
-      contentSecurityPolicy: { directives: { connectSrc, upgradeInsecureRequests: null } },
+      contentSecurityPolicy: { directives: { connectSrc, imgSrc, upgradeInsecureRequests: null } },
     }),
   );
   app.use('/api', compression(), createApi(routes, services));

@@ -32,6 +32,9 @@ test('the demo is made once, with three projects at different points', async () 
   );
   const { sections } = await owner.get(`/projects/${projects[0].id}/budget`);
   assert.equal(sections.flatMap(({ items }) => items).length, 150);
+  const path = `/projects/${projects[0].id}`;
+  assert.equal((await owner.get(`${path}/documents`)).documents.length, 5);
+  assert.equal((await owner.get(`${path}/messages`)).total, 6);
 });
 
 test("the demo's fitter has one card, and its clients have requests to answer", async () => {

@@ -67,6 +67,17 @@ test('an estimate does not reach staff without budget access', async () => {
   await assertRefused(refiled, 403, 'estimate_needs_budget');
 });
 
+test('the feed stops showing an estimate to someone who loses the budget', async () => {
+  const { owner, buyer, path } = await setUp();
+  const feed = async () =>
+    (await buyer.get('/notifications')).notifications.map(({ details }) => details.fileName);
+  await upload(owner, path, { category: 'estimate', name: 'Смета.pdf' });
+  await upload(owner, path);
+  assert.deepEqual(await feed(), ['План.pdf', 'Смета.pdf']);
+  await owner.patch(`/members/${buyer.membershipId}`, { rights: { budget: 'none' } });
+  assert.deepEqual(await feed(), ['План.pdf']);
+});
+
 test('a link is for one document, lasts five minutes, and is not logged', async () => {
   const { owner, path } = await setUp();
   const [document, other] = [await upload(owner, path), await upload(owner, path)];

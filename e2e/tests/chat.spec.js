@@ -24,6 +24,7 @@ test('a client and a designer talk, with a photo, and a failed message is sent o
 
   await expect(designer.getByTestId('message').last()).toContainText('ИринаВот <b>стена</b>');
   await expect(designer.locator('img[alt="Стена.png"]')).toHaveJSProperty('naturalWidth', 1);
+  await expect.poll(async () => (await owner.get('/notifications')).unreadCount).toBe(0);
   await button(designer, 'Стена.png').click();
   expect(await downloadBy(designer, button(designer, 'Скачать'))).toEqual({
     name: 'Стена.png',

@@ -1,11 +1,13 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { focusManager, useInfiniteQuery } from '@tanstack/react-query';
 import { phaseKindOf } from '@turnkey/domain/phases';
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 import { fetchJson } from '@/config/api';
 import { onUserChange } from '@/config/onUserChange';
 import { projectKey } from '@/config/queryClient';
 import { submitEdit } from '@/sync';
 import { addUpload } from '@/sync/uploads';
+import { markRead, useNotifications } from './useNotifications';
 
 const LABEL_CHARACTERS = 40;
 
@@ -50,6 +52,20 @@ export function useThread(projectId, latest) {
     isLoadingEarlier: history.isFetching,
     earlierError: history.error,
   };
+}
+
+/** Marks the chat's notification read while its message is in front of the person. */
+export function useMarkChatRead({ messages }) {
+  const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const id = useNotifications().data?.find(
+    ({ readAt, targetId }) => !readAt && messages.some((message) => message.id === targetId),
+  )?.id;
+  useFocusEffect(
+    useCallback(() => {
+      // It stays unread if this fails, which does no harm.
+      if (id && isInFront) markRead({ id }).catch(() => {});
+    }, [id, isInFront]),
+  );
 }
 
 const submitMessage = (project, body, document) =>

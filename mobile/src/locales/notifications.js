@@ -12,6 +12,8 @@ export default {
     kind: {
       decision_needed: 'Нужно ваше решение',
       payment_needed: 'Счёт к оплате',
+      new_document: 'Новый документ',
+      message: 'Новое сообщение в чате',
       approved: 'Клиент согласовал',
       rejected: 'Клиент отклонил',
       paid: 'Клиент отметил оплату',
@@ -30,6 +32,8 @@ export default {
     kind: {
       decision_needed: 'Your decision is needed',
       payment_needed: 'An invoice to pay',
+      new_document: 'A new document',
+      message: 'A new chat message',
       approved: 'Approved by the client',
       rejected: 'Rejected by the client',
       paid: 'Marked paid by the client',

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUser } from '@/context/UserContext';
 import { useIsDownloading } from '@/hooks/useFiles';
 import { useIsPending } from '@/hooks/useResource';
-import { colors, radius, space, tones } from '@/theme';
+import { colors, radius, space } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatDate } from '@/utils/dates';
 import { Badge } from '../Badge';
@@ -42,11 +42,12 @@ export function MessageRow({ message, previous, onOpen }) {
   const { text, documentId, document, phaseKind, at } = message;
   const day = moscowDate(at);
   const opensDay = !previous || moscowDate(previous.at) !== day;
-  const opensRun = opensDay || previous.authorId !== message.authorId;
+  const opensPhase = previous?.phaseKind !== phaseKind;
+  const opensRun = opensPhase || opensDay || previous.authorId !== message.authorId;
 
   return (
     <View style={styles.row}>
-      {previous?.phaseKind !== phaseKind && (
+      {opensPhase && (
         <Badge testID="phase-mark" tone="accent" icon="flag-outline" style={styles.mark}>
           {t(`projects.phase.${phaseKind}`)}
         </Badge>
@@ -95,8 +96,7 @@ const styles = StyleSheet.create({
   },
   own: {
     alignSelf: 'flex-end',
-    borderColor: tones.warning.ground,
-    backgroundColor: tones.warning.ground,
+    backgroundColor: colors.line,
   },
   picture: { width: 240, maxWidth: '100%', height: 180, marginTop: space.xs },
   time: { alignSelf: 'flex-end' },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
-import { useThread } from '@/hooks/useChat';
+import { useMarkChatRead, useThread } from '@/hooks/useChat';
 import { space } from '@/theme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -18,6 +18,7 @@ export function Thread({ latest, uploads, ref }) {
     project.id,
     latest,
   );
+  useMarkChatRead(latest);
   const { open, preview } = useFileOpener();
   const sentIds = new Set(messages.map(({ documentId }) => documentId));
   const rows = [...uploads.filter(({ id }) => !sentIds.has(id)), ...messages];

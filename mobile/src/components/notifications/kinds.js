@@ -41,6 +41,18 @@ const KINDS = {
   decision_needed: aboutCard('help-circle-outline'),
   payment_needed: aboutCard('receipt-outline'),
   decision_made: aboutCard('checkmark-done-outline'),
+  new_document: {
+    icon: 'document-text-outline',
+    part: 'documents',
+    screen: () => 'documents',
+    words: ({ details }, _today, { t }) => [t('notifications.kind.new_document'), details.fileName],
+  },
+  message: {
+    icon: 'chatbubble-outline',
+    part: 'chat',
+    screen: () => 'chat',
+    words: (_row, _today, { t }) => [t('notifications.kind.message')],
+  },
 };
 
 export function describeNotification(row, today, translation) {
