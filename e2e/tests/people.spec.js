@@ -115,7 +115,6 @@ test('an invited fitter signs in and works on the one shared card', async ({ wor
   await ownerPage.getByRole('switch', { name: 'Глеб' }).click();
   await expect(ownerPage.getByText('Доступ: Глеб')).toBeAttached();
 
-  await page.reload();
   await expect(page.getByTestId('card')).toHaveText([/Счёт за плитку/]);
   await expect(tabs(page)).toHaveCount(0);
   await page.getByTestId('card').click();
@@ -134,7 +133,7 @@ test('an invited fitter signs in and works on the one shared card', async ({ wor
   await button(ownerPage, 'Убрать из проекта').click();
   await button(ownerPage, 'Убрать').click();
   await expect(ownerPage.getByText('Глеб')).toHaveCount(0);
-  await page.goto('/');
+  await button(page, 'К проектам').click();
   await expect(page.getByText('С вами пока не поделились проектами')).toBeVisible();
 
   await button(page, 'Новый проект').click();

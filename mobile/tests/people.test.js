@@ -1,6 +1,8 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { fill, newPerson, openApp, ownerWithProject, press } from './support/app';
 
+const textIsGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+
 test('a staff member is invited, given the budget, and removed', async () => {
   const { owner, project } = await ownerWithProject();
   const foreman = await newPerson('Борис');
@@ -16,18 +18,18 @@ test('a staff member is invited, given the budget, and removed', async () => {
   expect(await screen.findByText('Это ваш номер. Вы уже в проекте')).toBeOnTheScreen();
   await fill('Номер телефона', foreman.phone);
   await press('Пригласить');
-  await waitFor(() => expect(screen.queryByLabelText('Номер телефона')).toBeNull());
+  await textIsGone('Номер телефона');
 
   await press(/Борис/);
   await choose('Бюджет', 'Просмотр');
   await press('Сохранить');
-  await waitFor(() => expect(screen.queryByText('Сохранить')).toBeNull());
+  await textIsGone('Сохранить');
   expect(await screen.findByText('Просмотр: бюджет')).toBeOnTheScreen();
   expect(await members()).toMatchObject([{ rights: { board: 'edit', budget: 'view' } }]);
 
   await press(/Борис/);
   await press('Убрать из проекта');
   await press('Убрать');
-  await waitFor(() => expect(screen.queryAllByText('Борис')).toEqual([]));
+  await textIsGone('Борис');
   expect(await members()).toEqual([]);
 });
