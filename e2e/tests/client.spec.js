@@ -133,4 +133,8 @@ test('a new row raises an alert that opens its target', async ({ world, open }) 
   await button(page.getByTestId('alert'), /Нужно ваше решение — Цвет стен/).click();
   await expect(button(page, 'Согласовать')).toBeVisible();
   await expect.poll(async () => (await client.get('/notifications')).unreadCount).toBe(0);
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Чтобы ответить, нужен интернет')).toBeVisible();
+  await expect(button(page, 'Согласовать')).toBeDisabled();
 });

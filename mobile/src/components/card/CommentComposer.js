@@ -40,7 +40,12 @@ export function CommentComposer({ card, form }) {
           ]}
         />
       )}
-      <SubmitButton form={form} title={t('card.send')} onPress={send} />
+      <SubmitButton
+        variant={isClient ? 'secondary' : 'primary'}
+        form={form}
+        title={t('card.send')}
+        onPress={send}
+      />
     </>
   );
 }
