@@ -17,6 +17,7 @@ const CASES = [
   ['DELETE /cards/:id/shares/:userId', ':userId', 'staff', 422, 'share_needs_staff'],
 
   ['POST /projects/:id/stages', 'id', 'stage', 409, 'id_taken'],
+  ['POST /stages/:id/changes', 'id', 'shift', 409, 'id_taken'],
   ['POST /stages/:id/move', 'afterId', 'stage', 422, 'other_project'],
 
   ['POST /projects/:id/cards', 'id', 'task', 409, 'id_taken'],
@@ -27,6 +28,8 @@ const CASES = [
   ['POST /cards/:id/comments', 'id', 'comment', 409, 'id_taken'],
 
   ['POST /projects/:id/documents', 'id', 'drawing', 409, 'id_taken'],
+  ['POST /projects/:id/messages/attachments', 'id', 'attachment', 409, 'id_taken'],
+  ['POST /projects/:id/messages', 'id', 'message', 409, 'id_taken'],
   ['POST /projects/:id/messages', 'documentId', 'drawing', 404, 'not_found'],
 
   ['POST /projects/:id/budget/sections', 'id', 'section', 409, 'id_taken'],
@@ -49,6 +52,13 @@ async function twoProjects() {
   await here.make.stage();
   const foreign = {
     ...there.make,
+    shift: async () =>
+      owner.post(`/stages/${(await there.make.stage()).id}/changes`, {
+        kind: 'shift',
+        days: 1,
+        reason: 'Дождь',
+      }),
+    message: () => owner.post(`${there.path}/messages`, { text: 'Да' }),
     staff: () => there.people.edit,
     expense: async () => (await there.make.item()).expenses[0],
     comment: async () =>
