@@ -83,6 +83,14 @@ test('a revoked member gets one last hint, and then nothing', async (t) => {
   assert.deepEqual(await device.heard(), []);
 });
 
+test('the members of a deleted project are told', async (t) => {
+  const place = await world.ownerWithProject();
+  const { id, name } = place.project;
+  const device = await deviceOf(t, await world.member(place, 'client'), place);
+  await place.owner.delete(`/projects/${id}`, { name });
+  assert.deepEqual(await device.heard(), [{ projectId: id, parts: ['project', 'notifications'] }]);
+});
+
 test('a socket needs an access token, and is dropped when that runs out', async (t) => {
   const person = await world.person();
   const { accessToken, refreshToken } = await person.newSession();
