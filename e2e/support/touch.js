@@ -1,3 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const REST_MS = 200;
+
 /** A finger on the page. Its events go through the browser, so they scroll as real ones do. */
 export async function finger(page) {
   const session = await page.context().newCDPSession(page);
@@ -25,6 +29,8 @@ export async function finger(page) {
     await Promise.all([down(from), send('touchMove', underWay)]);
     at = underWay;
     await moveTo({ x, y });
+    // A finger that has come to rest flings nothing, so the scroll is exactly as long as the swipe.
+    await sleep(REST_MS);
     await send('touchEnd');
   }
 
