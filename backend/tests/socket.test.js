@@ -85,9 +85,9 @@ test('a revoked member gets one last hint, and then nothing', async (t) => {
 
 test('the members of a deleted project are told', async (t) => {
   const place = await world.ownerWithProject();
-  const { id, name } = place.project;
+  const { id } = place.project;
   const device = await deviceOf(t, await world.member(place, 'client'), place);
-  await place.owner.delete(`/projects/${id}`, { name });
+  await place.owner.delete(`/projects/${id}`);
   assert.deepEqual(await device.heard(), [{ projectId: id, parts: ['project', 'notifications'] }]);
 });
 
