@@ -1,6 +1,6 @@
 export default {
   ru: {
-    tagline: 'График, задачи и бюджет проекта: от замера до ключей',
+    tagline: 'График, задачи и бюджет проекта:\nот замера до ключей',
     phone: 'Номер телефона',
     phoneHint: 'Пришлём код в СМС',
     getCode: 'Получить код',
@@ -14,7 +14,7 @@ export default {
     continue: 'Продолжить',
   },
   en: {
-    tagline: "A project's schedule, tasks and budget, from measurement to keys",
+    tagline: "A project's schedule, tasks and budget,\nfrom measurement to keys",
     phone: 'Phone number',
     phoneHint: 'We will text you a code',
     getCode: 'Get a code',

@@ -54,6 +54,7 @@ export function Column({ name, cards, layout, drag, held, onAdd, onDictate, onOp
             icon="mic-outline"
             variant="plain"
             label={t('voice.dictate')}
+            style={styles.mic}
             onPress={onDictate}
           />
         )}
@@ -104,6 +105,7 @@ const styles = StyleSheet.create({
     paddingRight: INSET,
   },
   title: { flexShrink: 1 },
+  mic: { marginHorizontal: -space.sm },
   count: { flexGrow: 1 },
   empty: { padding: space.lg, textAlign: 'center' },
   gap: {

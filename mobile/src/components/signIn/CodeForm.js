@@ -1,13 +1,16 @@
 import { codeEntrySchema } from '@turnkey/domain/schemas/signIn';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { requestCode, verifyCode } from '@/hooks/useAccount';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { sizes } from '@/theme';
 import { showFailure } from '@/utils/errors';
 import { formatPhone } from '@/utils/formatPhone';
 import { Button } from '../Button';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
+import { Text } from '../Text';
 
 function ResendButton({ resendAt, onPress }) {
   const { t } = useTranslation();
@@ -18,8 +21,13 @@ function ResendButton({ resendAt, onPress }) {
   }, []);
 
   const seconds = Math.ceil((resendAt - now) / 1000);
-  const title = seconds > 0 ? t('signIn.resendIn', { seconds }) : t('signIn.resend');
-  return <Button variant="plain" compact title={title} disabled={seconds > 0} onPress={onPress} />;
+  if (seconds <= 0)
+    return <Button variant="plain" compact title={t('signIn.resend')} onPress={onPress} />;
+  return (
+    <Text variant="small" tone="muted" tabular style={styles.wait}>
+      {t('signIn.resendIn', { seconds })}
+    </Text>
+  );
 }
 
 export function CodeForm({ phone, resendAt, onSent, onChangePhone }) {
@@ -48,3 +56,8 @@ export function CodeForm({ phone, resendAt, onSent, onChangePhone }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // As high as the button that takes its place.
+  wait: { lineHeight: sizes.touch, textAlign: 'center' },
+});
