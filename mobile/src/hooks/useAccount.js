@@ -59,3 +59,10 @@ export const useFreshProfile = () =>
       return user;
     },
   });
+
+/** With the same `key`, a retry after a lost reply succeeds. */
+export async function deleteAccount(key) {
+  const userId = session.get().user.id;
+  await api.delete('/me', { headers: { 'Idempotency-Key': key } });
+  await wipeDevice(userId);
+}

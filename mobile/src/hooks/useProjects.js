@@ -31,3 +31,26 @@ export async function editProject(projectId, changes) {
   await api.patch(`/projects/${projectId}`, changes);
   await refreshParts(projectId, ['project', 'schedule']);
 }
+
+/** Shows a change in the list at once, and has the server confirm it. */
+function relist(projectId, change) {
+  queryClient.setQueryData(
+    PROJECTS_KEY,
+    (list) => list && { ...list, projects: change(list.projects) },
+  );
+  refreshParts(projectId, ['project']);
+}
+
+/** With the same `key`, a retry after a lost reply succeeds. So it does in `deleteProject`. */
+export async function transferProject(projectId, memberId, key) {
+  const headers = { 'Idempotency-Key': key };
+  const { data } = await api.post(`/projects/${projectId}/transfer`, { memberId }, { headers });
+  relist(projectId, (all) =>
+    all.map((each) => (each.id === projectId ? { ...each, ...data } : each)),
+  );
+}
+
+export async function deleteProject(projectId, key) {
+  await api.delete(`/projects/${projectId}`, { headers: { 'Idempotency-Key': key } });
+  relist(projectId, (all) => all.filter(({ id }) => id !== projectId));
+}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -40,6 +41,11 @@ export default function ProfileScreen() {
         icon="log-out-outline"
         title={t('profile.signOut')}
         onPress={signOut}
+      />
+      <Button
+        variant="plain"
+        title={t('account.deleteAccount')}
+        onPress={() => router.push('/delete-account')}
       />
     </Screen>
   );

@@ -1,8 +1,28 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { OwnerActions } from '@/components/projects/OwnerActions';
 import { ProjectSettingsForm } from '@/components/projects/ProjectSettingsForm';
 import { Unavailable } from '@/components/Unavailable';
 import { useProject } from '@/context/ProjectContext';
+import { colors, space } from '@/theme';
 
 export default function ProjectSettingsScreen() {
   const { project, can } = useProject();
-  return can('manageProject') ? <ProjectSettingsForm project={project} /> : <Unavailable />;
+  if (!can('manageProject')) return <Unavailable />;
+  return (
+    <ProjectSettingsForm project={project}>
+      <View style={styles.apart}>
+        <OwnerActions project={project} onDone={() => router.dismissTo('/')} />
+      </View>
+    </ProjectSettingsForm>
+  );
 }
+
+const styles = StyleSheet.create({
+  apart: {
+    marginTop: space.lg,
+    paddingTop: space.xxxl,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+});
