@@ -7,7 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { api } from '@/config/api';
 import { session } from '@/config/session';
-import { uploads } from '@/sync/uploads';
+import { uploads } from '@/sync/uploadList';
 import { fill, openApp, ownerWithProject, press } from './support/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

@@ -6,6 +6,7 @@ import { session } from '@/config/session';
 import { i18n } from '@/locales';
 import { hasUnsentEdits, outbox } from '@/sync';
 import { hasProblem } from '@/sync/problems';
+import { uploads } from '@/sync/uploadList';
 
 /** Resolves to the time, on this device's clock, from which another code may be asked for. */
 export async function requestCode(phone) {
@@ -40,7 +41,8 @@ export const wipeDevice = outbox.wipe;
 
 export async function signOut() {
   const userId = session.get().user.id;
-  const hasEditsToLose = hasUnsentEdits() || outbox.edits.get().some(hasProblem);
+  const hasEditsToLose =
+    hasUnsentEdits() || outbox.edits.get().some(hasProblem) || uploads.get().length > 0;
   if (hasEditsToLose && !(await agreesToLoseEdits())) return;
   const refreshToken = session.get()?.refreshToken;
   const wiped = wipeDevice(userId);

@@ -7,7 +7,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { showToast } from '@/components/Toast';
 import { fetchJson } from '@/config/api';
 import { serverUrl } from '@/config/serverUrl';
-import { uploads } from '@/sync/uploads';
+import { uploads } from '@/sync/uploadList';
 import { createStore, useStore } from '@/utils/createStore';
 import { downloadFile } from '@/utils/downloadFile';
 import { fileFailure, messageOf } from '@/utils/errors';

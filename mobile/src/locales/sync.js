@@ -53,6 +53,9 @@ export default {
       restoreItem: 'Возврат позиции',
       addExpense: 'Расход',
       deleteExpense: 'Удаление расхода',
+      editDocument: 'Правка документа',
+      deleteDocument: 'Удаление документа',
+      sendMessage: 'Сообщение в чат',
     },
     field: {
       title: 'Название',
@@ -129,6 +132,9 @@ export default {
       restoreItem: 'Restoring a line',
       addExpense: 'Expense',
       deleteExpense: 'Expense deletion',
+      editDocument: 'Document edit',
+      deleteDocument: 'Deleting a document',
+      sendMessage: 'Chat message',
     },
     field: {
       title: 'Title',

@@ -2,8 +2,8 @@ import { SECTIONS } from '@turnkey/domain/rights';
 import { projectKey, PROJECTS_KEY } from '../config/queryClient.js';
 import { isProjectDetails, isProjectList, isStored, partsOfKey } from './queryKinds.js';
 
-// Cards have amounts, and estimates are among the documents.
-const PARTS_WITH_MONEY = ['budget', 'board', 'documents'];
+// Cards have amounts, and estimates are among the documents, to which a message may point.
+const PARTS_WITH_MONEY = ['budget', 'board', 'documents', 'chat'];
 
 const sectionsOpenTo = ({ role, rights }) =>
   SECTIONS.filter((section) => role !== 'staff' || rights[section] !== 'none');

@@ -6,13 +6,10 @@ import { api } from '@/config/api';
 import { ApiError } from '@/config/apiClient';
 import { onUserChange } from '@/config/onUserChange';
 import { i18n } from '@/locales';
-import { createStore } from '@/utils/createStore';
 import { fileFailure } from '@/utils/errors';
 import { formFile } from '@/utils/formFile';
 import { newId } from '@/utils/newId';
-
-/** In order. `state` is `waiting`, `sending` (with `progress`) or `failed` (with `problem`). */
-export const uploads = createStore([]);
+import { uploads } from './uploadList';
 
 let sending;
 
