@@ -1,10 +1,8 @@
 import { MINUTE_MS } from '@turnkey/domain/dates';
+import { card, column } from '../support/board.js';
 import { DESKTOP } from '../support/devices.js';
 import { button, expect, field, test } from '../support/fixtures.js';
 import { centreOf } from '../support/touch.js';
-
-const card = (scope, title) => scope.getByTestId('card').filter({ hasText: title });
-const column = (page, name) => page.getByTestId(`column-${name}`);
 
 async function studio(world) {
   const { owner, project } = await world.ownerWithProject();

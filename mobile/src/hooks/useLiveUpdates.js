@@ -4,19 +4,30 @@ import { keysShowing, queryClient, SERVER_KEYS } from '@/config/queryClient';
 import { createSocket } from '@/config/socket';
 import { afterFirstScreen } from '@/utils/afterFirstScreen';
 import { createRefetcher } from '@/utils/createRefetcher';
+import { projectsQuery } from './useProjects';
 
 const POLL_MS = 15_000;
 // A hint can be lost on an open line too, so the timer then only slows down.
 const POLLS_SKIPPED_WHILE_LIVE = 8;
 
 const refetch = createRefetcher(queryClient);
-const refetchAll = () => SERVER_KEYS.forEach(refetch);
+
+function refetchWithList(keys) {
+  keys.forEach(refetch);
+  // Even when no screen shows it: the list is how the device learns to drop a project it has lost.
+  queryClient.prefetchQuery(projectsQuery);
+}
+
+const refetchAll = () => refetchWithList(SERVER_KEYS);
+
+function onHint({ projectId, parts }) {
+  const keys = keysShowing(projectId, parts);
+  if (parts.includes('project')) refetchWithList(keys);
+  else keys.forEach(refetch);
+}
 
 function followServer() {
-  const socket = createSocket({
-    onHint: ({ projectId, parts }) => keysShowing(projectId, parts).forEach(refetch),
-    onConnect: refetchAll,
-  });
+  const socket = createSocket({ onHint, onConnect: refetchAll });
   const isWatched = () => focusManager.isFocused() && onlineManager.isOnline();
   const reopen = () => isWatched() && socket.open();
 
