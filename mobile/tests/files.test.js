@@ -48,6 +48,8 @@ test('a picked file keeps its name and bytes on the way to the share sheet', asy
   openApp(owner, `/projects/${project.id}/documents`);
 
   await press('Загрузить файлы');
+  await press('Загрузить');
+  await screen.findByText('Выберите категорию');
   await press('Смета', 'radio');
   await press('Загрузить');
   await screen.findByTestId('document');

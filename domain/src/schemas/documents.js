@@ -21,9 +21,15 @@ export const newDocumentSchema = newAttachmentSchema.extend({
   clientVisible: z.stringbool().default(false),
 });
 
-export const documentSettingsSchema = z.strictObject({ category, clientVisible: z.boolean() });
+export const documentEditSchema = z
+  .strictObject({ category, clientVisible: z.boolean() })
+  .partial();
 
-export const documentEditSchema = documentSettingsSchema.partial();
+// The app has no default category: an estimate filed as another would be shown without budget access.
+export const documentSettingsSchema = documentEditSchema.refine((settings) => settings.category, {
+  ...refusedAs('category_required'),
+  path: ['category'],
+});
 
 export const linkQuery = z.object({ token: z.string().optional() });
 

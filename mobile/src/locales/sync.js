@@ -133,7 +133,7 @@ export default {
       addExpense: 'Expense',
       deleteExpense: 'Expense deletion',
       editDocument: 'Document edit',
-      deleteDocument: 'Deleting a document',
+      deleteDocument: 'Document deletion',
       sendMessage: 'Chat message',
     },
     field: {
