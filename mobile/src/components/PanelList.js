@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useIsOnline } from '@/context/NetworkContext';
 import { sizes, space } from '@/theme';
 
 /** A FlatList of records with ids, in a centred column. With `refetch`, it is pulled to refresh. */
 export function PanelList({ refetch, contentContainerStyle, ...props }) {
   const [isRefreshing, setRefreshing] = useState(false);
+  const isOnline = useIsOnline();
 
   function refresh() {
     setRefreshing(true);
@@ -15,7 +17,8 @@ export function PanelList({ refetch, contentContainerStyle, ...props }) {
     <FlatList
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
-      refreshing={isRefreshing}
+      // Offline, a refetch waits for the connection, and the spinner must not.
+      refreshing={isRefreshing && isOnline}
       onRefresh={refetch && refresh}
       contentContainerStyle={[styles.column, contentContainerStyle]}
       {...props}

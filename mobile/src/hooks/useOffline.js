@@ -31,7 +31,10 @@ export function useKeptOnDevice(project) {
     if (!projectId || !isOnline) return;
     const resources = ['cards', seesSchedule && 'schedule', seesBudget && 'budget'].filter(Boolean);
     const queries = [projectsQuery, ...resources.map((name) => resourceQuery(name, projectId))];
-    const timer = setTimeout(() => queries.forEach(prefetchUnlessRecent), PREFETCH_AFTER_MS);
+    let timer = setTimeout(function prefetch() {
+      queries.forEach(prefetchUnlessRecent);
+      timer = setTimeout(prefetch, RECENT_MS);
+    }, PREFETCH_AFTER_MS);
     return () => clearTimeout(timer);
   }, [projectId, isOnline, seesSchedule, seesBudget]);
 }

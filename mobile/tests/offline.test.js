@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { serverUrl } from '@/config/serverUrl';
+import { fill, openApp, ownerWithProject, press } from './support/app';
+
+const setReachable = (isInternetReachable) =>
+  act(async () =>
+    NetInfo.addEventListener.mock.lastCall[0]({ isConnected: true, isInternetReachable }),
+  );
+
+test('reachability is asked of our own server', () => {
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: `${serverUrl}/api/health` }),
+  );
+});
+
+test('a comment written offline is stored, and its text is kept when the card is gone', async () => {
+  const { owner, project } = await ownerWithProject();
+  const card = await owner.post(`/projects/${project.id}/cards`, { title: 'Обмеры' });
+  openApp(owner, `/projects/${project.id}/cards/${card.id}`);
+  await fill('Комментарий', 'Ниша 62 см');
+  await setReachable(false);
+  await press('Отправить');
+  expect(await screen.findByText(/^Нет связи .* в очереди: 1$/)).toBeOnTheScreen();
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(stored.join()).toContain('Ниша 62 см');
+
+  await owner.delete(`/cards/${card.id}`);
+  await setReachable(true);
+  await screen.findByText('Не отправлено: 1');
+  // Pressed in one step, since the deleted card's page may be replaced at any moment.
+  fireEvent.press(screen.getByRole('button', { name: 'Не отправлено: 1' }));
+  expect(await screen.findByText('Ниша 62 см')).toHaveProp('selectable', true);
+});
