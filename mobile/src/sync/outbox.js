@@ -1,5 +1,6 @@
 import { Refusal } from '@turnkey/domain/errors';
 import { createTurns } from '../utils/createTurns.js';
+import { isDenial } from './queryKinds.js';
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
@@ -15,10 +16,12 @@ const byOrder = (a, b) => a.order - b.order || (a.key < b.key ? -1 : 1);
 /** Only the server's own verdict ends an edit. An expired sign-in says nothing about it. */
 const isRefusal = (error) => error.status >= 400 && error.status !== 401 && !error.isPassing;
 
-function refused({ local: _local, ...edit }, { status, message }) {
+function refused(edit, { status, message }) {
   // Nothing is kept of what the person has no right to do, except that it was not done.
   const body = status === 403 ? {} : edit.body;
-  return { ...edit, body, state: 'refused', problem: { status, message } };
+  // `local` may hold the server's records, and is needed only by an edit that can be sent again.
+  const local = isDenial({ status }) ? undefined : edit.local;
+  return { ...edit, body, local, state: 'refused', problem: { status, message } };
 }
 
 const sent = (edit, { revision, superseded }) => ({

@@ -14,7 +14,9 @@ export function splitSuperseded({ kind, body, superseded }) {
     Object.fromEntries(
       Object.entries(body).filter(([name]) => superseded.includes(name) === isLost),
     );
-  return { lost: pick(true), kept: pick(false) };
+  // A stage's new duration needs its reason, if it is to be sent again.
+  const reason = body.reason ? { reason: body.reason } : {};
+  return { lost: { ...pick(true), ...reason }, kept: pick(false) };
 }
 
 function applyIfStillValid(data, edit, resource) {

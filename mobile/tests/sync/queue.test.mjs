@@ -121,6 +121,38 @@ test('an edit that lost to a later one is reported, and can be made again', asyn
   assert.deepEqual(restarted.problems(), []);
 });
 
+test('a duration that lost is made again with its reason', async () => {
+  const { id, owner, project, path, device, stage } = await projectWithStage();
+  await scene.world.member({ project }, 'client');
+  device.network = down;
+  await device.submit('editStage', id, stage.id, { durationDays: 7, reason: 'Плитка' });
+  scene.world.advance(HOUR_MS);
+  await owner.patch(`/stages/${stage.id}`, { durationDays: 9, reason: 'Двери' });
+  device.network = up;
+  await device.sendAll();
+
+  await device.sync.retry(device.problems()[0]);
+  await device.sendAll();
+  assert.deepEqual(device.problems(), []);
+  assert.equal((await owner.get(`${path}/schedule`)).phases[0].stages[0].durationDays, 7);
+});
+
+test('a refused message is shown again when it is sent again', async () => {
+  const { id, owner, path, device } = await scene.project();
+  await device.fetch('messages', id);
+  const response = { status: 422, headers: {}, data: { code: 'invalid_value', message: 'Нет' } };
+  device.network = () => Promise.reject({ response });
+  const local = { phaseKind: 'design' };
+  await device.sync.submit('sendMessage', { projectId: id, body: { text: 'Едем' }, local });
+  await device.sendAll();
+
+  device.network = up;
+  await device.sync.retry(device.problems()[0]);
+  assert.equal((await device.shown('messages', id)).messages[0].text, 'Едем');
+  await device.sendAll();
+  assert.equal((await owner.get(`${path}/messages`)).messages[0].text, 'Едем');
+});
+
 test('an expired sign-in keeps the queue for its author, and from anyone else', async () => {
   const { id, owner, project, device, onServer } = await scene.project('Замер');
   const colleague = await scene.world.member({ project }, 'staff', { board: 'edit' });

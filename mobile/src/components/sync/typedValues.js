@@ -12,6 +12,7 @@ const WORDINGS = {
   name: asText,
   type: (value, { t }) => t(`card.type.${value}`),
   column: (value, { t }) => t(`card.column.${value}`),
+  category: (value, { t }) => t(`documents.category.${value}`),
   text: asText,
   description: asText,
   dueDate: asDate,
