@@ -9,7 +9,7 @@ import { loadTokenSecret } from './config/tokenSecret.js';
 import { openDatabase } from './database/connection.js';
 import { migrate } from './database/migrate.js';
 import { startSweepingFiles } from './services/files.js';
-import { attachSocketServer } from './socketServer.js';
+import { attachSocketServer, WebSocketOnlyRequest } from './socketServer.js';
 
 // How long requests under way get to finish when the server stops.
 const DRAIN_MS = 10_000;
@@ -42,7 +42,8 @@ export async function startServer(
     const tokenSecret = await loadTokenSecret(settings);
     const services = createServices({ settings, tokenSecret, sms, logger });
     // Node's own five minutes would cut off a large upload over a slow connection.
-    const server = createServer({ requestTimeout: LIMITS.uploadMs }, buildApp(services));
+    const options = { requestTimeout: LIMITS.uploadMs, IncomingMessage: WebSocketOnlyRequest };
+    const server = createServer(options, buildApp(services));
     const url = await listen(server, settings);
     const stopSweeping = startSweepingFiles(logger);
     const sockets = attachSocketServer(server, services);

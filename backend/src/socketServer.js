@@ -1,3 +1,4 @@
+import { IncomingMessage } from 'node:http';
 import { createAdapter } from '@socket.io/mongo-adapter';
 import mongoose from 'mongoose';
 import { Server } from 'socket.io';
@@ -29,6 +30,20 @@ function dropExpired(io) {
 function joinOtherInstances(io) {
   const events = mongoose.connection.db.collection(SocketEvent.collection.name);
   io.adapter(createAdapter(events, { addCreatedAtField: true }));
+}
+
+/**
+ * Node hands every request with an `Upgrade` header to the socket server, which drops those that
+ * are not its own. Java's client and `curl --http2` offer HTTP/2 that way, and need a plain reply.
+ */
+export class WebSocketOnlyRequest extends IncomingMessage {
+  set upgrade(isOffered) {
+    this.offersUpgrade = isOffered;
+  }
+
+  get upgrade() {
+    return this.offersUpgrade && /^websocket$/i.test(this.headers.upgrade);
+  }
 }
 
 /** The HTTP server cannot close these itself, and a polite close waits 30 s for a lost phone. */

@@ -129,3 +129,10 @@ test("a project's first change is sent at once, and a burst after it as one", as
     ],
   ]);
 });
+
+test("an offer of HTTP/2, which Java's client makes by default, gets a plain reply", async () => {
+  const offer = { Connection: 'Upgrade, HTTP2-Settings', Upgrade: 'h2c', 'HTTP2-Settings': '' };
+  const user = await world.person();
+  assert.equal((await user.patch('/me', { name: 'Вера' }, offer)).name, 'Вера');
+  assert.equal((await user.get('/me', undefined, offer)).name, 'Вера');
+});
