@@ -39,6 +39,7 @@ test('a shift within the same week is told, under the names as they are now', as
 
   const [{ id: _id, at: _at, ...row }] = await rowsOf(client);
   assert.deepEqual(row, {
+    userId: client.id,
     kind: 'stage_shift',
     targetId: first.id,
     projectId: project.id,
@@ -107,6 +108,48 @@ test('a row about a card is shown only while the reader may see the card', async
   assert.equal((await rowsOf(fitter)).length, 1);
   await owner.delete(`/cards/${invoice.id}/shares/${fitter.id}`);
   assert.deepEqual(await rowsOf(fitter), []);
+});
+
+const commentRowsOf = async (person) =>
+  (await rowsOf(person))
+    .filter(({ kind }) => kind === 'comment')
+    .map(({ targetId, authorName, details }) => [targetId, authorName, details]);
+
+test("a client's comment is told to the owner, and to an assignee who may see the card", async () => {
+  const team = await withClient();
+  const { owner, client, ask } = team;
+  const staff = (rights) => world.member(team, 'staff', rights);
+  const [assignee, bystander] = [await staff({ board: 'view' }), await staff({ board: 'edit' })];
+  const [blind, spouse] = [await staff(), await world.member(team, 'client')];
+  const cards = [await ask({ assigneeId: blind.id }), await ask({ assigneeId: assignee.id })];
+  for (const { id } of cards) await client.post(`/cards/${id}/comments`, { text: 'А светлее?' });
+
+  const rows = cards.map(({ id }) => [id, 'Ольга', { title: 'Цвет стен' }]).toReversed();
+  assert.deepEqual(await commentRowsOf(owner), rows);
+  assert.deepEqual(await commentRowsOf(assignee), [rows[0]]);
+  await owner.patch(`/members/${blind.membershipId}`, { rights: { board: 'view' } });
+  for (const other of [bystander, blind, spouse, client]) {
+    assert.deepEqual(await commentRowsOf(other), []);
+  }
+});
+
+test('clients are told of a comment that they may read, under the title that they know', async () => {
+  const { owner, client, ask } = await withClient();
+  const [card, hidden] = [await ask(), await ask({ column: 'todo' })];
+  const comment = ({ id }, forClient) =>
+    owner.post(`/cards/${id}/comments`, { text: 'Можно', forClient });
+  await comment(card, false);
+  await comment(hidden, true);
+  await owner.post(`/cards/${hidden.id}/move`, { column: 'waiting_client' });
+  assert.deepEqual(await commentRowsOf(client), []);
+
+  await comment(card, true);
+  await client.post(`/cards/${card.id}/decision`, { decision: 'approved' });
+  await owner.patch(`/cards/${card.id}`, { title: 'Цвет стен, наценка 10%' });
+  await comment(card, true);
+  const row = [card.id, 'Анна', { title: 'Цвет стен' }];
+  assert.deepEqual(await commentRowsOf(client), [row, row]);
+  assert.deepEqual(await commentRowsOf(owner), []);
 });
 
 test('the feed drops a project that the reader has left', async () => {

@@ -3,6 +3,7 @@ import { nameOf, viewerOf } from '../services/members.js';
 
 const presentNotification = (project, row) => ({
   id: row._id,
+  userId: row.userId,
   kind: row.kind,
   targetId: row.targetId,
   projectId: project._id,

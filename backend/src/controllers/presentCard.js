@@ -1,15 +1,7 @@
-import { isRequest } from '@turnkey/domain/board/cards';
+import { cardAsSeenBy } from '@turnkey/domain/board/cards';
 import { highlightOf } from '@turnkey/domain/board/highlight';
 import { may } from '@turnkey/domain/rights';
 import { nameOf } from '../services/members.js';
-
-/** A client keeps an answered card as it read when they decided, whatever the team did since. */
-export function cardAsSeenBy(viewer, card) {
-  if (viewer.role !== 'client' || isRequest(card)) return card;
-  const { decision, type, title, description, amount } = card.decisions.at(-1);
-  const answered = { column: 'done', clientDecision: decision, dueDate: null, waitingSince: null };
-  return { ...card, type, title, description, amount, ...answered };
-}
 
 /** The only way in which a card leaves the server. */
 export function presentCard({ project, viewer, now }, stored) {

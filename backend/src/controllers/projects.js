@@ -1,3 +1,4 @@
+import { cardAsSeenBy } from '@turnkey/domain/board/cards';
 import { highlightOf } from '@turnkey/domain/board/highlight';
 import { may, SECTIONS, seesCard } from '@turnkey/domain/rights';
 import { loadLateCards } from '../services/board.js';
@@ -8,7 +9,6 @@ import { createProject, editProject, projectsOf } from '../services/projects.js'
 import { loadSchedules } from '../services/schedule.js';
 import { projectsSharingWith } from '../services/shares.js';
 import { withSuperseded } from '../services/writes/lastWriteWins.js';
-import { cardAsSeenBy } from './presentCard.js';
 
 const startOf = (schedule, kind) =>
   schedule?.phases.find((phase) => phase.kind === kind)?.startDate ?? null;

@@ -9,12 +9,13 @@ import {
 import { Refusal, requireRoom } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
 import { phaseKindOf } from '@turnkey/domain/phases';
-import { may } from '@turnkey/domain/rights';
+import { may, seesCard } from '@turnkey/domain/rights';
 import { Card } from '../models/Card.js';
 import { Comment } from '../models/Comment.js';
 import { insert } from '../models/define.js';
+import { Notification } from '../models/Notification.js';
 import { activeClients, activeTeam } from './members.js';
-import { notify } from './notifications.js';
+import { CARD_KINDS, notify } from './notifications.js';
 import { positionAfter } from './ordering.js';
 import { judgeMove, lastWriteWins } from './writes/lastWriteWins.js';
 
@@ -39,6 +40,13 @@ async function askClients(write, before, card) {
     details: { title: card.title },
   });
 }
+
+/** Who is told what a client says on a card: the owner, and an assignee who may see it. */
+export const inChargeOf = (project, card) =>
+  activeTeam(project).filter(
+    (member) =>
+      member.role === 'owner' || (member.userId === card.assigneeId && seesCard(member, card)),
+  );
 
 export const placeInColumn = ({ project }, id, { column, afterId }) =>
   positionAfter(Card, { projectId: project._id, column }, { id, afterId });
@@ -104,4 +112,6 @@ export async function moveCard(write, { column, fromColumn, afterId, askAgain = 
 export async function deleteCard({ target }) {
   await Card.deleteOne({ _id: target._id });
   await Comment.deleteMany({ cardId: target._id });
+  const { _id: targetId, projectId } = target;
+  await Notification.deleteMany({ projectId, kind: { $in: CARD_KINDS }, targetId });
 }

@@ -13,7 +13,8 @@ import { pageOf } from './paging.js';
 export async function loadMessages({ project, viewer, query }) {
   const { records, hasMore } = await pageOf(Message, { projectId: project._id }, query.before);
   const ids = records.map(({ documentId }) => documentId).filter(Boolean);
-  const found = ids.length > 0 ? await Document.find({ _id: { $in: ids } }).lean() : [];
+  const filter = { _id: { $in: ids }, projectId: project._id };
+  const found = ids.length > 0 ? await Document.find(filter).lean() : [];
   const readable = found.filter((document) => may(viewer, 'viewDocument', document));
   return { messages: records, hasMore, documents: new Map(readable.map((one) => [one._id, one])) };
 }

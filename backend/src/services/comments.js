@@ -1,13 +1,33 @@
+import { cardAsSeenBy } from '@turnkey/domain/board/cards';
+import { seesCard } from '@turnkey/domain/rights';
 import { Card } from '../models/Card.js';
 import { Comment } from '../models/Comment.js';
 import { insert } from '../models/define.js';
+import { inChargeOf } from './cards.js';
+import { activeClients } from './members.js';
+import { notify } from './notifications.js';
 
 export const loadComments = ({ viewer, target }) =>
   Comment.find({ cardId: target._id, ...(viewer.role === 'client' && { forClient: true }) })
     .sort({ at: 1, order: 1 })
     .lean();
 
-export async function addComment({ project, viewer, target, now }, { id, text, forClient }) {
+/** Tells the other side, under the title that they know: a client's may be an earlier one. */
+async function announce(write) {
+  const { project, viewer, target: card } = write;
+  const readers =
+    viewer.role === 'client'
+      ? inChargeOf(project, card)
+      : activeClients(project).filter((client) => seesCard(client, card));
+  if (readers.length === 0) return;
+  const { title } = cardAsSeenBy(readers[0], card);
+  await notify(write, readers, { kind: 'comment', targetId: card._id, details: { title } });
+}
+
+export async function addComment(write, { id, text, forClient: isAddressedToClient }) {
+  const { project, viewer, target, now } = write;
+  const forClient = isAddressedToClient || viewer.role === 'client';
+  if (forClient) await announce(write);
   await Card.updateOne({ _id: target._id }, { $inc: { commentCount: 1 } });
   return insert(Comment, {
     _id: id,
@@ -15,7 +35,7 @@ export async function addComment({ project, viewer, target, now }, { id, text, f
     cardId: target._id,
     authorId: viewer.userId,
     text,
-    forClient: forClient || viewer.role === 'client',
+    forClient,
     at: now,
   });
 }

@@ -1,8 +1,7 @@
 import { DECIDED_ON, DECISIONS, isRequest } from '@turnkey/domain/board/cards';
 import { conflict, Refusal } from '@turnkey/domain/errors';
-import { seesCard } from '@turnkey/domain/rights';
-import { placeInColumn, saveCard } from './cards.js';
-import { activeTeam, nameOf } from './members.js';
+import { inChargeOf, placeInColumn, saveCard } from './cards.js';
+import { nameOf } from './members.js';
 import { notify } from './notifications.js';
 
 function checkDecision({ project, target: card }, { decision, version = card.version }) {
@@ -32,9 +31,7 @@ export async function decideOnCard(write, body) {
     editedAt: { ...target.editedAt, column: now },
   });
 
-  const isConcerned = (member) =>
-    member.role === 'owner' || (member.userId === card.assigneeId && seesCard(member, card));
-  await notify(write, activeTeam(project).filter(isConcerned), {
+  await notify(write, inChargeOf(project, card), {
     kind: 'decision_made',
     targetId: card._id,
     details: { title: card.title, decision },

@@ -4,6 +4,7 @@ import { Card } from '../models/Card.js';
 import { Document } from '../models/Document.js';
 import { Notification } from '../models/Notification.js';
 import { viewerOf } from './members.js';
+import { CARD_KINDS } from './notifications.js';
 import { pageOf } from './paging.js';
 import { projectsOf } from './projects.js';
 
@@ -15,7 +16,7 @@ import { projectsOf } from './projects.js';
 const READERS = [
   { kinds: ['stage_shift', 'stage_pause'], needs: 'viewSchedule' },
   {
-    kinds: ['decision_needed', 'payment_needed', 'decision_made'],
+    kinds: CARD_KINDS,
     needs: 'viewBoard',
     target: {
       Model: Card,
@@ -37,7 +38,9 @@ const READERS = [
 async function seenTargetIds({ Model, fields, sees }, rows, viewers) {
   const ids = await Notification.distinct('targetId', rows);
   if (ids.length === 0) return [];
-  const records = await Model.find({ _id: { $in: ids } }, `projectId ${fields}`).lean();
+  // The id of a deleted record may have been taken since, in any project.
+  const filter = { _id: { $in: ids }, projectId: rows.projectId };
+  const records = await Model.find(filter, `projectId ${fields}`).lean();
   return records
     .filter((record) => sees(viewers.get(record.projectId), record))
     .map(({ _id }) => _id);

@@ -1,5 +1,8 @@
 import { Notification } from '../models/Notification.js';
 
+/** The kinds of row whose target is a card. */
+export const CARD_KINDS = ['decision_needed', 'payment_needed', 'decision_made', 'comment'];
+
 /** Adds a row to each member's feed, in the transaction of its cause. Its author gets none. */
 export async function notify(write, members, { kind, targetId, details }) {
   const { project, userId, now } = write;

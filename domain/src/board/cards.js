@@ -19,6 +19,14 @@ export const isRequest = (card) => isWaiting(card) && card.type !== 'task';
 
 export const wasAnswered = (card) => card.decisions.length > 0;
 
+/** A client keeps an answered card as it read when they decided, whatever the team did since. */
+export function cardAsSeenBy(viewer, card) {
+  if (viewer.role !== 'client' || isRequest(card)) return card;
+  const { decision, type, title, description, amount } = card.decisions.at(-1);
+  const answered = { column: 'done', clientDecision: decision, dueDate: null, waitingSince: null };
+  return { ...card, type, title, description, amount, ...answered };
+}
+
 /** Whether moving the card to `column` asks the client again about what they have decided. */
 export const asksAgain = (card, column) =>
   column === 'waiting_client' && card.clientDecision !== 'none';

@@ -12,6 +12,7 @@ export default {
     kind: {
       decision_needed: 'Нужно ваше решение',
       payment_needed: 'Счёт к оплате',
+      comment: 'Новый комментарий',
       new_document: 'Новый документ',
       message: 'Новое сообщение в чате',
       approved: 'Клиент согласовал',
@@ -32,6 +33,7 @@ export default {
     kind: {
       decision_needed: 'Your decision is needed',
       payment_needed: 'An invoice to pay',
+      comment: 'A new comment',
       new_document: 'A new document',
       message: 'A new chat message',
       approved: 'Approved by the client',

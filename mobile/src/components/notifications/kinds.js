@@ -41,6 +41,7 @@ const KINDS = {
   decision_needed: aboutCard('help-circle-outline'),
   payment_needed: aboutCard('receipt-outline'),
   decision_made: aboutCard('checkmark-done-outline'),
+  comment: aboutCard('chatbox-ellipses-outline'),
   new_document: {
     icon: 'document-text-outline',
     part: 'documents',
