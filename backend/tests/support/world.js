@@ -38,23 +38,8 @@ export function createCaller(url, tokenOf) {
   return { ...forEachMethod(succeed), try: forEachMethod(send) };
 }
 
-/** With SMS_GATEWAY_URL in `env`, texts go there instead of into `texts`. */
-export async function startWorld({ env, logger } = {}) {
-  /** Sets the server's clock, which then keeps running. */
-  function setTime(instant) {
-    const offset = new Date(instant).getTime() - Date.now();
-    clock.now = () => Date.now() + offset;
-  }
-  setTime(MONDAY);
-
-  const texts = [];
-  const sms = { send: async (phone, text) => void texts.push({ phone, text }) };
-  const settings = { PORT: '0', DATA_DIR: ':memory:', WRITES_PER_MINUTE: '1000000', ...env };
-  const server = await startServer(readSettings(settings), {
-    sms: settings.SMS_GATEWAY_URL ? undefined : sms,
-    logger,
-  });
-
+/** Makes people and projects on a server whose database this process has open. */
+export function peopleOn(server) {
   let phoneCount = 0;
   const newPhone = () => `+7916${String((phoneCount += 1)).padStart(7, '0')}`;
 
@@ -93,6 +78,26 @@ export async function startWorld({ env, logger } = {}) {
     return { ...joined, membershipId: membership.id };
   }
 
+  return { newPhone, person, ownerWithProject, member };
+}
+
+/** With SMS_GATEWAY_URL in `env`, texts go there instead of into `texts`. */
+export async function startWorld({ env, logger } = {}) {
+  /** Sets the server's clock, which then keeps running. */
+  function setTime(instant) {
+    const offset = new Date(instant).getTime() - Date.now();
+    clock.now = () => Date.now() + offset;
+  }
+  setTime(MONDAY);
+
+  const texts = [];
+  const sms = { send: async (phone, text) => void texts.push({ phone, text }) };
+  const settings = { PORT: '0', DATA_DIR: ':memory:', WRITES_PER_MINUTE: '1000000', ...env };
+  const server = await startServer(readSettings(settings), {
+    sms: settings.SMS_GATEWAY_URL ? undefined : sms,
+    logger,
+  });
+
   return {
     ...server,
     now: () => clock.now(),
@@ -101,11 +106,8 @@ export async function startWorld({ env, logger } = {}) {
     sms,
     texts,
     lastCode: (phone) => texts.findLast((text) => text.phone === phone).text.match(/\d{6}/)[0],
-    newPhone,
     anonymous: createCaller(server.url, () => null),
     withToken: (token) => createCaller(server.url, () => token),
-    person,
-    ownerWithProject,
-    member,
+    ...peopleOn(server),
   };
 }
