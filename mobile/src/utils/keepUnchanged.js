@@ -1,4 +1,4 @@
-const isObject = (value) => typeof value === 'object' && value !== null;
+const isData = (value) => Array.isArray(value) || value?.constructor === Object;
 
 function keepInList(before, after) {
   let byId;
@@ -7,21 +7,25 @@ function keepInList(before, after) {
     byId ??= new Map(before.map((each) => [each?.id, each]));
     return byId.get(entry?.id);
   };
-  const list = after.map((entry, index) => keepUnchanged(counterpartOf(entry, index), entry));
-  const isSame =
-    list.length === before.length && list.every((entry, index) => entry === before[index]);
-  return isSame ? before : list;
+  return after.map((entry, index) => keepUnchanged(counterpartOf(entry, index), entry));
 }
 
-function keepInRecord(before, after) {
-  const record = {};
-  let isSame = Object.keys(before).length === Object.keys(after).length;
-  for (const key of Object.keys(after)) {
-    record[key] = keepUnchanged(before[key], after[key]);
-    isSame &&= record[key] === before[key] && key in before;
+// Nearly every record of a refetch is unchanged, and comparing costs less than building a copy.
+function isEqual(before, after) {
+  if (before === after) return true;
+  if (!isData(before) || before.constructor !== after?.constructor) return false;
+  let count = 0;
+  for (const key in after) {
+    if (before[key] !== after[key] && !isEqual(before[key], after[key])) return false;
+    count += 1;
   }
-  return isSame ? before : record;
+  return count === Object.keys(before).length;
 }
+
+const keepInRecord = (before, after) =>
+  Object.fromEntries(
+    Object.keys(after).map((key) => [key, keepUnchanged(before[key], after[key])]),
+  );
 
 /**
  * The JSON value `after`, built from the objects of `before` wherever they are equal, so that only
@@ -29,8 +33,7 @@ function keepInRecord(before, after) {
  * makes new objects of all the cards that follow a moved one; this pairs them by id.
  */
 export function keepUnchanged(before, after) {
-  if (before === after || !isObject(before) || !isObject(after)) return after;
-  if (Array.isArray(before) && Array.isArray(after)) return keepInList(before, after);
-  const arePlain = before.constructor === Object && after.constructor === Object;
-  return arePlain ? keepInRecord(before, after) : after;
+  if (isEqual(before, after)) return before;
+  if (!isData(before) || before.constructor !== after?.constructor) return after;
+  return Array.isArray(after) ? keepInList(before, after) : keepInRecord(before, after);
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
@@ -8,7 +9,14 @@ import { GUTTER, HEADER_HEIGHT, INSET } from './geometry';
 
 const idOf = ({ id }) => id;
 
-export function Column({ name, cards, layout, drag, held, onAdd, onDictate, onOpen, onMove }) {
+/** A refetch gives each column a new list, but most of them hold the very same cards. */
+const isUnchanged = ({ cards, ...before }, after) =>
+  Object.keys(before).every((prop) => before[prop] === after[prop]) &&
+  cards.length === after.cards.length &&
+  cards.every((card, index) => card === after.cards[index]);
+
+export const Column = memo(function Column(props) {
+  const { name, cards, layout, drag, held, onAdd, onDictate, onOpen, onMove } = props;
   const { t } = useTranslation();
   const title = t(`card.column.${name}`);
   const { row, cardHeight, stride } = layout;
@@ -86,7 +94,7 @@ export function Column({ name, cards, layout, drag, held, onAdd, onDictate, onOp
       />
     </View>
   );
-}
+}, isUnchanged);
 
 const styles = StyleSheet.create({
   column: {
