@@ -19,7 +19,7 @@ function Spending({ budget }) {
   return (
     <>
       <View style={styles.row}>
-        <Money amount={budget.spent} variant="headline" />
+        <Money testID="spending" amount={budget.spent} variant="headline" />
         <Text tone="muted" tabular>
           {t('client.outOf', { total: sum('total') })}
         </Text>

@@ -38,7 +38,7 @@ export function ProjectPanel({ project: listed }) {
   const showsWeek = Boolean(project.handoverWeek) && !(pauseReason && project.role === 'client');
 
   return (
-    <Panel onPress={() => router.push(projectLink(project))} style={styles.panel}>
+    <Panel testID="project" onPress={() => router.push(projectLink(project))} style={styles.panel}>
       <View style={styles.row}>
         <Text variant="heading" numberOfLines={2} style={styles.name}>
           {name}
