@@ -7,14 +7,29 @@ const MIN_GAP = 1 / 1024;
 const positionsOf = (Model, filter, direction, limit) =>
   Model.find(filter, { position: 1 }).sort({ position: direction }).limit(limit).lean();
 
-/** The position of the record to follow, or undefined when it has gone from the list. */
-async function anchorOf(Model, list, afterId) {
-  const anchor = await Model.findById(afterId).lean();
+/**
+ * The positions of the record to follow and of the next among `others`, or nothing when it has gone
+ * from the list. One query finds both, since a move's time goes on its trips to the database.
+ */
+async function gapAfter(Model, list, others, afterId) {
+  const [anchor] = await Model.aggregate()
+    .match({ _id: afterId })
+    .lookup({
+      from: Model.collection.name,
+      let: { low: '$position' },
+      pipeline: [
+        { $match: { ...others, $expr: { $gt: ['$position', '$$low'] } } },
+        { $sort: { position: 1 } },
+        { $limit: 1 },
+        { $project: { position: 1 } },
+      ],
+      as: 'following',
+    });
   if (anchor && anchor.projectId !== list.projectId) {
     throw new Refusal('other_project', { field: 'afterId' });
   }
   const isInList = anchor && Object.entries(list).every(([key, value]) => anchor[key] === value);
-  return isInList ? anchor.position : undefined;
+  return isInList && { low: anchor.position, high: anchor.following[0]?.position };
 }
 
 /** Spreads out as few of the records after `low` as it takes, and returns the position freed. */
@@ -36,19 +51,18 @@ async function makeRoom(Model, following, low, reach = 8) {
  */
 export async function positionAfter(Model, list, { id, afterId }) {
   const others = { ...list, _id: { $ne: id } };
-  const low = afterId ? await anchorOf(Model, list, afterId) : undefined;
+  const gap = afterId && (await gapAfter(Model, list, others, afterId));
 
-  if (low === undefined) {
+  if (!gap) {
     const outward = afterId === null ? -1 : 1;
     const [edge] = await positionsOf(Model, others, -outward, 1);
     return (edge?.position ?? 0) + outward * STEP;
   }
 
-  const following = { ...others, position: { $gt: low } };
-  const [next] = await positionsOf(Model, following, 1, 1);
-  if (!next) return low + STEP;
-  if (next.position - low > MIN_GAP) return (low + next.position) / 2;
-  return makeRoom(Model, following, low);
+  const { low, high } = gap;
+  if (high === undefined) return low + STEP;
+  if (high - low > MIN_GAP) return (low + high) / 2;
+  return makeRoom(Model, { ...others, position: { $gt: low } }, low);
 }
 
 /** Positions for `count` records added, in order, from the position `first` at a list's end. */

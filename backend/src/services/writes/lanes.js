@@ -7,8 +7,8 @@ const TRANSACTION_MS = 12_000;
 
 /**
  * Runs writes in transactions, one after another within a lane. Side by side, the writes of a
- * project would only abort each other. Those that arrive while one is being journalled share the
- * next transaction, and so one wait for the disk.
+ * project would only abort each other. Those that arrive before one is committed join it, and those
+ * that arrive while it is being journalled share the next: either way, one wait for the disk.
  *
  * `begin()` makes the state that a transaction's jobs share; its `finish()` runs before the commit
  * and its `committed()` after.
@@ -16,7 +16,8 @@ const TRANSACTION_MS = 12_000;
 export function createLanes(begin) {
   const waiting = new Map();
 
-  async function commit(batch, queue) {
+  /** Commits `batch`, which grows from `queue` as it runs, up to `limit` jobs. */
+  async function commit(batch, queue, limit) {
     let shared;
     let hasJobFailed;
     try {
@@ -25,7 +26,10 @@ export function createLanes(begin) {
           hasJobFailed = true;
           shared = begin();
           const done = [];
-          for (const { job } of batch) done.push(await job(shared));
+          for (const { job } of batch) {
+            done.push(await job(shared));
+            batch.push(...queue.splice(0, limit - batch.length));
+          }
           await shared.finish();
           hasJobFailed = false;
           return done;
@@ -39,7 +43,7 @@ export function createLanes(begin) {
         [...batch, ...queue.splice(0)].forEach(({ reject }) => reject(error));
       } else if (hasJobFailed && batch.length > 1) {
         // All was rolled back. Alone, each job meets only its own fate.
-        for (const entry of batch) await commit([entry], queue);
+        for (const entry of batch) await commit([entry], queue, 1);
       } else {
         batch.forEach(({ reject }) => reject(error));
       }
@@ -49,7 +53,7 @@ export function createLanes(begin) {
   }
 
   async function drain(lane, queue) {
-    while (queue.length > 0) await commit(queue.splice(0, MAX_BATCH), queue);
+    while (queue.length > 0) await commit([queue.shift()], queue, MAX_BATCH);
     waiting.delete(lane);
   }
 

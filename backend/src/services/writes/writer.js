@@ -1,6 +1,7 @@
 import { notFound } from '@turnkey/domain/errors';
 import { validate } from '@turnkey/domain/schemas/validate';
 import { nothing } from '@turnkey/domain/schemas/fields';
+import { LRUCache } from 'lru-cache';
 import { clock } from '../../config/clock.js';
 import { isOutage } from '../../database/outage.js';
 import { admit } from '../access.js';
@@ -8,11 +9,16 @@ import { createLanes } from './lanes.js';
 import { firstResultOf, receiptOf } from './receipts.js';
 import { beginTransaction } from './transaction.js';
 
+// A record never changes its project. This only picks a queue: rights are checked on a fresh copy.
+const projectIds = new LRUCache({ max: 10_000 });
+
 async function laneOf(route, { params, userId }) {
   if (!route.target) return userId;
-  const target = await route.target(params.id);
-  if (!target) throw notFound();
-  return target.projectId;
+  const key = `${route.path} ${params.id}`;
+  const projectId = projectIds.get(key) ?? (await route.target(params.id))?.projectId;
+  if (!projectId) throw notFound();
+  projectIds.set(key, projectId);
+  return projectId;
 }
 
 async function perform(route, call, transaction) {
