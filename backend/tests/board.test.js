@@ -94,6 +94,31 @@ test('a card turns amber after 48 hours with the client; red outranks it and cou
   assert.equal((await move(card, 'todo', null)).waitingSince, null);
 });
 
+test('the board shows each card as it is read alone, after whatever changes how it reads', async () => {
+  const board = await newBoard();
+  const { owner, add, move, cards } = board;
+  const staff = await world.member(board, 'staff', { board: 'view', budget: 'view' });
+  const fields = { type: 'invoice', amount: '100', assigneeId: staff.id, dueDate: '2027-01-11' };
+  const invoice = await add('Счёт "№1" 🔑', fields);
+  const other = await add('b');
+  const changes = [
+    () => {},
+    () => move(other, 'todo', null),
+    () => owner.post(`/cards/${invoice.id}/comments`, { text: 'a' }),
+    () => staff.patch('/me', { name: 'Борис Ли' }),
+    () => world.advance(24 * HOUR_MS),
+    () => owner.patch(`/members/${staff.membershipId}`, { rights: { budget: 'none' } }),
+  ];
+  for (const change of changes) {
+    await change();
+    for (const viewer of [owner, staff]) {
+      const alone = await Promise.all([invoice, other].map(({ id }) => viewer.get(`/cards/${id}`)));
+      alone.sort((a, b) => a.position - b.position);
+      assert.deepEqual(await cards(viewer), alone);
+    }
+  }
+});
+
 test("a draft is its author's alone, and starts to wait only when it is saved", async () => {
   const board = await newBoard();
   const staff = await world.member(board, 'staff', { board: 'edit' });

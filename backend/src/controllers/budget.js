@@ -10,9 +10,10 @@ import { cachedReply } from './cachedReply.js';
 import { presentBudget, presentChange, presentExpense, presentItem } from './presentBudget.js';
 
 export const show = (call) =>
-  cachedReply(call, 'budget', async () => ({
-    body: presentBudget(call, await loadBudget(call.project)),
-  }));
+  cachedReply(call, 'budget', async (revision) => {
+    const budget = presentBudget(call, await loadBudget(call.project));
+    return { json: Buffer.from(JSON.stringify({ ...budget, revision })) };
+  });
 
 export async function history(call) {
   const filter = { projectId: call.project._id };

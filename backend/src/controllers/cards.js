@@ -1,22 +1,14 @@
-import { nextHighlightChange } from '@turnkey/domain/board/highlight';
-import { seesCard } from '@turnkey/domain/rights';
-import { loadCards } from '../services/board.js';
 import { createCard, deleteCard, editCard, moveCard } from '../services/cards.js';
 import { decideOnCard } from '../services/decisions.js';
 import { withSuperseded } from '../services/writes/lastWriteWins.js';
+import { boardJson } from './boardJson.js';
 import { cachedReply } from './cachedReply.js';
 import { presentCard } from './presentCard.js';
 
 const presentEdited = (write, { card, superseded }) =>
   withSuperseded(presentCard(write, card), superseded);
 
-export const list = (call) =>
-  cachedReply(call, 'board', async () => {
-    const cards = (await loadCards(call.project))
-      .filter((card) => seesCard(call.viewer, card))
-      .map((card) => presentCard(call, card));
-    return { body: { cards }, validUntil: nextHighlightChange(cards, call.now) };
-  });
+export const list = (call) => cachedReply(call, 'board', (revision) => boardJson(call, revision));
 
 export const show = (call) => presentCard(call, call.target);
 export const create = async (write) => presentCard(write, await createCard(write, write.body));

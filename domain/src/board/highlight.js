@@ -23,7 +23,11 @@ export function highlightDays(card, now) {
 
 /** The first instant after `now` at which time alone may change the highlight of any of `cards`. */
 export function nextHighlightChange(cards, now) {
-  return cards
-    .flatMap((card) => [overdueFrom(card), waitTooLongFrom(card)])
-    .reduce((next, instant) => (instant > now && instant < next ? instant : next), Infinity);
+  let next = Infinity;
+  for (const card of cards) {
+    for (const instant of [overdueFrom(card), waitTooLongFrom(card)]) {
+      if (instant > now && instant < next) next = instant;
+    }
+  }
+  return next;
 }
