@@ -5,6 +5,7 @@ import { rightsAt } from '@turnkey/domain/rights';
 import mongoose from 'mongoose';
 import { Project } from '../src/models/Project.js';
 import { User } from '../src/models/User.js';
+import { routes } from '../src/routes/index.js';
 import { phoneKeyOf } from '../src/services/smsCodes.js';
 import { LINE } from './support/budget.js';
 import { pdfOf, storedCounts, until } from './support/files.js';
@@ -190,4 +191,16 @@ test('no collection holds the phone or name of a deleted account', async () => {
   const returned = await signIn();
   assert.notEqual(returned.user.id, user.id);
   assert.deepEqual((await world.withToken(returned.accessToken).get('/projects')).projects, []);
+});
+
+test('a read that the deletion of its project overtakes ends well or with 404', async (t) => {
+  const isRead = ({ method, path }) => method === 'GET' && path.startsWith('/projects/:id');
+  for (const route of routes.filter(isRead)) {
+    const { owner, project } = await world.ownerWithProject();
+    const { handle } = route;
+    const overtaken = (call) => owner.delete(`/projects/${project.id}`).then(() => handle(call));
+    t.mock.method(route, 'handle', overtaken, { times: 1 });
+    const { status } = await owner.try.get(route.path.replace(':id', project.id));
+    assert.ok([200, 404].includes(status), `${route.path}: ${status}`);
+  }
 });

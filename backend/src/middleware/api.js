@@ -1,9 +1,10 @@
-import { notFound } from '@turnkey/domain/errors';
+import { notFound, Refusal } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
 import { validate } from '@turnkey/domain/schemas/validate';
 import cors from 'cors';
 import { Router } from 'express';
 import { clock } from '../config/clock.js';
+import { isOutage } from '../database/outage.js';
 import { admit } from '../services/access.js';
 import { authenticate } from './authenticate.js';
 import { jsonBody } from './jsonBody.js';
@@ -30,11 +31,21 @@ const answerWrite = (route, services) => async (request, response) => {
   response.status(route.status).type('json').send(json);
 };
 
+async function read(route, call) {
+  try {
+    return await route.handle(call);
+  } catch (error) {
+    // A read is in no transaction, so its project may have been deleted since it was admitted.
+    if (!(error instanceof Refusal) && !isOutage(error)) await admit(route, call);
+    throw error;
+  }
+}
+
 const answerRead = (route, services) => async (request, response) => {
   const call = { ...services, ...readCall(route, request) };
   Object.assign(call, await admit(route, call));
   if (route.body) call.body = validate(route.body, call.rawBody, call.language);
-  const reply = await route.handle(call);
+  const reply = await read(route, call);
   if (typeof reply === 'function') await reply(request, response);
   else response.status(route.status).json(reply);
 };
