@@ -110,6 +110,15 @@ test('a row about a card is shown only while the reader may see the card', async
   assert.deepEqual(await rowsOf(fitter), []);
 });
 
+test('a waiting question that becomes an invoice asks for payment', async () => {
+  const { owner, client, ask } = await withClient();
+  const { id } = await ask();
+  for (const type of ['approval', 'invoice']) await owner.patch(`/cards/${id}`, { type });
+  await owner.patch(`/cards/${id}`, { amount: '7000' });
+  const kinds = (await rowsOf(client)).map(({ kind }) => kind);
+  assert.deepEqual(kinds, ['payment_needed', 'decision_needed']);
+});
+
 const commentRowsOf = async (person) =>
   (await rowsOf(person))
     .filter(({ kind }) => kind === 'comment')

@@ -32,10 +32,14 @@ function checkFields({ project, viewer }, card, fields) {
   }
 }
 
+const needOf = (card) =>
+  isRequest(card) && (card.type === 'invoice' ? 'payment_needed' : 'decision_needed');
+
 async function askClients(write, before, card) {
-  if (isRequest(before) || !isRequest(card)) return;
+  const kind = needOf(card);
+  if (!kind || kind === needOf(before)) return;
   await notify(write, activeClients(write.project), {
-    kind: card.type === 'invoice' ? 'payment_needed' : 'decision_needed',
+    kind,
     targetId: card._id,
     details: { title: card.title },
   });
