@@ -15,7 +15,6 @@ test('every budget route turns away those without its right', async () => {
   const [section] = (await budget.read()).sections;
   const [item] = section.items;
   const expense = await budget.spend(item, '5');
-  const before = await budget.read();
   const ids = {
     projects: budget.project.id,
     sections: section.id,
@@ -32,6 +31,7 @@ test('every budget route turns away those without its right', async () => {
       reads: ['budget', 'export', 'history'],
     },
   ];
+  const before = await budget.read();
   for (const { method, path } of budgetRoutes) {
     const url = path.replace(/(\w+)\/:\w+/g, (_, kind) => `${kind}/${ids[kind]}`);
     for (const { caller, reads, status = 403 } of people) {

@@ -16,6 +16,7 @@ export async function assertRefused(call, status, code, field) {
   const { status: actualStatus, body } = await call;
   assert.deepEqual({ status: actualStatus, code: body.code }, { status, code });
   assert.notEqual(body.message, code, 'the refusal has no wording');
+  assert.doesNotMatch(body.message, /\{\{/, 'the wording has an unfilled blank');
   if (field) assert.equal(body.field, field);
   return body;
 }
