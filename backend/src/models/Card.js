@@ -39,6 +39,7 @@ export const Card = defineModel(
   [
     [{ projectId: 1, column: 1, position: 1 }],
     [{ projectId: 1, column: 1, dueDate: 1 }],
+    [{ projectId: 1, waitingSince: 1 }],
     [{ sharedWith: 1, projectId: 1 }],
   ],
 );

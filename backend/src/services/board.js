@@ -22,7 +22,7 @@ export function loadLateCards(projects, now) {
           column: { $in: ['todo', 'in_progress', 'waiting_client'] },
           dueDate: { $lt: moscowDate(now) },
         },
-        { projectId, column: 'waiting_client', waitingSince: { $lt: now - CLIENT_WAIT_MS } },
+        { projectId, waitingSince: { $lt: now - CLIENT_WAIT_MS } },
       ],
     },
     'projectId type status column dueDate waitingSince createdBy sharedWith decisions.decision',
