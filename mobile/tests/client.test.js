@@ -24,7 +24,7 @@ async function withClient() {
   });
   const ask = (title) =>
     owner.post(`${path}/cards`, { type: 'approval', title, column: 'waiting_client' });
-  return { project, path, client, ask };
+  return { owner, project, path, client, ask };
 }
 
 test("a team's link leads a client to their home, which shows what awaits them", async () => {
@@ -59,4 +59,14 @@ test('the gateway delivers each new row once, and none from before the start', a
   await press(/Нужно ваше решение — Плинтус/);
   expect(openURL).toHaveBeenCalledWith(`turnkey:///client/${project.id}/cards/${card.id}`);
   await waitFor(() => expect(screen.getByLabelText('Уведомления, новых: 2')).toBeOnTheScreen());
+});
+
+test("the team's comment shows in the feed, and leads to its card", async () => {
+  const { owner, project, client, ask } = await withClient();
+  const card = await ask('Двери');
+  await owner.post(`/cards/${card.id}/comments`, { text: 'Есть в дубе', forClient: true });
+  openApp(client, '/notifications');
+  await press(/Новый комментарий/);
+  expect(openURL).toHaveBeenLastCalledWith(`turnkey:///client/${project.id}/cards/${card.id}`);
+  await screen.findByLabelText('Уведомления, новых: 2');
 });

@@ -8,6 +8,7 @@ import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { api } from '@/config/api';
 import { session } from '@/config/session';
 import { uploads } from '@/sync/uploadList';
+import { addUpload, removeUpload } from '@/sync/uploads';
 import { fill, openApp, ownerWithProject, press } from './support/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -81,4 +82,28 @@ test('a refused photo does not hold up its text, and is forgotten with its sende
   expect(uploads.get()).toHaveLength(1);
   session.set(null);
   expect(uploads.get()).toEqual([]);
+});
+
+test('an upload is given up after 15 seconds without progress, and no sooner', async () => {
+  jest.useFakeTimers();
+  const post = jest
+    .spyOn(api, 'post')
+    .mockImplementation(
+      (_path, _form, { signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+  try {
+    addUpload({ path: '/silent', file: { uri: pickedCopy('slow', '%PDF'), name: 'План.pdf' } });
+    await jest.advanceTimersByTimeAsync(14_999);
+    post.mock.calls[0][2].onUploadProgress({ progress: 0.5 });
+    await jest.advanceTimersByTimeAsync(14_999);
+    expect(uploads.get()).toMatchObject([{ state: 'sending' }]);
+    await jest.advanceTimersByTimeAsync(1);
+    const problem = 'Загрузка остановилась. Проверьте связь';
+    expect(uploads.get()).toMatchObject([{ state: 'failed', problem }]);
+  } finally {
+    uploads.get().forEach(({ id }) => removeUpload(id));
+    post.mockRestore();
+    jest.useRealTimers();
+  }
 });
