@@ -79,8 +79,11 @@ export function restoreSection(budget, { targetId }, deleted) {
   if (findSection(budget, targetId)) return budget;
   const { record, afterId } = found(deleted);
   rules.requireSectionRoom(budget.sections.length);
-  rules.requireItemRoom(countItems(budget), record.items.length);
-  return withSections(budget, placeAfter(budget.sections, record, afterId));
+  // Someone may have moved a line out before the delete arrived, and it must not count twice.
+  const elsewhere = new Set(budget.sections.flatMap(({ items }) => items.map(({ id }) => id)));
+  const items = record.items.filter(({ id }) => !elsewhere.has(id));
+  rules.requireItemRoom(countItems(budget), items.length);
+  return withSections(budget, placeAfter(budget.sections, describeSection(record, items), afterId));
 }
 
 /** `targetId` is the section. */
