@@ -1,0 +1,151 @@
+// What the server must hold, worked out with none of the queue's or the server's own logic.
+//
+// The journal has every edit in the true order of its making. `report` is what "Not sent" showed
+// for it, and `revisions` are those of the server's successful replies, as seen on the wire.
+import assert from 'node:assert/strict';
+import { itemsOf } from './edits.mjs';
+
+const CREATES = ['createCard', 'addStages', 'addSection', 'addItem'];
+const nameOf = ({ number, kind }) => `edit ${number} (${kind})`;
+const kopecks = (money) => Math.round(Number(money) * 100);
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+const ofKind = (edits, ...kinds) => edits.filter(({ kind }) => kinds.includes(kind));
+const stagesIn = ({ phases }) => phases.flatMap(({ stages }) => stages);
+const sameMembers = (actual, expected, what) =>
+  assert.deepEqual(actual.toSorted(), expected.toSorted(), what);
+
+const recordOf = ({ kind, body, targetId }) =>
+  CREATES.includes(kind) ? (body.stages?.[0] ?? body).id : targetId;
+
+/** The fields that an edit sets. A reorder sets none. */
+function claimsOf({ kind, body, targetId }) {
+  const { id: _id, afterId: _afterId, reason: _reason, ...fields } = body.stages?.[0] ?? body;
+  if (kind === 'moveCard') return body.column === body.fromColumn ? {} : { column: body.column };
+  if (kind === 'addItem') return { ...fields, sectionId: targetId };
+  return CREATES.includes(kind) || /^(edit|moveItem)/.test(kind) ? fields : {};
+}
+
+function checkEachOnce(journal, server, firstRevisions) {
+  for (const edit of journal) {
+    const times = edit.report?.isRefused ? 0 : 1;
+    assert.equal(edit.revisions.size, times, `${nameOf(edit)} was applied this many times`);
+  }
+  for (const [resource, first] of Object.entries(firstRevisions)) {
+    const applied = journal.filter((edit) => edit.resource === resource && edit.revisions.size);
+    assert.equal(server[resource].revision - first, applied.length, `writes to ${resource}`);
+    for (const author of new Set(applied.map((edit) => edit.author))) {
+      const order = applied.filter((edit) => edit.author === author).map(revisionOf);
+      assert.deepEqual(
+        order,
+        order.toSorted((a, b) => a - b),
+        `the order of ${author}'s edits`,
+      );
+    }
+  }
+}
+
+const revisionOf = ({ revisions }) => [...revisions][0];
+
+/** Each record as its latest edits leave it. Whoever came too late for a field must be told. */
+function expectedRecords(arrived) {
+  const records = new Map();
+  for (const edit of arrived) {
+    if (CREATES.includes(edit.kind)) records.set(recordOf(edit), { kind: edit.kind, setBy: {} });
+    const record = records.get(recordOf(edit));
+    if (/^(delete|restore)(Card|Stage|Section|Item)/.test(edit.kind)) {
+      record.isDeleted = edit.kind.startsWith('delete');
+    }
+    for (const [field, value] of Object.entries(claimsOf(edit))) {
+      const holder = record.setBy[field];
+      const isLate = holder?.number > edit.number;
+      const isTold = Boolean(edit.report?.superseded.includes(field));
+      assert.equal(isTold, isLate && holder.value !== value, `${nameOf(edit)} lost its ${field}`);
+      if (!isLate) record.setBy[field] = { number: edit.number, value };
+    }
+  }
+  return records;
+}
+
+function checkRecords(arrived, { cards, schedule, budget }) {
+  const records = expectedRecords(arrived);
+  const isVisible = ({ isDeleted, setBy }) =>
+    !isDeleted && !records.get(setBy.sectionId?.value)?.isDeleted;
+  const held = [...cards.cards, ...stagesIn(schedule), ...budget.sections, ...itemsOf(budget)];
+  sameMembers(
+    held.map(({ id }) => id),
+    [...records].filter(([, record]) => isVisible(record)).map(([id]) => id),
+    'the records on the server',
+  );
+  for (const record of held) {
+    for (const [field, { number, value }] of Object.entries(records.get(record.id).setBy)) {
+      assert.equal(record[field], value, `the latest ${field} is that of edit ${number}`);
+    }
+  }
+}
+
+function checkComments(arrived, { comments }) {
+  for (const [cardId, thread] of Object.entries(comments)) {
+    const written = ofKind(arrived, 'addComment').filter(({ targetId }) => targetId === cardId);
+    sameMembers(
+      thread.comments.map(({ text }) => text),
+      written.map(({ body }) => body.text),
+      'the comments of a card',
+    );
+  }
+}
+
+function checkExpenses(arrived, { budget }) {
+  const removed = new Set(ofKind(arrived, 'deleteExpense').map(({ params }) => params.expenseId));
+  for (const item of itemsOf(budget)) {
+    const kept = ofKind(arrived, 'addExpense')
+      .filter(({ targetId, body }) => targetId === item.id && !removed.has(body.id))
+      .map(({ body }) => body);
+    const notesOf = (expenses) => expenses.map(({ note }) => note);
+    sameMembers(notesOf(item.expenses), notesOf(kept), 'the expenses of a line');
+    assert.equal(kopecks(item.spent), sum(kept.map(({ amount }) => kopecks(amount))));
+  }
+}
+
+function checkStageChanges(arrived, { schedule, notices }) {
+  const changes = ofKind(arrived, 'changeStage');
+  const reasons = changes.map(({ body }) => body.reason);
+  const reasonsIn = (rows) => rows.filter(({ edit }) => !edit).map(({ reason }) => reason);
+  sameMembers(reasonsIn(schedule.changes), reasons, 'the history of the schedule');
+  sameMembers(reasonsIn(notices), reasons, 'what the client was told');
+  for (const stage of stagesIn(schedule)) {
+    const own = arrived.filter(({ targetId }) => targetId === stage.id);
+    assert.equal(stage.shiftDaysTotal, sum(own.map(({ body }) => body.days ?? 0)));
+    const last = ofKind(own, 'completeStage', 'reopenStage').at(-1);
+    assert.equal(stage.state === 'done', last?.kind === 'completeStage');
+  }
+}
+
+/** `server` is `{ cards, schedule, budget, comments, notices }` once every queue is empty. */
+export function checkServer(journal, server, firstRevisions) {
+  checkEachOnce(journal, server, firstRevisions);
+  const arrived = journal
+    .filter(({ revisions }) => revisions.size > 0)
+    .sort((a, b) => revisionOf(a) - revisionOf(b));
+  checkRecords(arrived, server);
+  checkComments(arrived, server);
+  checkExpenses(arrived, server);
+  checkStageChanges(arrived, server);
+}
+
+/** At any moment a person sees each card that they made, and nothing twice. */
+export function checkScreen(journal, author, resource, shown) {
+  const ids = {
+    cards: () => shown.cards,
+    schedule: () => [...stagesIn(shown), ...shown.changes],
+    budget: () => [...itemsOf(shown), ...itemsOf(shown).flatMap(({ expenses }) => expenses)],
+  }
+    [resource]()
+    .map(({ id }) => id);
+  assert.equal(new Set(ids).size, ids.length, `${author} sees a record twice in ${resource}`);
+  if (resource !== 'cards') return;
+  const deleted = new Set(ofKind(journal, 'deleteCard').map(recordOf));
+  for (const edit of ofKind(journal, 'createCard')) {
+    if (edit.author !== author || deleted.has(recordOf(edit))) continue;
+    assert.ok(ids.includes(recordOf(edit)), `${nameOf(edit)} has left ${author}'s screen`);
+  }
+}
