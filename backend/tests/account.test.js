@@ -170,7 +170,7 @@ test('no collection holds the phone or name of a deleted account', async () => {
   await assertRefused(
     world.anonymous.try.post('/auth/refresh', { refreshToken }),
     401,
-    'signed_out',
+    'account_deleted',
   );
 
   const { owner, card } = asStaff;

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
@@ -7,8 +7,9 @@ import { shareAsync } from 'expo-sharing';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { api } from '@/config/api';
 import { session } from '@/config/session';
-import { uploads } from '@/sync/uploadList';
+import { listUpload, restoreUploads, uploads } from '@/sync/uploadList';
 import { addUpload, removeUpload } from '@/sync/uploads';
+import { newId } from '@/utils/newId';
 import { fill, openApp, ownerWithProject, press } from './support/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -81,6 +82,33 @@ test('a refused photo does not hold up its text, and is forgotten with its sende
   screen.unmount();
   expect(uploads.get()).toHaveLength(1);
   session.set(null);
+  expect(uploads.get()).toEqual([]);
+});
+
+test('after a restart an upload goes on, or is reported if its file has gone', async () => {
+  const { owner, project } = await ownerWithProject();
+  const path = `/projects/${project.id}/messages`;
+  openApp(owner, `/projects/${project.id}/chat`);
+  await screen.findByLabelText('Сообщение');
+  const [kept, gone] = ['План.pdf', 'Акт.pdf'].map((name) => ({
+    name,
+    uri: pickedCopy(newId(), '%PDF-1.7'),
+  }));
+  new File(gone.uri).delete();
+  const place = { projectId: project.id, part: 'chat', path: `${path}/attachments` };
+
+  await act(async () => {
+    for (const file of [kept, gone]) listUpload({ ...place, id: newId(), file });
+    await restoreUploads();
+  });
+  await waitFor(async () => {
+    const { messages } = await owner.get(path);
+    expect(messages.map(({ document }) => document.fileName)).toEqual(['План.pdf']);
+  });
+  await press('Не отправлено: 1');
+  await screen.findByText('Чат · Квартира');
+  await press('Убрать');
+  await act(restoreUploads);
   expect(uploads.get()).toEqual([]);
 });
 

@@ -10,6 +10,7 @@ import { deleteFilesOf } from './files.js';
 import { inviteAllowanceOf } from './invites.js';
 import { viewerOf } from './members.js';
 import { releaseFromProject } from './memberships.js';
+import { disownSignIns } from './signIns.js';
 import { phoneKeyOf } from './smsCodes.js';
 import { forgetRepliesAbout } from './writes/receipts.js';
 
@@ -51,6 +52,7 @@ export async function deleteAccount(write) {
     await releaseFromProject(project._id, userId);
   }
   await write.storeReceipts();
+  await disownSignIns(userId);
   await deleteWhere('userId', userId);
   await forgetRepliesAbout(user, projects);
 

@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@turnkey/domain/dates';
-import { signedOut } from '@turnkey/domain/errors';
+import { Refusal, signedOut } from '@turnkey/domain/errors';
 import { insert, purgeIn } from '../models/define.js';
 import { SignIn } from '../models/SignIn.js';
 
@@ -37,6 +37,8 @@ export async function startSignIn(call, userId) {
 export async function refreshSignIn(call, token) {
   const { signer, now } = call;
   const { id, generation } = readRefreshToken(signer, token);
+  if (await SignIn.exists({ _id: id, userId: null }))
+    throw new Refusal('account_deleted', { status: 401 });
   await SignIn.updateOne(
     { _id: id, generation, rotatedAt: { $gt: now - IDLE_LIFE_MS } },
     { generation: generation + 1, ...freshlyRotated(now) },
@@ -55,3 +57,6 @@ export async function refreshSignIn(call, token) {
 
 export const endSignIn = ({ signer }, token) =>
   SignIn.deleteOne({ _id: readRefreshToken(signer, token).id });
+
+/** Leaves the sign-ins with no owner until they run out, so that each device learns to erase its data. */
+export const disownSignIns = (userId) => SignIn.updateMany({ userId }, { $unset: { userId: 1 } });

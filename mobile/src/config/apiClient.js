@@ -29,15 +29,20 @@ export function createApiClient({
 }) {
   const client = axios.create({ baseURL, timeout: LIMITS.requestMs });
 
-  function toApiError({ response, code }) {
+  function toApiError({ response, code, config }) {
     // Anything but our own error shape came from a proxy or a captive portal, not from the server.
     if (!response?.data?.code) {
       const cause = code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
       onNoAnswer?.();
-      return new ApiError({ code: cause, message: i18n.t(`sync.${cause}`) });
+      return new ApiError({
+        code: cause,
+        message: i18n.t(`sync.${cause}`),
+        proxyStatus: response?.status,
+      });
     }
     const retryAfterMs = Number(response.headers['retry-after'] ?? 0) * 1000;
-    return new ApiError({ ...response.data, status: response.status, retryAfterMs });
+    const { data, status } = response;
+    return new ApiError({ ...data, status, retryAfterMs, userId: config?.userId });
   }
 
   async function renewTokens() {

@@ -68,19 +68,14 @@ export function useMarkChatRead({ messages }) {
   );
 }
 
-const submitMessage = (project, body, document) =>
-  submitEdit('sendMessage', {
-    projectId: project.id,
-    body,
-    local: { phaseKind: phaseKindOf(project), document },
-    label: document?.fileName ?? [...body.text].slice(0, LABEL_CHARACTERS).join(''),
-  });
-
 /** The text goes first and alone, so that no slow or failed upload holds it up or loses it. */
 export async function sendToChat(project, text, files) {
-  if (text) await submitMessage(project, { text });
-  const path = `/projects/${project.id}/messages/attachments`;
-  const onStored = (document) => submitMessage(project, { documentId: document.id }, document);
-  for (const file of files)
-    addUpload({ projectId: project.id, part: 'chat', path, file, onStored });
+  const projectId = project.id;
+  const phaseKind = phaseKindOf(project);
+  if (text) {
+    const label = [...text].slice(0, LABEL_CHARACTERS).join('');
+    await submitEdit('sendMessage', { projectId, body: { text }, local: { phaseKind }, label });
+  }
+  const path = `/projects/${projectId}/messages/attachments`;
+  for (const file of files) addUpload({ projectId, part: 'chat', path, file, phaseKind });
 }

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { confirm } from '@/components/Confirm';
-import { refreshParts } from '@/config/queryClient';
 import { i18n } from '@/locales';
 import { submitEdit } from '@/sync';
+import { hasFailed } from '@/sync/uploadList';
 import { addUpload, removeUpload } from '@/sync/uploads';
 import { showFailure } from '@/utils/errors';
 import { useUploads } from './useFiles';
@@ -16,7 +16,7 @@ export function useDocuments(projectId) {
   const unsent = uploads.filter(({ id }) => !documents.some((document) => document.id === id));
 
   // Only the reply to this one was lost.
-  const arrivedId = uploads.find((one) => one.state === 'failed' && !unsent.includes(one))?.id;
+  const arrivedId = uploads.find((one) => hasFailed(one) && !unsent.includes(one))?.id;
   useEffect(() => {
     if (arrivedId) removeUpload(arrivedId);
   }, [arrivedId]);
@@ -26,9 +26,7 @@ export function useDocuments(projectId) {
 
 export function uploadDocuments(projectId, files, fields) {
   const path = `/projects/${projectId}/documents`;
-  const onStored = () => refreshParts(projectId, ['documents']);
-  for (const file of files)
-    addUpload({ projectId, part: 'documents', path, file, fields, onStored });
+  for (const file of files) addUpload({ projectId, part: 'documents', path, file, fields });
 }
 
 const submitOn = (kind, { projectId, id, fileName }, body) =>

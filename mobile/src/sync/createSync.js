@@ -9,6 +9,7 @@ import { partsOfKey } from './queryKinds.js';
 import { queryOf } from './resources.js';
 import { eraseOthersCopies } from './storedCopies.js';
 import { countWaitingEdits, createStoredEdits } from './storedEdits.js';
+import { createStoredUploads } from './storedUploads.js';
 import { openUserSync } from './userSync.js';
 
 const CLOCK_KEY = 'turnkey.clockOffset';
@@ -77,6 +78,23 @@ export function createSync(given) {
     countWaiting();
   }
 
+  /** Ends the sign-in, and removes all that the device holds for the user. */
+  async function wipe(userId = current?.userId) {
+    leave();
+    const erased = inTurn(async () => {
+      await createStoredEdits({ storage, userId }).erase();
+      await createStoredUploads({ storage, userId }).erase();
+    });
+    session.set(null);
+    await Promise.all([erased, inTurn(ignore)]);
+  }
+
+  // An expired sign-in keeps the queue, but nobody will come back for that of a deleted account.
+  api.interceptors.response.use(undefined, (error) => {
+    if (error.code === 'account_deleted' && error.userId === current?.userId) wipe().catch(ignore);
+    throw error;
+  });
+
   const clockResumed = storage.getItem(CLOCK_KEY).then((text) => {
     if (text && Number.isFinite(Number(text))) clock.resume(Number(text));
   }, ignore);
@@ -110,6 +128,7 @@ export function createSync(given) {
      */
     submit: async (kind, fields) => signedIn().submit(kind, fields),
     retry: async (edit) => signedIn().retry(edit),
+    setAside: async ({ key }) => signedIn().outbox.setAside(key),
     dismiss: async (...listed) => signedIn().outbox.dismiss(listed.map(({ key }) => key)),
     flush: async () => current?.outbox.flush(),
     hasUnsent: (projectId) =>
@@ -128,13 +147,7 @@ export function createSync(given) {
 
     reread: async () => current?.outbox.reread(),
 
-    /** Ends the sign-in, and removes all that the device holds for the user. */
-    async wipe(userId = current?.userId) {
-      leave();
-      const erased = inTurn(() => createStoredEdits({ storage, userId }).erase());
-      session.set(null);
-      await Promise.all([erased, inTurn(ignore)]);
-    },
+    wipe,
 
     /** Stops all work and leaves the disk as it is, as closing the app does. */
     close() {

@@ -1,6 +1,6 @@
 import { Refusal } from '@turnkey/domain/errors';
 import { createTurns } from '../utils/createTurns.js';
-import { isDenial } from './queryKinds.js';
+import { blamesEdit, isRefusal, refused, sent, setAside } from './answers.js';
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
@@ -8,35 +8,17 @@ const LONGEST_RETRY_MS = 15_000;
 const TAKE_OVER_MS = 3000;
 // A long replay redraws the screen this often, and not after each answer.
 const REDRAW_MS = 250;
+const ERRORS_UNTIL_STUCK = 3;
 
 export const isPending = ({ state }) => state === 'pending';
 
 const byOrder = (a, b) => a.order - b.order || (a.key < b.key ? -1 : 1);
 
-/** Only the server's own verdict ends an edit. An expired sign-in says nothing about it. */
-const isRefusal = (error) => error.status >= 400 && error.status !== 401 && !error.isPassing;
-
-function refused(edit, { status, message }) {
-  // Nothing is kept of what the person has no right to do, except that it was not done.
-  const body = status === 403 ? {} : edit.body;
-  // `local` may hold the server's records, and is needed only by an edit that can be sent again.
-  const local = isDenial({ status }) ? undefined : edit.local;
-  return { ...edit, body, local, state: 'refused', problem: { status, message } };
-}
-
-const sent = (edit, { revision, superseded }) => ({
-  ...edit,
-  state: 'sent',
-  revision,
-  answeredAt: Date.now(),
-  superseded,
-  problem: superseded && {},
-});
-
 /**
  * One user's queue, sent one edit at a time and in order. An edit is `pending` until the server
  * answers, and then `sent` (kept until a stored reply shows it) or `refused`. One that was
- * refused or `superseded` has a `problem`, and stays until its author dismisses that.
+ * refused or `superseded` has a `problem`, and stays until its author dismisses that. One that
+ * keeps meeting an error `isStuck`: it is still tried, but its author may set it aside.
  *
  * `onChange` gets all the edits in order. `exclusively(job)` keeps other tabs from sending
  * meanwhile. That only saves traffic: each tab goes in order, and a repeat changes nothing.
@@ -46,6 +28,7 @@ export function createOutbox({ stored, send, exclusively, onChange, onAnswered }
   const inTurn = createTurns();
   let lastOrder = 0;
   let failures = 0;
+  let errors = { key: undefined, count: 0 };
   let heldUntil = 0;
   let isClosed = false;
   let isWanted = false;
@@ -83,22 +66,31 @@ export function createOutbox({ stored, send, exclusively, onChange, onAnswered }
     if (!isPending(edit) && known?.state !== edit.state) onAnswered(edit, { isOwn: false });
   }
 
+  function noteError(key) {
+    errors = { key, count: errors.key === key ? errors.count + 1 : 1 };
+    if (errors.count < ERRORS_UNTIL_STUCK || !isStillPending(key)) return;
+    remember({ ...edits.get(key), isStuck: true });
+    publishSoon();
+  }
+
   async function deliver({ key }) {
     const onDisk = await stored.read(key).catch(() => undefined);
     if (onDisk && !isPending(onDisk) && isStillPending(key)) adopt(onDisk);
     if (!isStillPending(key)) return;
 
-    const edit = edits.get(key);
+    const { isStuck: _isStuck, ...edit } = edits.get(key);
     let answered;
     try {
       answered = sent(edit, await send(edit));
     } catch (error) {
+      if (blamesEdit(error)) noteError(key);
       if (!isRefusal(error)) throw error;
-      answered = refused(edit, error);
+      answered = refused(edit, error, [...edits.values()]);
     }
     failures = 0;
     await inTurn(async () => {
-      if (!isStillPending(key)) return;
+      const wasJustSetAside = !isClosed && edits.get(key)?.problem?.isSetAside;
+      if (!isStillPending(key) && !wasJustSetAside) return;
       // If the answer cannot be stored, the next start sends the edit again and gets it anew.
       await stored.write(answered);
       remember(answered);
@@ -173,6 +165,17 @@ export function createOutbox({ stored, send, exclusively, onChange, onAnswered }
         publish();
         flush();
         return edit;
+      }),
+
+    /** Moves a stuck edit to the "Not sent" list, so that those behind it go on. */
+    setAside: (key) =>
+      inTurn(async () => {
+        if (!isStillPending(key)) return;
+        const edit = setAside(edits.get(key));
+        if (!(await stored.write(edit))) throw new Refusal('device_full');
+        remember(edit);
+        publish();
+        flush();
       }),
 
     /** Takes edits off the "Not sent" list. What the server took of one stays on screen. */

@@ -9,7 +9,10 @@ export async function sendEdit(api, edit) {
     url: path.replace(/:(\w+)/g, (_, name) => params[name]),
     data: edit.body,
     userId: edit.author.id,
-    headers: { 'Idempotency-Key': edit.key, 'Edited-At': new Date(edit.editedAt).toISOString() },
+    headers: {
+      'Idempotency-Key': edit.repeats ?? edit.key,
+      'Edited-At': new Date(edit.editedAt).toISOString(),
+    },
   });
   return { revision: Number(headers.revision), superseded: data.superseded };
 }

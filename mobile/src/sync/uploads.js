@@ -1,15 +1,17 @@
-// Files on their way to the server. They are too large for the stored queue, so this one is in
-// memory: it outlives a screen, but not the app.
+// Files on their way to the server. They are too large for the stored queue, so they have their
+// own, of which uploadList.js keeps a note on disk.
 import { onlineManager } from '@tanstack/react-query';
 import { LIMITS } from '@turnkey/domain/limits';
 import { api } from '@/config/api';
 import { ApiError } from '@/config/apiClient';
 import { onUserChange } from '@/config/onUserChange';
+import { refreshParts } from '@/config/queryClient';
 import { i18n } from '@/locales';
 import { fileFailure } from '@/utils/errors';
 import { formFile } from '@/utils/formFile';
 import { newId } from '@/utils/newId';
-import { uploads } from './uploadList';
+import { submitEdit } from './index';
+import { listUpload, unlistUpload, uploads } from './uploadList';
 
 let sending;
 
@@ -46,7 +48,19 @@ async function post({ id, path, file, fields }, controller) {
   }
 }
 
-async function sendNext() {
+/** What follows the arrival of a file, by the part of the project that it is for. */
+const ON_STORED = {
+  documents: ({ projectId }) => refreshParts(projectId, ['documents']),
+  chat: ({ projectId, phaseKind }, document) =>
+    submitEdit('sendMessage', {
+      projectId,
+      body: { documentId: document.id },
+      local: { phaseKind, document },
+      label: document.fileName,
+    }),
+};
+
+export async function sendNext() {
   const upload = uploads.get().find(({ state }) => state === 'waiting');
   if (!upload || sending || !onlineManager.isOnline()) return;
   const { id } = upload;
@@ -54,8 +68,10 @@ async function sendNext() {
   update(id, { state: 'sending' });
   try {
     const document = await post(upload, sending.controller);
-    if (uploads.get().some((other) => other.id === id)) await upload.onStored(document);
-    removeUpload(id);
+    if (uploads.get().some((other) => other.id === id)) {
+      await ON_STORED[upload.part](upload, document);
+      unlistUpload(id);
+    }
   } catch (error) {
     const problem = fileFailure(error, 'documents.unreadable');
     const state = error.isPassing && !onlineManager.isOnline() ? 'waiting' : 'failed';
@@ -66,11 +82,11 @@ async function sendNext() {
 }
 
 /**
- * Queues a picked `file` for `path`, with the form's other `fields`. `onStored(document)` runs
- * before it leaves the queue. `part` says where in the project it is shown meanwhile.
+ * Queues a picked `file` for `path`, with the form's other `fields`. `part` says where in the
+ * project it is shown meanwhile. All but the file must be plain data.
  */
 export function addUpload(upload) {
-  uploads.set([...uploads.get(), { ...upload, id: newId(), state: 'waiting' }]);
+  listUpload({ ...upload, id: newId(), state: 'waiting' });
   sendNext();
 }
 
@@ -81,7 +97,7 @@ export function retryUpload(id) {
 }
 
 export function removeUpload(id) {
-  uploads.set(uploads.get().filter((upload) => upload.id !== id));
+  unlistUpload(id);
   if (sending?.id === id) sending.controller.abort();
 }
 
@@ -93,8 +109,8 @@ onlineManager.subscribe((isOnline) => {
   sendNext();
 });
 
-onUserChange(() => uploads.get().forEach(({ id }) => removeUpload(id)));
+onUserChange(() => sending?.controller.abort());
 
 globalThis.document?.defaultView.addEventListener('beforeunload', (event) => {
-  if (uploads.get().length > 0) event.preventDefault();
+  if (uploads.get().some(({ state }) => state !== 'lost')) event.preventDefault();
 });

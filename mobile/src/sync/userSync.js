@@ -56,7 +56,7 @@ export function openUserSync(userId, device) {
     return outbox.add(() => {
       // If the clock was put right meanwhile, a person's edit must not lose to their earlier one.
       const editedAt = Math.max(now, edits.get().findLast(isPending)?.editedAt ?? 0);
-      const edit = { ...fields, key: newId(), author: { id: userId, name }, editedAt };
+      const edit = { editedAt, ...fields, key: newId(), author: { id: userId, name } };
       check(edit);
       return edit;
     });
@@ -86,7 +86,12 @@ export function openUserSync(userId, device) {
     async retry(edit) {
       const { kind, projectId, targetId, params, local, label } = edit;
       const body = edit.superseded ? splitSuperseded(edit).lost : edit.body;
-      await enqueue({ kind, projectId, targetId, params, local, label, body });
+      // The server never gave a verdict on one that was set aside, and may have taken it after all.
+      const same = edit.problem.isSetAside && {
+        repeats: edit.repeats ?? edit.key,
+        editedAt: edit.editedAt,
+      };
+      await enqueue({ kind, projectId, targetId, params, local, label, body, ...same });
       await outbox.dismiss([edit.key]);
     },
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/components/Confirm';
 import { EmptyState } from '@/components/EmptyState';
+import { UploadPanel } from '@/components/files/UploadPanel';
 import { Header } from '@/components/Header';
 import { PanelList } from '@/components/PanelList';
 import { Screen } from '@/components/Screen';
@@ -8,13 +9,20 @@ import { NotSentEdit } from '@/components/sync/NotSentEdit';
 import { useProjects } from '@/hooks/useProjects';
 import { outbox } from '@/sync';
 import { hasProblem } from '@/sync/problems';
+import { hasFailed, uploads } from '@/sync/uploadList';
+import { removeUpload } from '@/sync/uploads';
 import { useStore } from '@/utils/createStore';
 
 export default function NotSentScreen() {
   const { t } = useTranslation();
-  const edits = useStore(outbox.edits).filter(hasProblem);
+  const queue = useStore(outbox.edits);
+  const edits = queue.filter(hasProblem);
+  const failedUploads = useStore(uploads).filter(hasFailed);
+  const rows = [...queue.filter(({ isStuck }) => isStuck), ...edits, ...failedUploads];
   const projects = useProjects().data?.projects;
   const nameOf = ({ projectId }) => projects?.find(({ id }) => id === projectId)?.name;
+  const placeOf = (upload) =>
+    [t(`sync.uploadTo.${upload.part}`), nameOf(upload)].filter(Boolean).join(' · ');
 
   async function dismissAll() {
     const isAgreed = await confirm({
@@ -23,10 +31,12 @@ export default function NotSentScreen() {
       confirmLabel: t('sync.dismissAll'),
       danger: true,
     });
-    if (isAgreed) outbox.dismiss(...edits);
+    if (!isAgreed) return;
+    outbox.dismiss(...edits);
+    failedUploads.forEach(({ id }) => removeUpload(id));
   }
 
-  const action = edits.length > 1 && {
+  const action = edits.length + failedUploads.length > 1 && {
     icon: 'trash-outline',
     label: t('sync.dismissAll'),
     onPress: dismissAll,
@@ -35,9 +45,15 @@ export default function NotSentScreen() {
   return (
     <Screen listsProblems header={<Header title={t('sync.notSent')} back="/" action={action} />}>
       <PanelList
-        data={edits}
-        keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <NotSentEdit edit={item} projectName={nameOf(item)} />}
+        data={rows}
+        keyExtractor={({ key, id }) => key ?? id}
+        renderItem={({ item }) =>
+          item.file ? (
+            <UploadPanel upload={item} place={placeOf(item)} />
+          ) : (
+            <NotSentEdit edit={item} projectName={nameOf(item)} />
+          )
+        }
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-done-outline"

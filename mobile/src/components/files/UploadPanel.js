@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/context/NetworkContext';
+import { hasFailed } from '@/sync/uploadList';
 import { removeUpload, retryUpload } from '@/sync/uploads';
 import { space } from '@/theme';
 import { Button } from '../Button';
@@ -10,31 +11,35 @@ import { Panel } from '../Panel';
 import { ProgressBar } from '../ProgressBar';
 import { FileLabel } from './FileLabel';
 
-/** A file that has not reached the server yet. */
-export function UploadPanel({ upload: { id, file, state, progress, problem }, style }) {
+/** A file that has not reached the server yet. `place` says where it was going. */
+export function UploadPanel({ upload, place, style }) {
+  const { id, file, state, progress, problem } = upload;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const notes = {
     waiting: t(isOnline ? 'documents.queued' : 'documents.waitsForNetwork'),
     sending: t('documents.sending', { percent: Math.floor(progress * 100) }),
     failed: t('documents.failed'),
+    lost: t('documents.failed'),
   };
   const remove = () => removeUpload(id);
 
   return (
     <Panel testID="upload" style={style}>
       <View style={styles.row}>
-        <FileLabel name={file.name} size={file.size} note={notes[state]} />
-        {state !== 'failed' && (
+        <FileLabel name={file.name} size={file.size} note={place ?? notes[state]} />
+        {!hasFailed(upload) && (
           <IconButton icon="close" label={t('documents.cancelUpload')} onPress={remove} />
         )}
       </View>
       {state === 'sending' && <ProgressBar value={progress} label={file.name} />}
-      {state === 'failed' && (
+      {hasFailed(upload) && (
         <>
-          <Notice tone="danger">{problem}</Notice>
+          <Notice tone="danger">{state === 'lost' ? t('documents.lost') : problem}</Notice>
           <View style={styles.row}>
-            <Button compact title={t('common.retry')} onPress={() => retryUpload(id)} />
+            {state === 'failed' && (
+              <Button compact title={t('common.retry')} onPress={() => retryUpload(id)} />
+            )}
             <Button compact variant="secondary" title={t('documents.remove')} onPress={remove} />
           </View>
         </>

@@ -51,7 +51,14 @@ export function NotSentEdit({ edit, projectName }) {
         </View>
       ))}
       <View style={styles.actions}>
-        {canRetry(edit) && (
+        {edit.isStuck && (
+          <Button
+            compact
+            title={t('sync.setAside')}
+            onPress={() => outbox.setAside(edit).catch(showFailure)}
+          />
+        )}
+        {edit.problem && canRetry(edit) && (
           <Button
             compact
             title={t(edit.superseded ? 'sync.useMine' : 'sync.sendAgain')}
@@ -59,12 +66,14 @@ export function NotSentEdit({ edit, projectName }) {
             onPress={retry}
           />
         )}
-        <Button
-          compact
-          variant="secondary"
-          title={t('sync.dismiss')}
-          onPress={() => outbox.dismiss(edit)}
-        />
+        {edit.problem && (
+          <Button
+            compact
+            variant="secondary"
+            title={t('sync.dismiss')}
+            onPress={() => outbox.dismiss(edit)}
+          />
+        )}
       </View>
     </Panel>
   );

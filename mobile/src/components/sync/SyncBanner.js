@@ -8,6 +8,7 @@ import { useLastSynced } from '@/hooks/useOffline';
 import { outbox } from '@/sync';
 import { isPending } from '@/sync/outbox';
 import { hasProblem } from '@/sync/problems';
+import { hasFailed, uploads } from '@/sync/uploadList';
 import { sizes, space, tones } from '@/theme';
 import { useStore } from '@/utils/createStore';
 import { formatMoment } from '@/utils/dates';
@@ -17,6 +18,8 @@ import { Text } from '../Text';
 
 // Most edits are answered sooner, and the page must not jump for each of them.
 const SLOW_MS = 2000;
+
+const openList = () => router.push('/not-sent');
 
 /** Whether the queue has been busy for a while. */
 function useIsSlow(isBusy) {
@@ -68,20 +71,27 @@ export function SyncBanner({ listsProblems }) {
   const isOnline = useIsOnline();
   const edits = useStore(outbox.edits);
   const pending = edits.filter(isPending);
-  const problems = edits.filter(hasProblem).length;
+  const failedUploads = useStore(uploads).filter(hasFailed);
+  const problems = edits.filter(hasProblem).length + failedUploads.length;
+  const isStuck = pending.some((edit) => edit.isStuck);
   const isSlow = useIsSlow(pending.length > 0);
   if (!isSignedIn) return null;
 
   return (
     <View testID="sync-banner">
       {!isOnline && <OfflineStrip count={pending.length} />}
-      {isOnline && isSlow && (
+      {isOnline && isStuck && !listsProblems && (
+        <Strip tone="warning" icon="alert-circle" onPress={openList}>
+          {t('sync.stuckBanner', { count: pending.length })}
+        </Strip>
+      )}
+      {isOnline && isSlow && !isStuck && (
         <Strip tone="info" icon="cloud-upload-outline">
           {t('sync.sending', { count: pending.length })}
         </Strip>
       )}
       {problems > 0 && !listsProblems && (
-        <Strip tone="danger" icon="alert-circle" onPress={() => router.push('/not-sent')}>
+        <Strip tone="danger" icon="alert-circle" onPress={openList}>
           {t('sync.notSentCount', { count: problems })}
         </Strip>
       )}
