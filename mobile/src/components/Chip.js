@@ -1,17 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, sizes, space } from '@/theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+// Below this, the six sections fit in a row only in a smaller type.
+const ROOMY_WIDTH = 385;
+
 /** One of a row of Pills or Chips. It looks 36 high, inside a full-size touch target. */
-export function Chip({ label, icon, count, selected, ...props }) {
+export function Chip({ label, icon, count, selected, joined, ...props }) {
+  const isTight = useWindowDimensions().width < ROOMY_WIDTH && joined;
   const tone = selected ? 'text' : 'muted';
   return (
-    <Tappable style={styles.target} {...props}>
-      <View style={[styles.chip, selected && styles.selected]}>
+    <Tappable style={[styles.target, joined && styles.stretched]} {...props}>
+      <View style={[styles.chip, joined && styles.joined, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="label" tone={tone} style={styles.label}>
+        <Text variant={isTight ? 'badge' : 'label'} tone={tone} style={styles.label}>
           {label}
         </Text>
         {count != null && (
@@ -43,6 +47,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.sunken,
   },
+  stretched: { flexGrow: 1 },
+  joined: { paddingHorizontal: 6 },
   selected: { backgroundColor: colors.accent },
   label: { flexShrink: 1 },
 });

@@ -11,14 +11,14 @@ export const goBack = (fallback) => (router.canGoBack() ? router.back() : router
 
 /**
  * `back` shows the back button, and is `goBack`'s fallback. While `dirty`, it asks first.
- * `action` is the props of an IconButton.
+ * `action` is the props of an IconButton. It keeps to the content's column unless `fullWidth`.
  */
-export function Header({ title, subtitle, back, dirty, action }) {
+export function Header({ title, subtitle, back, dirty, action, fullWidth }) {
   const { t } = useTranslation();
   const leave = async () => (!dirty || (await confirmDiscard())) && goBack(back);
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !fullWidth && styles.column]}>
       <View style={styles.side}>
         {back && <IconButton icon="arrow-back" label={t('common.back')} onPress={leave} />}
       </View>
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
   side: { width: sizes.touch },
   titles: { flex: 1 },
   centred: { textAlign: 'center' },

@@ -1,14 +1,21 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { colors, radius, sizes, space } from '@/theme';
 import { Chip } from './Chip';
 
-/** Section tabs. `options` is `[{ value, label, count?, icon? }]`; `label` names the row. */
-export function Pills({ options, value, onChange, label, style }) {
+// More joined tabs than this need some of the page's margins.
+const ROOMY_COUNT = 5;
+
+/**
+ * Tabs. `options` is `[{ value, label, count?, icon? }]`; `label` names the row. `joined` ones share
+ * a track and its width, so that a project's six sections are all in sight on a small phone.
+ */
+export function Pills({ options, value, onChange, label, joined, style }) {
   const scroller = useRef(null);
   const [width, setWidth] = useState(0);
   const [centres, setCentres] = useState({});
   const centre = centres[value];
+  const margin = options.length > ROOMY_COUNT ? space.sm : space.lg;
 
   useEffect(() => {
     if (centre && width) scroller.current.scrollTo({ x: Math.max(0, centre - width / 2) });
@@ -24,13 +31,15 @@ export function Pills({ options, value, onChange, label, style }) {
       showsHorizontalScrollIndicator={false}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={[styles.scroller, style]}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, joined && { paddingHorizontal: margin }]}
     >
-      <View role="tablist" aria-label={label} style={styles.row}>
+      <View role="tablist" aria-label={label} style={[styles.row, joined && styles.joined]}>
+        {joined && <View style={styles.track} />}
         {options.map(({ value: key, ...option }) => (
           <Chip
             key={key}
             role="tab"
+            joined={joined}
             aria-selected={key === value}
             selected={key === value}
             onPress={() => onChange(key)}
@@ -51,5 +60,15 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
+  },
+  joined: { flexGrow: 1, maxWidth: sizes.content - space.lg * 2, gap: 0, paddingHorizontal: 0 },
+  track: {
+    position: 'absolute',
+    top: space.sm,
+    bottom: space.sm,
+    left: 0,
+    right: 0,
+    borderRadius: radius.md,
+    backgroundColor: colors.sunken,
   },
 });

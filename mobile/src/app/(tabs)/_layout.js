@@ -1,10 +1,10 @@
 import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { useUnreadCount } from '@/hooks/useNotifications';
-import { colors, fonts, typography } from '@/theme';
+import { colors, fonts, sizes, typography } from '@/theme';
 
 const BAR_HEIGHT = 58;
 const MOST_COUNTED = 99;
@@ -19,6 +19,7 @@ const tabOptions = (title, icon) => ({
 export default function TabsLayout() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const margin = Math.max(0, useWindowDimensions().width - sizes.content) / 2;
   const count = useUnreadCount();
   const unread = count > 0 && {
     tabBarBadge: count > MOST_COUNTED ? `${MOST_COUNTED}+` : count,
@@ -33,7 +34,11 @@ export default function TabsLayout() {
         tabBarInactiveTintColor: colors.faint,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.tiny,
-        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+        tabBarStyle: [
+          styles.bar,
+          { height: BAR_HEIGHT + bottom },
+          margin > 0 && { paddingHorizontal: margin },
+        ],
       }}
     >
       <Tabs.Screen name="index" options={tabOptions(t('projects.title'), 'home')} />

@@ -23,7 +23,13 @@ export default function RequestsScreen() {
 
   return (
     <ClientScreen title={t('client.requests')}>
-      <Pills label={t('client.requests')} options={options} value={list} onChange={setList} />
+      <Pills
+        joined
+        label={t('client.requests')}
+        options={options}
+        value={list}
+        onChange={setList}
+      />
       <QueryState query={query}>
         {(requests) => (
           <PanelList

@@ -36,6 +36,7 @@ export default function SectionsLayout() {
   const header = (
     <>
       <Header
+        fullWidth
         title={project.name}
         subtitle={t(`projects.phase.${project.currentPhase}`)}
         back="/"
@@ -43,6 +44,7 @@ export default function SectionsLayout() {
       />
       {options.length > 1 && (
         <Pills
+          joined
           label={t('projects.sections')}
           options={options}
           value={open}
