@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useIsOnline } from '@/context/NetworkContext';
 import { sizes, space } from '@/theme';
+import { SCROLLS_BY_KEYBOARD } from '@/utils/scrollsByKeyboard';
 
 /** A FlatList of records with ids, in a centred column. With `refetch`, it is pulled to refresh. */
 export function PanelList({ refetch, contentContainerStyle, ...props }) {
@@ -16,6 +17,7 @@ export function PanelList({ refetch, contentContainerStyle, ...props }) {
   return (
     <FlatList
       keyExtractor={({ id }) => id}
+      {...SCROLLS_BY_KEYBOARD}
       keyboardShouldPersistTaps="handled"
       // Offline, a refetch waits for the connection, and the spinner must not.
       refreshing={isRefreshing && isOnline}

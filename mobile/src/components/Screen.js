@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/theme';
+import { SCROLLS_BY_KEYBOARD } from '@/utils/scrollsByKeyboard';
 import { FormScrollView } from './FormScrollView';
 import { SyncBanner } from './sync/SyncBanner';
 
@@ -28,7 +29,10 @@ export function Screen({
         {header}
         {edges.includes('top') && <SyncBanner listsProblems={listsProblems} />}
         {scroll ? (
-          <FormScrollView contentContainerStyle={[styles.column, contentStyle]}>
+          <FormScrollView
+            {...SCROLLS_BY_KEYBOARD}
+            contentContainerStyle={[styles.column, contentStyle]}
+          >
             {children}
           </FormScrollView>
         ) : (

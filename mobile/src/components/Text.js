@@ -6,7 +6,7 @@ export function Text({ variant = 'body', tone = 'text', tabular, style, ...props
   return (
     <NativeText
       {...props}
-      style={[variants[variant], inks[tone], tabular && styles.tabular, style]}
+      style={[styles.text, variants[variant], inks[tone], tabular && styles.tabular, style]}
     />
   );
 }
@@ -15,4 +15,8 @@ const variants = StyleSheet.create(typography);
 const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
 );
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  // A phone's defaults. In a browser a long word would push a sum beside it off the screen.
+  text: { minWidth: 0, maxWidth: '100%', flexShrink: 0 },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
