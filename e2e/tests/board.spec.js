@@ -147,6 +147,15 @@ test('a card is added to a column, and a keyboard moves it', async ({ world, ope
   await expect.poll(() => saved('done')).toEqual(['Обмеры']);
 });
 
+test('a card added to a long column is scrolled to', async ({ world, open }) => {
+  const { owner, link } = await boardWith(world, longColumn());
+  const page = await open(owner, link);
+  await button(page, 'Добавить карточку: К выполнению').click();
+  await field(page, 'Название').fill('Плинтус');
+  await button(page, 'Сохранить').click();
+  await expect(card(page, 'Плинтус')).toBeInViewport({ ratio: 0.95 });
+});
+
 test('the right card is picked up after a visit to its screen', async ({ world, open }) => {
   const cards = [{ title: 'Коллаж' }, { title: 'Обмеры', column: 'in_progress' }];
   const { owner, link, saved } = await boardWith(world, cards);

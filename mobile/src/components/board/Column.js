@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { colors, radius, space, tones } from '@/theme';
 import { CardRow } from './CardRow';
 import { GUTTER, HEADER_HEIGHT, INSET } from './geometry';
+import { useNewCardInView } from './useNewCardInView';
 
 const idOf = ({ id }) => id;
 
@@ -20,6 +21,7 @@ export const Column = memo(function Column(props) {
   const { t } = useTranslation();
   const title = t(`card.column.${name}`);
   const { row, cardHeight, stride } = layout;
+  const listRef = useNewCardInView(cards, row);
   const heldIndex = held ? cards.findIndex(({ id }) => id === held.card.id) : -1;
   const gapIndex = held?.column === name ? held.index : Infinity;
 
@@ -76,7 +78,10 @@ export const Column = memo(function Column(props) {
         )}
       </View>
       <FlatList
-        ref={(list) => drag.setScroller(name, list)}
+        ref={(scroller) => {
+          listRef.current = scroller;
+          drag.setScroller(name, scroller);
+        }}
         data={cards}
         keyExtractor={idOf}
         renderItem={renderCard}

@@ -9,6 +9,7 @@ import { submitCardEdit } from '@/hooks/useCard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { submitEdit } from '@/sync';
 import { changedFields } from '@/utils/changedFields';
+import { revealCard } from '../board/useNewCardInView';
 import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
 import { SubmitButton } from '../form/SubmitButton';
@@ -53,9 +54,10 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
 
     if (!card) {
       const edit = { projectId: project.id, body: { ...body, column }, local, label: body.title };
-      await submitEdit('createCard', edit);
+      revealCard((await submitEdit('createCard', edit)).id);
     } else if (Object.keys(body).length > 0) {
       await submitCardEdit('editCard', card, { body, local });
+      if (opened.status === 'draft') revealCard(card.id);
     }
     onClose();
   });
@@ -67,7 +69,7 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
     icon: CARD_ICONS[type],
   }));
   const assignees = [
-    { value: null, label: t('card.nobody') },
+    { value: null, label: t('card.noAssignee') },
     // Someone who has entered their code and not yet their name cannot be told from others.
     ...project.team.filter(({ name }) => name).map(({ id, name }) => ({ value: id, label: name })),
   ];
