@@ -59,7 +59,12 @@ test('Tab goes across, Enter goes down, Escape restores', async ({ world, open }
   await expect(field(page, 'Цена, ₽: Клей')).toHaveValue('100');
   await page.keyboard.press('Shift+Tab');
   await expect(field(page, 'Кол-во: Клей')).toBeFocused();
-  await type(page, '\t\t130');
+  await type(page, '\t\t130\t');
+  await expect(button(page, 'Расходы: Клей')).toBeFocused();
+  await type(page, '\t');
+  await expect(button(page, 'Действия с позицией «Клей»')).toBeFocused();
+  await type(page, '\t');
+  await expect(field(page, `Наименование: ${NEW_LINE}`)).toBeFocused();
   await field(page, 'Наименование: Плитка').click();
 
   await expect(button(page, 'Расходы: Клей')).toContainText('Перерасход30,00');

@@ -130,7 +130,7 @@ test('a new row raises an alert that opens its target', async ({ world, open }) 
   await page.getByRole('tab', { name: 'Проекты' }).click();
 
   await team.ask({ type: 'question', title: 'Цвет стен' });
-  await button(page.getByTestId('alert'), /Нужно ваше решение — Цвет стен/).click();
+  await button(page.getByTestId('alert'), /Нужен ваш ответ — Цвет стен/).click();
   await expect(button(page, 'Согласовать')).toBeVisible();
   await expect.poll(async () => (await client.get('/notifications')).unreadCount).toBe(0);
 

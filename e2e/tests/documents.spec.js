@@ -24,7 +24,7 @@ test('a client downloads a visible file and is refused a hidden one', async ({ w
   await expect(designer.getByRole('alert')).toContainText(/Архив\.rar: .*PDF/);
   await button(designer, `Действия: ${name}`).click();
   await button(designer, 'Показывать клиенту').click();
-  await expect(designer.getByText('Видит клиент')).toBeVisible();
+  await expect(designer.getByText('Видно клиенту')).toBeVisible();
   await expect(designer.getByText('Ждёт отправки')).toBeHidden();
 
   const page = await open(client, `/client/${project.id}`);

@@ -124,9 +124,9 @@ test('a flat of 12 stages goes from measurement to keys', async ({ world, open }
   }
 
   await button(page, 'Взять типовые этапы').click();
-  await choose(page, 'Концепция', 'Переместить выше');
+  await choose(page, 'Концепция', 'Выше');
   await expect(page.getByTestId('stage').nth(1)).toContainText('Концепция');
-  await choose(page, 'Концепция', 'Переместить ниже');
+  await choose(page, 'Концепция', 'Ниже');
   await shift(page, 'Планировка', '2', 'Ещё один вариант кухни');
   await save(page, 'Сдвинуть');
   await choose(page, 'Замер и ТЗ', 'Поставить на паузу');

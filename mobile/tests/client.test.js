@@ -56,7 +56,7 @@ test('the gateway delivers each new row once, and none from before the start', a
   expect(delivered).toEqual(['Цвет стен', 'Плинтус']);
   stop();
 
-  await press(/Нужно ваше решение — Плинтус/);
+  await press(/Нужен ваш ответ — Плинтус/);
   expect(openURL).toHaveBeenCalledWith(`turnkey:///client/${project.id}/cards/${card.id}`);
   await waitFor(() => expect(screen.getByLabelText('Уведомления, новых: 2')).toBeOnTheScreen());
 });

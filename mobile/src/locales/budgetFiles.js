@@ -33,7 +33,7 @@ export default {
     roles: {
       section: 'Раздел',
       subsection: 'Подраздел',
-      name: 'Название',
+      name: 'Наименование',
       unit: 'Ед. изм.',
       qty: 'Кол-во',
       price: 'Цена',
@@ -91,9 +91,9 @@ export default {
       import_undone: 'Импорт отменён',
     },
     fields: {
-      name: 'Название',
+      name: 'Наименование',
       qty: 'Количество',
-      unit: 'Ед. изм.',
+      unit: 'Единица',
       unitPrice: 'Цена',
       section: 'Раздел',
     },

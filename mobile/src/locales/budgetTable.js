@@ -14,11 +14,6 @@ export default {
     newLine: '+ Новая позиция',
     unitHint: 'ед.',
     priceHint: 'цена',
-    add: 'Добавить',
-    left: 'К оплате',
-    overrun: 'Перерасход',
-    paid: 'Оплачено',
-    menu: 'Действия: {{name}}',
     expenses: 'Расходы: {{name}}',
   },
   en: {
@@ -36,11 +31,6 @@ export default {
     newLine: '+ New line',
     unitHint: 'unit',
     priceHint: 'price',
-    add: 'Add',
-    left: 'Left to pay',
-    overrun: 'Overspent',
-    paid: 'Paid',
-    menu: 'Actions: {{name}}',
     expenses: 'Expenses: {{name}}',
   },
 };

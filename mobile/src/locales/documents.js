@@ -34,7 +34,7 @@ export default {
     estimateHint: 'Из команды смету увидят только те, у кого есть доступ к бюджету',
     showToClient: 'Показывать клиенту',
     hideFromClient: 'Скрыть от клиента',
-    clientSees: 'Видит клиент',
+    clientSees: 'Видно клиенту',
     teamOnly: 'Только команде',
     actions: 'Действия: {{name}}',
     changeCategory: 'Изменить категорию',

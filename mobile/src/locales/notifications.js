@@ -10,7 +10,7 @@ export default {
     more: 'И ещё {{count}}',
     handover: 'Сдача — {{week}}',
     kind: {
-      decision_needed: 'Нужно ваше решение',
+      decision_needed: 'Нужен ваш ответ',
       payment_needed: 'Счёт к оплате',
       comment: 'Новый комментарий',
       new_document: 'Новый документ',
@@ -31,7 +31,7 @@ export default {
     more: '{{count}} more',
     handover: 'Handover: {{week}}',
     kind: {
-      decision_needed: 'Your decision is needed',
+      decision_needed: 'Your answer is needed',
       payment_needed: 'An invoice to pay',
       comment: 'A new comment',
       new_document: 'A new document',

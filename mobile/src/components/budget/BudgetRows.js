@@ -12,7 +12,9 @@ import { useIsPending } from '@/hooks/useResource';
 import { colors, radius, sizes, space } from '@/theme';
 import { FactLine } from './PlanFact';
 
-const MenuButton = (props) => <IconButton icon="ellipsis-vertical" variant="plain" {...props} />;
+const MenuButton = (props) => (
+  <IconButton icon="ellipsis-vertical" variant="plain" tone="muted" {...props} />
+);
 
 export const SectionRow = memo(function SectionRow({
   section,
@@ -32,9 +34,7 @@ export const SectionRow = memo(function SectionRow({
         <Tappable aria-expanded={isOpen} onPress={() => onToggle(section)} style={styles.toggle}>
           <Icon name={isOpen ? 'chevron-down' : 'chevron-forward'} size={18} />
           <View style={styles.titles}>
-            <Text variant="heading" style={styles.shrink}>
-              {name}
-            </Text>
+            <Text variant="heading">{name}</Text>
             <Money testID="section-total" amount={section.total} variant="strong" />
           </View>
         </Tappable>
@@ -99,8 +99,6 @@ export const ItemRow = memo(function ItemRow({ item, isLast, canEdit, openSheet 
   );
 });
 
-const wrapping = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' };
-
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.line, paddingLeft: space.md },
   section: {
@@ -125,11 +123,11 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingRight: space.sm,
   },
-  titles: { ...wrapping, flex: 1, justifyContent: 'space-between', columnGap: space.sm },
+  titles: { flex: 1, paddingVertical: space.xs },
   shrink: { flexShrink: 1 },
   sectionFact: { gap: space.xs, paddingRight: space.md, paddingBottom: space.md },
   line: { flex: 1, gap: space.xs, paddingVertical: space.md },
   noMenu: { paddingRight: space.md },
-  sums: { ...wrapping, columnGap: space.sm },
+  sums: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   total: { marginLeft: 'auto' },
 });

@@ -41,13 +41,17 @@ function ExpenseRow({ expense, onDelete }) {
   return (
     <View testID="expense" style={styles.expense}>
       <View style={styles.grow}>
-        <Text>{note || (isRefund(amount) ? t('budget.refund') : t('budget.expense'))}</Text>
+        <View style={styles.heading}>
+          <Text style={styles.note}>
+            {note || (isRefund(amount) ? t('budget.refund') : t('budget.expense'))}
+          </Text>
+          <Money amount={amount} variant="strong" />
+        </View>
         <Text variant="small" tone="muted">
           {formatDate(date, i18n.language, { year: true })} · {authorLabel(authorName)}
         </Text>
         {isPending && <PendingMark />}
       </View>
-      <Money amount={amount} variant="strong" />
       {onDelete && (
         <IconButton
           icon="trash-outline"
@@ -114,6 +118,13 @@ export function ExpensesSheet({ item, actions, onClose }) {
 const styles = StyleSheet.create({
   content: { gap: space.md },
   grow: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  note: { flexShrink: 1 },
   expense: {
     flexDirection: 'row',
     alignItems: 'center',

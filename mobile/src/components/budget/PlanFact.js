@@ -1,5 +1,5 @@
 import { ZERO } from '@turnkey/domain/budget/figures';
-import { formatMoney, subtractMoney } from '@turnkey/domain/money';
+import { compareMoney, formatMoney, subtractMoney } from '@turnkey/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Money } from '@/components/Money';
@@ -8,9 +8,12 @@ import { Text } from '@/components/Text';
 import { space } from '@/theme';
 
 /** How much of the plan is paid. An overrun on one line pays for no other, so it doesn't count. */
-export function PaidBar({ figures: { total, spent, leftToPay, overrun } }) {
+export function PaidBar({ figures: { total, spent, leftToPay }, style }) {
   const paid = total === ZERO ? Number(spent !== ZERO) : subtractMoney(total, leftToPay) / total;
-  return <ProgressBar value={paid} tone={overrun === ZERO ? 'accent' : 'danger'} />;
+  // One dear line does not paint a whole budget red: the words beside the bar tell of it.
+  const isOver = compareMoney(spent, total) > 0;
+  const tone = leftToPay === ZERO ? 'success' : 'accent';
+  return <ProgressBar value={paid} tone={isOver ? 'danger' : tone} style={style} />;
 }
 
 /** A line's or a section's fact, in brief. */

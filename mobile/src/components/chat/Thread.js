@@ -38,7 +38,7 @@ export function Thread({ latest, uploads, ref }) {
   const earlier = (
     <Button
       variant="plain"
-      title={t(earlierError ? 'chat.earlierFailed' : 'chat.earlier')}
+      title={t(earlierError ? 'common.earlierFailed' : 'chat.earlier')}
       busy={isLoadingEarlier}
       onPress={loadEarlier}
     />
@@ -50,7 +50,6 @@ export function Thread({ latest, uploads, ref }) {
         ref={ref}
         inverted
         testID="thread"
-        tabIndex={0}
         data={rows}
         renderItem={renderItem}
         initialNumToRender={20}

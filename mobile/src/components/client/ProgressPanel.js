@@ -22,7 +22,7 @@ function Headline({ schedule }) {
   }
   if (pauseReason) {
     return (
-      <Text variant="title" tone="warning">
+      <Text variant="heading" tone="warning">
         {t('projects.paused', { reason: pauseReason })}
       </Text>
     );

@@ -41,7 +41,9 @@ export function RequestPanel({ card, whole }) {
       )}
       {dueDate && (
         <InfoRow icon="calendar-outline">
-          {t('card.due', { date: formatDate(dueDate, i18n.language, { weekday: true }) })}
+          {t('card.due', {
+            date: formatDate(dueDate, i18n.language, { weekday: true, year: true }),
+          })}
         </InfoRow>
       )}
       {whole && <DecisionHistory card={card} />}

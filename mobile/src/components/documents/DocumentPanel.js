@@ -29,7 +29,8 @@ export function DocumentPanel({ document, onOpen, onMenu }) {
         </Tappable>
         {can('editDocument', document) && (
           <IconButton
-            icon="ellipsis-horizontal"
+            icon="ellipsis-vertical"
+            tone="muted"
             variant="plain"
             label={t('documents.actions', { name: fileName })}
             onPress={() => onMenu(document)}

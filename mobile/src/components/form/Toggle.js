@@ -4,7 +4,7 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
 /** A switch whose whole row is the target. */
-export function Toggle({ label, value, onChange, style, ...props }) {
+export function Toggle({ label, hint, value, onChange, style, ...props }) {
   return (
     <Tappable
       role="switch"
@@ -13,7 +13,14 @@ export function Toggle({ label, value, onChange, style, ...props }) {
       style={[styles.row, style]}
       {...props}
     >
-      <Text style={styles.label}>{label}</Text>
+      <View style={styles.label}>
+        <Text>{label}</Text>
+        {hint ? (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
       <View style={[styles.track, value && styles.on]}>
         <View style={styles.thumb} />
       </View>

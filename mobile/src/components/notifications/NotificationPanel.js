@@ -32,8 +32,11 @@ export function NotificationPanel({ row }) {
             {line}
           </Text>
         ))}
+        <Text variant="caption" tone="faint" numberOfLines={1}>
+          {row.projectName}
+        </Text>
         <Text variant="caption" tone="faint">
-          {[row.projectName, authorLabel(row.authorName), when].join(' · ')}
+          {authorLabel(row.authorName)} · {when}
         </Text>
       </View>
       {!row.readAt && (

@@ -7,7 +7,6 @@ import { setShare, useMembers } from '@/hooks/usePeople';
 import { useIsPending } from '@/hooks/useResource';
 import { showFailure } from '@/utils/errors';
 import { Button } from '../Button';
-import { Field } from '../form/Field';
 import { Toggle } from '../form/Toggle';
 import { Notice } from '../Notice';
 import { QueryState } from '../QueryState';
@@ -30,15 +29,14 @@ function ShareToggle({ card, member }) {
   }
 
   return (
-    <Field hint={hint}>
-      <Toggle
-        label={memberTitle(member)}
-        value={sending ?? card.sharedWith.includes(member.userId)}
-        disabled={isInvited}
-        aria-busy={sending !== null}
-        onChange={(isShared) => sending === null && change(isShared)}
-      />
-    </Field>
+    <Toggle
+      label={memberTitle(member)}
+      hint={hint}
+      value={sending ?? card.sharedWith.includes(member.userId)}
+      disabled={isInvited}
+      aria-busy={sending !== null}
+      onChange={(isShared) => sending === null && change(isShared)}
+    />
   );
 }
 

@@ -3,7 +3,7 @@ import { lengthOf } from '@turnkey/domain/schedule/describe';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '@/hooks/useResource';
-import { colors, space } from '@/theme';
+import { colors, space, tones } from '@/theme';
 import { formatDateRange } from '@/utils/dates';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
@@ -16,7 +16,7 @@ const LOOKS = {
   planned: { tone: 'neutral', bar: colors.fieldLine },
   active: { tone: 'accent', bar: colors.accent },
   paused: { tone: 'warning', bar: colors.warning },
-  done: { tone: 'success', bar: colors.success },
+  done: { tone: 'success', bar: tones.success.edge },
 };
 
 export function StageRow({ stage, scale, today, onPress }) {
@@ -39,7 +39,7 @@ export function StageRow({ stage, scale, today, onPress }) {
           {stage.name}
         </Text>
         <Badge tone={LOOKS[state].tone}>{t(`schedule.state.${state}`)}</Badge>
-        {onPress && <Icon name="ellipsis-vertical" size={16} tone="faint" />}
+        {onPress && <Icon name="ellipsis-vertical" size={18} style={styles.more} />}
       </View>
       <View style={styles.facts}>
         <Text variant="small" tone="muted" style={styles.words}>
@@ -63,8 +63,9 @@ export function StageRow({ stage, scale, today, onPress }) {
 
 const styles = StyleSheet.create({
   row: { gap: space.sm, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.line },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 1 },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  name: { flex: 1, marginTop: 2 },
+  more: { marginTop: 3 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   words: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { daysBetween } from '@turnkey/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '@/theme';
-import { formatDateRange } from '@/utils/dates';
+import { formatDate, formatDateRange } from '@/utils/dates';
 import { Text } from '../Text';
 
 /** The days that a phase's bars share. While the phase runs, they reach as far as today. */
@@ -16,29 +16,34 @@ export function scaleOf({ stages, status }, today) {
 
 const share = (days, scale) => `${(100 * days) / scale.days}%`;
 
+const todayOffset = (scale) => daysBetween(scale.from, scale.today) + 0.5;
+
+/** The phase's dates, and today's name right above the marks that stand for it in the bars. */
 export function ScaleLegend({ scale }) {
   const { t, i18n } = useTranslation();
   return (
-    <View style={styles.legend}>
-      <Text variant="small" tone="muted" style={styles.range}>
+    <>
+      <Text variant="small" tone="muted">
         {formatDateRange(scale.from, scale.end, i18n.language, { year: true })}
       </Text>
       {scale.today && (
-        <>
-          <View style={styles.mark} />
-          <Text variant="small" tone="muted">
-            {t('schedule.today')}
+        <View style={styles.legend}>
+          <View style={{ flexGrow: todayOffset(scale) }} />
+          <Text variant="badge">
+            {t('schedule.today', { date: formatDate(scale.today, i18n.language) })}
           </Text>
-        </>
+          <View style={{ flexGrow: scale.days - todayOffset(scale) }} />
+          <View style={[styles.mark, styles.pointer, { left: share(todayOffset(scale), scale) }]} />
+        </View>
       )}
-    </View>
+    </>
   );
 }
 
 export function StageBar({ stage, scale, color }) {
   const left = share(daysBetween(scale.from, stage.startDate), scale);
   const width = share(daysBetween(stage.startDate, stage.endDate) + 1, scale);
-  const todayAt = scale.today && share(daysBetween(scale.from, scale.today) + 0.5, scale);
+  const todayAt = scale.today && share(todayOffset(scale), scale);
   return (
     <View aria-hidden style={styles.track}>
       <View style={[styles.bar, { left, width, backgroundColor: color }]} />
@@ -48,10 +53,10 @@ export function StageBar({ stage, scale, color }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  range: { flex: 1 },
+  legend: { flexDirection: 'row', marginTop: space.xs },
   track: { height: 8, borderRadius: radius.xs, backgroundColor: colors.sunken },
   bar: { position: 'absolute', height: 8, minWidth: 4, borderRadius: radius.xs },
-  mark: { width: 2, height: 16, backgroundColor: colors.text },
-  today: { position: 'absolute', top: -4, marginLeft: -1 },
+  mark: { position: 'absolute', width: 2, marginLeft: -1, backgroundColor: colors.text },
+  today: { top: -4, height: 16 },
+  pointer: { bottom: -space.md, height: 10 },
 });

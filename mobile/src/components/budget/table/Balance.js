@@ -2,9 +2,9 @@ import { ZERO } from '@turnkey/domain/budget/figures';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Money } from '@/components/Money';
-import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
+import { PaidBar } from '../PlanFact';
 
 function Remainder({ word, amount, tone }) {
   return (
@@ -18,22 +18,18 @@ function Remainder({ word, amount, tone }) {
 }
 
 /** What is left to pay and what is overspent, in words. A section can have both. */
-export function Balance({ figures: { total, spent, leftToPay, overrun } }) {
+export function Balance({ figures }) {
   const { t } = useTranslation();
+  const { total, spent, leftToPay, overrun } = figures;
   if (total === ZERO && spent === ZERO) return null;
   const isOver = overrun !== ZERO;
   const isOwed = leftToPay !== ZERO;
-  const barTone = isOwed ? 'accent' : 'success';
   return (
     <View style={styles.balance}>
-      {isOwed && <Remainder word={t('budgetTable.left')} amount={leftToPay} tone="muted" />}
-      {isOver && <Remainder word={t('budgetTable.overrun')} amount={overrun} tone="danger" />}
-      {!isOwed && !isOver && <Remainder word={t('budgetTable.paid')} tone="success" />}
-      <ProgressBar
-        value={isOwed ? 1 - Number(leftToPay) / Number(total) : 1}
-        tone={isOver ? 'danger' : barTone}
-        style={styles.bar}
-      />
+      {isOwed && <Remainder word={t('budget.figure.leftToPay')} amount={leftToPay} tone="muted" />}
+      {isOver && <Remainder word={t('budget.figure.overrun')} amount={overrun} tone="danger" />}
+      {!isOwed && !isOver && <Remainder word={t('budget.settled')} tone="success" />}
+      <PaidBar figures={figures} style={styles.bar} />
     </View>
   );
 }

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   table: {
     flex: 1,
     marginHorizontal: space.lg,
+    marginTop: space.xs,
     marginBottom: space.md,
     overflow: 'hidden',
     borderWidth: 1,

@@ -32,10 +32,10 @@ function RowEnd({ record, onMenu }) {
     <View style={columns.menu}>
       {onMenu && (
         <IconButton
-          icon="ellipsis-horizontal"
+          icon="ellipsis-vertical"
           variant="plain"
           tone="muted"
-          label={t('budgetTable.menu', { name: record.name })}
+          label={t(record.items ? 'budget.sectionMenu' : 'budget.itemMenu', { name: record.name })}
           onPress={onMenu}
         />
       )}
@@ -134,7 +134,7 @@ export function BlankRow({ row, editor }) {
             compact
             variant="plain"
             icon="return-down-back"
-            title={t('budgetTable.add')}
+            title={t('common.add')}
             onPress={() => editor.addLine(row)}
           />
         )}

@@ -121,11 +121,11 @@ export function createEditor(projectId, userId) {
       const isWholeRow = cell.row.type === 'blank' && !textOf(cell);
       (isWholeRow ? blankCells(cell.row) : [cell]).forEach((each) => setDraft(each, null));
     },
-    /** Whether the step was handled: past either end of the table, the browser moves on. */
+    /** Whether the step was handled: past a row's cells the browser moves on, to the buttons. */
     across(cell, step) {
       if (!save(cell)) return true;
-      const next = cellAcross(rows, cell, step);
-      if (step > 0 && next?.row.id !== cell.row.id && isNewLine(cell)) addLine(cell.row);
+      const next = cellAcross(cell, step);
+      if (step > 0 && !next && isNewLine(cell)) addLine(cell.row);
       else if (next) focus(next);
       else return false;
       return true;

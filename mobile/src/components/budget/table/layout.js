@@ -9,7 +9,7 @@ export const isNumeric = (column) => column !== 'name' && column !== 'unit';
 const COLUMNS = {
   name: [120, 8],
   unit: [60, 0.5],
-  qty: [64, 0.5],
+  qty: [88, 0.5],
   unitPrice: [108, 0.5],
   total: [112, 1],
   spent: [112, 1],

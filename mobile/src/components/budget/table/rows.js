@@ -24,13 +24,11 @@ function rowBeside(rows, row, step) {
   return rows[index];
 }
 
-/** The next (`step` 1) or previous (-1) cell in reading order, as `{row, field}`. */
-export function cellAcross(rows, { row, field }, step) {
+/** The next (`step` 1) or previous (-1) cell of the same row, as `{row, field}`. */
+export function cellAcross({ row, field }, step) {
   const fields = FIELDS[row.type];
   const neighbour = fields[fields.indexOf(field) + step];
-  if (neighbour) return { row, field: neighbour };
-  const next = rowBeside(rows, row, step);
-  return next && { row: next, field: FIELDS[next.type].at(step > 0 ? 0 : -1) };
+  return neighbour && { row, field: neighbour };
 }
 
 /** The cell below (`step` 1) or above (-1). A new line is begun at its name. */
