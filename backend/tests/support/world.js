@@ -43,19 +43,21 @@ export function peopleOn(server) {
   let phoneCount = 0;
   const newPhone = () => `+7916${String((phoneCount += 1)).padStart(7, '0')}`;
 
-  /** Someone who is signed in, and stays so wherever the clock goes. */
-  async function person(name = 'Анна') {
-    const { _id: id, phone } = await findOrCreateUser(newPhone(), clock.now());
+  /** The holder of `phone`, who is signed in and stays so wherever the clock goes. */
+  async function personAt(phone, profile) {
+    const { _id: id } = await findOrCreateUser(phone, clock.now());
     const token = () => server.services.signer.signAccess(id, clock.now());
     const caller = createCaller(server.url, token);
-    const user = await caller.patch('/me', { name, studioName: 'Студия' });
+    const user = await (profile ? caller.patch('/me', profile) : caller.get('/me'));
     /** What a device holds after signing in as this person. */
     const newSession = async () => ({
       ...(await startSignIn({ ...server.services, now: clock.now() }, id)),
       user,
     });
-    return { id, phone, name, token, newSession, ...caller };
+    return { id, phone, name: user.name, token, newSession, ...caller };
   }
+
+  const person = (name = 'Анна') => personAt(newPhone(), { name, studioName: 'Студия' });
 
   /** A new owner and their project, whose design starts on MONDAY unless `fields` say otherwise. */
   async function ownerWithProject(fields) {
@@ -78,7 +80,7 @@ export function peopleOn(server) {
     return { ...joined, membershipId: membership.id };
   }
 
-  return { newPhone, person, ownerWithProject, member };
+  return { newPhone, person, personAt, ownerWithProject, member };
 }
 
 /** With SMS_GATEWAY_URL in `env`, texts go there instead of into `texts`. */

@@ -1,0 +1,24 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { messages } from '@turnkey/domain/messages/index';
+
+const FOLDER = new URL('../../mobile/src/locales/', import.meta.url);
+
+const areas = { errors: messages };
+for (const file of readdirSync(FOLDER).filter((name) => !/^(index|pluralRules)\./.test(name))) {
+  // The app's package is not of the type "module", so Node would not take the file for one.
+  const source = encodeURIComponent(readFileSync(new URL(file, FOLDER), 'utf8'));
+  areas[file.replace('.js', '')] = (await import(`data:text/javascript,${source}`)).default;
+}
+
+/** What a key looks like when it is shown in place of its text. */
+export const RAW_KEY = new RegExp(
+  `\\b(${Object.keys(areas).join('|')})\\.\\w+|\\{\\{|undefined|NaN`,
+);
+
+/** `words(key)` matches the app's text for that key, whatever fills its blanks. */
+export const wordsIn = (language) => (key) => {
+  const [area, ...path] = key.split('.');
+  const text = path.reduce((texts, part) => texts[part], areas[area][language]);
+  const pattern = text.replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(/\{\{.+?\}\}/g, '.+');
+  return new RegExp(`^${pattern}$`);
+};
