@@ -97,7 +97,7 @@ test('two clients answer requests, and the owner hears of it', async ({ world, o
 
   const page = await open(owner, '/notifications');
   const unread = page.getByRole('img', { name: 'Не прочитано' });
-  await expect(unread).toHaveCount(2);
+  await expect(unread).toHaveCount(3);
   await button(page, /Клиент согласовал/).click();
   await expect(page.getByText(/Согласовано · Ольга/)).toBeVisible();
   await expect(page.getByText('Берём серую')).toBeVisible();
@@ -107,7 +107,7 @@ test('two clients answer requests, and the owner hears of it', async ({ world, o
   await expect(button(hers, 'Согласовать')).toBeVisible();
 
   await button(page, 'Назад').click();
-  await expect(unread).toHaveCount(1);
+  await expect(unread).toHaveCount(2);
   await owner.delete(`/cards/${invoice.id}`);
   await button(page, /Клиент отметил оплату/).click();
   await expect(page).toHaveURL(new RegExp(invoice.id));
