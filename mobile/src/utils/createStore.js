@@ -17,4 +17,6 @@ export function createStore(initial) {
   };
 }
 
-export const useStore = (store) => useSyncExternalStore(store.subscribe, store.get);
+/** With `select`, the component is drawn again only when what that picks has changed. */
+export const useStore = (store, select) =>
+  useSyncExternalStore(store.subscribe, select ? () => select(store.get()) : store.get);

@@ -1,25 +1,31 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { IconButton } from '@/components/IconButton';
 import { useProject } from '@/context/ProjectContext';
+import { useStore } from '@/utils/createStore';
 import { CardFace } from './CardFace';
-import { INSET } from './geometry';
+import { gapIn, INSET } from './geometry';
+import { Shifted } from './motion';
 
 const SLIDE_MS = 140;
 
-/** A card in its column, moved by `shift` to make room for the held one. */
+/** A card in its column. It closes up if it `followsHeld`, and makes room if it is below the gap. */
 export const CardRow = memo(function CardRow(props) {
-  const { card, height, shift, slides, isHeld, onOpen, onMove } = props;
+  const { card, column, index, height, row, held, slides, followsHeld, isHeld } = props;
+  const { onOpen, onMove } = props;
   const { t } = useTranslation();
   const { can } = useProject();
-  const shifted = useAnimatedStyle(() => ({
-    transform: [{ translateY: slides ? withTiming(shift, { duration: SLIDE_MS }) : shift }],
-  }));
+  const closedUp = followsHeld ? index - 1 : index;
+  const isBelowGap = useStore(held, (now) => closedUp >= gapIn(column, now));
+  const shift = (closedUp + (isBelowGap ? 1 : 0) - index) * row;
 
   return (
-    <Animated.View style={[styles.row, { height }, isHeld && styles.held, shifted]}>
+    <Shifted
+      shift={shift}
+      duration={slides ? SLIDE_MS : 0}
+      style={[styles.row, { height }, isHeld && styles.held]}
+    >
       <CardFace card={card} onPress={() => onOpen(card)} />
       {can('moveCard', card) && (
         <IconButton
@@ -31,7 +37,7 @@ export const CardRow = memo(function CardRow(props) {
           style={styles.move}
         />
       )}
-    </Animated.View>
+    </Shifted>
   );
 });
 

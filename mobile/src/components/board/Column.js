@@ -4,9 +4,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { colors, radius, space, tones } from '@/theme';
+import { useStore } from '@/utils/createStore';
 import { CardRow } from './CardRow';
-import { GUTTER, HEADER_HEIGHT, INSET } from './geometry';
+import { gapIn, GUTTER, HEADER_HEIGHT, INSET } from './geometry';
 import { useNewCardInView } from './useNewCardInView';
+
+const NO_CARDS = [];
 
 const idOf = ({ id }) => id;
 
@@ -16,38 +19,56 @@ const isUnchanged = ({ cards, ...before }, after) =>
   cards.length === after.cards.length &&
   cards.every((card, index) => card === after.cards[index]);
 
+function LandingGap({ column, held, layout }) {
+  const index = useStore(held, (now) => gapIn(column, now));
+  const place = { top: index * layout.row, height: layout.cardHeight };
+  return (
+    <View>{index !== Infinity && <View testID="landing-gap" style={[styles.gap, place]} />}</View>
+  );
+}
+
+function EmptyNote({ column, held, children }) {
+  if (useStore(held, (now) => now?.column === column)) return null;
+  return (
+    <Text variant="small" tone="faint" style={styles.empty}>
+      {children}
+    </Text>
+  );
+}
+
+/** While it `waits`, a column is drawn without its cards. */
 export const Column = memo(function Column(props) {
-  const { name, cards, layout, drag, held, onAdd, onDictate, onOpen, onMove } = props;
+  const { name, cards, layout, drag, waits, onAdd, onDictate, onOpen, onMove } = props;
   const { t } = useTranslation();
   const title = t(`card.column.${name}`);
   const { row, cardHeight, stride } = layout;
   const listRef = useNewCardInView(cards, row);
-  const heldIndex = held ? cards.findIndex(({ id }) => id === held.card.id) : -1;
-  const gapIndex = held?.column === name ? held.index : Infinity;
-
-  function shiftOf(index) {
-    const closedUp = heldIndex >= 0 && index > heldIndex ? index - 1 : index;
-    return (closedUp + (closedUp >= gapIndex ? 1 : 0) - index) * row;
-  }
+  // Where the gap is changes all through a drag, so only the rows and the gap itself watch that.
+  const heldId = useStore(drag.held, (held) => held?.card.id);
+  const slides = useStore(drag.held, (held) => Boolean(held) && !held.isDropped);
+  // Left alone, the list waits for an idle moment to draw more rows, and a held finger gives none.
+  const scrolled = useStore(drag.held, (held) => (held?.column === name && held.scrolled) || 0);
+  const heldIndex = heldId ? cards.findIndex(({ id }) => id === heldId) : -1;
 
   const renderCard = ({ item, index }) => (
     <CardRow
       card={item}
+      column={name}
+      index={index}
       height={cardHeight}
-      shift={shiftOf(index)}
-      slides={Boolean(held) && !held.isDropped}
+      row={row}
+      held={drag.held}
+      slides={slides}
+      followsHeld={heldIndex >= 0 && index > heldIndex}
       isHeld={index === heldIndex}
       onOpen={onOpen}
       onMove={onMove}
     />
   );
-  const gap = held?.column === name && (
-    <View testID="landing-gap" style={[styles.gap, { top: gapIndex * row, height: cardHeight }]} />
-  );
-  const empty = !gap && (
-    <Text variant="small" tone="faint" style={styles.empty}>
+  const empty = !waits && (
+    <EmptyNote column={name} held={drag.held}>
       {t(onAdd ? `board.empty.${name}` : 'board.noCards')}
-    </Text>
+    </EmptyNote>
   );
 
   return (
@@ -82,7 +103,8 @@ export const Column = memo(function Column(props) {
           listRef.current = scroller;
           drag.setScroller(name, scroller);
         }}
-        data={cards}
+        data={waits ? NO_CARDS : cards}
+        extraData={scrolled}
         keyExtractor={idOf}
         renderItem={renderCard}
         getItemLayout={(_cards, index) => ({ index, length: row, offset: index * row })}
@@ -92,7 +114,7 @@ export const Column = memo(function Column(props) {
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => drag.setScroll(name, nativeEvent)}
-        ListHeaderComponent={<View>{gap}</View>}
+        ListHeaderComponent={<LandingGap column={name} held={drag.held} layout={layout} />}
         ListEmptyComponent={empty || null}
         // The spare row is where a card lands below the last one.
         contentContainerStyle={{ paddingHorizontal: INSET, paddingBottom: row }}

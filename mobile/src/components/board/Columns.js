@@ -1,8 +1,7 @@
 import { COLUMNS } from '@turnkey/domain/board/cards';
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useProject } from '@/context/ProjectContext';
 import { moveCard } from '@/hooks/useCard';
 import { radius, shadows } from '@/theme';
@@ -12,27 +11,26 @@ import { Column } from './Column';
 import { createDrag } from './createDrag';
 import { dragGesture } from './dragGesture';
 import { GUTTER } from './geometry';
+import { Following, usePoint } from './motion';
 import { useScrollLock } from './useScrollLock';
 
 /** The four columns, and the card that is being carried over them. */
 export function Columns({ columns, layout, onAdd, onDictate, onOpen, onMove }) {
   const { can } = useProject();
   const surface = useRef(null);
-  const corner = useSharedValue({ x: 0, y: 0 });
+  const corner = usePoint({ x: 0, y: 0 });
   const [drag] = useState(() =>
     createDrag({ onCarry: (point) => corner.set(point), onDrop: moveCard }),
   );
   const [gesture] = useState(() => dragGesture(drag));
-  const held = useStore(drag.held);
+  const heldCard = useStore(drag.held, (held) => held?.card);
+  // The columns in sight are drawn first, and the others straight after.
+  const filled = useDeferredValue(COLUMNS.length, Math.floor(layout.width / layout.stride));
 
   useEffect(() => drag.setBoard({ layout, columns, mayMove: (card) => can('moveCard', card) }));
   useEffect(() => drag.cancel, [drag]);
   useScrollLock(surface, drag);
 
-  const carried = useAnimatedStyle(() => {
-    const { x, y } = corner.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { rotate: '2deg' }] };
-  });
   const open = (card) => drag.allowsPress() && onOpen(card);
   const move = (card) => drag.allowsPress() && onMove(card);
   const size = { width: layout.cardWidth, height: layout.cardHeight };
@@ -52,14 +50,14 @@ export function Columns({ columns, layout, onAdd, onDictate, onOpen, onMove }) {
           onScroll={({ nativeEvent }) => drag.setScroll('x', nativeEvent)}
           contentContainerStyle={styles.columns}
         >
-          {COLUMNS.map((name) => (
+          {COLUMNS.map((name, index) => (
             <Column
               key={name}
               name={name}
               cards={columns[name]}
               layout={layout}
               drag={drag}
-              held={held}
+              waits={index >= filled}
               onAdd={onAdd}
               onDictate={name === 'todo' ? onDictate : undefined}
               onOpen={open}
@@ -67,10 +65,10 @@ export function Columns({ columns, layout, onAdd, onDictate, onOpen, onMove }) {
             />
           ))}
         </ScrollView>
-        {held && (
-          <Animated.View aria-hidden style={[styles.carried, size, carried]}>
-            <CardFace testID="held-card" card={held.card} />
-          </Animated.View>
+        {heldCard && (
+          <Following aria-hidden point={corner} tilt="2deg" style={[styles.carried, size]}>
+            <CardFace testID="held-card" card={heldCard} />
+          </Following>
         )}
       </View>
     </GestureDetector>

@@ -15,8 +15,8 @@ const CLICK_AFTER_DROP_MS = 250;
 
 /**
  * One drag at a time for the whole board. It belongs to no card, because a virtualised column
- * unmounts a card that has scrolled away. `held` is `{ card, column, index, isDropped }` or null,
- * and `onCarry` gets the held card's corner.
+ * unmounts a card that has scrolled away. `held` is null or
+ * `{ card, column, index, scrolled, isDropped }`, and `onCarry` gets the held card's corner.
  */
 export function createDrag({ onCarry, onDrop }) {
   const held = createStore(null);
@@ -32,7 +32,7 @@ export function createDrag({ onCarry, onDrop }) {
     const landing = landingAt(board.layout, scroll, board.columns, card, { x: finger.x, top });
     const shown = held.get();
     if (shown?.column !== landing.column || shown.index !== landing.index)
-      held.set({ card, ...landing });
+      held.set({ card, ...landing, scrolled: scroll[landing.column] });
   }
 
   /** How deep the finger is in an edge: from -1 at `from` to 1 at `to`, and 0 between the edges. */

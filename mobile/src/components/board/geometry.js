@@ -49,3 +49,6 @@ export function cardToFollow(others, index) {
   if (index >= others.length) return undefined;
   return index === 0 ? null : others[index - 1].id;
 }
+
+/** The index at which a column keeps a gap for the held card: Infinity if it is not over it. */
+export const gapIn = (column, held) => (held?.column === column ? held.index : Infinity);

@@ -1,0 +1,20 @@
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+export { useSharedValue as usePoint } from 'react-native-reanimated';
+
+/** A view moved down by `shift`: over `duration` milliseconds, or at once if that is 0. */
+export function Shifted({ shift, duration, style, ...props }) {
+  const shifted = useAnimatedStyle(() => ({
+    transform: [{ translateY: duration > 0 ? withTiming(shift, { duration }) : shift }],
+  }));
+  return <Animated.View style={[style, shifted]} {...props} />;
+}
+
+/** A view, turned by `tilt`, that follows a `point` from `usePoint` without being drawn again. */
+export function Following({ point, tilt, style, ...props }) {
+  const placed = useAnimatedStyle(() => {
+    const { x, y } = point.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { rotate: tilt }] };
+  });
+  return <Animated.View style={[style, placed]} {...props} />;
+}
