@@ -49,7 +49,7 @@ async function startSite({ services }, folder) {
 }
 
 const releaseOf = async (page) =>
-  (await page.locator('script[src*="/entry-"]').getAttribute('src')).at(-4);
+  (await page.locator('script[src*="/__common-"]').getAttribute('src')).at(-4);
 
 const workerState = (page, slot) =>
   page.evaluate(

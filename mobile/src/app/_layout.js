@@ -1,8 +1,10 @@
+import '@/config/crashReports';
 import '@/locales';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { ConfirmHost } from '@/components/Confirm';
 import { AlertHost } from '@/components/notifications/AlertHost';
+import { usePrefetchedDrawer } from '@/components/overlay/useDrawer';
 import { ToastHost } from '@/components/Toast';
 import { UserProvider, useUser } from '@/context/UserContext';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -16,6 +18,7 @@ function Screens() {
   const isReady = Boolean(user?.name);
   useLiveUpdates(user?.id);
   useServiceWorker();
+  usePrefetchedDrawer();
   return (
     <Stack screenOptions={stackOptions}>
       <Stack.Protected guard={isReady}>

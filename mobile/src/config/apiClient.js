@@ -27,7 +27,8 @@ export function createApiClient({
   isOnline = () => true,
   onNoAnswer,
 }) {
-  const client = axios.create({ baseURL, timeout: LIMITS.requestMs });
+  // There are no cookies here, and a browser would hold every call while axios looks for one.
+  const client = axios.create({ baseURL, timeout: LIMITS.requestMs, withXSRFToken: false });
 
   function toApiError({ response, code, config }) {
     // Anything but our own error shape came from a proxy or a captive portal, not from the server.

@@ -10,13 +10,14 @@ const listed = (projectId) =>
   queryClient.getQueryData(PROJECTS_KEY)?.projects.find(({ id }) => id === projectId);
 
 /** A project opens at once from its entry in the list, which has the same fields. */
-export const useProjectQuery = (projectId) =>
-  useQuery({
-    queryKey: projectKey(projectId, 'project'),
-    queryFn: () => fetchJson(`/projects/${projectId}`),
-    initialData: () => listed(projectId),
-    initialDataUpdatedAt: () => queryClient.getQueryState(PROJECTS_KEY)?.dataUpdatedAt,
-  });
+export const projectQuery = (projectId) => ({
+  queryKey: projectKey(projectId, 'project'),
+  queryFn: () => fetchJson(`/projects/${projectId}`),
+  initialData: () => listed(projectId),
+  initialDataUpdatedAt: () => queryClient.getQueryState(PROJECTS_KEY)?.dataUpdatedAt,
+});
+
+export const useProjectQuery = (projectId) => useQuery(projectQuery(projectId));
 
 /** Sending the same `id` and details again makes no second project. */
 export async function createProject(details) {

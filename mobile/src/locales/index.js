@@ -1,6 +1,5 @@
 import './pluralRules';
 import { LANGUAGES, messages } from '@turnkey/domain/messages/index';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './account';
@@ -12,6 +11,7 @@ import card from './card';
 import chat from './chat';
 import client from './client';
 import common from './common';
+import { deviceLanguage } from './deviceLanguage';
 import documents from './documents';
 import notifications from './notifications';
 import people from './people';
@@ -58,7 +58,7 @@ i18n.use(initReactI18next).init({
   resources: Object.fromEntries(
     LANGUAGES.map((language) => [language, { translation: textsIn(language) }]),
   ),
-  lng: getLocales()[0]?.languageCode === 'en' ? 'en' : 'ru',
+  lng: deviceLanguage() === 'en' ? 'en' : 'ru',
   fallbackLng: 'ru',
   initAsync: false,
   interpolation: { escapeValue: false },

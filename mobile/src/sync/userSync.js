@@ -76,8 +76,8 @@ export function openUserSync(userId, device) {
     syncedAt: copies.syncedAt,
 
     async submit(kind, { body = {}, ...fields }) {
-      const { schema = nothing, creates } = EDIT_KINDS[kind];
-      const checked = validate(schema, creates ? { id: newId(), ...body } : body, i18n.language);
+      const { schema = () => nothing, creates } = EDIT_KINDS[kind];
+      const checked = validate(schema(), creates ? { id: newId(), ...body } : body, i18n.language);
       await enqueue({ targetId: fields.projectId, ...fields, kind, body: checked });
       return checked;
     },

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
+import { afterFirstScreen } from '@/utils/afterFirstScreen';
 import { createStore, useStore } from '@/utils/createStore';
 import { Dialog } from './Dialog';
-
-const PREFETCH_DELAY_MS = 1500;
 
 const drawer = createStore(null);
 
@@ -13,8 +12,10 @@ const load = () =>
     () => drawer.set(Dialog),
   );
 
-// Kept out of the first load, but fetched before it is needed or the connection drops.
-setTimeout(load, PREFETCH_DELAY_MS);
+/** Kept out of the first load, but fetched before it is needed or the connection drops. */
+export function usePrefetchedDrawer() {
+  useEffect(() => afterFirstScreen(load), []);
+}
 
 /** The bottom sheet's component, or null while it loads. */
 export function useDrawer() {

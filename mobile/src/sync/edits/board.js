@@ -2,7 +2,12 @@ import { asksAgain, NEW_CARD, withConsequences } from '@turnkey/domain/board/car
 import { notFound, requireRoom } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
 import { placeAfter } from '@turnkey/domain/order';
-import * as schemas from '@turnkey/domain/schemas/board';
+import {
+  cardEditSchema,
+  cardMoveSchema,
+  newCardSchema,
+  newCommentSchema,
+} from '@turnkey/domain/schemas/board';
 
 const timeOf = (edit) => new Date(edit.editedAt).toISOString();
 
@@ -35,7 +40,7 @@ export const boardEdits = {
   createCard: {
     part: 'board',
     request: 'POST /projects/:id/cards',
-    schema: schemas.newCardSchema,
+    schema: () => newCardSchema,
     creates: true,
     apply: {
       cards(board, edit) {
@@ -55,7 +60,7 @@ export const boardEdits = {
   editCard: {
     part: 'board',
     request: 'PATCH /cards/:id',
-    schema: schemas.cardEditSchema,
+    schema: () => cardEditSchema,
     apply: {
       cards: (board, edit) =>
         replace(board, changed(findCard(board, edit.targetId), edit.body, edit)),
@@ -65,7 +70,7 @@ export const boardEdits = {
   moveCard: {
     part: 'board',
     request: 'POST /cards/:id/move',
-    schema: schemas.cardMoveSchema,
+    schema: () => cardMoveSchema,
     apply: {
       cards(board, edit) {
         const { column, fromColumn, afterId, askAgain } = edit.body;
@@ -91,7 +96,7 @@ export const boardEdits = {
   addComment: {
     part: 'board',
     request: 'POST /cards/:id/comments',
-    schema: schemas.newCommentSchema,
+    schema: () => newCommentSchema,
     creates: true,
     apply: {
       comments(thread, edit) {

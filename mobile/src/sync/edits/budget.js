@@ -1,6 +1,14 @@
 import * as domainEdits from '@turnkey/domain/budget/edits';
 import { moscowDate } from '@turnkey/domain/dates';
-import * as schemas from '@turnkey/domain/schemas/budget';
+import {
+  itemEditSchema,
+  itemMoveSchema,
+  newExpenseSchema,
+  newItemSchema,
+  newSectionSchema,
+  sectionEditSchema,
+  sectionMoveSchema,
+} from '@turnkey/domain/schemas/budget';
 
 const editsByKind = { ...domainEdits };
 
@@ -23,16 +31,16 @@ const creates = { creates: true };
 
 // These are named as the domain's edits are.
 export const budgetEdits = {
-  addSection: kindOf('POST /projects/:id/budget/sections', schemas.newSectionSchema, creates),
-  editSection: kindOf('PATCH /budget/sections/:id', schemas.sectionEditSchema),
-  moveSection: kindOf('POST /budget/sections/:id/move', schemas.sectionMoveSchema),
+  addSection: kindOf('POST /projects/:id/budget/sections', () => newSectionSchema, creates),
+  editSection: kindOf('PATCH /budget/sections/:id', () => sectionEditSchema),
+  moveSection: kindOf('POST /budget/sections/:id/move', () => sectionMoveSchema),
   deleteSection: kindOf('DELETE /budget/sections/:id'),
   restoreSection: kindOf('POST /budget/sections/:id/restore'),
-  addItem: kindOf('POST /budget/sections/:id/items', schemas.newItemSchema, creates),
-  editItem: kindOf('PATCH /budget/items/:id', schemas.itemEditSchema),
-  moveItem: kindOf('POST /budget/items/:id/move', schemas.itemMoveSchema),
+  addItem: kindOf('POST /budget/sections/:id/items', () => newItemSchema, creates),
+  editItem: kindOf('PATCH /budget/items/:id', () => itemEditSchema),
+  moveItem: kindOf('POST /budget/items/:id/move', () => itemMoveSchema),
   deleteItem: kindOf('DELETE /budget/items/:id'),
   restoreItem: kindOf('POST /budget/items/:id/restore'),
-  addExpense: kindOf('POST /budget/items/:id/expenses', schemas.newExpenseSchema, creates),
+  addExpense: kindOf('POST /budget/items/:id/expenses', () => newExpenseSchema, creates),
   deleteExpense: kindOf('DELETE /budget/items/:id/expenses/:expenseId'),
 };

@@ -4,7 +4,7 @@ export const documentEdits = {
   editDocument: {
     part: 'documents',
     request: 'PATCH /documents/:id',
-    schema: documentEditSchema,
+    schema: () => documentEditSchema,
     apply: {
       documents: (list, { targetId, body }) => ({
         ...list,
@@ -27,7 +27,7 @@ export const documentEdits = {
   sendMessage: {
     part: 'chat',
     request: 'POST /projects/:id/messages',
-    schema: newMessageSchema,
+    schema: () => newMessageSchema,
     creates: true,
     apply: {
       messages(thread, { body, local, author, editedAt }) {

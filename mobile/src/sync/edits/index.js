@@ -8,7 +8,7 @@ import { scheduleEdits } from './schedule.js';
  *
  * - `part`: the part of the project that it changes.
  * - `request`: its route. `:id` is the edit's target, and other names come from its `params`.
- * - `schema`: of its body, if it has one.
+ * - `schema()`: of its body, if it has one. A function, so that zod first runs at an edit.
  * - `creates`: true when the body gets an id made on the device.
  * - `apply`: by resource name, `(data, edit) => data`: what the server will make of it. It must be
  *   pure, must change nothing when the data already holds the edit, and may throw a Refusal.

@@ -1,7 +1,13 @@
 import { createCalendar } from '@turnkey/domain/calendar';
 import { moscowDate } from '@turnkey/domain/dates';
 import { editSchedule } from '@turnkey/domain/schedule/edits';
-import * as schemas from '@turnkey/domain/schemas/schedule';
+import {
+  newStagesSchema,
+  stageChangeSchema,
+  stageDeletionSchema,
+  stageEditSchema,
+  stageMoveSchema,
+} from '@turnkey/domain/schemas/schedule';
 
 function applyEdit(schedule, { key, kind, targetId, projectId, body, author, editedAt }) {
   const id = body.id ?? key;
@@ -32,12 +38,12 @@ const kindOf = (request, options) => ({
 
 // These are named as the domain's edits are.
 export const scheduleEdits = {
-  addStages: kindOf('POST /projects/:id/stages/batch', { schema: schemas.newStagesSchema }),
-  editStage: kindOf('PATCH /stages/:id', { schema: schemas.stageEditSchema }),
-  moveStage: kindOf('POST /stages/:id/move', { schema: schemas.stageMoveSchema }),
-  deleteStage: kindOf('DELETE /stages/:id', { schema: schemas.stageDeletionSchema }),
+  addStages: kindOf('POST /projects/:id/stages/batch', { schema: () => newStagesSchema }),
+  editStage: kindOf('PATCH /stages/:id', { schema: () => stageEditSchema }),
+  moveStage: kindOf('POST /stages/:id/move', { schema: () => stageMoveSchema }),
+  deleteStage: kindOf('DELETE /stages/:id', { schema: () => stageDeletionSchema }),
   changeStage: kindOf('POST /stages/:id/changes', {
-    schema: schemas.stageChangeSchema,
+    schema: () => stageChangeSchema,
     creates: true,
   }),
   completeStage: kindOf('POST /stages/:id/complete'),
