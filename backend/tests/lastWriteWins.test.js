@@ -140,3 +140,24 @@ test("each of a project's details keeps its latest edit", async () => {
   assert.equal((await edit(10, { designStartDate: '2027-02-01' })).superseded, undefined);
   assert.equal((await edit(13, { name: 'Дача' })).name, 'Дача');
 });
+
+test('the latest move of a budget line wins, even to the section that it was in by then', async () => {
+  const { owner, addSection } = await newBudget(world);
+  const [kitchen, hall, bath] = await Promise.all(
+    ['Кухня', 'Холл', 'Санузел'].map((name) => addSection(name)),
+  );
+  const moves = [
+    [10, { sectionId: hall.id }],
+    [11, { sectionId: bath.id }],
+    [12, { sectionId: hall.id }],
+    [13, { afterId: null }],
+  ];
+  for (const order of everyOrderOf(moves)) {
+    const tile = await owner.post(`/budget/sections/${kitchen.id}/items`, LINE);
+    let moved;
+    for (const [hour, body] of order) {
+      moved = await owner.post(`/budget/items/${tile.id}/move`, body, at(hour));
+    }
+    assert.equal(moved.sectionId, hall.id, order.map(([hour]) => hour).join());
+  }
+});

@@ -57,13 +57,15 @@ export async function editItem(write, { expenseId, ...fields }) {
   return { item, superseded };
 }
 
-export async function moveItem(write, { sectionId = write.target.sectionId, afterId }) {
+export async function moveItem(write, { sectionId: named, afterId }) {
   const { item: before, section: from } = await targetItem(write);
+  const sectionId = named ?? from._id;
   const to = sectionId === from._id ? from : await loadSection(write, sectionId);
-  const move = { field: 'sectionId', to: sectionId };
+  // To name a section is to move the line, even if someone else has since put it there.
+  const move = { field: 'sectionId', from: named ? null : sectionId, to: sectionId };
   const { takesPlace, accepted, superseded } = judgeMove(before, write.editedAt, move);
   const staysPut = to === from && afterId === before._id;
-  if (!takesPlace || staysPut) return { item: before, superseded };
+  if (!takesPlace || staysPut) return { item: await saveItem(write, accepted), superseded };
 
   const position = await itemPosition(write, sectionId, before._id, afterId);
   const item = await saveItem(write, { ...accepted, position });
