@@ -109,7 +109,7 @@ export default {
     reasonHint: 'The client will see it',
     days_one: '{{count}} working day',
     days_other: '{{count}} working days',
-    plannedDays: '{{days}} planned',
+    plannedDays: '{{days}}\u00a0planned',
     today: 'Today, {{date}}',
     behind: 'Behind schedule',
     noSlip: 'No shifts',

@@ -6,11 +6,12 @@ import { Screen } from '../Screen';
 import { Spinner } from '../Spinner';
 
 /** A screen under the client's home. Takes Screen's props; its content may be a `lazy` import. */
-export function ClientScreen({ title, back, dirty, children, ...props }) {
+export function ClientScreen({ title, back, dirty, fullWidth, children, ...props }) {
   const { project } = useProject();
   const header = (
     <Header
       title={title}
+      fullWidth={fullWidth}
       subtitle={project.name}
       back={back ?? projectLink(project)}
       dirty={dirty}

@@ -8,7 +8,7 @@ const Budget = lazy(() => import('@/app/(team)/projects/[projectId]/(sections)/b
 export default function ClientBudgetScreen() {
   const { t } = useTranslation();
   return (
-    <ClientScreen title={t('projects.section.budget')}>
+    <ClientScreen fullWidth title={t('projects.section.budget')}>
       <Budget />
     </ClientScreen>
   );
