@@ -4,10 +4,13 @@ import { messages } from '@turnkey/domain/messages/index';
 const FOLDER = new URL('../../mobile/src/locales/', import.meta.url);
 
 const areas = { errors: messages };
-for (const file of readdirSync(FOLDER).filter((name) => !/^(index|pluralRules)\./.test(name))) {
+for (const file of readdirSync(FOLDER)) {
+  const source = readFileSync(new URL(file, FOLDER), 'utf8');
+  // The folder also holds code that only the app can load.
+  if (!source.includes('export default {')) continue;
   // The app's package is not of the type "module", so Node would not take the file for one.
-  const source = encodeURIComponent(readFileSync(new URL(file, FOLDER), 'utf8'));
-  areas[file.replace('.js', '')] = (await import(`data:text/javascript,${source}`)).default;
+  const area = await import(`data:text/javascript,${encodeURIComponent(source)}`);
+  areas[file.replace('.js', '')] = area.default;
 }
 
 /** What a key looks like when it is shown in place of its text. */
