@@ -1,6 +1,7 @@
 import { DAY_MS } from '@turnkey/domain/dates';
 import { card, carryToDone, column, pickUp } from '../support/board.js';
 import { DESKTOP } from '../support/devices.js';
+import { pick } from '../support/files.js';
 import { button, expect, field, test } from '../support/fixtures.js';
 
 const PENDING = 'Ждёт отправки';
@@ -189,4 +190,36 @@ test('signing out warns of unsent edits, and an expired sign-in says they wait',
   world.advance(400 * DAY_MS);
   await page.context().setOffline(false);
   await expect(page.getByText('Неотправленные изменения сохранены на устройстве: 1')).toBeVisible();
+});
+
+test('a failing edit is set aside, and a file that a reload lost is reported', async ({
+  world,
+  open,
+}) => {
+  const { owner, path, board, saved } = await projectWith(world);
+  const page = await open(owner, `${path}/documents`);
+  page.on('dialog', (question) => question.accept());
+  await expect(page.getByText('Документов пока нет')).toBeVisible();
+  await goOffline(page);
+  await pick(page, button(page, 'Загрузить файлы').first(), { 'Акт.pdf': Buffer.from('%PDF-1.7') });
+  await page.getByRole('radio', { name: 'Акт', exact: true }).click();
+  await button(page, 'Загрузить').click();
+  await expect(page.getByText('Загрузится, когда появится связь')).toBeVisible();
+
+  await page.goto(board);
+  for (const title of ['Плинтус', 'Двери']) {
+    await addCard(page, title);
+    await expect(sheet(page)).toHaveCount(0);
+  }
+  const failure = { status: 500, json: { code: 'server_error', message: 'Ошибка' } };
+  await page
+    .context()
+    .route('**/api/projects/*/cards', (route) =>
+      route.request().postData()?.includes('Плинтус') ? route.fulfill(failure) : route.continue(),
+    );
+  await page.context().setOffline(false);
+  await button(page, 'Отправка остановилась · в очереди: 2').click();
+  await expect(page.getByTestId('upload')).toContainText('Выберите его ещё раз');
+  await button(page, 'Отложить').click();
+  await expect.poll(saved).toEqual(['Двери']);
 });

@@ -30,11 +30,15 @@ const WORDINGS = {
   note: asText,
 };
 
+// A new record's name is the heading of its entry already.
+const HEADINGS = ['title', 'name'];
+
 /** `{ label, text }` of each value that the person entered and the server did not take. */
 export function typedValues(edit, { t, i18n: { language } }) {
   const body = edit.superseded ? splitSuperseded(edit).lost : edit.body;
   return Object.entries(WORDINGS)
     .filter(([name]) => (body[name] ?? '') !== '')
+    .filter(([name]) => !(HEADINGS.includes(name) && body[name] === edit.label))
     .map(([name, word]) => ({
       label: t(`sync.field.${name}`),
       text: word(body[name], { t, language }),
