@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
@@ -15,6 +16,9 @@ const STARTERS = {
   design: { survey: 3, layout: 8, concept: 7, renders: 25, drawings: 17, estimate: 5 },
   renovation: { demolition: 7, walls: 10, utilities: 15, plaster: 20, finishes: 35, furniture: 10 },
 };
+
+// More than a screen holds. The rest are drawn straight after the first frame.
+const FIRST_STAGES = 12;
 
 function EmptyPhase({ phase, today, actions }) {
   const translation = useTranslation();
@@ -42,6 +46,7 @@ function EmptyPhase({ phase, today, actions }) {
 /** `actions` is null for someone who may only look. */
 export function PhaseSection({ phase, schedule: { today }, actions }) {
   const { t } = useTranslation();
+  const drawn = useDeferredValue(Infinity, FIRST_STAGES);
   const isOpen = phase.status !== 'done';
   const scale = phase.stages.length > 0 ? scaleOf(phase, today) : null;
   if (!scale && !isOpen) return null;
@@ -55,7 +60,7 @@ export function PhaseSection({ phase, schedule: { today }, actions }) {
         {scale && <ScaleLegend scale={scale} />}
       </View>
       {!scale && <EmptyPhase phase={phase} today={today} actions={actions} />}
-      {phase.stages.map((stage) => (
+      {phase.stages.slice(0, drawn).map((stage) => (
         <StageRow
           key={stage.id}
           stage={stage}
