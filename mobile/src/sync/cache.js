@@ -1,14 +1,16 @@
 import { PROJECTS_KEY } from '../config/queryClient.js';
 import { isDenial, isProjectList, isStored, partsOfKey } from './queryKinds.js';
 
-// Long enough for the screen to draw a reply before it is serialised.
+// Replies that come close together are saved together.
 const SAVE_AFTER_MS = 300;
 
 /**
  * Keeps React Query's replies in `copies`: each is saved shortly after it arrives, and restored
  * when a screen first asks for it. `onReply(queryKey, data, { isFresh })` sees both kinds.
  */
-export function createCache({ queryClient, copies, onReply, onDenied, onFit, onRestored }) {
+export function createCache(given) {
+  const { queryClient, copies, onReply, onDenied, onFit, onRestored } = given;
+  const { whenIdle = (task) => task() } = given;
   const queries = queryClient.getQueryCache();
   const unsaved = new Set();
   const restores = new Map();
@@ -57,7 +59,7 @@ export function createCache({ queryClient, copies, onReply, onDenied, onFit, onR
     if (type !== 'success' || !isStored(query.queryKey)) return;
     if (query !== beingRestored) {
       unsaved.add(query);
-      saveTimer ??= setTimeout(() => save().catch(() => {}), SAVE_AFTER_MS);
+      saveTimer ??= setTimeout(() => whenIdle(() => save().catch(() => {})), SAVE_AFTER_MS);
     }
     onReply(query.queryKey, query.state.data, { isFresh: !manual });
   }

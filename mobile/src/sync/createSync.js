@@ -21,8 +21,8 @@ const ignore = () => {};
  *
  * Needs `storage` (AsyncStorage's interface), `api` (createApiClient), `clock` (createServerClock),
  * `session`, `queryClient`, `i18n` and `newId`. May be given `onAnswered(edit)`,
- * `refresh(projectId, parts)` to refetch what shows a change, and `exclusively(job)`, a lock
- * between tabs.
+ * `refresh(projectId, parts)` to refetch what shows a change, `exclusively(job)`, a lock
+ * between tabs, and `whenIdle(task)`, which lets the screen draw a reply before it is saved.
  */
 export function createSync(given) {
   const { storage, api, clock, session, queryClient } = given;

@@ -10,6 +10,8 @@ import { newId } from '@/utils/newId';
 import { createSync } from './createSync.js';
 import { causeOf } from './problems.js';
 
+const IDLE_WAIT = { timeout: 2000 };
+
 function reportProblem(edit) {
   if (!edit.problem) return;
   const words = { label: edit.label, cause: causeOf(edit, i18n.t) };
@@ -19,6 +21,7 @@ function reportProblem(edit) {
 
 // A phone has no tabs, and a page on plain HTTP has no locks.
 const locks = globalThis.navigator?.locks;
+const page = globalThis.document?.defaultView;
 
 export const outbox = createSync({
   storage: AsyncStorage,
@@ -31,12 +34,12 @@ export const outbox = createSync({
   refresh: refreshParts,
   onAnswered: reportProblem,
   exclusively: (job) => (locks ? locks.request('turnkey.outbox', job) : job()),
+  whenIdle: page?.requestIdleCallback && ((task) => page.requestIdleCallback(task, IDLE_WAIT)),
 });
 
 onlineManager.subscribe((isOnline) => isOnline && outbox.flush());
 focusManager.subscribe((isFocused) => (isFocused ? outbox.flush() : outbox.saveReplies()));
 
-const page = globalThis.document?.defaultView;
 page?.addEventListener('storage', ({ key, newValue }) => outbox.follow(key, newValue));
 page?.addEventListener('pagehide', outbox.saveReplies);
 page?.addEventListener('pageshow', ({ persisted }) => persisted && outbox.reread());

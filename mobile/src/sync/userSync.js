@@ -21,9 +21,17 @@ export function openUserSync(userId, device) {
     queryClient,
     remove: (matches) => cache.remove(matches),
   });
-  const { onFit, onRestored } = device;
+  const { onFit, onRestored, whenIdle } = device;
   const { onReply, onDenied } = accessWatch;
-  const cache = createCache({ queryClient, copies, onFit, onRestored, onReply, onDenied });
+  const cache = createCache({
+    queryClient,
+    copies,
+    onFit,
+    onRestored,
+    onReply,
+    onDenied,
+    whenIdle,
+  });
 
   const stored = createStoredEdits({ storage, userId, makeRoom: copies.giveWay });
   const outbox = createOutbox({
