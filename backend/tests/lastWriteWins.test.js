@@ -161,3 +161,18 @@ test('the latest move of a budget line wins, even to the section that it was in 
     assert.equal(moved.sectionId, hall.id, order.map(([hour]) => hour).join());
   }
 });
+
+test('a repeat still names the fields that lost after its author’s rights have changed', async () => {
+  const { owner, project } = await world.ownerWithProject();
+  const foreman = await world.member({ project }, 'staff', { board: 'edit', budget: 'view' });
+  const invoice = { type: 'invoice', title: 'Плитка', amount: '5000' };
+  const card = await owner.post(`/projects/${project.id}/cards`, invoice);
+  await owner.patch(`/cards/${card.id}`, { title: 'Керамогранит' }, at(12));
+  const rename = () =>
+    foreman.patch(`/cards/${card.id}`, { title: 'Кафель' }, { ...at(11), 'Idempotency-Key': 'k' });
+
+  await rename();
+  await owner.patch(`/members/${foreman.membershipId}`, { rights: { budget: 'none' } });
+
+  assert.deepEqual(await rename(), { id: card.id, superseded: ['title'] });
+});

@@ -10,6 +10,7 @@ export const Receipt = defineModel(
     access: String,
     revision: Number,
     recordId: String,
+    superseded: { type: [String], default: undefined },
     json: String,
     // Whose number the reply holds, to find it when they delete their account.
     phone: String,

@@ -26,6 +26,7 @@ export function receiptOf(route, write, { record, json, revision }) {
     access: viewer && accessKeyOf(viewer),
     fingerprint: fingerprintOf(route, write),
     recordId: record.id,
+    superseded: record.superseded,
     phone: record.phone,
     json,
     revision,
@@ -47,12 +48,15 @@ export async function firstResultOf(route, call) {
     // The reply was made for other rights, and may hold what is no longer theirs to see.
     if (accessKeyOf(viewer) !== receipt.access) json = null;
   }
-  return { json: json ?? JSON.stringify({ id: receipt.recordId }), revision: receipt.revision };
+  const { recordId: id, superseded, revision } = receipt;
+  json ??= JSON.stringify({ id, superseded: superseded ?? undefined });
+  return { json, revision };
 }
 
 /**
  * Drops the stored replies that may name a user: those that hold their id in one of their
- * `projects`, and those to an invite of their phone. A repeat then gets the record's id alone.
+ * `projects`, and those to an invite of their phone. A repeat then gets only the record's id and
+ * the names of the fields that lost.
  */
 export async function forgetRepliesAbout({ _id, phone }, projects) {
   const forget = { $unset: { json: 1, phone: 1 } };
