@@ -144,3 +144,32 @@ test('asking the client again needs a confirmation', async ({ world, open }) => 
     .toMatchObject({ column: 'waiting_client', clientDecision: 'none' });
   await expect(page.getByText(/^Отклонено · Борис/)).toBeVisible();
 });
+
+test('the browser’s Back asks before typed text is lost', async ({ world, open }) => {
+  const { owner, project } = await withCard(world);
+  const page = await open(owner, `/projects/${project.id}/board`);
+  const session = await page.context().newCDPSession(page);
+  // Playwright's own goBack would wait for the navigation that is held.
+  async function pressBack() {
+    const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+    await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  }
+  await page.getByText('Плитка в санузел').click();
+
+  await button(page, 'Изменить').click();
+  await field(page, 'Название').fill('Плитка в прихожую');
+  await pressBack();
+  await button(page, 'Продолжить ввод').click();
+  await expect(field(page, 'Название')).toHaveValue('Плитка в прихожую');
+  await pressBack();
+  await button(page, 'Не сохранять').click();
+  await expect(field(page, 'Название')).toBeHidden();
+
+  await field(page, 'Комментарий').fill('Матовая');
+  await pressBack();
+  await button(page, 'Продолжить ввод').click();
+  await expect(field(page, 'Комментарий')).toHaveValue('Матовая');
+  await pressBack();
+  await button(page, 'Не сохранять').click();
+  await expect(page).toHaveURL(/board$/);
+});

@@ -1,6 +1,7 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { sizes, space } from '@/theme';
 import { confirmDiscard } from './Confirm';
 import { IconButton } from './IconButton';
@@ -8,6 +9,12 @@ import { Text } from './Text';
 
 /** Goes back, or to `fallback` when a link opened the screen and there is no history. */
 export const goBack = (fallback) => (router.canGoBack() ? router.back() : router.replace(fallback));
+
+/** A screen stays mounted under the next one, where it must not answer for Back. */
+function BackGuard({ onBack }) {
+  useSystemBack(useIsFocused(), onBack);
+  return null;
+}
 
 /**
  * `back` shows the back button, and is `goBack`'s fallback. While `dirty`, it asks first.
@@ -19,6 +26,7 @@ export function Header({ title, subtitle, back, dirty, action, fullWidth }) {
 
   return (
     <View style={[styles.header, !fullWidth && styles.column]}>
+      {dirty && <BackGuard onBack={leave} />}
       <View style={styles.side}>
         {back && <IconButton icon="arrow-back" label={t('common.back')} onPress={leave} />}
       </View>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { space, useIsWide } from '@/theme';
 import { ConfirmHost, confirmDiscard } from './Confirm';
 import { IconButton } from './IconButton';
@@ -26,6 +27,7 @@ export function Sheet({ title, onClose, footer, dirty, contentStyle, children })
   const requestClose = async () => {
     if (!dirty || (await confirmDiscard())) onClose();
   };
+  useSystemBack(dirty, requestClose);
 
   const header = (
     <View style={styles.header}>
