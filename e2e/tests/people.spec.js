@@ -84,6 +84,18 @@ test('staff without the budget get no tab and no amount', async ({ world, open }
   await page.goto(`${path}/board`);
   await expect(tabs(page)).toHaveText(['График', 'Бюджет']);
   await expect(page).toHaveURL(/schedule$/);
+
+  // The right goes while its section is on screen.
+  await tabs(page).getByText('Бюджет').click();
+  await expect(page.getByText('Смеситель')).toBeVisible();
+  await owner.patch(`/members/${foreman.membershipId}`, {
+    rights: { board: 'edit', budget: 'none' },
+  });
+  await expect(page.getByText('Страница недоступна')).toBeVisible();
+  await expect(page).toHaveURL(/budget$/);
+  await button(page, 'К проектам').click();
+  await button(page, /Квартира/).click();
+  await expect(tabs(page)).toHaveText(['Доска', 'График']);
 });
 
 test('an invited fitter signs in and works on the one shared card', async ({ world, open }) => {

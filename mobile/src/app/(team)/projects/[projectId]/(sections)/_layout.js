@@ -1,4 +1,4 @@
-import { router, Slot, useSegments } from 'expo-router';
+import { Navigator, router, Slot, useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/Header';
@@ -16,7 +16,7 @@ function useOpenSection() {
   return open;
 }
 
-export default function SectionsLayout() {
+function Sections() {
   const { t } = useTranslation();
   const { project, can } = useProject();
   const open = useOpenSection();
@@ -58,5 +58,15 @@ export default function SectionsLayout() {
     <Screen header={header}>
       <Slot />
     </Screen>
+  );
+}
+
+// The navigator outlives a refused section. If it went with the Slot, the address would fall back
+// to an allowed section, which would mount the Slot on the refused one again, without end.
+export default function SectionsLayout() {
+  return (
+    <Navigator>
+      <Sections />
+    </Navigator>
   );
 }
