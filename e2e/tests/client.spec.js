@@ -15,7 +15,8 @@ async function plannedProject(world) {
 }
 
 async function answer(page, name) {
-  await button(page, name).click();
+  // The second half of a double tap must neither answer the question nor dismiss it.
+  await button(page, name).dblclick();
   await button(page.getByRole('dialog'), name).click();
 }
 

@@ -156,5 +156,6 @@ test('a flat of 12 stages goes from measurement to keys', async ({ world, open }
   await button(page, 'Передать ключи').click();
   await expect(handover(page)).toContainText('Ключи переданы');
   await button(page, 'Отменить передачу ключей').click();
+  await button(page, 'Вернуться к ремонту').click();
   await expect(button(page, 'Передать ключи')).toBeVisible();
 });

@@ -61,7 +61,7 @@ export function ConfirmHost({ layer }) {
   );
 
   return (
-    <Overlay label={title} onRequestClose={() => answer(false)}>
+    <Overlay shielded label={title} onRequestClose={() => answer(false)}>
       <Dialog width={380} footer={buttons} contentStyle={[styles.block, styles.words]}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}

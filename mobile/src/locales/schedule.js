@@ -85,6 +85,8 @@ export default {
     renovationStart: 'Начало ремонта',
     handOver: 'Передать ключи',
     undoHandover: 'Отменить передачу ключей',
+    undoHandoverTitle: 'Отменить передачу ключей?',
+    backToRenovation: 'Вернуться к ремонту',
     waitsForEdits: 'Сначала отправим правки',
     history: 'История изменений',
     change: {
@@ -176,6 +178,8 @@ export default {
     renovationStart: 'Renovation start',
     handOver: 'Hand over keys',
     undoHandover: 'Undo the handover',
+    undoHandoverTitle: 'Undo the key handover?',
+    backToRenovation: 'Back to renovation',
     waitsForEdits: 'Sending your edits first',
     history: 'History of changes',
     change: {

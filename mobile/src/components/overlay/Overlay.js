@@ -1,10 +1,24 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { colors } from '@/theme';
 import { useVisibleArea } from './useVisibleArea';
 
-/** A modal window over a dimmed page. Escape, Android's back and a tap outside ask to close it. */
-export function Overlay({ label, onRequestClose, children }) {
+const DOUBLE_TAP_MS = 350;
+
+function DoubleTapShield() {
+  const [isUp, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isUp && <View style={styles.shield} />;
+}
+
+/**
+ * A modal window over a dimmed page. Escape, Android's back and a tap outside ask to close it.
+ * If `shielded`, it ignores the second half of the double tap that opened it.
+ */
+export function Overlay({ label, shielded, onRequestClose, children }) {
   const area = useVisibleArea();
   // The web's Modal notes where to return the focus when it mounts. A field with autoFocus must
   // come a render later, or it is the one noted.
@@ -23,6 +37,7 @@ export function Overlay({ label, onRequestClose, children }) {
       <View tabIndex={-1} style={styles.start} />
       <Pressable aria-hidden tabIndex={-1} onPress={onRequestClose} style={styles.scrim} />
       <View style={[styles.area, area]}>{ready && children}</View>
+      {shielded && <DoubleTapShield />}
     </Modal>
   );
 }
@@ -30,5 +45,6 @@ export function Overlay({ label, onRequestClose, children }) {
 const styles = StyleSheet.create({
   start: { outlineWidth: 0 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  shield: { position: 'absolute', inset: 0 },
   area: { pointerEvents: 'box-none' },
 });

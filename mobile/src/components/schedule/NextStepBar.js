@@ -9,6 +9,7 @@ import { handOver, undoHandover } from '@/hooks/useSchedule';
 import { showFailure } from '@/utils/errors';
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
+import { confirm } from '../Confirm';
 import { Text } from '../Text';
 
 function PhaseStep({ schedule, actions }) {
@@ -25,6 +26,15 @@ function PhaseStep({ schedule, actions }) {
       .finally(() => setBusy(false));
   };
 
+  // Its button takes the place of the handover's, where a double tap would press both.
+  async function takeKeysBack() {
+    const question = {
+      title: t('schedule.undoHandoverTitle'),
+      confirmLabel: t('schedule.backToRenovation'),
+    };
+    if (await confirm(question)) send(undoHandover)();
+  }
+
   const step = [
     !rules.whyNotStartRenovation(schedule) && {
       title: t('schedule.startRenovation'),
@@ -40,7 +50,7 @@ function PhaseStep({ schedule, actions }) {
     schedule.currentPhase === 'handed_over' && {
       title: t('schedule.undoHandover'),
       variant: 'secondary',
-      onPress: send(undoHandover),
+      onPress: takeKeysBack,
     },
   ].find(Boolean);
   if (!step) return null;
