@@ -28,9 +28,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 // On Android the picker looks for its native module as soon as it is imported.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
-// The real icons redraw once their font has loaded, after a test may have ended.
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
-
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
