@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { useProject } from '@/context/ProjectContext';
-import { useStore } from '@/utils/createStore';
 import { CardFace } from './CardFace';
 import { gapIn, INSET } from './geometry';
 import { Shifted } from './motion';
@@ -17,12 +16,12 @@ export const CardRow = memo(function CardRow(props) {
   const { t } = useTranslation();
   const { can } = useProject();
   const closedUp = followsHeld ? index - 1 : index;
-  const isBelowGap = useStore(held, (now) => closedUp >= gapIn(column, now));
-  const shift = (closedUp + (isBelowGap ? 1 : 0) - index) * row;
+  const shiftOf = (now) => (closedUp + (closedUp >= gapIn(column, now) ? 1 : 0) - index) * row;
 
   return (
     <Shifted
-      shift={shift}
+      store={held}
+      shiftOf={shiftOf}
       duration={slides ? SLIDE_MS : 0}
       style={[styles.row, { height }, isHeld && styles.held]}
     >

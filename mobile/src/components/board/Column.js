@@ -6,7 +6,8 @@ import { Text } from '@/components/Text';
 import { colors, radius, space, tones } from '@/theme';
 import { useStore } from '@/utils/createStore';
 import { CardRow } from './CardRow';
-import { gapIn, GUTTER, HEADER_HEIGHT, INSET } from './geometry';
+import { GUTTER, HEADER_HEIGHT, INSET } from './geometry';
+import { Shifted } from './motion';
 import { useNewCardInView } from './useNewCardInView';
 
 const NO_CARDS = [];
@@ -20,10 +21,19 @@ const isUnchanged = ({ cards, ...before }, after) =>
   cards.every((card, index) => card === after.cards[index]);
 
 function LandingGap({ column, held, layout }) {
-  const index = useStore(held, (now) => gapIn(column, now));
-  const place = { top: index * layout.row, height: layout.cardHeight };
+  const isHere = useStore(held, (now) => now?.column === column);
   return (
-    <View>{index !== Infinity && <View testID="landing-gap" style={[styles.gap, place]} />}</View>
+    <View>
+      {isHere && (
+        <Shifted
+          testID="landing-gap"
+          store={held}
+          shiftOf={(now) => (now?.index ?? 0) * layout.row}
+          duration={0}
+          style={[styles.gap, { height: layout.cardHeight }]}
+        />
+      )}
+    </View>
   );
 }
 
@@ -47,7 +57,7 @@ export const Column = memo(function Column(props) {
   const heldId = useStore(drag.held, (held) => held?.card.id);
   const slides = useStore(drag.held, (held) => Boolean(held) && !held.isDropped);
   // Left alone, the list waits for an idle moment to draw more rows, and a held finger gives none.
-  const scrolled = useStore(drag.held, (held) => (held?.column === name && held.scrolled) || 0);
+  const scrolled = useStore(drag.held, (held) => held?.scrolled?.[name] ?? 0);
   const heldIndex = heldId ? cards.findIndex(({ id }) => id === heldId) : -1;
 
   const renderCard = ({ item, index }) => (
@@ -145,6 +155,7 @@ const styles = StyleSheet.create({
   empty: { padding: space.lg, textAlign: 'center' },
   gap: {
     position: 'absolute',
+    top: 0,
     left: 0,
     right: 0,
     borderWidth: 2,
@@ -152,5 +163,7 @@ const styles = StyleSheet.create({
     borderColor: tones.accent.edge,
     borderRadius: radius.md,
     backgroundColor: tones.accent.ground,
+    // Spares a browser painting the column again at each move.
+    willChange: 'transform',
   },
 });

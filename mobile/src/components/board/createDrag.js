@@ -25,14 +25,23 @@ export function createDrag({ onCarry, onDrop }) {
   let board, origin, start, finger, timer, turnAt;
   let releasedAt = 0;
 
-  function follow() {
-    const top = origin.top + finger.y - start.y;
-    onCarry({ x: origin.left + finger.x - start.x, y: top });
+  const corner = () => ({
+    x: origin.left + finger.x - start.x,
+    y: origin.top + finger.y - start.y,
+  });
+
+  function placeGap() {
+    const { y: top } = corner();
     const { card } = origin;
     const landing = landingAt(board.layout, scroll, board.columns, card, { x: finger.x, top });
     const shown = held.get();
     if (shown?.column !== landing.column || shown.index !== landing.index)
-      held.set({ card, ...landing, scrolled: scroll[landing.column] });
+      held.set({ card, ...landing, scrolled: { ...scroll } });
+  }
+
+  function follow() {
+    onCarry(corner());
+    placeGap();
   }
 
   /** How deep the finger is in an edge: from -1 at `from` to 1 at `to`, and 0 between the edges. */
@@ -61,7 +70,7 @@ export function createDrag({ onCarry, onDrop }) {
       scroll[column] = clamp(scroll[column] + step, 0, Math.max(0, room));
       scrollers[column]?.scrollToOffset({ offset: scroll[column], animated: false });
     }
-    follow();
+    placeGap();
   }
 
   function release() {

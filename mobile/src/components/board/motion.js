@@ -1,9 +1,11 @@
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useStore } from '@/utils/createStore';
 
 export { useSharedValue as usePoint } from 'react-native-reanimated';
 
-/** A view moved down by `shift`: over `duration` milliseconds, or at once if that is 0. */
-export function Shifted({ shift, duration, style, ...props }) {
+/** A view moved down by `shiftOf` the store's value: over `duration` ms, or at once if that is 0. */
+export function Shifted({ store, shiftOf, duration, style, ...props }) {
+  const shift = useStore(store, shiftOf);
   const shifted = useAnimatedStyle(() => ({
     transform: [{ translateY: duration > 0 ? withTiming(shift, { duration }) : shift }],
   }));

@@ -5,22 +5,33 @@ import { createStore } from '@/utils/createStore';
 
 export const usePoint = (initial) => useState(() => createStore(initial))[0];
 
-export function Shifted({ shift, duration, style, ...props }) {
-  const transform = shift === 0 ? 'none' : `translateY(${shift}px)`;
-  const shifted = { transform, transitionDuration: `${duration}ms` };
-  return <View style={[style, styles.shifted, shifted]} {...props} />;
+/** A ref for a view whose transform follows `store` without the view being drawn again. */
+function useTransform(store, transformOf) {
+  const view = useRef(null);
+  useLayoutEffect(() => {
+    let applied;
+    function apply() {
+      const transform = transformOf(store.get());
+      if (transform !== applied) view.current.style.transform = transform;
+      applied = transform;
+    }
+    apply();
+    return store.subscribe(apply);
+  }, [store, transformOf]);
+  return view;
+}
+
+export function Shifted({ store, shiftOf, duration, style, ...props }) {
+  const view = useTransform(store, (value) => {
+    const shift = shiftOf(value);
+    return shift === 0 ? 'none' : `translateY(${shift}px)`;
+  });
+  const timing = { transitionDuration: `${duration}ms` };
+  return <View ref={view} style={[style, styles.shifted, timing]} {...props} />;
 }
 
 export function Following({ point, tilt, style, ...props }) {
-  const view = useRef(null);
-  useLayoutEffect(() => {
-    function place() {
-      const { x, y } = point.get();
-      view.current.style.transform = `translate(${x}px, ${y}px) rotate(${tilt})`;
-    }
-    place();
-    return point.subscribe(place);
-  }, [point, tilt]);
+  const view = useTransform(point, ({ x, y }) => `translate(${x}px, ${y}px) rotate(${tilt})`);
   return <View ref={view} style={[style, styles.following]} {...props} />;
 }
 

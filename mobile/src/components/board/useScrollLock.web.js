@@ -7,7 +7,10 @@ export function useScrollLock(boardRef, drag) {
     const listeners = new AbortController();
     const options = { passive: false, signal: listeners.signal };
     const lock = (event) => {
-      if (drag.isActive() && event.cancelable) event.preventDefault();
+      if (!drag.isActive()) return;
+      if (event.cancelable) event.preventDefault();
+      // The drag follows pointer events, so React's handling of this one would only cost time.
+      event.stopPropagation();
     };
     board.addEventListener('touchmove', lock, options);
     // A touch stays with the element it began on, even once a long column has unmounted that.
