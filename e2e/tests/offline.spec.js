@@ -120,6 +120,31 @@ test('a day on site: cards, comments, a shift and a line, of which one is refuse
   await expect(page.getByText('Здесь пусто')).toBeVisible();
 });
 
+test('sections that are not on screen follow others, and are right offline', async ({
+  world,
+  open,
+}) => {
+  const { owner, path, board } = await projectWith(world);
+  await owner.post(`${path}/stages`, { name: 'Замер', durationDays: 5 });
+  const [stage] = (await owner.get(`${path}/schedule`)).phases[0].stages;
+  const page = await open(owner, board);
+  const stored = () => page.evaluate(() => Object.values(localStorage).join());
+  await expect.poll(stored).toContain('Замер');
+  await expect.poll(() => storedKeys(page)).toContain('/budget/');
+
+  await owner.post(`/stages/${stage.id}/changes`, { kind: 'shift', days: 2, reason: 'Нет плитки' });
+  await owner.post(`${path}/budget/sections`, { name: 'Кухня' });
+  await expect.poll(stored).toContain('Кухня');
+  await expect.poll(stored).toContain('Нет плитки');
+  await goOffline(page);
+  await page.reload();
+
+  await page.getByRole('tab', { name: 'График' }).click();
+  await expect(page.getByTestId('stage')).toContainText('11–19 янв');
+  await page.getByRole('tab', { name: 'Бюджет' }).click();
+  await expect(button(page, 'Добавить позицию в «Кухня»')).toBeVisible();
+});
+
 test('two tabs see each other’s edits and send each once, in order', async ({ world, open }) => {
   const { owner, board, saved } = await projectWith(world);
   const first = await open(owner, board);

@@ -5,22 +5,25 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { clock } from '@/config/clock';
 import { PROJECTS_KEY, queryClient } from '@/config/queryClient';
 import { useIsOnline } from '@/context/NetworkContext';
-import { outbox, resourceQuery } from '@/sync';
+import { resourceQuery } from '@/sync';
 import { partsOfKey } from '@/sync/queryKinds';
 import { RESOURCES } from '@/sync/resources';
 import { projectsQuery } from './useProjects';
 
 // The open section comes first.
 const PREFETCH_AFTER_MS = 1500;
+// Seldom enough that a colleague's run of edits does not keep refetching what nobody looks at.
+const CHECK_EVERY_MS = 5000;
 const RECENT_MS = 10 * MINUTE_MS;
 
-async function prefetchUnlessRecent(query) {
-  const storedAt = (await outbox.storedAt(query.queryKey)) ?? 0;
-  if (Date.now() - storedAt < RECENT_MS) return;
-  await queryClient.prefetchQuery({ ...query, staleTime: RECENT_MS });
+/** Asks for nothing unless the reply is missing, old, or marked as changed by a live update. */
+function renewIfStale(query) {
+  // A screen refetches for itself, and its error must stay up long enough to be read.
+  if (queryClient.getQueryCache().find({ queryKey: query.queryKey })?.isActive()) return;
+  queryClient.prefetchQuery({ ...query, staleTime: RECENT_MS });
 }
 
-/** Stores the board, schedule and budget of an open project, whichever of them is looked at. */
+/** Keeps an open project's stored board, schedule and budget current, whichever is looked at. */
 export function useKeptOnDevice(project) {
   const isOnline = useIsOnline();
   const projectId = project?.id;
@@ -32,8 +35,8 @@ export function useKeptOnDevice(project) {
     const resources = ['cards', seesSchedule && 'schedule', seesBudget && 'budget'].filter(Boolean);
     const queries = [projectsQuery, ...resources.map((name) => resourceQuery(name, projectId))];
     let timer = setTimeout(function prefetch() {
-      queries.forEach(prefetchUnlessRecent);
-      timer = setTimeout(prefetch, RECENT_MS);
+      queries.forEach(renewIfStale);
+      timer = setTimeout(prefetch, CHECK_EVERY_MS);
     }, PREFETCH_AFTER_MS);
     return () => clearTimeout(timer);
   }, [projectId, isOnline, seesSchedule, seesBudget]);

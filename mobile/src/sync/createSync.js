@@ -136,8 +136,6 @@ export function createSync(given) {
 
     /** Stores the latest replies now, as before the app goes to the background. */
     saveReplies: async () => current?.cache.save().catch(ignore),
-    /** When the stored copy of a query was fetched, if there is one. */
-    storedAt: async (queryKey) => current?.syncedAt(queryKey).catch(ignore),
 
     /** Tells of another tab's change to storage. */
     follow(key, text) {

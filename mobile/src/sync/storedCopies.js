@@ -122,7 +122,6 @@ export function createStoredCopies({ storage, userId, newId, isVital }) {
     read: (queryKey) => inTurn(() => read(queryKey)),
     /** Resolves to whether it fitted. Either way no older copy is left. */
     write: (queryKey, data, syncedAt) => inTurn(() => write(queryKey, data, syncedAt)),
-    syncedAt: (queryKey) => inTurn(async () => (await readHead(keyOf(queryKey)))?.syncedAt),
 
     removeWhere: (matches) =>
       inTurn(async () => {

@@ -81,7 +81,6 @@ export function openUserSync(userId, device) {
     ready: resume(),
     outbox,
     cache,
-    syncedAt: copies.syncedAt,
 
     async submit(kind, { body = {}, ...fields }) {
       const { schema = () => nothing, creates } = EDIT_KINDS[kind];
