@@ -1,6 +1,7 @@
 import { itemsOf, newBudget } from '../../backend/tests/support/budget.js';
 import { DESKTOP } from '../support/devices.js';
 import { button, expect, field, test } from '../support/fixtures.js';
+import { asksBeforeReload } from '../support/reload.js';
 
 const NEW_LINE = 'новая позиция в разделе «Кухня»';
 const budgetLink = ({ project }) => `/projects/${project.id}/budget`;
@@ -114,4 +115,19 @@ test('someone who may only view the budget gets no cells to type in', async ({ w
   const page = await open(viewer, budgetLink(budget), DESKTOP);
   await expect(button(page, 'Расходы: Плитка')).toContainText('К оплате100,00');
   await expect(page.getByLabel(/^(Наименование|Действия): /)).toHaveCount(0);
+});
+
+test('a reload asks while a cell holds unsaved text', async ({ world, open }) => {
+  const budget = await kitchenWith(world, [{ name: 'Плитка' }]);
+  const page = await open(budget.owner, budgetLink(budget), DESKTOP);
+  await field(page, 'Цена, ₽: Плитка').click();
+  await type(page, '250');
+  expect(await asksBeforeReload(page)).toBe(true);
+  await type(page, '\n');
+  await expectTotal(budget, '250.00');
+
+  await type(page, 'Клей');
+  expect(await asksBeforeReload(page)).toBe(true);
+  await field(page, `Наименование: ${NEW_LINE}`).clear();
+  expect(await asksBeforeReload(page)).toBe(false);
 });

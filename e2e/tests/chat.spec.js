@@ -2,6 +2,7 @@ import { PNG } from '../../backend/tests/support/files.js';
 import { DESKTOP } from '../support/devices.js';
 import { downloadBy, pick } from '../support/files.js';
 import { button, expect, field, test } from '../support/fixtures.js';
+import { asksBeforeReload } from '../support/reload.js';
 
 test('a client and a designer talk, with a photo, and a failed message is sent once', async ({
   world,
@@ -60,4 +61,18 @@ test('staff who may only read scroll back through the whole thread', async ({ wo
     await page.getByTestId('thread').evaluate((list) => (list.scrollTop = list.scrollHeight));
     await expect(page.getByText('Запись 1.')).toBeInViewport({ timeout: 300 });
   }).toPass();
+});
+
+test('a reload asks while a message is unsent, in any section', async ({ world, open }) => {
+  const { owner, project } = await world.ownerWithProject();
+  const page = await open(owner, `/projects/${project.id}/chat`);
+  await field(page, 'Сообщение').fill('Плитку привезут в среду');
+  await page.getByRole('tab', { name: 'Люди' }).click();
+  expect(await asksBeforeReload(page)).toBe(true);
+
+  await page.getByRole('tab', { name: 'Чат' }).click();
+  await button(page, 'Отправить').click();
+  await expect(page.getByTestId('message')).toContainText('Плитку привезут в среду');
+  await expect(field(page, 'Сообщение')).toHaveValue('');
+  expect(await asksBeforeReload(page)).toBe(false);
 });

@@ -7,6 +7,7 @@ import { onUserChange } from '@/config/onUserChange';
 import { projectKey } from '@/config/queryClient';
 import { submitEdit } from '@/sync';
 import { addUpload } from '@/sync/uploads';
+import { askBeforeUnload } from '@/utils/askBeforeUnload';
 import { markRead, useNotifications } from './useNotifications';
 
 const LABEL_CHARACTERS = 40;
@@ -14,6 +15,7 @@ const LABEL_CHARACTERS = 40;
 /** By project, what was typed and not sent, so that a look at another section does not lose it. */
 export const drafts = new Map();
 onUserChange(() => drafts.clear());
+askBeforeUnload(() => [...drafts.values()].some((text) => text.trim()));
 
 /**
  * The whole thread that has been scrolled to, newest first. `latest` is the `messages` resource:

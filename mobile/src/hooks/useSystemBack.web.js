@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { askBeforeUnload } from '@/utils/askBeforeUnload';
 
 /**
  * While `active`, the browser's Back calls `onBack` instead of leaving the screen, and a reload
@@ -15,12 +16,11 @@ export function useSystemBack(active, onBack) {
       event.preventDefault();
       answer();
     };
-    const askFirst = (event) => event.preventDefault();
     window.navigation?.addEventListener('navigate', holdBack);
-    window.addEventListener('beforeunload', askFirst);
+    const stopAsking = askBeforeUnload(() => true);
     return () => {
       window.navigation?.removeEventListener('navigate', holdBack);
-      window.removeEventListener('beforeunload', askFirst);
+      stopAsking();
     };
   }, [active]);
 }

@@ -7,6 +7,7 @@ import { ApiError } from '@/config/apiClient';
 import { onUserChange } from '@/config/onUserChange';
 import { refreshParts } from '@/config/queryClient';
 import { i18n } from '@/locales';
+import { askBeforeUnload } from '@/utils/askBeforeUnload';
 import { fileFailure } from '@/utils/errors';
 import { formFile } from '@/utils/formFile';
 import { newId } from '@/utils/newId';
@@ -111,6 +112,4 @@ onlineManager.subscribe((isOnline) => {
 
 onUserChange(() => sending?.controller.abort());
 
-globalThis.document?.defaultView.addEventListener('beforeunload', (event) => {
-  if (uploads.get().some(({ state }) => state !== 'lost')) event.preventDefault();
-});
+askBeforeUnload(() => uploads.get().some(({ state }) => state !== 'lost'));

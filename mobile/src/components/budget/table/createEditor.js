@@ -1,5 +1,6 @@
 import { i18n } from '@/locales';
 import { submitEdit } from '@/sync';
+import { askBeforeUnload } from '@/utils/askBeforeUnload';
 import { createStore } from '@/utils/createStore';
 import { messageOf } from '@/utils/errors';
 import { editOfBlankRow, editOfCell } from './cellValues';
@@ -9,6 +10,9 @@ const keyOf = ({ row, field }) => `${row.id}/${field}`;
 
 // A search or another tab remounts the table, and must not cost anyone a half-typed line.
 const draftsByUser = new Map();
+
+const holdsText = (drafts) => Object.values(drafts.get()).some(({ text }) => text.trim());
+askBeforeUnload(() => [...draftsByUser.values()].some(holdsText));
 
 function draftsOf(userId) {
   if (!draftsByUser.has(userId)) draftsByUser.set(userId, createStore({}));
