@@ -173,3 +173,24 @@ test('the browser’s Back asks before typed text is lost', async ({ world, open
   await button(page, 'Не сохранять').click();
   await expect(page).toHaveURL(/board$/);
 });
+
+test('a task that waits for the client says that they cannot see it', async ({ world, open }) => {
+  const { owner, project } = await world.ownerWithProject();
+  const page = await open(owner, `/projects/${project.id}/board`);
+  const warning = (scope) => scope.getByText(/^Задачи клиент не видит/);
+  const sheet = page.getByRole('dialog');
+  await button(page, 'Добавить карточку: Ждём клиента').click();
+  await field(page, 'Название').fill('Цвет затирки');
+  await expect(warning(sheet)).toBeVisible();
+  await button(page, 'Сохранить').click();
+  await expect(sheet).toHaveCount(0);
+
+  await page.getByText('Цвет затирки').click();
+  await expect(warning(page)).toBeVisible();
+  await button(page, 'Изменить').click();
+  await page.getByRole('radio', { name: 'Вопрос' }).click();
+  await expect(warning(sheet)).toHaveCount(0);
+  await button(page, 'Сохранить').click();
+  await expect(page.getByText('Клиент видит эту карточку и может ответить')).toBeVisible();
+  await expect(warning(page)).toHaveCount(0);
+});

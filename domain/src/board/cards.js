@@ -17,6 +17,9 @@ const isWaiting = (card) => card.status === 'active' && card.column === 'waiting
 /** A card that is now in front of the client, waiting for their decision. */
 export const isRequest = (card) => isWaiting(card) && card.type !== 'task';
 
+/** A task can wait for the client too, though they never receive it. */
+export const waitsUnseen = (card) => isWaiting(card) && !isRequest(card);
+
 export const wasAnswered = (card) => card.decisions.length > 0;
 
 /** A client keeps an answered card as it read when they decided, whatever the team did since. */

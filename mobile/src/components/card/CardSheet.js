@@ -1,4 +1,4 @@
-import { CARD_TYPES, NEW_CARD } from '@turnkey/domain/board/cards';
+import { CARD_TYPES, NEW_CARD, waitsUnseen } from '@turnkey/domain/board/cards';
 import { editableMoney } from '@turnkey/domain/money';
 import { cardEditSchema } from '@turnkey/domain/schemas/board';
 import { useEffect, useState } from 'react';
@@ -38,7 +38,9 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
   const [opened] = useState(card ?? NEW_CARD);
   const form = useSchemaForm(cardEditSchema, formValuesOf(opened, i18n.language));
   const { control, resetField } = form;
-  const hasAmount = useWatch({ control, name: 'type' }) === 'invoice' && can('editBudget');
+  const chosenType = useWatch({ control, name: 'type' });
+  const hasAmount = chosenType === 'invoice' && can('editBudget');
+  const onceSaved = { status: 'active', column: card?.column ?? column, type: chosenType };
 
   useEffect(() => {
     // A mistyped amount must not block the form once its field is hidden.
@@ -83,7 +85,11 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
     >
       {opened.status === 'draft' && <Notice icon="eye-off-outline">{t('card.draftNote')}</Notice>}
       <TextField {...field('title')} autoFocus={!card} onSubmitEditing={save} />
-      <ChoiceField {...field('type')} options={types} />
+      <ChoiceField
+        {...field('type')}
+        options={types}
+        hint={waitsUnseen(onceSaved) ? t('card.clientCannotSee') : undefined}
+      />
       {hasAmount && <TextField {...field('amount')} keyboard="decimal" />}
       <TextField {...field('description')} multiline />
       <DateField {...field('dueDate')} clearable />

@@ -1,4 +1,4 @@
-import { isRequest } from '@turnkey/domain/board/cards';
+import { isRequest, waitsUnseen } from '@turnkey/domain/board/cards';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '@/hooks/useResource';
@@ -45,6 +45,7 @@ export function CardSummary({ card }) {
       <InfoRow icon="person-outline">{card.assigneeName ?? t('card.noAssignee')}</InfoRow>
       <DecisionHistory card={card} />
       {isRequest(card) && <InfoRow icon="eye-outline">{t('card.clientSees')}</InfoRow>}
+      {waitsUnseen(card) && <InfoRow icon="eye-off-outline">{t('card.clientCannotSee')}</InfoRow>}
       {card.status === 'draft' && <Notice icon="eye-off-outline">{t('card.draftNote')}</Notice>}
       {isPending && <PendingMark />}
     </Panel>
