@@ -40,7 +40,7 @@ const KINDS = {
   stage_pause: aboutSchedule('pause-circle-outline'),
   decision_needed: aboutCard('help-circle-outline'),
   payment_needed: aboutCard('receipt-outline'),
-  decision_made: aboutCard('checkmark-done-outline'),
+  decision_made: aboutCard('return-down-back-outline'),
   comment: aboutCard('chatbox-ellipses-outline'),
   new_document: {
     icon: 'document-text-outline',
