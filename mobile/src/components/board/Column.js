@@ -64,7 +64,8 @@ export const Column = memo(function Column(props) {
     <CardRow
       card={item}
       column={name}
-      index={index}
+      // Only a drag needs it, and without it a card that arrives above draws no other again.
+      index={heldId ? index : -1}
       height={cardHeight}
       row={row}
       held={drag.held}
