@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@turnkey/domain/dates';
-import { card, column } from '../support/board.js';
+import { card, column, pickUp } from '../support/board.js';
 import { DESKTOP } from '../support/devices.js';
 import { button, expect, field, test } from '../support/fixtures.js';
 import { centreOf } from '../support/touch.js';
@@ -50,6 +50,23 @@ test('a board follows others under a held card and an open form', async ({ world
 
   await owner.delete(`/members/${foreman.membershipId}`);
   await expect(page.getByTestId('card')).toHaveCount(0);
+});
+
+test('a card lands in its gap after another has arrived above it', async ({ world, open }) => {
+  const { owner, foreman, add, link } = await studio(world);
+  const [, collage, estimate] = [await add('Обмеры'), await add('Коллаж'), await add('Смета')];
+  const page = await open(foreman, link);
+  const heightsOf = (...shown) => Promise.all(shown.map(async (each) => (await centreOf(each)).y));
+  const [first, second, third] = ['Обмеры', 'Коллаж', 'Смета'].map((title) => card(page, title));
+  const rows = await heightsOf(first, second, third);
+
+  const touch = await pickUp(page, 'Коллаж');
+  await owner.post(`/cards/${estimate.id}/move`, { column: 'todo', afterId: null });
+  await expect.poll(() => heightsOf(third, page.getByTestId('landing-gap'), first)).toEqual(rows);
+  await touch.up();
+  await expect.poll(() => heightsOf(third, second, first)).toEqual(rows);
+  const saved = async () => (await owner.get(`/projects/${collage.projectId}/cards`)).cards;
+  await expect.poll(async () => (await saved())[1].id).toBe(collage.id);
 });
 
 test('with the socket blocked, a timer and a return keep it right', async ({ world, open }) => {

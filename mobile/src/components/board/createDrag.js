@@ -122,7 +122,8 @@ export function createDrag({ onCarry, onDrop }) {
     async drop() {
       if (!origin) return;
       const { card, column, index } = held.get();
-      const isInPlace = column === origin.column && index === origin.index;
+      // Other people's cards may have come or gone above it since it was picked up.
+      const isInPlace = board.columns[column][index]?.id === card.id;
       release();
       if (isInPlace) return held.set(null);
 
