@@ -155,7 +155,9 @@ test('the browser’s Back asks before typed text is lost', async ({ world, open
     await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
   }
   await page.getByText('Плитка в санузел').click();
+  await field(page, 'Комментарий').fill('Матовая');
 
+  // Back is for the sheet on top, and leaves the comment under it alone.
   await button(page, 'Изменить').click();
   await field(page, 'Название').fill('Плитка в прихожую');
   await pressBack();
@@ -164,8 +166,8 @@ test('the browser’s Back asks before typed text is lost', async ({ world, open
   await pressBack();
   await button(page, 'Не сохранять').click();
   await expect(field(page, 'Название')).toBeHidden();
+  await expect(field(page, 'Комментарий')).toHaveValue('Матовая');
 
-  await field(page, 'Комментарий').fill('Матовая');
   await pressBack();
   await button(page, 'Продолжить ввод').click();
   await expect(field(page, 'Комментарий')).toHaveValue('Матовая');
