@@ -68,3 +68,12 @@ test('a build with no DSN holds none of Sentry', ({ world }) => {
   expect(scripts).not.toEqual([]);
   expect(scripts.filter((file) => readFileSync(file, 'utf8').includes('sentry_key'))).toEqual([]);
 });
+
+test('a new name is saved from the profile', async ({ world, open }) => {
+  const { owner } = await world.ownerWithProject();
+  const page = await open(owner, '/profile');
+  await field(page, 'Имя и фамилия').fill('Анна Лесная');
+  await button(page, 'Сохранить').click();
+  await expect(page.getByText('Сохранено')).toBeVisible();
+  expect((await owner.get('/me')).name).toBe('Анна Лесная');
+});

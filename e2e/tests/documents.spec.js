@@ -126,3 +126,30 @@ test('moving to renovation leaves the budget, documents and chat as they were', 
   await button(page, 'Отправить').click();
   await expect(page.getByTestId('thread')).toHaveText(/Ремонт.*Начинаем.*Дизайн.*План готов/);
 });
+
+test('an upload shows its progress, and the list filters by category', async ({ world, open }) => {
+  const { owner, project } = await world.ownerWithProject();
+  const path = `/projects/${project.id}/documents`;
+  await upload(owner, path, { category: 'drawing' });
+  const page = await open(owner, path, DESKTOP);
+  const network = await page.context().newCDPSession(page);
+  const limitUpload = (uploadThroughput) =>
+    network.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput,
+    });
+
+  await network.send('Network.enable');
+  await limitUpload(200_000);
+  await uploadAs(page, 'Акт', { 'Акт.pdf': pdfOf(5_000_000) });
+  await expect(page.getByTestId('upload')).toContainText(/Загружается: [1-9]\d?%/);
+  await limitUpload(-1);
+  await expect(page.getByTestId('document')).toHaveText([/Акт\.pdf/, /План\.pdf/]);
+
+  await tab(page, 'Чертежи').click();
+  await expect(page.getByTestId('document')).toHaveText([/План\.pdf/]);
+  await tab(page, 'Визуализации').click();
+  await expect(page.getByText('В этой категории пусто')).toBeVisible();
+});

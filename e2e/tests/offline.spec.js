@@ -1,4 +1,5 @@
 import { DAY_MS } from '@turnkey/domain/dates';
+import { fillProject } from '../../bench/seed.js';
 import { card, carryToDone, column, pickUp } from '../support/board.js';
 import { DESKTOP } from '../support/devices.js';
 import { pick } from '../support/files.js';
@@ -247,4 +248,32 @@ test('a failing edit is set aside, and a file that a reload lost is reported', a
   await expect(page.getByTestId('upload')).toContainText('Выберите его ещё раз');
   await button(page, 'Отложить').click();
   await expect.poll(saved).toEqual(['Двери']);
+});
+
+test('the banner counts edits that are slow to send', async ({ world, open }) => {
+  const { owner, board, saved } = await projectWith(world);
+  const page = await open(owner, board);
+  const held = new Promise((resolve) =>
+    page.route('**/api/projects/*/cards', (route) =>
+      route.request().method() === 'POST' ? resolve(route) : route.continue(),
+    ),
+  );
+  await addCard(page, 'Обмеры');
+  await expect(banner(page)).toContainText('Отправляем изменения: 1');
+
+  await (await held).continue();
+  await expect(banner(page)).toHaveCount(0);
+  expect(await saved()).toEqual(['Обмеры']);
+});
+
+test('a project too large for the device says so in the list', async ({ world, open }) => {
+  const fieldsOf = () => ({ description: 'я'.repeat(10_000) });
+  const { owner, path } = await fillProject(await world.ownerWithProject(), {
+    cards: 250,
+    fieldsOf,
+  });
+  const page = await open(owner, `${path}/board`);
+  await expect(page.getByTestId('card').first()).toBeVisible();
+  await button(page, 'Назад').click();
+  await expect(page.getByText('Недоступен без сети')).toBeVisible();
 });
