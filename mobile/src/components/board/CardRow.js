@@ -15,8 +15,9 @@ export const CardRow = memo(function CardRow(props) {
   const { onOpen, onMove } = props;
   const { t } = useTranslation();
   const { can } = useProject();
-  const closedUp = followsHeld ? index - 1 : index;
-  const shiftOf = (now) => (closedUp + (closedUp >= gapIn(column, now) ? 1 : 0) - index) * row;
+  const rowsUp = followsHeld ? 1 : 0;
+  const rowsDown = (now) => (index - rowsUp >= gapIn(column, now) ? 1 : 0);
+  const shiftOf = (now) => (rowsDown(now) - rowsUp) * row;
 
   return (
     <Shifted

@@ -20,11 +20,13 @@ const isUnchanged = ({ cards, ...before }, after) =>
   cards.length === after.cards.length &&
   cards.every((card, index) => card === after.cards[index]);
 
+const useIsOver = (held, column) => useStore(held, (now) => now?.column === column);
+
 function LandingGap({ column, held, layout }) {
-  const isHere = useStore(held, (now) => now?.column === column);
+  const isOver = useIsOver(held, column);
   return (
     <View>
-      {isHere && (
+      {isOver && (
         <Shifted
           testID="landing-gap"
           store={held}
@@ -38,7 +40,7 @@ function LandingGap({ column, held, layout }) {
 }
 
 function EmptyNote({ column, held, children }) {
-  if (useStore(held, (now) => now?.column === column)) return null;
+  if (useIsOver(held, column)) return null;
   return (
     <Text variant="small" tone="faint" style={styles.empty}>
       {children}
