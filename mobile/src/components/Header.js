@@ -1,34 +1,14 @@
-import { router, useIsFocused, useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
-import { useSystemBack } from '@/hooks/useSystemBack';
+import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '@/theme';
+import { BackGuard } from './BackGuard';
 import { confirmDiscard } from './Confirm';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** Goes back, or to `fallback` when a link opened the screen and there is no history. */
 export const goBack = (fallback) => (router.canGoBack() ? router.back() : router.replace(fallback));
-
-/** iOS's swipe back cannot ask first. From a stack's first screen it pops the stack around that. */
-function allowSwipeBack(navigation, gestureEnabled) {
-  for (let level = navigation; level; level = level.getParent())
-    level.setOptions({ gestureEnabled });
-}
-
-/** A screen stays mounted under the next one, where it must not answer for Back. */
-function BackGuard({ onBack }) {
-  const isFocused = useIsFocused();
-  const navigation = useNavigation();
-  useSystemBack(isFocused, onBack);
-  useEffect(() => {
-    if (!isFocused || Platform.OS !== 'ios') return;
-    allowSwipeBack(navigation, false);
-    return () => allowSwipeBack(navigation, true);
-  }, [isFocused, navigation]);
-  return null;
-}
 
 /**
  * `back` shows the back button, and is `goBack`'s fallback. While `dirty`, it asks first.
