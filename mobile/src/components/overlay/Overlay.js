@@ -1,18 +1,10 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { colors } from '@/theme';
 import { useVisibleArea } from './useVisibleArea';
 
 const DOUBLE_TAP_MS = 350;
-
-function DoubleTapShield() {
-  const [isUp, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isUp && <View style={styles.shield} />;
-}
 
 /**
  * A modal window over a dimmed page. Escape, Android's back and a tap outside ask to close it.
@@ -20,6 +12,7 @@ function DoubleTapShield() {
  */
 export function Overlay({ label, shielded, onRequestClose, children }) {
   const area = useVisibleArea();
+  const isPastDoubleTap = useHasLasted(shielded, DOUBLE_TAP_MS);
   // The web's Modal notes where to return the focus when it mounts. A field with autoFocus must
   // come a render later, or it is the one noted.
   const ready = useDeferredValue(true, Platform.OS !== 'web');
@@ -37,7 +30,7 @@ export function Overlay({ label, shielded, onRequestClose, children }) {
       <View tabIndex={-1} style={styles.start} />
       <Pressable aria-hidden tabIndex={-1} onPress={onRequestClose} style={styles.scrim} />
       <View style={[styles.area, area]}>{ready && children}</View>
-      {shielded && <DoubleTapShield />}
+      {shielded && !isPastDoubleTap && <View style={styles.shield} />}
     </Modal>
   );
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { session } from '@/config/session';
 import { useIsOnline } from '@/context/NetworkContext';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { useLastSynced } from '@/hooks/useOffline';
 import { outbox } from '@/sync';
 import { isPending } from '@/sync/outbox';
@@ -20,18 +20,6 @@ import { Text } from '../Text';
 const SLOW_MS = 2000;
 
 const openList = () => router.push('/not-sent');
-
-/** Whether the queue has been busy for a while. */
-function useIsSlow(isBusy) {
-  const [isSlow, setSlow] = useState(false);
-  if (isSlow && !isBusy) setSlow(false);
-  useEffect(() => {
-    if (!isBusy) return;
-    const timer = setTimeout(() => setSlow(true), SLOW_MS);
-    return () => clearTimeout(timer);
-  }, [isBusy]);
-  return isSlow;
-}
 
 function Strip({ tone, icon, onPress, children }) {
   const { ground, text: color } = tones[tone];
@@ -74,7 +62,7 @@ export function SyncBanner({ listsProblems }) {
   const failedUploads = useStore(uploads).filter(hasFailed);
   const problems = edits.filter(hasProblem).length + failedUploads.length;
   const isStuck = pending.some((edit) => edit.isStuck);
-  const isSlow = useIsSlow(pending.length > 0);
+  const isSlow = useHasLasted(pending.length > 0, SLOW_MS);
   if (!isSignedIn) return null;
 
   return (
