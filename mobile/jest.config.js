@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// These ship no CommonJS, so Jest has to compile them.
+const MODULE_ONLY_PACKAGES = ['nanostores', 'p-limit', 'yocto-queue'];
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -10,7 +13,9 @@ const project = (platform) => ({
     // Jest has no XMLHttpRequest that reaches the network, so axios uses Node's sockets.
     '^axios$': require.resolve('axios'),
   },
-  transformIgnorePatterns,
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${MODULE_ONLY_PACKAGES.join('|')}|`),
+  ),
 });
 
 // The first test of a file pays for compiling React Native, which is slow on a cold cache.

@@ -7,8 +7,9 @@ import { createLogger } from '../src/config/logger.js';
 import { Card } from '../src/models/Card.js';
 import { Project } from '../src/models/Project.js';
 import { User } from '../src/models/User.js';
+import { SECRET } from './support/callers.js';
 import { requestFor, ROUTE_TABLE, send } from './support/routeTable.js';
-import { newScene, SECRET } from './support/scene.js';
+import { newScene } from './support/scene.js';
 import { assertRefused, worldForFile } from './support/suite.js';
 
 // A row a year, always read whole.

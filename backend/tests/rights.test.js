@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { routes } from '../src/routes/index.js';
+import { CALLERS, SECRET } from './support/callers.js';
 import { requestFor, ROUTE_TABLE, send } from './support/routeTable.js';
-import { CALLERS, newScene, SECRET } from './support/scene.js';
+import { newScene } from './support/scene.js';
 import { worldForFile } from './support/suite.js';
 
 const world = worldForFile();
@@ -31,7 +32,7 @@ function assertDiscreet(name, { people }, text = '') {
   }
 }
 
-test('every route has a row in support/routeTable.js, and every row a route', () => {
+test('every route has a row in support/routes/, and every row a route', () => {
   assert.deepEqual(
     new Set(ROUTE_TABLE.map(({ signature }) => signature)),
     new Set(routes.map(({ method, path }) => `${method} ${path}`)),

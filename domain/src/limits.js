@@ -8,6 +8,8 @@ export const LIMITS = {
   expensesPerItem: 500,
   staff: 50,
   clients: 3,
+  projectsPerOwner: 1000,
+  attachments: 20,
 
   stageDays: 365,
   shiftEarlierDays: 30,
@@ -29,10 +31,13 @@ export const LIMITS = {
 
   jsonBytes: MEGABYTE,
   estimateBytes: 5 * MEGABYTE,
+  workbookBytes: 20 * MEGABYTE,
   importBytes: 20 * MEGABYTE,
   uploadBytes: 100 * MEGABYTE,
+  picturePixels: 100_000_000,
 
   invitesPerDay: 50,
+  invitesToPhonePerDay: 5,
   requestMs: 15_000,
   uploadStallMs: 15_000,
   uploadMs: 60 * 60_000,

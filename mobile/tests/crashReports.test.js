@@ -40,7 +40,7 @@ async function nextEvent() {
 
 test('a crash shows a way on, and its report holds nothing personal', async () => {
   globalThis.ErrorUtils.setGlobalHandler(() => {});
-  const { CrashScreen } = require('@/components/CrashScreen');
+  const { CrashScreen } = require('@/components/page/CrashScreen');
   const Sentry = require('@sentry/react-native');
   Sentry.setUser({ username: 'Анна' });
   Sentry.setExtra('token', 'eyJhbGci');

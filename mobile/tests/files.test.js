@@ -7,8 +7,8 @@ import { shareAsync } from 'expo-sharing';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { api } from '@/config/api';
 import { session } from '@/config/session';
-import { listUpload, restoreUploads, uploads } from '@/sync/uploadList';
-import { addUpload, removeUpload } from '@/sync/uploads';
+import { listUpload, restoreUploads, uploads } from '@/sync/uploads/uploadList';
+import { addUpload, removeUpload } from '@/sync/uploads/uploads';
 import { newId } from '@/utils/newId';
 import { fill, openApp, ownerWithProject, press } from './support/app';
 

@@ -4,15 +4,15 @@ import { act, fireEvent, render, screen, userEvent } from '@testing-library/reac
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Modal } from 'react-native';
-import { Button } from '@/components/Button';
-import { ConfirmHost } from '@/components/Confirm';
-import { DateField } from '@/components/form/DateField';
-import { TextField } from '@/components/form/TextField';
-import { MenuSheet } from '@/components/MenuSheet';
-import { QueryState } from '@/components/QueryState';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { showToast, ToastHost } from '@/components/Toast';
+import { QueryState } from '@/components/page/QueryState';
+import { Button } from '@/kit/Button';
+import { ConfirmHost } from '@/kit/Confirm';
+import { DateField } from '@/kit/form/DateField';
+import { TextField } from '@/kit/form/TextField';
+import { MenuSheet } from '@/kit/MenuSheet';
+import { Sheet } from '@/kit/Sheet';
+import { Text } from '@/kit/Text';
+import { showToast, ToastHost } from '@/kit/Toast';
 
 const press = (name) => userEvent.press(screen.getByRole('button', { name }));
 
@@ -133,5 +133,5 @@ test('a busy button ignores presses', async () => {
 });
 
 test('import() works under both presets', async () => {
-  expect((await import('@/components/Button')).Button).toBe(Button);
+  expect((await import('@/kit/Button')).Button).toBe(Button);
 });

@@ -1,5 +1,6 @@
 import auth from './auth.js';
 import budget from './budget.js';
+import budgetFiles from './budgetFiles.js';
 import cards from './cards.js';
 import chat from './chat.js';
 import documents from './documents.js';
@@ -19,6 +20,7 @@ export const routes = [
   schedule,
   cards,
   budget,
+  budgetFiles,
   documents,
   chat,
   notifications,

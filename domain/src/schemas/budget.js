@@ -1,11 +1,6 @@
 import * as z from 'zod';
 import { ZERO } from '../budget/figures.js';
-import {
-  isLineTooLarge,
-  LINE_LIMIT,
-  requireItemRoom,
-  requireSectionRoom,
-} from '../budget/rules.js';
+import { isLineTooLarge, LINE_LIMIT } from '../budget/rules.js';
 import { Refusal } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { readMoney, readQuantity } from '../numbers.js';
@@ -27,7 +22,7 @@ export const sectionMoveSchema = z.strictObject({ afterId });
 
 const money = (language) => readField((value) => readMoney(value, language));
 
-const lineFields = (language) => ({
+export const lineFields = (language) => ({
   name: requiredText(LIMITS.itemNameLength),
   qty: readField((value) => readQuantity(value, language)),
   unit: optionalText(LIMITS.unitLength).optional(),
@@ -42,7 +37,7 @@ const itemFields = (language) =>
     expenseId: id.optional(),
   });
 
-const withinLineLimit = (schema) =>
+export const withinLineLimit = (schema) =>
   schema.refine((line) => !isLineTooLarge(line), {
     ...refusedAs('line_total_too_large', LINE_LIMIT),
     path: ['unitPrice'],
@@ -67,25 +62,3 @@ export const newExpenseSchema = perLanguage((language) =>
     note: optionalText(LIMITS.noteLength).optional(),
   }),
 );
-
-// Counted before any line is read, so that an oversized list is refused at once.
-const withinCounts = readField((sections) => {
-  if (!Array.isArray(sections)) return sections;
-  requireSectionRoom(0, sections.length);
-  const lines = sections.filter((section) => Array.isArray(section?.items));
-  requireItemRoom(
-    0,
-    lines.reduce((count, { items }) => count + items.length, 0),
-  );
-  return sections;
-});
-
-/** Takes a preview's sections as they came: their totals and marks are dropped, never trusted. */
-export const importSchema = perLanguage((language) => {
-  const items = z.array(withinLineLimit(z.object(lineFields(language))));
-  return z.object({
-    id: id.optional(),
-    fileName: optionalText(LIMITS.itemNameLength).optional(),
-    sections: withinCounts.pipe(z.array(z.object({ name, items })).min(1)),
-  });
-});

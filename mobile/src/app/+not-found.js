@@ -1,4 +1,4 @@
-import { Unavailable } from '@/components/Unavailable';
+import { Unavailable } from '@/components/page/Unavailable';
 
 export default function NotFoundScreen() {
   return <Unavailable />;

@@ -2,21 +2,23 @@ import '@/config/crashReports';
 import '@/locales';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { ConfirmHost } from '@/components/Confirm';
 import { AlertHost } from '@/components/notifications/AlertHost';
-import { usePrefetchedDrawer } from '@/components/overlay/useDrawer';
-import { ToastHost } from '@/components/Toast';
 import { UserProvider, useUser } from '@/context/UserContext';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useProblemToasts } from '@/hooks/useProblemToasts';
 import { useServiceWorker } from '@/hooks/useServiceWorker';
+import { ConfirmHost } from '@/kit/Confirm';
+import { usePrefetchedDrawer } from '@/kit/overlay/useDrawer';
+import { ToastHost } from '@/kit/Toast';
 import { stackOptions, useAppFonts } from '@/theme';
 
-export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+export { CrashScreen as ErrorBoundary } from '@/components/page/CrashScreen';
 
 function Screens() {
   const user = useUser();
   const isReady = Boolean(user?.name);
   useLiveUpdates(user?.id);
+  useProblemToasts();
   useServiceWorker();
   usePrefetchedDrawer();
   return (

@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '@turnkey/domain/dates';
-import { createStore } from '@/utils/createStore';
+import { atom } from 'nanostores';
 import { createServerClock } from './serverClock';
 
 export const clock = createServerClock();
 clock.subscribe(tick);
 
 /** The server's time, moving once a minute, for what changes on screen as time passes. */
-export const minute = createStore(clock.now());
+export const minute = atom(clock.now());
 
 export function tick() {
   const now = clock.now();

@@ -1,5 +1,5 @@
 import { InfiniteQueryObserver } from '@tanstack/react-query';
-import { feedQuery } from '@/hooks/useNotifications';
+import { feedQuery } from './feedQuery';
 import { queryClient } from './queryClient';
 
 const POLL_MS = 30_000;

@@ -1,8 +1,8 @@
-import { createStore } from '@/utils/createStore';
+import { atom } from 'nanostores';
 import { vault } from './vault';
 
 const readVault = () => JSON.parse(vault.read());
-const current = createStore(readVault());
+const current = atom(readVault());
 vault.watch(() => current.set(readVault()));
 
 /** `{ accessToken, refreshToken, user }`, or null when nobody is signed in. */

@@ -5,7 +5,7 @@ import { queryClient } from '@/config/queryClient';
 import { session } from '@/config/session';
 import { restoreLanguage } from '@/hooks/useLanguage';
 import { outbox } from '@/sync';
-import { useStore } from '@/utils/createStore';
+import { useStore } from '@/utils/useStore';
 
 const UserContext = createContext(null);
 

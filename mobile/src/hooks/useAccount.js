@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@turnkey/domain/dates';
-import { confirm } from '@/components/Confirm';
 import { api, fetchJson } from '@/config/api';
 import { session } from '@/config/session';
+import { confirm } from '@/kit/Confirm';
 import { i18n } from '@/locales';
 import { hasUnsentEdits, outbox } from '@/sync';
-import { hasProblem } from '@/sync/problems';
-import { uploads } from '@/sync/uploadList';
+import { hasProblem } from '@/sync/queue/problems';
+import { uploads } from '@/sync/uploads/uploadList';
 
 /** Resolves to the time, on this device's clock, from which another code may be asked for. */
 export async function requestCode(phone) {

@@ -1,11 +1,11 @@
 import { ZERO } from '@turnkey/domain/budget/figures';
 import { keepForRestore } from '@turnkey/domain/budget/lookup';
 import { subtractMoney } from '@turnkey/domain/money';
-import { showToast } from '@/components/Toast';
+import { showFailure } from '@/kit/showFailure';
+import { showToast } from '@/kit/Toast';
 import { i18n } from '@/locales';
 import { submitEdit } from '@/sync';
 import { changedFields } from '@/utils/changedFields';
-import { showFailure } from '@/utils/errors';
 import { useResource } from './useResource';
 
 export const useBudget = (projectId) => useResource('budget', projectId);

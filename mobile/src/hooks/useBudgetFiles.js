@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { Refusal } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
+import { parse as parseDisposition } from 'content-disposition';
 import { getDocumentAsync } from 'expo-document-picker';
 import { useState } from 'react';
-import { showToast } from '@/components/Toast';
 import { api } from '@/config/api';
+import { fileFailure } from '@/config/errors';
 import { refreshParts } from '@/config/queryClient';
-import { fileFailure } from '@/utils/errors';
+import { showToast } from '@/kit/Toast';
 import { fileBytes } from '@/utils/fileBytes';
 import { newId } from '@/utils/newId';
 import { saveFile } from '@/utils/saveFile';
@@ -79,17 +80,12 @@ export function useEstimateImport(projectId) {
   return { draft, read, add, discard };
 }
 
-function attachmentName(disposition) {
-  const encoded = disposition.match(/filename\*=UTF-8''([^;]+)/i)?.[1];
-  return encoded ? decodeURIComponent(encoded) : disposition.match(/filename="?([^"]+)/)[1];
-}
-
 /** Saves or shares the budget as CSV. Shows its own failure, and never rejects. */
 export async function exportBudget(project) {
   try {
     // Read as text, so that a refusal keeps its message. Decoding drops the BOM that Excel needs.
     const { data, headers } = await api.get(`/projects/${project.id}/budget/export`, { timeout });
-    const name = attachmentName(headers['content-disposition']);
+    const name = parseDisposition(headers['content-disposition']).parameters.filename;
     await saveFile({ name, bytes: markedUtf8(data), mimeType: 'text/csv' });
   } catch (error) {
     showToast({ text: fileFailure(error, 'budgetFiles.saveFailed'), tone: 'danger' });

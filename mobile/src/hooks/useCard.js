@@ -1,9 +1,9 @@
 import { asksAgain } from '@turnkey/domain/board/cards';
-import { confirm } from '@/components/Confirm';
+import { confirm } from '@/kit/Confirm';
+import { showFailure } from '@/kit/showFailure';
 import { i18n } from '@/locales';
 import { outbox, submitEdit } from '@/sync';
-import { useStore } from '@/utils/createStore';
-import { showFailure } from '@/utils/errors';
+import { useStore } from '@/utils/useStore';
 import { useResource } from './useResource';
 
 export const submitCardEdit = (kind, card, edit) =>

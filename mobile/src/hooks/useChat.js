@@ -6,7 +6,7 @@ import { fetchJson } from '@/config/api';
 import { onUserChange } from '@/config/onUserChange';
 import { projectKey } from '@/config/queryClient';
 import { submitEdit } from '@/sync';
-import { addUpload } from '@/sync/uploads';
+import { addUpload } from '@/sync/uploads/uploads';
 import { askBeforeUnload } from '@/utils/askBeforeUnload';
 import { markRead, useNotifications } from './useNotifications';
 

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { confirm } from '@/components/Confirm';
+import { confirm } from '@/kit/Confirm';
+import { showFailure } from '@/kit/showFailure';
 import { i18n } from '@/locales';
 import { submitEdit } from '@/sync';
-import { hasFailed } from '@/sync/uploadList';
-import { addUpload, removeUpload } from '@/sync/uploads';
-import { showFailure } from '@/utils/errors';
+import { hasFailed } from '@/sync/uploads/uploadList';
+import { addUpload, removeUpload } from '@/sync/uploads/uploads';
 import { useUploads } from './useFiles';
 import { useResource } from './useResource';
 

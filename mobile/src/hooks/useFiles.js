@@ -4,13 +4,14 @@ import { MINUTE_MS } from '@turnkey/domain/dates';
 import { checkPickedFile } from '@turnkey/domain/documents/files';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { showToast } from '@/components/Toast';
+import { atom } from 'nanostores';
 import { fetchJson } from '@/config/api';
+import { fileFailure, messageOf } from '@/config/errors';
 import { serverUrl } from '@/config/serverUrl';
-import { uploads } from '@/sync/uploadList';
-import { createStore, useStore } from '@/utils/createStore';
-import { downloadFile } from '@/utils/downloadFile';
-import { fileFailure, messageOf } from '@/utils/errors';
+import { showToast } from '@/kit/Toast';
+import { downloadFile } from '@/sync/cache/downloadFile';
+import { uploads } from '@/sync/uploads/uploadList';
+import { useStore } from '@/utils/useStore';
 
 // Any type is offered, since phones know no type for DWG.
 export const fromFiles = async () => (await getDocumentAsync({ multiple: true })).assets;
@@ -66,7 +67,7 @@ export const usePictureLink = (document) =>
     refetchOnWindowFocus: false,
   });
 
-const downloadingId = createStore(null);
+const downloadingId = atom(null);
 
 export const useIsDownloading = ({ id }) => useStore(downloadingId) === id;
 

@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { afterFirstScreen } from '@/config/afterFirstScreen';
 import { keysShowing, queryClient, SERVER_KEYS } from '@/config/queryClient';
 import { createSocket } from '@/config/socket';
-import { afterFirstScreen } from '@/utils/afterFirstScreen';
 import { createRefetcher } from '@/utils/createRefetcher';
 import { projectsQuery } from './useProjects';
 

@@ -1,15 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { api, fetchJson } from '@/config/api';
+import { api } from '@/config/api';
+import { feedQuery } from '@/config/feedQuery';
 import { NOTIFICATIONS_KEY, queryClient } from '@/config/queryClient';
-
-/** One query serves the tab, its count and the push gateway. */
-export const feedQuery = {
-  queryKey: NOTIFICATIONS_KEY,
-  queryFn: ({ pageParam, signal }) =>
-    fetchJson('/notifications', { params: { before: pageParam }, signal }),
-  initialPageParam: null,
-  getNextPageParam: ({ notifications, hasMore }) => (hasMore ? notifications.at(-1).id : null),
-};
 
 const rowsOf = ({ pages }) => pages.flatMap(({ notifications }) => notifications);
 const unreadCountOf = ({ pages }) => pages[0].unreadCount;

@@ -4,10 +4,10 @@ import { may } from '@turnkey/domain/rights';
 import { useEffect, useSyncExternalStore } from 'react';
 import { clock } from '@/config/clock';
 import { PROJECTS_KEY, queryClient } from '@/config/queryClient';
-import { useIsOnline } from '@/context/NetworkContext';
 import { resourceQuery } from '@/sync';
-import { partsOfKey } from '@/sync/queryKinds';
-import { RESOURCES } from '@/sync/resources';
+import { partsOfKey } from '@/sync/cache/queryKinds';
+import { RESOURCES } from '@/sync/cache/resources';
+import { useIsOnline } from './useIsOnline';
 import { projectsQuery } from './useProjects';
 
 // The open section comes first.

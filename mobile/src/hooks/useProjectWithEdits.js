@@ -5,8 +5,8 @@ import { moscowDate } from '@turnkey/domain/dates';
 import { describeSchedule } from '@turnkey/domain/schedule/describe';
 import { outbox, resourceQuery } from '@/sync';
 import { EDIT_KINDS } from '@/sync/edits';
-import { withEdits } from '@/sync/overlay';
-import { useStore } from '@/utils/createStore';
+import { withEdits } from '@/sync/queue/overlay';
+import { useStore } from '@/utils/useStore';
 import { useNow } from './useNow';
 
 const SUMMARIES = {

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { hasUnsentEdits, outbox, resourceQuery } from '@/sync';
-import { isPending } from '@/sync/outbox';
-import { idsTouchedBy, withEdits } from '@/sync/overlay';
-import { useStore } from '@/utils/createStore';
+import { isPending } from '@/sync/queue/outbox';
+import { idsTouchedBy, withEdits } from '@/sync/queue/overlay';
+import { useStore } from '@/utils/useStore';
 
 /**
  * One of RESOURCES with this device's unsent edits applied, as a query result that QueryState
@@ -34,7 +34,7 @@ function pendingIds() {
 
 /** Whether a record has an edit that the server has not yet answered. */
 export const useIsPending = (id) =>
-  useSyncExternalStore(outbox.edits.subscribe, () => pendingIds().has(id));
+  useSyncExternalStore(outbox.edits.listen, () => pendingIds().has(id));
 
 export const useHasUnsentEdits = (projectId) =>
-  useSyncExternalStore(outbox.edits.subscribe, () => hasUnsentEdits(projectId));
+  useSyncExternalStore(outbox.edits.listen, () => hasUnsentEdits(projectId));

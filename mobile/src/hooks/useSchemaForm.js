@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { refusalOf, schemaIn } from '@turnkey/domain/schemas/validate';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { messageOf } from '@/utils/errors';
+import { messageOf } from '@/config/errors';
 
 const wording = { error: (issue) => messageOf(refusalOf(issue)) };
 

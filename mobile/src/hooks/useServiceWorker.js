@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { afterFirstScreen } from '@/utils/afterFirstScreen';
+import { afterFirstScreen } from '@/config/afterFirstScreen';
 
 // Phones have no workers, nor have pages on plain HTTP. A browser may also refuse, as when its
 // storage is full: the app then needs a connection to start, and tries again when it next does.

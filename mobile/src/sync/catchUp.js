@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@turnkey/domain/dates';
+import { isDenial } from './cache/queryKinds.js';
+import { queryOf, resourcesOf } from './cache/resources.js';
 import { EDIT_KINDS } from './edits/index.js';
-import { isCoveredBy } from './overlay.js';
-import { isDenial } from './queryKinds.js';
-import { queryOf, resourcesOf } from './resources.js';
+import { isCoveredBy } from './queue/overlay.js';
 
 // Refetching a long list after each of a run of edits would get in the way of the next one.
 const REFETCH_AFTER_MS = 2000;

@@ -1,15 +1,15 @@
 // The whole of offline work, wired from what it is given. Nothing under here imports React Native,
 // so it also runs in plain Node.
 import { signedOut } from '@turnkey/domain/errors';
+import { atom } from 'nanostores';
+import pLimit from 'p-limit';
 import { projectKey } from '../config/queryClient.js';
-import { createStore } from '../utils/createStore.js';
-import { createTurns } from '../utils/createTurns.js';
-import { isPending } from './outbox.js';
-import { partsOfKey } from './queryKinds.js';
-import { queryOf } from './resources.js';
-import { eraseOthersCopies } from './storedCopies.js';
-import { countWaitingEdits, createStoredEdits } from './storedEdits.js';
-import { createStoredUploads } from './storedUploads.js';
+import { partsOfKey } from './cache/queryKinds.js';
+import { queryOf } from './cache/resources.js';
+import { eraseOthersCopies } from './cache/storedCopies.js';
+import { isPending } from './queue/outbox.js';
+import { countWaitingEdits, createStoredEdits } from './queue/storedEdits.js';
+import { createStoredUploads } from './uploads/storedUploads.js';
 import { openUserSync } from './userSync.js';
 
 const CLOCK_KEY = 'turnkey.clockOffset';
@@ -26,11 +26,11 @@ const ignore = () => {};
  */
 export function createSync(given) {
   const { storage, api, clock, session, queryClient } = given;
-  const edits = createStore([]);
-  const waitingForSignIn = createStore(0);
-  const tooLarge = createStore([]);
-  const restores = createStore(0);
-  const inTurn = createTurns();
+  const edits = atom([]);
+  const waitingForSignIn = atom(0);
+  const tooLarge = atom([]);
+  const restores = atom(0);
+  const inTurn = pLimit(1);
   let current;
 
   const device = {
@@ -100,7 +100,7 @@ export function createSync(given) {
   }, ignore);
   const subscriptions = [
     clock.subscribe((offset) => storage.setItem(CLOCK_KEY, String(offset)).catch(ignore)),
-    session.subscribe(followSession),
+    session.listen(followSession),
   ];
   followSession();
 
@@ -116,7 +116,7 @@ export function createSync(given) {
     waitingForSignIn,
     /** `{ projectId, resource }` of what did not fit on the device. */
     tooLarge,
-    restoring: { subscribe: restores.subscribe, get: () => Boolean(current?.cache.isRestoring()) },
+    restoring: { listen: restores.listen, get: () => Boolean(current?.cache.isRestoring()) },
 
     /** Resolves once the clock, the queue and the project list have been read from disk. */
     ready: () => Promise.allSettled([clockResumed, current?.ready, inTurn(ignore)]),

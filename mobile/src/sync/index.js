@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { showToast } from '@/components/Toast';
+import { atom } from 'nanostores';
 import { api } from '@/config/api';
 import { clock } from '@/config/clock';
 import { queryClient, refreshParts } from '@/config/queryClient';
@@ -8,16 +8,11 @@ import { session } from '@/config/session';
 import { i18n } from '@/locales';
 import { newId } from '@/utils/newId';
 import { createSync } from './createSync.js';
-import { causeOf } from './problems.js';
 
 const IDLE_WAIT = { timeout: 2000 };
 
-function reportProblem(edit) {
-  if (!edit.problem) return;
-  const words = { label: edit.label, cause: causeOf(edit, i18n.t) };
-  const text = i18n.t(edit.label ? 'sync.notSavedNamed' : 'sync.notSaved', words);
-  showToast({ text, tone: 'danger' });
-}
+/** The latest of this tab's edits that the server has answered. */
+export const lastAnswered = atom(null);
 
 // A phone has no tabs, and a page on plain HTTP has no locks.
 const locks = globalThis.navigator?.locks;
@@ -32,7 +27,7 @@ export const outbox = createSync({
   i18n,
   newId,
   refresh: refreshParts,
-  onAnswered: reportProblem,
+  onAnswered: lastAnswered.set,
   exclusively: (job) => (locks ? locks.request('turnkey.outbox', job) : job()),
   whenIdle: page?.requestIdleCallback && ((task) => page.requestIdleCallback(task, IDLE_WAIT)),
 });

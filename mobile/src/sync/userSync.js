@@ -1,16 +1,16 @@
 import { nothing } from '@turnkey/domain/schemas/fields';
 import { validate } from '@turnkey/domain/schemas/validate';
-import { createCache } from './cache.js';
+import { createCache } from './cache/cache.js';
+import { createAccessWatch } from './cache/lostAccess.js';
+import { isDenial, isProjectList } from './cache/queryKinds.js';
+import { queryOf, resourcesOf } from './cache/resources.js';
+import { createStoredCopies } from './cache/storedCopies.js';
 import { createCatchUp } from './catchUp.js';
 import { EDIT_KINDS } from './edits/index.js';
-import { createAccessWatch } from './lostAccess.js';
-import { createOutbox, isPending } from './outbox.js';
-import { splitSuperseded, withEdits } from './overlay.js';
-import { isDenial, isProjectList } from './queryKinds.js';
-import { queryOf, resourcesOf } from './resources.js';
-import { sendEdit } from './sendEdit.js';
-import { createStoredCopies } from './storedCopies.js';
-import { createStoredEdits } from './storedEdits.js';
+import { createOutbox, isPending } from './queue/outbox.js';
+import { splitSuperseded, withEdits } from './queue/overlay.js';
+import { sendEdit } from './queue/sendEdit.js';
+import { createStoredEdits } from './queue/storedEdits.js';
 
 /** The queue and the cache of one user, from sign-in until `close`. See createSync for `device`. */
 export function openUserSync(userId, device) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createStoredCopies } from '../../src/sync/storedCopies.js';
+import { createStoredCopies } from '../../src/sync/cache/storedCopies.js';
 import { NETWORKS, until } from './support/device.mjs';
 import { setScene, summary, textOn } from './support/scene.mjs';
 import { createDisk } from './support/storage.mjs';

@@ -278,7 +278,7 @@ test('a long queue is stored, shown and sent in order with a fixed amount of wor
   await device.fetch('cards', id);
   device.network = down;
   const applied = t.mock.method(EDIT_KINDS.createCard.apply, 'cards');
-  device.sync.edits.subscribe(() => device.shown('cards', id));
+  device.sync.edits.listen(() => device.shown('cards', id));
   const titles = Array.from({ length: COUNT }, (_, index) => `Дело ${index}`);
   await Promise.all(titles.map((title) => device.submit('createCard', id, null, { title })));
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { keepForRestore } from '@turnkey/domain/budget/lookup';
-import { canRetry } from '../../src/sync/problems.js';
+import { canRetry } from '../../src/sync/queue/problems.js';
 import { NETWORKS, until } from './support/device.mjs';
 import { setScene, textOn } from './support/scene.mjs';
 

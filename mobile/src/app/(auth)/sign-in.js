@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/page/Screen';
 import { CodeForm } from '@/components/signIn/CodeForm';
 import { NameForm } from '@/components/signIn/NameForm';
 import { PhoneForm } from '@/components/signIn/PhoneForm';

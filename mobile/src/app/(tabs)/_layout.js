@@ -2,8 +2,8 @@ import { Tabs } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '@/components/Icon';
 import { useUnreadCount } from '@/hooks/useNotifications';
+import { Icon } from '@/kit/Icon';
 import { colors, fonts, sizes, typography } from '@/theme';
 
 const BAR_HEIGHT = 58;

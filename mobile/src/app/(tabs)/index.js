@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
-import { Header } from '@/components/Header';
-import { PanelList } from '@/components/PanelList';
+import { PanelList } from '@/components/page/PanelList';
+import { QueryState } from '@/components/page/QueryState';
+import { Screen } from '@/components/page/Screen';
 import { ProjectPanel } from '@/components/projects/ProjectPanel';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
 import { useUser } from '@/context/UserContext';
 import { useProjects } from '@/hooks/useProjects';
+import { EmptyState } from '@/kit/EmptyState';
+import { Header } from '@/kit/Header';
 
 export default function ProjectsScreen() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
-import { Header } from '@/components/Header';
 import { NotificationPanel } from '@/components/notifications/NotificationPanel';
-import { PagedList } from '@/components/PagedList';
-import { Screen } from '@/components/Screen';
+import { PagedList } from '@/components/page/PagedList';
+import { Screen } from '@/components/page/Screen';
 import { markAllRead, useNotifications, useUnreadCount } from '@/hooks/useNotifications';
-import { showFailure } from '@/utils/errors';
+import { EmptyState } from '@/kit/EmptyState';
+import { Header } from '@/kit/Header';
+import { showFailure } from '@/kit/showFailure';
 
 const renderRow = ({ item }) => <NotificationPanel row={item} />;
 

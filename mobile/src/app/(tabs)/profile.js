@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { Field } from '@/components/form/Field';
-import { Header } from '@/components/Header';
-import { InfoRow } from '@/components/InfoRow';
-import { Panel } from '@/components/Panel';
+import { Screen } from '@/components/page/Screen';
 import { LanguageChips } from '@/components/profile/LanguageChips';
 import { ProfileForm } from '@/components/profile/ProfileForm';
-import { Screen } from '@/components/Screen';
-import { showToast } from '@/components/Toast';
 import { useUser } from '@/context/UserContext';
 import { signOut, useFreshProfile } from '@/hooks/useAccount';
+import { Button } from '@/kit/Button';
+import { Field } from '@/kit/form/Field';
+import { Header } from '@/kit/Header';
+import { InfoRow } from '@/kit/InfoRow';
+import { Panel } from '@/kit/Panel';
+import { showToast } from '@/kit/Toast';
 import { space } from '@/theme';
 import { formatPhone } from '@/utils/formatPhone';
 

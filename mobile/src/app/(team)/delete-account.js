@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Header } from '@/components/Header';
-import { Notice } from '@/components/Notice';
-import { Panel } from '@/components/Panel';
+import { QueryState } from '@/components/page/QueryState';
+import { Screen } from '@/components/page/Screen';
 import { DeleteAccount } from '@/components/profile/DeleteAccount';
 import { OwnerActions } from '@/components/projects/OwnerActions';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import { useProjects } from '@/hooks/useProjects';
+import { Header } from '@/kit/Header';
+import { Notice } from '@/kit/Notice';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();

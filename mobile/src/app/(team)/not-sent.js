@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { confirm } from '@/components/Confirm';
-import { EmptyState } from '@/components/EmptyState';
 import { UploadPanel } from '@/components/files/UploadPanel';
-import { Header } from '@/components/Header';
-import { PanelList } from '@/components/PanelList';
-import { Screen } from '@/components/Screen';
+import { PanelList } from '@/components/page/PanelList';
+import { Screen } from '@/components/page/Screen';
 import { NotSentEdit } from '@/components/sync/NotSentEdit';
 import { useProjects } from '@/hooks/useProjects';
+import { confirm } from '@/kit/Confirm';
+import { EmptyState } from '@/kit/EmptyState';
+import { Header } from '@/kit/Header';
 import { outbox } from '@/sync';
-import { hasProblem } from '@/sync/problems';
-import { hasFailed, uploads } from '@/sync/uploadList';
-import { removeUpload } from '@/sync/uploads';
-import { useStore } from '@/utils/createStore';
+import { hasProblem } from '@/sync/queue/problems';
+import { hasFailed, uploads } from '@/sync/uploads/uploadList';
+import { removeUpload } from '@/sync/uploads/uploads';
+import { useStore } from '@/utils/useStore';
 
 export default function NotSentScreen() {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import { highlightOf } from '@turnkey/domain/board/highlight';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/Badge';
 import { CARD_ICONS, DecisionBadge, HighlightNote } from '@/components/card/cardLook';
-import { Icon } from '@/components/Icon';
-import { InfoRow } from '@/components/InfoRow';
-import { Money } from '@/components/Money';
-import { Panel } from '@/components/Panel';
-import { Text } from '@/components/Text';
 import { useNow } from '@/hooks/useNow';
 import { useIsPending } from '@/hooks/useResource';
+import { Badge } from '@/kit/Badge';
+import { Icon } from '@/kit/Icon';
+import { InfoRow } from '@/kit/InfoRow';
+import { Money } from '@/kit/Money';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { radius, space, tones } from '@/theme';
 import { formatDate } from '@/utils/dates';
 

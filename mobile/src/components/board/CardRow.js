@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '@/components/IconButton';
 import { useProject } from '@/context/ProjectContext';
+import { IconButton } from '@/kit/IconButton';
 import { CardFace } from './CardFace';
 import { gapIn, INSET } from './geometry';
 import { Shifted } from './motion';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { IconButton } from '@/kit/IconButton';
+import { Text } from '@/kit/Text';
 import { colors, radius, space, tones } from '@/theme';
-import { useStore } from '@/utils/createStore';
+import { useStore } from '@/utils/useStore';
 import { CardRow } from './CardRow';
 import { GUTTER, HEADER_HEIGHT, INSET } from './geometry';
 import { Shifted } from './motion';

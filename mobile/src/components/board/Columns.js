@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useProject } from '@/context/ProjectContext';
 import { moveCard } from '@/hooks/useCard';
 import { radius, shadows } from '@/theme';
-import { useStore } from '@/utils/createStore';
+import { useStore } from '@/utils/useStore';
 import { CardFace } from './CardFace';
 import { Column } from './Column';
 import { createDrag } from './createDrag';

@@ -1,5 +1,5 @@
 import { COLUMNS } from '@turnkey/domain/board/cards';
-import { createStore } from '@/utils/createStore';
+import { atom } from 'nanostores';
 import { cardAt, cardToFollow, clamp, HEADER_HEIGHT, landingAt, without } from './geometry';
 
 const FRAME_MS = 16;
@@ -19,7 +19,7 @@ const CLICK_AFTER_DROP_MS = 250;
  * `{ card, column, index, scrolled, isDropped }`, and `onCarry` gets the held card's corner.
  */
 export function createDrag({ onCarry, onDrop }) {
-  const held = createStore(null);
+  const held = atom(null);
   const scroll = Object.fromEntries(['x', ...COLUMNS].map((name) => [name, 0]));
   const scrollers = {};
   let board, origin, start, finger, timer, turnAt;

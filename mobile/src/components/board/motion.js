@@ -1,5 +1,5 @@
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useStore } from '@/utils/createStore';
+import { useStore } from '@/utils/useStore';
 
 export { useSharedValue as usePoint } from 'react-native-reanimated';
 

@@ -1,7 +1,8 @@
+import { atom } from 'nanostores';
 import { useEffect, useRef } from 'react';
-import { createStore, useStore } from '@/utils/createStore';
+import { useStore } from '@/utils/useStore';
 
-const awaited = createStore(null);
+const awaited = atom(null);
 
 /** Has the column that holds this card scroll to it, once. */
 export const revealCard = (id) => awaited.set(id);

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { Panel } from '@/components/Panel';
-import { PanelList } from '@/components/PanelList';
 import { useProject } from '@/context/ProjectContext';
+import { Button } from '@/kit/Button';
+import { Panel } from '@/kit/Panel';
 import { space } from '@/theme';
+import { PanelList } from '../page/PanelList';
 import { ItemRow, SectionRow } from './BudgetRows';
 import { PlanFact } from './PlanFact';
 

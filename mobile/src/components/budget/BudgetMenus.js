@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { MenuSheet } from '@/components/MenuSheet';
 import { sectionLink } from '@/components/projects/projectLinks';
 import { useProject } from '@/context/ProjectContext';
 import { exportBudget } from '@/hooks/useBudgetFiles';
-import { showFailure } from '@/utils/errors';
+import { MenuSheet } from '@/kit/MenuSheet';
+import { showFailure } from '@/kit/showFailure';
 
 const entry = (icon, label, onPress) => ({ icon: `${icon}-outline`, label, onPress });
 

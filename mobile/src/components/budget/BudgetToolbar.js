@@ -5,10 +5,10 @@ import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chips } from '@/components/form/Chips';
-import { TextField } from '@/components/form/TextField';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { Chips } from '@/kit/form/Chips';
+import { TextField } from '@/kit/form/TextField';
+import { IconButton } from '@/kit/IconButton';
+import { Text } from '@/kit/Text';
 import { sizes, space, useIsWide } from '@/theme';
 
 const TYPING_PAUSE_MS = 200;

@@ -1,7 +1,7 @@
 import { searchBudget } from '@turnkey/domain/budget/search';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/kit/EmptyState';
 import { useIsWide } from '@/theme';
 import { BudgetList } from './BudgetList';
 import { BudgetSheets } from './BudgetSheets';

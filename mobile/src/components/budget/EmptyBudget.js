@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { sectionLink } from '@/components/projects/projectLinks';
 import { useProject } from '@/context/ProjectContext';
+import { Button } from '@/kit/Button';
+import { EmptyState } from '@/kit/EmptyState';
 
 export function EmptyBudget({ openSheet }) {
   const { t } = useTranslation();

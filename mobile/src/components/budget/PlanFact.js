@@ -2,9 +2,9 @@ import { ZERO } from '@turnkey/domain/budget/figures';
 import { compareMoney, formatMoney, subtractMoney } from '@turnkey/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Money } from '@/components/Money';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
+import { Money } from '@/kit/Money';
+import { ProgressBar } from '@/kit/ProgressBar';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
 
 /** How much of the plan is paid. An overrun on one line pays for no other, so it doesn't count. */

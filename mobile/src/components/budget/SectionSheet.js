@@ -1,9 +1,9 @@
 import { newSectionSchema } from '@turnkey/domain/schemas/budget';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '@/components/form/SubmitButton';
-import { TextField } from '@/components/form/TextField';
-import { Sheet } from '@/components/Sheet';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { TextField } from '@/kit/form/TextField';
+import { Sheet } from '@/kit/Sheet';
 
 /** Names a new section, or renames `section`. */
 export function SectionSheet({ section, actions, onClose }) {

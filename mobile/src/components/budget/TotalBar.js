@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BottomBar } from '@/components/BottomBar';
-import { Button } from '@/components/Button';
-import { Money } from '@/components/Money';
-import { Text } from '@/components/Text';
 import { useProject } from '@/context/ProjectContext';
+import { BottomBar } from '@/kit/BottomBar';
+import { Button } from '@/kit/Button';
+import { Money } from '@/kit/Money';
+import { Text } from '@/kit/Text';
 import { space, useIsWide } from '@/theme';
 import { PlanFact } from './PlanFact';
 

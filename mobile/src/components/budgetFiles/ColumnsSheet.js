@@ -2,11 +2,11 @@ import { COLUMN_ROLES } from '@turnkey/domain/estimate/columns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/kit/Button';
+import { Chips } from '@/kit/form/Chips';
+import { Sheet } from '@/kit/Sheet';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
-import { Button } from '../Button';
-import { Chips } from '../form/Chips';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
 import { ReadFailure } from './ReadFailure';
 
 const UNUSED = 'unused';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useBudgetHistory } from '@/hooks/useBudgetHistory';
-import { EmptyState } from '../EmptyState';
-import { PagedList } from '../PagedList';
+import { EmptyState } from '@/kit/EmptyState';
+import { PagedList } from '../page/PagedList';
 import { HistoryEntry } from './HistoryEntry';
 
 const renderEntry = ({ item }) => <HistoryEntry entry={item} />;

@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { pastedEstimate, pickEstimate } from '@/hooks/useBudgetFiles';
-import { Button } from '../Button';
-import { TextField } from '../form/TextField';
-import { Header } from '../Header';
-import { Panel } from '../Panel';
-import { Screen } from '../Screen';
-import { Text } from '../Text';
+import { Button } from '@/kit/Button';
+import { TextField } from '@/kit/form/TextField';
+import { Header } from '@/kit/Header';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
+import { Screen } from '../page/Screen';
 import { ReadFailure } from './ReadFailure';
 
 /** The first step: a file, or cells pasted into the `cells` field of `control`. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/kit/Badge';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { colors, space } from '@/theme';
-import { Badge } from '../Badge';
-import { Panel } from '../Panel';
-import { Text } from '../Text';
 import { lineFigures } from './changeWords';
 import { SumRow } from './SumRow';
 

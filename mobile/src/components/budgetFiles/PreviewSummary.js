@@ -1,10 +1,10 @@
 import { compareMoney, subtractMoney } from '@turnkey/domain/money';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../Badge';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { Panel } from '../Panel';
-import { Text } from '../Text';
+import { Badge } from '@/kit/Badge';
+import { Button } from '@/kit/Button';
+import { Notice } from '@/kit/Notice';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { SumRow } from './SumRow';
 
 function Agreement({ total, statedTotal }) {

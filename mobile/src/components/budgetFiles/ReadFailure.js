@@ -1,5 +1,5 @@
-import { fileFailure } from '@/utils/errors';
-import { Notice } from '../Notice';
+import { fileFailure } from '@/config/errors';
+import { Notice } from '@/kit/Notice';
 
 export function ReadFailure({ error }) {
   return error && <Notice tone="danger">{fileFailure(error, 'budgetFiles.readFailed')}</Notice>;

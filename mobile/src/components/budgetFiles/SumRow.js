@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { Money } from '@/kit/Money';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
-import { Money } from '../Money';
-import { Text } from '../Text';
 
 /** Words on the left and a sum, if there is one, on the right. */
 export function SumRow({ label, amount, variant, tone, sign }) {

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
 import { useResource } from '@/hooks/useResource';
-import { Header } from '../Header';
+import { Header } from '@/kit/Header';
+import { Spinner } from '@/kit/Spinner';
+import { QueryState } from '../page/QueryState';
+import { Screen } from '../page/Screen';
+import { Unavailable } from '../page/Unavailable';
 import { sectionLink } from '../projects/projectLinks';
-import { QueryState } from '../QueryState';
-import { Screen } from '../Screen';
-import { Spinner } from '../Spinner';
-import { Unavailable } from '../Unavailable';
 
 /** Finds the card that the address names and shows it in `Page`. The way back is to `section`. */
 export function CardGate({ section, Page }) {

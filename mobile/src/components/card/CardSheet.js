@@ -7,15 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
 import { submitCardEdit } from '@/hooks/useCard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { ChoiceField } from '@/kit/form/ChoiceField';
+import { DateField } from '@/kit/form/DateField';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { TextField } from '@/kit/form/TextField';
+import { Notice } from '@/kit/Notice';
+import { Sheet } from '@/kit/Sheet';
 import { submitEdit } from '@/sync';
 import { changedFields } from '@/utils/changedFields';
 import { revealCard } from '../board/useNewCardInView';
-import { ChoiceField } from '../form/ChoiceField';
-import { DateField } from '../form/DateField';
-import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
-import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
 import { CARD_ICONS } from './cardLook';
 
 const formValuesOf = (

@@ -2,9 +2,9 @@ import { isRequest, wasAnswered } from '@turnkey/domain/board/cards';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
 import { submitCardEdit } from '@/hooks/useCard';
-import { ChoiceField } from '../form/ChoiceField';
-import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
+import { ChoiceField } from '@/kit/form/ChoiceField';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { TextField } from '@/kit/form/TextField';
 
 /** `form` is the page's, which asks before it leaves an unsent comment behind. */
 export function CommentComposer({ card, form }) {

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { useComments } from '@/hooks/useCard';
 import { useIsPending } from '@/hooks/useResource';
+import { InfoRow } from '@/kit/InfoRow';
+import { Panel } from '@/kit/Panel';
+import { PendingMark } from '@/kit/PendingMark';
+import { Spinner } from '@/kit/Spinner';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
-import { InfoRow } from '../InfoRow';
-import { Panel } from '../Panel';
-import { PendingMark } from '../PendingMark';
-import { QueryState } from '../QueryState';
-import { Spinner } from '../Spinner';
-import { Text } from '../Text';
+import { QueryState } from '../page/QueryState';
 
 function Comment({ comment }) {
   const { t, i18n } = useTranslation();

@@ -1,12 +1,12 @@
 import { DECIDED_ON } from '@turnkey/domain/board/cards';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { InfoRow } from '@/kit/InfoRow';
+import { Money } from '@/kit/Money';
+import { Text } from '@/kit/Text';
 import { colors, radius, space } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
-import { InfoRow } from '../InfoRow';
-import { Money } from '../Money';
-import { Text } from '../Text';
 
 function Decision({ answer, card }) {
   const { t, i18n } = useTranslation();

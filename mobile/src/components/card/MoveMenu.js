@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
 import { moveCard } from '@/hooks/useCard';
 import { useResource } from '@/hooks/useResource';
-import { MenuSheet } from '../MenuSheet';
+import { MenuSheet } from '@/kit/MenuSheet';
 
 /** Every move that dragging makes, for keyboards and screen readers. */
 export function MoveMenu({ card, onClose }) {

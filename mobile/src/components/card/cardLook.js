@@ -1,8 +1,8 @@
 import { highlightDays, highlightOf } from '@turnkey/domain/board/highlight';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/hooks/useNow';
-import { Badge } from '../Badge';
-import { InfoRow } from '../InfoRow';
+import { Badge } from '@/kit/Badge';
+import { InfoRow } from '@/kit/InfoRow';
 
 export const CARD_ICONS = {
   task: 'checkbox-outline',

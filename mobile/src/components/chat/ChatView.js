@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { useUploads } from '@/hooks/useFiles';
 import { useResource } from '@/hooks/useResource';
-import { QueryState } from '../QueryState';
+import { QueryState } from '../page/QueryState';
 import { Composer } from './Composer';
 import { Thread } from './Thread';
 

@@ -6,14 +6,14 @@ import { useProject } from '@/context/ProjectContext';
 import { drafts, sendToChat } from '@/hooks/useChat';
 import { fromFiles, fromPhotos, pickFiles } from '@/hooks/useFiles';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { BottomBar } from '@/kit/BottomBar';
+import { FormError } from '@/kit/form/FormError';
+import { TextField } from '@/kit/form/TextField';
+import { IconButton } from '@/kit/IconButton';
+import { MenuSheet } from '@/kit/MenuSheet';
 import { sizes, space, useIsWide } from '@/theme';
-import { BottomBar } from '../BottomBar';
 import { FileLabel } from '../files/FileLabel';
 import { PickProblems } from '../files/PickProblems';
-import { FormError } from '../form/FormError';
-import { TextField } from '../form/TextField';
-import { IconButton } from '../IconButton';
-import { MenuSheet } from '../MenuSheet';
 
 const isWeb = Platform.OS === 'web';
 

@@ -5,16 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { useUser } from '@/context/UserContext';
 import { useIsDownloading } from '@/hooks/useFiles';
 import { useIsPending } from '@/hooks/useResource';
+import { Badge } from '@/kit/Badge';
+import { InfoRow } from '@/kit/InfoRow';
+import { PendingMark } from '@/kit/PendingMark';
+import { Tappable } from '@/kit/Tappable';
+import { Text } from '@/kit/Text';
 import { colors, radius, space } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatDate } from '@/utils/dates';
-import { Badge } from '../Badge';
 import { FileLabel } from '../files/FileLabel';
 import { Picture } from '../files/Picture';
-import { InfoRow } from '../InfoRow';
-import { PendingMark } from '../PendingMark';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
 
 // There are no thumbnails, so a larger picture is fetched only when it is asked for.
 const INLINE_BYTES = 15 * 1024 * 1024;

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { useMarkChatRead, useThread } from '@/hooks/useChat';
+import { Button } from '@/kit/Button';
+import { EmptyState } from '@/kit/EmptyState';
 import { space } from '@/theme';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
 import { UploadPanel } from '../files/UploadPanel';
 import { useFileOpener } from '../files/useFileOpener';
-import { PanelList } from '../PanelList';
+import { PanelList } from '../page/PanelList';
 import { MessageRow } from './MessageRow';
 
 /** The list is upside down: it opens at its newest row, and older pages do not move it. */

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { useRequests } from '@/hooks/useRequests';
+import { Button } from '@/kit/Button';
+import { Icon } from '@/kit/Icon';
+import { Money } from '@/kit/Money';
+import { Notice } from '@/kit/Notice';
+import { Panel } from '@/kit/Panel';
+import { Tappable } from '@/kit/Tappable';
+import { Text } from '@/kit/Text';
 import { sizes, space, tones } from '@/theme';
-import { Button } from '../Button';
 import { CARD_ICONS } from '../card/cardLook';
-import { Icon } from '../Icon';
-import { Money } from '../Money';
-import { Notice } from '../Notice';
-import { Panel } from '../Panel';
+import { QueryState } from '../page/QueryState';
 import { sectionLink } from '../projects/projectLinks';
-import { QueryState } from '../QueryState';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
 
 const SHOWN = 3;
 

@@ -1,9 +1,9 @@
 import { Suspense } from 'react';
 import { useProject } from '@/context/ProjectContext';
-import { Header } from '../Header';
+import { Header } from '@/kit/Header';
+import { Spinner } from '@/kit/Spinner';
+import { Screen } from '../page/Screen';
 import { projectLink } from '../projects/projectLinks';
-import { Screen } from '../Screen';
-import { Spinner } from '../Spinner';
 
 /** A screen under the client's home. Takes Screen's props; its content may be a `lazy` import. */
 export function ClientScreen({ title, back, dirty, fullWidth, children, ...props }) {

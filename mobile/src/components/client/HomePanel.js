@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
+import { Icon } from '@/kit/Icon';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
-import { Icon } from '../Icon';
-import { Panel } from '../Panel';
+import { QueryState } from '../page/QueryState';
 import { sectionLink } from '../projects/projectLinks';
-import { QueryState } from '../QueryState';
-import { Text } from '../Text';
 
 /** Sums up a `section` with `children(query.data)`, and opens it when pressed. */
 export function HomePanel({ section, title, query, children }) {

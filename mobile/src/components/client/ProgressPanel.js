@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { useSchedule } from '@/hooks/useSchedule';
+import { Badge } from '@/kit/Badge';
+import { Text } from '@/kit/Text';
 import { colors, radius, space, tones } from '@/theme';
 import { formatDate, formatDateRange } from '@/utils/dates';
-import { Badge } from '../Badge';
 import { handoverTitle, weekWords } from '../projects/handoverWords';
 import { changeTitle } from '../schedule/scheduleWords';
-import { Text } from '../Text';
 import { HomePanel } from './HomePanel';
 
 function Headline({ schedule }) {

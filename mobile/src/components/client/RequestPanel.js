@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
+import { InfoRow } from '@/kit/InfoRow';
+import { Money } from '@/kit/Money';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
 import { formatDate, formatMoment } from '@/utils/dates';
 import { CARD_ICONS, DecisionBadge } from '../card/cardLook';
 import { DecisionHistory } from '../card/DecisionHistory';
-import { InfoRow } from '../InfoRow';
-import { Money } from '../Money';
-import { Panel } from '../Panel';
 import { sectionLink } from '../projects/projectLinks';
-import { Text } from '../Text';
 
 /** A request as a client reads it: `whole` on its own page, and otherwise a way to that page. */
 export function RequestPanel({ card, whole }) {

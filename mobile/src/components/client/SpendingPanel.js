@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { useResource } from '@/hooks/useResource';
+import { Money } from '@/kit/Money';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
 import { PaidBar } from '../budget/PlanFact';
-import { Money } from '../Money';
-import { Text } from '../Text';
 import { HomePanel } from './HomePanel';
 
 function Spending({ budget }) {

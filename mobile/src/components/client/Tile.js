@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
+import { Icon } from '@/kit/Icon';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { radius, space, tones } from '@/theme';
-import { Icon } from '../Icon';
-import { Panel } from '../Panel';
 import { sectionLink } from '../projects/projectLinks';
-import { Text } from '../Text';
 
 /** Opens a `section` of the client's area. `note` is a few words on what is in it. */
 export function Tile({ section, icon, title, note }) {

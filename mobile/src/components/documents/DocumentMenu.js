@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { deleteDocument, editDocument } from '@/hooks/useDocuments';
 import { downloadDocument } from '@/hooks/useFiles';
-import { showFailure } from '@/utils/errors';
-import { MenuSheet } from '../MenuSheet';
+import { MenuSheet } from '@/kit/MenuSheet';
+import { showFailure } from '@/kit/showFailure';
 
 export function DocumentMenu({ document, onEdit, onClose }) {
   const { t } = useTranslation();

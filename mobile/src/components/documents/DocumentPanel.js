@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { useIsDownloading } from '@/hooks/useFiles';
 import { useIsPending } from '@/hooks/useResource';
+import { Badge } from '@/kit/Badge';
+import { IconButton } from '@/kit/IconButton';
+import { Panel } from '@/kit/Panel';
+import { PendingMark } from '@/kit/PendingMark';
+import { Tappable } from '@/kit/Tappable';
 import { radius, space } from '@/theme';
 import { formatDate } from '@/utils/dates';
-import { Badge } from '../Badge';
 import { FileLabel } from '../files/FileLabel';
-import { IconButton } from '../IconButton';
-import { Panel } from '../Panel';
-import { PendingMark } from '../PendingMark';
-import { Tappable } from '../Tappable';
 
 export function DocumentPanel({ document, onOpen, onMenu }) {
   const { t, i18n } = useTranslation();

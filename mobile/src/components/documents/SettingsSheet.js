@@ -2,10 +2,10 @@ import { documentSettingsSchema } from '@turnkey/domain/schemas/documents';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { ChoiceField } from '../form/ChoiceField';
-import { SubmitButton } from '../form/SubmitButton';
-import { SwitchField } from '../form/SwitchField';
-import { Sheet } from '../Sheet';
+import { ChoiceField } from '@/kit/form/ChoiceField';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { SwitchField } from '@/kit/form/SwitchField';
+import { Sheet } from '@/kit/Sheet';
 import { useCategories } from './useCategories';
 
 /** The category and client visibility of a document, or of files about to be uploaded. */

@@ -1,9 +1,9 @@
 import { extensionOf, kindOf } from '@turnkey/domain/documents/files';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Icon } from '@/kit/Icon';
+import { Text } from '@/kit/Text';
 import { radius, sizes, space, tones } from '@/theme';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
 
 const ICONS = {
   image: 'image-outline',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../Notice';
+import { Notice } from '@/kit/Notice';
 
 const SHOWN = 3;
 

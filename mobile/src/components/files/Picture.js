@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePictureLink } from '@/hooks/useFiles';
+import { InfoRow } from '@/kit/InfoRow';
+import { Spinner } from '@/kit/Spinner';
 import { colors, radius } from '@/theme';
-import { InfoRow } from '../InfoRow';
-import { Spinner } from '../Spinner';
 
 /** A document that `isPicture`, in a box whose size `style` gives, so that nothing jumps as it loads. */
 export function Picture({ document, resizeMode, style }) {

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '@/context/NetworkContext';
-import { hasFailed } from '@/sync/uploadList';
-import { removeUpload, retryUpload } from '@/sync/uploads';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { Button } from '@/kit/Button';
+import { IconButton } from '@/kit/IconButton';
+import { Notice } from '@/kit/Notice';
+import { Panel } from '@/kit/Panel';
+import { ProgressBar } from '@/kit/ProgressBar';
+import { hasFailed } from '@/sync/uploads/uploadList';
+import { removeUpload, retryUpload } from '@/sync/uploads/uploads';
 import { space } from '@/theme';
-import { Button } from '../Button';
-import { IconButton } from '../IconButton';
-import { Notice } from '../Notice';
-import { Panel } from '../Panel';
-import { ProgressBar } from '../ProgressBar';
 import { FileLabel } from './FileLabel';
 
 /** A file that has not reached the server yet. `place` says where it was going. */

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { downloadDocument, useIsDownloading } from '@/hooks/useFiles';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
+import { Button } from '@/kit/Button';
+import { Sheet } from '@/kit/Sheet';
 import { Picture } from './Picture';
 
 const SHARE_OF_SCREEN = 0.55;

@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PushGateway } from '@/config/pushGateway';
 import { useUser } from '@/context/UserContext';
 import { useToday } from '@/hooks/useNow';
+import { Icon } from '@/kit/Icon';
+import { IconButton } from '@/kit/IconButton';
+import { Tappable } from '@/kit/Tappable';
+import { Text } from '@/kit/Text';
 import { colors, radius, shadows, sizes, space } from '@/theme';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
 import { describeNotification, notificationLink, openNotification } from './kinds';
 
 const SHOWN_MS = 6000;

@@ -2,12 +2,12 @@ import { moscowDate, yearOf } from '@turnkey/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/hooks/useNow';
+import { Icon } from '@/kit/Icon';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { colors, radius, space, tones } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
-import { Icon } from '../Icon';
-import { Panel } from '../Panel';
-import { Text } from '../Text';
 import { describeNotification, openNotification } from './kinds';
 
 export function NotificationPanel({ row }) {

@@ -1,8 +1,8 @@
 import { LEVELS, SECTIONS } from '@turnkey/domain/rights';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '../form/ChoiceField';
-import { Notice } from '../Notice';
+import { ChoiceField } from '@/kit/form/ChoiceField';
+import { Notice } from '@/kit/Notice';
 
 /** A form's `rights`, a level for each section. A client's are fixed, so they are only told. */
 export function AccessFields({ kind, control }) {

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
 import { setShare, useMembers } from '@/hooks/usePeople';
 import { useIsPending } from '@/hooks/useResource';
-import { showFailure } from '@/utils/errors';
-import { Button } from '../Button';
-import { Toggle } from '../form/Toggle';
-import { Notice } from '../Notice';
-import { QueryState } from '../QueryState';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { Button } from '@/kit/Button';
+import { Toggle } from '@/kit/form/Toggle';
+import { Notice } from '@/kit/Notice';
+import { Sheet } from '@/kit/Sheet';
+import { showFailure } from '@/kit/showFailure';
+import { Text } from '@/kit/Text';
+import { QueryState } from '../page/QueryState';
 import { memberTitle } from './memberTitle';
 
 function ShareToggle({ card, member }) {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
 import { invite } from '@/hooks/usePeople';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { PhoneField } from '../form/PhoneField';
-import { SubmitButton } from '../form/SubmitButton';
-import { Sheet } from '../Sheet';
+import { PhoneField } from '@/kit/form/PhoneField';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { Sheet } from '@/kit/Sheet';
 import { AccessFields } from './AccessFields';
 
 // The server reads the number, and its refusal shows at the field.

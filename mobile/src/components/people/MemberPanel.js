@@ -1,12 +1,12 @@
 import { SECTIONS } from '@turnkey/domain/rights';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/kit/Badge';
+import { InfoRow } from '@/kit/InfoRow';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
 import { formatPhone } from '@/utils/formatPhone';
-import { Badge } from '../Badge';
-import { InfoRow } from '../InfoRow';
-import { Panel } from '../Panel';
-import { Text } from '../Text';
 import { memberTitle } from './memberTitle';
 
 const LEVEL_ICONS = { edit: 'create-outline', view: 'eye-outline' };

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeRights, revoke } from '@/hooks/usePeople';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { Button } from '@/kit/Button';
+import { confirm } from '@/kit/Confirm';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { Sheet } from '@/kit/Sheet';
+import { showFailure } from '@/kit/showFailure';
 import { changedFields } from '@/utils/changedFields';
-import { showFailure } from '@/utils/errors';
-import { Button } from '../Button';
-import { confirm } from '../Confirm';
-import { SubmitButton } from '../form/SubmitButton';
-import { Sheet } from '../Sheet';
 import { AccessFields } from './AccessFields';
 import { memberTitle } from './memberTitle';
 

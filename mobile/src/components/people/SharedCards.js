@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
+import { EmptyState } from '@/kit/EmptyState';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
 import { CardFace } from '../board/CardFace';
-import { EmptyState } from '../EmptyState';
-import { PanelList } from '../PanelList';
+import { PanelList } from '../page/PanelList';
 import { sectionLink } from '../projects/projectLinks';
-import { Text } from '../Text';
 
 /** The board of someone who has only a few cards of it: one list, with no empty columns. */
 export function SharedCards({ columns, refetch }) {

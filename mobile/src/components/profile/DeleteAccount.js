@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '@/hooks/useAccount';
-import { showFailure } from '@/utils/errors';
+import { Button } from '@/kit/Button';
+import { confirm } from '@/kit/Confirm';
+import { Panel } from '@/kit/Panel';
+import { showFailure } from '@/kit/showFailure';
+import { Text } from '@/kit/Text';
+import { showToast } from '@/kit/Toast';
 import { newId } from '@/utils/newId';
-import { Button } from '../Button';
-import { confirm } from '../Confirm';
-import { Panel } from '../Panel';
-import { Text } from '../Text';
-import { showToast } from '../Toast';
 
 /** The last step, for someone who owns no project. `onRefused`: one was just passed to them. */
 export function DeleteAccount({ onRefused }) {

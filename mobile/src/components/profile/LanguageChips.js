@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/hooks/useLanguage';
-import { Chips } from '../form/Chips';
+import { Chips } from '@/kit/form/Chips';
 
 // Each is written in its own language, so that it can be found from the other.
 const OPTIONS = [

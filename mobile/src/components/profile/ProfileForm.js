@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '@/context/UserContext';
 import { editProfile } from '@/hooks/useAccount';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { TextField } from '@/kit/form/TextField';
 
 export function StudioNameField(props) {
   const { t } = useTranslation();

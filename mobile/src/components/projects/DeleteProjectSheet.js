@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteProject } from '@/hooks/useProjects';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { TextField } from '@/kit/form/TextField';
+import { Notice } from '@/kit/Notice';
+import { Sheet } from '@/kit/Sheet';
+import { Text } from '@/kit/Text';
+import { showToast } from '@/kit/Toast';
 import { newId } from '@/utils/newId';
-import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
-import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
-import { showToast } from '../Toast';
 
 export function DeleteProjectSheet({ project, onDone, onClose }) {
   const { t } = useTranslation();

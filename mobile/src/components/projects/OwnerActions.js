@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/kit/Button';
 import { space } from '@/theme';
-import { Button } from '../Button';
 import { DeleteProjectSheet } from './DeleteProjectSheet';
 import { TransferSheet } from './TransferSheet';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../form/TextField';
+import { TextField } from '@/kit/form/TextField';
 
 export function ProjectFields({ control, autoFocus }) {
   const { t } = useTranslation();

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { ProjectContext } from '@/context/ProjectContext';
 import { useKeptOnDevice } from '@/hooks/useOffline';
 import { useProjectQuery } from '@/hooks/useProjects';
-import { Header } from '../Header';
-import { QueryState } from '../QueryState';
-import { Screen } from '../Screen';
-import { Unavailable } from '../Unavailable';
+import { Header } from '@/kit/Header';
+import { QueryState } from '../page/QueryState';
+import { Screen } from '../page/Screen';
+import { Unavailable } from '../page/Unavailable';
 import { audienceOf, ownLink } from './projectLinks';
 
 /**

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/hooks/useNow';
 import { useProjectWithEdits } from '@/hooks/useProjectWithEdits';
+import { Badge } from '@/kit/Badge';
+import { InfoRow } from '@/kit/InfoRow';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { colors, space } from '@/theme';
-import { Badge } from '../Badge';
-import { InfoRow } from '../InfoRow';
-import { Panel } from '../Panel';
 import { OfflineMarks } from '../sync/OfflineMarks';
-import { Text } from '../Text';
 import { handoverTitle, weekWords } from './handoverWords';
 import { projectLink } from './projectLinks';
 

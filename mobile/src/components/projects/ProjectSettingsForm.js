@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/useNow';
 import { editProject } from '@/hooks/useProjects';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { DateField } from '@/kit/form/DateField';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { TextField } from '@/kit/form/TextField';
+import { Header, goBack } from '@/kit/Header';
 import { changedFields } from '@/utils/changedFields';
-import { DateField } from '../form/DateField';
-import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
-import { Header, goBack } from '../Header';
-import { Screen } from '../Screen';
+import { Screen } from '../page/Screen';
 import { ProjectFields } from './ProjectFields';
 import { projectLink } from './projectLinks';
 

@@ -2,14 +2,14 @@ import { moscowDate, yearOf } from '@turnkey/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsPending } from '@/hooks/useResource';
+import { InfoRow } from '@/kit/InfoRow';
+import { Panel } from '@/kit/Panel';
+import { PendingMark } from '@/kit/PendingMark';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
-import { InfoRow } from '../InfoRow';
-import { Panel } from '../Panel';
-import { PendingMark } from '../PendingMark';
 import { weekWords } from '../projects/handoverWords';
-import { Text } from '../Text';
 import { changeTitle } from './scheduleWords';
 
 export function ChangeRow({ change, today }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/kit/Badge';
+import { Notice } from '@/kit/Notice';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
-import { Badge } from '../Badge';
-import { Notice } from '../Notice';
-import { Panel } from '../Panel';
 import { handoverTitle, weekWords } from '../projects/handoverWords';
-import { Text } from '../Text';
 
 function SlipBadge({ days }) {
   const { t } = useTranslation();

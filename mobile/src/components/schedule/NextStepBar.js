@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { useHasUnsentEdits } from '@/hooks/useResource';
 import { handOver, undoHandover } from '@/hooks/useSchedule';
-import { showFailure } from '@/utils/errors';
-import { BottomBar } from '../BottomBar';
-import { Button } from '../Button';
-import { confirm } from '../Confirm';
-import { Text } from '../Text';
+import { BottomBar } from '@/kit/BottomBar';
+import { Button } from '@/kit/Button';
+import { confirm } from '@/kit/Confirm';
+import { showFailure } from '@/kit/showFailure';
+import { Text } from '@/kit/Text';
 
 function PhaseStep({ schedule, actions }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { stageChangeSchema } from '@turnkey/domain/schemas/schedule';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { Text } from '../Text';
+import { Text } from '@/kit/Text';
 import { ReasonField, ScheduleForm } from './ScheduleForm';
 
 export function PauseSheet({ stage, actions, onClose }) {

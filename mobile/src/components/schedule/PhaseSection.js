@@ -1,12 +1,12 @@
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/kit/Button';
+import { EmptyState } from '@/kit/EmptyState';
+import { Panel } from '@/kit/Panel';
+import { showFailure } from '@/kit/showFailure';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
-import { showFailure } from '@/utils/errors';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { Panel } from '../Panel';
-import { Text } from '../Text';
 import { dayWords } from './scheduleWords';
 import { StageRow } from './StageRow';
 import { ScaleLegend, scaleOf } from './TimeScale';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
 import { startRenovation } from '@/hooks/useSchedule';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { DateField } from '@/kit/form/DateField';
+import { Text } from '@/kit/Text';
 import { newId } from '@/utils/newId';
-import { DateField } from '../form/DateField';
-import { Text } from '../Text';
 import { ScheduleForm } from './ScheduleForm';
 
 export function RenovationSheet({ schedule: { calendar, today }, onClose }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
-import { Sheet } from '../Sheet';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { TextField } from '@/kit/form/TextField';
+import { Sheet } from '@/kit/Sheet';
 
 /** A sheet around a `useSchemaForm`, which closes once `onSave` has succeeded. */
 export function ScheduleForm({ form, saveTitle, onSave, otherAction, onClose, ...props }) {

@@ -6,11 +6,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { Button } from '../Button';
-import { ChoiceField } from '../form/ChoiceField';
-import { TextField } from '../form/TextField';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
+import { Button } from '@/kit/Button';
+import { ChoiceField } from '@/kit/form/ChoiceField';
+import { TextField } from '@/kit/form/TextField';
+import { Notice } from '@/kit/Notice';
+import { Text } from '@/kit/Text';
 import { ReasonField, ScheduleForm } from './ScheduleForm';
 import { dayWords, outcomeWords } from './scheduleWords';
 

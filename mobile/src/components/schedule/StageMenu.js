@@ -1,7 +1,7 @@
 import { latestPhase } from '@turnkey/domain/schedule/describe';
 import * as rules from '@turnkey/domain/schedule/stageRules';
 import { useTranslation } from 'react-i18next';
-import { MenuSheet } from '../MenuSheet';
+import { MenuSheet } from '@/kit/MenuSheet';
 
 export function StageMenu({ schedule, stage, actions, onClose }) {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { lengthOf } from '@turnkey/domain/schedule/describe';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsPending } from '@/hooks/useResource';
+import { Badge } from '@/kit/Badge';
+import { Icon } from '@/kit/Icon';
+import { PendingMark } from '@/kit/PendingMark';
+import { Tappable } from '@/kit/Tappable';
+import { Text } from '@/kit/Text';
 import { colors, space, tones } from '@/theme';
 import { formatDateRange } from '@/utils/dates';
-import { Badge } from '../Badge';
-import { Icon } from '../Icon';
-import { PendingMark } from '../PendingMark';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
 import { StageBar } from './TimeScale';
 
 const LOOKS = {

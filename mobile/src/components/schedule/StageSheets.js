@@ -3,8 +3,8 @@ import { newStageSchema, stageEditSchema } from '@turnkey/domain/schemas/schedul
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { TextField } from '@/kit/form/TextField';
 import { changedFields } from '@/utils/changedFields';
-import { TextField } from '../form/TextField';
 import { ReasonField, ScheduleForm } from './ScheduleForm';
 
 function StageFields({ control, hasDuration = true, autoFocus }) {

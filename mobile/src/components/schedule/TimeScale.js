@@ -1,9 +1,9 @@
 import { daysBetween } from '@turnkey/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Text } from '@/kit/Text';
 import { colors, radius, space } from '@/theme';
 import { formatDate, formatDateRange } from '@/utils/dates';
-import { Text } from '../Text';
 
 /** The days that a phase's bars share. While the phase runs, they reach as far as today. */
 export function scaleOf({ stages, status }, today) {

@@ -2,10 +2,10 @@ import { editSchedule } from '@turnkey/domain/schedule/edits';
 import { shiftToEndToday } from '@turnkey/domain/schedule/stageRules';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
+import { confirm } from '@/kit/Confirm';
+import { showFailure } from '@/kit/showFailure';
 import { submitEdit } from '@/sync';
-import { showFailure } from '@/utils/errors';
 import { newId } from '@/utils/newId';
-import { confirm } from '../Confirm';
 import { outcomeWords } from './scheduleWords';
 
 /** What the screen's buttons, menu and sheets do. `open(name, stage?, props?)` shows a sheet. */

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { requestCode, verifyCode } from '@/hooks/useAccount';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { Button } from '@/kit/Button';
+import { SubmitButton } from '@/kit/form/SubmitButton';
+import { TextField } from '@/kit/form/TextField';
+import { showFailure } from '@/kit/showFailure';
+import { Text } from '@/kit/Text';
 import { sizes } from '@/theme';
-import { showFailure } from '@/utils/errors';
 import { formatPhone } from '@/utils/formatPhone';
-import { Button } from '../Button';
-import { SubmitButton } from '../form/SubmitButton';
-import { TextField } from '../form/TextField';
-import { Text } from '../Text';
 
 function ResendButton({ resendAt, onPress }) {
   const { t } = useTranslation();

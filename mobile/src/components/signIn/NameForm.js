@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useProjects } from '@/hooks/useProjects';
+import { Text } from '@/kit/Text';
+import { QueryState } from '../page/QueryState';
 import { ProfileForm } from '../profile/ProfileForm';
-import { QueryState } from '../QueryState';
-import { Text } from '../Text';
 
 /** A newcomer's name. Someone who was invited is not asked about a studio. */
 export function NameForm() {

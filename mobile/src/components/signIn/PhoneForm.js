@@ -2,8 +2,8 @@ import { codeRequestSchema } from '@turnkey/domain/schemas/signIn';
 import { useTranslation } from 'react-i18next';
 import { requestCode } from '@/hooks/useAccount';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { PhoneField } from '../form/PhoneField';
-import { SubmitButton } from '../form/SubmitButton';
+import { PhoneField } from '@/kit/form/PhoneField';
+import { SubmitButton } from '@/kit/form/SubmitButton';
 
 export function PhoneForm({ phone: lastPhone = '', onSent }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/kit/Icon';
+import { Panel } from '@/kit/Panel';
+import { Text } from '@/kit/Text';
 import { colors, radius, space } from '@/theme';
-import { Icon } from '../Icon';
-import { Panel } from '../Panel';
 import { LanguageChips } from '../profile/LanguageChips';
-import { Text } from '../Text';
 
 /** The frame of each step of signing in. */
 export function Welcome({ children }) {

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/kit/Button';
+import { InfoRow } from '@/kit/InfoRow';
+import { Panel } from '@/kit/Panel';
+import { showFailure } from '@/kit/showFailure';
+import { Text } from '@/kit/Text';
 import { outbox } from '@/sync';
-import { canRetry, causeOf } from '@/sync/problems';
+import { canRetry, causeOf } from '@/sync/queue/problems';
 import { space } from '@/theme';
 import { formatMoment } from '@/utils/dates';
-import { showFailure } from '@/utils/errors';
-import { Button } from '../Button';
-import { InfoRow } from '../InfoRow';
-import { Panel } from '../Panel';
-import { Text } from '../Text';
 import { typedValues } from './typedValues';
 
 export function NotSentEdit({ edit, projectName }) {

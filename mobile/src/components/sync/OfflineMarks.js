@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useHasUnsentEdits } from '@/hooks/useResource';
+import { InfoRow } from '@/kit/InfoRow';
+import { PendingMark } from '@/kit/PendingMark';
 import { outbox } from '@/sync';
-import { useStore } from '@/utils/createStore';
-import { InfoRow } from '../InfoRow';
-import { PendingMark } from '../PendingMark';
+import { useStore } from '@/utils/useStore';
 
 /** For a project in the list: that it has unsent edits, and that it does not fit on the device. */
 export function OfflineMarks({ projectId }) {

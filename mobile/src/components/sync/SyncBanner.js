@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { session } from '@/config/session';
-import { useIsOnline } from '@/context/NetworkContext';
-import { useHasLasted } from '@/hooks/useHasLasted';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLastSynced } from '@/hooks/useOffline';
+import { Icon } from '@/kit/Icon';
+import { Tappable } from '@/kit/Tappable';
+import { Text } from '@/kit/Text';
+import { useHasLasted } from '@/kit/useHasLasted';
 import { outbox } from '@/sync';
-import { isPending } from '@/sync/outbox';
-import { hasProblem } from '@/sync/problems';
-import { hasFailed, uploads } from '@/sync/uploadList';
+import { isPending } from '@/sync/queue/outbox';
+import { hasProblem } from '@/sync/queue/problems';
+import { hasFailed, uploads } from '@/sync/uploads/uploadList';
 import { sizes, space, tones } from '@/theme';
-import { useStore } from '@/utils/createStore';
 import { formatMoment } from '@/utils/dates';
-import { Icon } from '../Icon';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { useStore } from '@/utils/useStore';
 
 // Most edits are answered sooner, and the page must not jump for each of them.
 const SLOW_MS = 2000;

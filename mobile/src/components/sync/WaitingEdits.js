@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { Notice } from '@/kit/Notice';
 import { outbox } from '@/sync';
-import { useStore } from '@/utils/createStore';
-import { Notice } from '../Notice';
+import { useStore } from '@/utils/useStore';
 
 /** Tells someone whose sign-in has expired that their edits are safe. */
 export function WaitingEdits() {

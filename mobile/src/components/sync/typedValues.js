@@ -1,5 +1,5 @@
 import { formatMoney, formatQuantity } from '@turnkey/domain/money';
-import { splitSuperseded } from '@/sync/overlay';
+import { splitSuperseded } from '@/sync/queue/overlay';
 import { formatDate } from '@/utils/dates';
 
 const asText = (value) => String(value);

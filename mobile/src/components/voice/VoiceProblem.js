@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { Button } from '@/kit/Button';
+import { EmptyState } from '@/kit/EmptyState';
 
 /** Says why nothing was dictated. The card can always be typed instead. */
 export function VoiceProblem({ problem, action, onType }) {

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, StyleSheet } from 'react-native';
+import { messageOf } from '@/config/errors';
 import { useProject } from '@/context/ProjectContext';
+import { Button } from '@/kit/Button';
+import { InfoRow } from '@/kit/InfoRow';
+import { Notice } from '@/kit/Notice';
+import { Sheet } from '@/kit/Sheet';
+import { Text } from '@/kit/Text';
 import { submitEdit } from '@/sync';
-import { messageOf } from '@/utils/errors';
-import { Button } from '../Button';
-import { InfoRow } from '../InfoRow';
-import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
 import { useDictation } from './useDictation';
 import { VoiceProblem } from './VoiceProblem';
 

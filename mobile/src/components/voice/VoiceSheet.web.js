@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Sheet } from '../Sheet';
+import { Sheet } from '@/kit/Sheet';
 import { VoiceProblem } from './VoiceProblem';
 
 /** A browser may send audio to its maker, so the web app never listens. */

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { afterClosing } from '@/kit/overlay/afterClosing';
 import { CardSheet } from '../card/CardSheet';
-import { afterClosing } from '../overlay/afterClosing';
 import { VoiceSheet } from './VoiceSheet';
 
 /**

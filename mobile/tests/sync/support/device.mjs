@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import axios, { AxiosError } from 'axios';
+import { atom } from 'nanostores';
 import { createApiClient } from '../../../src/config/apiClient.js';
 import { PROJECTS_KEY } from '../../../src/config/queryClient.js';
 import { createServerClock } from '../../../src/config/serverClock.js';
 import { createSync } from '../../../src/sync/createSync.js';
-import { withEdits } from '../../../src/sync/overlay.js';
-import { createStore } from '../../../src/utils/createStore.js';
+import { withEdits } from '../../../src/sync/queue/overlay.js';
 import { createDisk } from './storage.mjs';
 
 const http = axios.getAdapter('http');
@@ -33,7 +33,7 @@ export async function until(isMet) {
  */
 export async function startDevice(world, signedIn, options = {}) {
   const { disk = createDisk(), network = NETWORKS.up, deviceNow } = options;
-  const store = createStore(signedIn);
+  const store = atom(signedIn);
   const session = { ...store, update: (fields) => store.set({ ...store.get(), ...fields }) };
   const clock = createServerClock({ deviceNow });
   const queryClient = new QueryClient();

@@ -1,8 +1,8 @@
 import { ZERO } from '@turnkey/domain/budget/figures';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Money } from '@/components/Money';
-import { Text } from '@/components/Text';
+import { Money } from '@/kit/Money';
+import { Text } from '@/kit/Text';
 import { space } from '@/theme';
 import { PaidBar } from '../PlanFact';
 

@@ -1,7 +1,7 @@
 import { useId, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { Text } from '@/components/Text';
+import { Text } from '@/kit/Text';
 import { colors, radius, sizes, space, tones, typography } from '@/theme';
 import { cellText } from './cellValues';
 import { columns, isNumeric, shared } from './layout';

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from '@/utils/createStore';
+import { useStore } from '@/utils/useStore';
 import { ROW_HEIGHT } from './layout';
 
 const SPARE_ROWS = 8;

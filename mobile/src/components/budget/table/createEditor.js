@@ -1,8 +1,8 @@
+import { atom } from 'nanostores';
+import { messageOf } from '@/config/errors';
 import { i18n } from '@/locales';
 import { submitEdit } from '@/sync';
 import { askBeforeUnload } from '@/utils/askBeforeUnload';
-import { createStore } from '@/utils/createStore';
-import { messageOf } from '@/utils/errors';
 import { editOfBlankRow, editOfCell } from './cellValues';
 import { blankCells, cellAcross, cellDown } from './rows';
 
@@ -15,7 +15,7 @@ const holdsText = (drafts) => Object.values(drafts.get()).some(({ text }) => tex
 askBeforeUnload(() => [...draftsByUser.values()].some(holdsText));
 
 function draftsOf(userId) {
-  if (!draftsByUser.has(userId)) draftsByUser.set(userId, createStore({}));
+  if (!draftsByUser.has(userId)) draftsByUser.set(userId, atom({}));
   return draftsByUser.get(userId);
 }
 
@@ -26,7 +26,7 @@ function draftsOf(userId) {
  */
 export function createEditor(projectId, userId) {
   const drafts = draftsOf(userId);
-  const activeRowId = createStore(null);
+  const activeRowId = atom(null);
   const inputs = new Map();
   let rows = [];
   let awaitedKey;
@@ -95,7 +95,7 @@ export function createEditor(projectId, userId) {
 
   return {
     activeRowId,
-    subscribe: drafts.subscribe,
+    subscribe: drafts.listen,
     draftOf,
     isBegun,
     addLine,

@@ -4,11 +4,11 @@ import { AwaitingPanel } from '@/components/client/AwaitingPanel';
 import { HomeTiles } from '@/components/client/HomeTiles';
 import { ProgressPanel } from '@/components/client/ProgressPanel';
 import { SpendingPanel } from '@/components/client/SpendingPanel';
-import { Header } from '@/components/Header';
-import { PanelList } from '@/components/PanelList';
-import { Screen } from '@/components/Screen';
+import { PanelList } from '@/components/page/PanelList';
+import { Screen } from '@/components/page/Screen';
 import { refreshParts } from '@/config/queryClient';
 import { useProject } from '@/context/ProjectContext';
+import { Header } from '@/kit/Header';
 
 const PANELS = [
   { id: 'when', Content: ProgressPanel },

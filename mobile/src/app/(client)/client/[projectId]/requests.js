@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClientScreen } from '@/components/client/ClientScreen';
 import { RequestPanel } from '@/components/client/RequestPanel';
-import { EmptyState } from '@/components/EmptyState';
-import { PanelList } from '@/components/PanelList';
-import { Pills } from '@/components/Pills';
-import { QueryState } from '@/components/QueryState';
+import { PanelList } from '@/components/page/PanelList';
+import { QueryState } from '@/components/page/QueryState';
 import { useProject } from '@/context/ProjectContext';
 import { useRequests } from '@/hooks/useRequests';
+import { EmptyState } from '@/kit/EmptyState';
+import { Pills } from '@/kit/Pills';
 
 const LISTS = ['awaiting', 'answered'];
 

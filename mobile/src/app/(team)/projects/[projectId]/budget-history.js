@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { HistoryList } from '@/components/budgetFiles/HistoryList';
-import { Header } from '@/components/Header';
+import { Screen } from '@/components/page/Screen';
+import { Unavailable } from '@/components/page/Unavailable';
 import { sectionLink } from '@/components/projects/projectLinks';
-import { Screen } from '@/components/Screen';
-import { Unavailable } from '@/components/Unavailable';
 import { useProject } from '@/context/ProjectContext';
+import { Header } from '@/kit/Header';
 
 export default function BudgetHistoryScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { ImportPreview } from '@/components/budgetFiles/ImportPreview';
 import { ImportSource } from '@/components/budgetFiles/ImportSource';
+import { Unavailable } from '@/components/page/Unavailable';
 import { sectionLink } from '@/components/projects/projectLinks';
-import { Unavailable } from '@/components/Unavailable';
 import { useProject } from '@/context/ProjectContext';
 import { useEstimateImport } from '@/hooks/useBudgetFiles';
 

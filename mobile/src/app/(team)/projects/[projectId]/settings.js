@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { Unavailable } from '@/components/page/Unavailable';
 import { OwnerActions } from '@/components/projects/OwnerActions';
 import { ProjectSettingsForm } from '@/components/projects/ProjectSettingsForm';
-import { Unavailable } from '@/components/Unavailable';
 import { useProject } from '@/context/ProjectContext';
 import { colors, space } from '@/theme';
 

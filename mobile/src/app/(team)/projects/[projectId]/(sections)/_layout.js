@@ -1,12 +1,12 @@
 import { Navigator, router, Slot, useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header } from '@/components/Header';
-import { Pills } from '@/components/Pills';
+import { Screen } from '@/components/page/Screen';
+import { Unavailable } from '@/components/page/Unavailable';
 import { sectionLink, sectionsFor, TEAM_SECTIONS } from '@/components/projects/projectLinks';
-import { Screen } from '@/components/Screen';
-import { Unavailable } from '@/components/Unavailable';
 import { useProject } from '@/context/ProjectContext';
+import { Header } from '@/kit/Header';
+import { Pills } from '@/kit/Pills';
 
 /** The section in the address, which stays the same while a screen is open above it. */
 function useOpenSection() {

@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 import { Board } from '@/components/board/Board';
+import { QueryState } from '@/components/page/QueryState';
 import { SharedCards } from '@/components/people/SharedCards';
 import { projectLink, sectionsFor } from '@/components/projects/projectLinks';
-import { QueryState } from '@/components/QueryState';
 import { useProject } from '@/context/ProjectContext';
 import { useBoard } from '@/hooks/useBoard';
 

@@ -1,5 +1,5 @@
 import { BudgetView } from '@/components/budget/BudgetView';
-import { QueryState } from '@/components/QueryState';
+import { QueryState } from '@/components/page/QueryState';
 import { useProject } from '@/context/ProjectContext';
 import { useBudget } from '@/hooks/useBudget';
 

@@ -1,6 +1,6 @@
 import { Suspense } from 'react';
 import { ChatView } from '@/components/files/lazySections';
-import { Spinner } from '@/components/Spinner';
+import { Spinner } from '@/kit/Spinner';
 
 export default function ChatScreen() {
   return (

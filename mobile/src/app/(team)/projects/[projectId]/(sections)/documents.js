@@ -1,6 +1,6 @@
 import { Suspense } from 'react';
 import { DocumentsView } from '@/components/files/lazySections';
-import { Spinner } from '@/components/Spinner';
+import { Spinner } from '@/kit/Spinner';
 
 export default function DocumentsScreen() {
   return (

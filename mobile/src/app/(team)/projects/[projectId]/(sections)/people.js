@@ -1,5 +1,5 @@
+import { QueryState } from '@/components/page/QueryState';
 import { People } from '@/components/people/People';
-import { QueryState } from '@/components/QueryState';
 import { useProject } from '@/context/ProjectContext';
 import { useMembers } from '@/hooks/usePeople';
 

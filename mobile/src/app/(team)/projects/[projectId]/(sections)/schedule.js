@@ -1,4 +1,4 @@
-import { QueryState } from '@/components/QueryState';
+import { QueryState } from '@/components/page/QueryState';
 import { ScheduleView } from '@/components/schedule/ScheduleView';
 import { useProject } from '@/context/ProjectContext';
 import { useSchedule } from '@/hooks/useSchedule';
