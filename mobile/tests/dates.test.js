@@ -1,4 +1,7 @@
-import { formatDate, formatDateRange, formatMoment } from '@/utils/dates';
+import { formatDate, formatDateRange, formatMoment, setPresent } from '@/utils/dates';
+
+beforeEach(() => setPresent('2027-06-01T12:00:00Z'));
+afterEach(() => jest.restoreAllMocks());
 
 test('a date is written the short way in each language', () => {
   expect(formatDate('2027-01-12', 'ru')).toBe('12 янв');
@@ -15,6 +18,15 @@ test.each([
   expect(formatDateRange(from, to, 'ru')).toBe(text);
 });
 
-test('a moment is shown on the Moscow clock', () => {
-  expect(formatMoment('2026-12-31T21:05:00Z', 'en')).toBe('1 Jan, 00:05');
+test('a date names its year when that is not this one', () => {
+  expect(formatDate('2026-12-28', 'ru')).toBe('28 дек 2026');
+  expect(formatDateRange('2028-01-28', '2028-02-03', 'ru')).toBe('28 янв – 3 фев 2028');
+});
+
+test.each([
+  ['Novosibirsk', -7 * 60, '1 Jan, 01:05'],
+  ['Kaliningrad', -2 * 60, '31 Dec 2026, 20:05'],
+])('a moment is shown on the clock of a device in %s', (_, offset, text) => {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offset);
+  expect(formatMoment('2026-12-31T18:05:00Z', 'en')).toBe(text);
 });

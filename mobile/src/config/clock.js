@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@turnkey/domain/dates';
 import { atom } from 'nanostores';
+import { setPresent } from '@/utils/dates';
 import { createServerClock } from './serverClock';
 
 export const clock = createServerClock();
@@ -7,6 +8,7 @@ clock.subscribe(tick);
 
 /** The server's time, moving once a minute, for what changes on screen as time passes. */
 export const minute = atom(clock.now());
+minute.subscribe(setPresent);
 
 export function tick() {
   const now = clock.now();

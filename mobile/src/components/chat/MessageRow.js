@@ -1,4 +1,3 @@
-import { moscowDate, moscowTime } from '@turnkey/domain/dates';
 import { isPicture } from '@turnkey/domain/documents/files';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,7 @@ import { Tappable } from '@/kit/Tappable';
 import { Text } from '@/kit/Text';
 import { colors, radius, space } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
-import { formatDate } from '@/utils/dates';
+import { formatDate, localTime } from '@/utils/dates';
 import { FileLabel } from '../files/FileLabel';
 import { Picture } from '../files/Picture';
 
@@ -40,8 +39,8 @@ export function MessageRow({ message, previous, onOpen }) {
   const isOwn = message.authorId === useUser()?.id;
   const isPending = useIsPending(message.id);
   const { text, documentId, document, phaseKind, at } = message;
-  const day = moscowDate(at);
-  const opensDay = !previous || moscowDate(previous.at) !== day;
+  const { date: day, time } = localTime(at);
+  const opensDay = !previous || localTime(previous.at).date !== day;
   const opensPhase = previous?.phaseKind !== phaseKind;
   const opensRun = opensPhase || opensDay || previous.authorId !== message.authorId;
 
@@ -54,7 +53,7 @@ export function MessageRow({ message, previous, onOpen }) {
       )}
       {opensDay && (
         <Text variant="caption" tone="muted" style={styles.mark}>
-          {formatDate(day, i18n.language, { weekday: true, year: true })}
+          {formatDate(day, i18n.language, { weekday: true })}
         </Text>
       )}
       <View testID="message" style={[styles.bubble, isOwn && styles.own]}>
@@ -72,7 +71,7 @@ export function MessageRow({ message, previous, onOpen }) {
           <PendingMark style={styles.time} />
         ) : (
           <Text variant="caption" tone="muted" style={styles.time}>
-            {moscowTime(at).split('T')[1]}
+            {time}
           </Text>
         )}
       </View>

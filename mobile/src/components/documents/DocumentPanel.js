@@ -1,4 +1,3 @@
-import { moscowDate } from '@turnkey/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
@@ -10,7 +9,7 @@ import { Panel } from '@/kit/Panel';
 import { PendingMark } from '@/kit/PendingMark';
 import { Tappable } from '@/kit/Tappable';
 import { radius, space } from '@/theme';
-import { formatDate } from '@/utils/dates';
+import { formatDate, localTime } from '@/utils/dates';
 import { FileLabel } from '../files/FileLabel';
 
 export function DocumentPanel({ document, onOpen, onMenu }) {
@@ -19,7 +18,7 @@ export function DocumentPanel({ document, onOpen, onMenu }) {
   const isPending = useIsPending(document.id);
   const isDownloading = useIsDownloading(document);
   const { fileName, sizeBytes, category, phaseKind, clientVisible, at } = document;
-  const date = formatDate(moscowDate(at), i18n.language, { year: true });
+  const date = formatDate(localTime(at).date, i18n.language);
 
   return (
     <Panel testID="document">
