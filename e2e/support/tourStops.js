@@ -76,7 +76,7 @@ export const STOPS = {
         expenses: ['budget.itemMenu', 'budget.expenses'],
       },
     }),
-    at(`${TEAM}/budget-history`, 'budgetFiles.kinds.item_edited'),
+    at(`${TEAM}/budget-history`, 'budgetHistory.kinds.item_edited'),
     at(`${TEAM}/budget-import`, 'budgetFiles.pick'),
     at(`${TEAM}/budget-import`, 'budgetFiles.add', {
       name: 'preview',
@@ -128,7 +128,7 @@ export const STOPS = {
     at(`${SECTION}/budget`, 'budget.grandTotal', {
       sheets: { expenses: ['budget.itemMenu', 'budget.expenses'] },
     }),
-    at(`${TEAM}/budget-history`, 'budgetFiles.kinds.expense_added'),
+    at(`${TEAM}/budget-history`, 'budgetHistory.kinds.expense_added'),
     at(`${SECTION}/people`, 'people.status.pending'),
   ],
   'extreme client': [

@@ -7,6 +7,7 @@ import board from './board';
 import budget from './budget';
 import budgetTable from './budgetTable';
 import budgetFiles from './budgetFiles';
+import budgetHistory from './budgetHistory';
 import card from './card';
 import chat from './chat';
 import client from './client';
@@ -28,6 +29,7 @@ const areas = {
   budget,
   budgetTable,
   budgetFiles,
+  budgetHistory,
   card,
   chat,
   client,

@@ -4,8 +4,8 @@ import { Badge } from '@/kit/Badge';
 import { Panel } from '@/kit/Panel';
 import { Text } from '@/kit/Text';
 import { colors, space } from '@/theme';
-import { lineFigures } from './changeWords';
-import { SumRow } from './SumRow';
+import { lineFigures } from '@/utils/lineFigures';
+import { SumRow } from '../budget/SumRow';
 
 const PROBLEM_TONES = { left_out: 'danger', differs: 'warning', note: 'info' };
 

@@ -5,7 +5,7 @@ import { Button } from '@/kit/Button';
 import { Notice } from '@/kit/Notice';
 import { Panel } from '@/kit/Panel';
 import { Text } from '@/kit/Text';
-import { SumRow } from './SumRow';
+import { SumRow } from '../budget/SumRow';
 
 function Agreement({ total, statedTotal }) {
   const { t } = useTranslation();

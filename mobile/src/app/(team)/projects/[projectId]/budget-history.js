@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { HistoryList } from '@/components/budgetFiles/HistoryList';
+import { HistoryList } from '@/components/budgetHistory/HistoryList';
 import { Screen } from '@/components/page/Screen';
 import { Unavailable } from '@/components/page/Unavailable';
 import { sectionLink } from '@/components/projects/projectLinks';
@@ -15,7 +15,9 @@ export default function BudgetHistoryScreen() {
   return (
     <Screen
       edges={['top', 'left', 'right', 'bottom']}
-      header={<Header title={t('budgetFiles.historyTitle')} subtitle={project.name} back={back} />}
+      header={
+        <Header title={t('budgetHistory.historyTitle')} subtitle={project.name} back={back} />
+      }
     >
       <HistoryList projectId={project.id} />
     </Screen>

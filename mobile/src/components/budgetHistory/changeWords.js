@@ -1,10 +1,5 @@
 import { formatMoney, formatQuantity } from '@turnkey/domain/money';
-
-/** «12,5 м² × 1 234,57 ₽». */
-export function lineFigures({ qty, unit, unitPrice }, language) {
-  const amount = [formatQuantity(qty, language), unit].filter(Boolean).join(' ');
-  return `${amount} × ${formatMoney(unitPrice, language)}`;
-}
+import { lineFigures } from '@/utils/lineFigures';
 
 const FORMATS = { qty: formatQuantity, unitPrice: formatMoney };
 
@@ -17,11 +12,11 @@ export function changeWords(entry, t, language) {
     item && !changes && !expense && lineFigures(item, language),
     ...(changes ?? []).map(
       ({ field, from, to }) =>
-        `${t(`budgetFiles.fields.${field}`)}: ${shown(field, from)} → ${shown(field, to)}`,
+        `${t(`budgetHistory.fields.${field}`)}: ${shown(field, from)} → ${shown(field, to)}`,
     ),
     expense && [formatMoney(expense.amount, language), expense.note].filter(Boolean).join(' · '),
     itemCount > 0 && t('budgetFiles.lines', { count: itemCount }),
-    keptCount > 0 && t('budgetFiles.kept', { count: keptCount }),
+    keptCount > 0 && t('budgetHistory.kept', { count: keptCount }),
   ];
   return {
     subject: item?.name ?? sectionName ?? (entry.fileName || t('budgetFiles.pasted')),

@@ -15,8 +15,8 @@ export function HistoryList({ projectId }) {
       ListEmptyComponent={
         <EmptyState
           icon="time-outline"
-          title={t('budgetFiles.noHistoryTitle')}
-          text={t('budgetFiles.noHistoryText')}
+          title={t('budgetHistory.noHistoryTitle')}
+          text={t('budgetHistory.noHistoryText')}
         />
       }
     />

@@ -14,24 +14,24 @@ import { Text } from '@/kit/Text';
 import { showToast } from '@/kit/Toast';
 import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
+import { SumRow } from '../budget/SumRow';
 import { changeWords } from './changeWords';
-import { SumRow } from './SumRow';
 
 function UndoImport({ projectId, importId }) {
   const { t } = useTranslation();
   const undo = useUndoImport(projectId, importId);
 
   function report({ keptCount }) {
-    const kept = keptCount > 0 ? `. ${t('budgetFiles.kept', { count: keptCount })}` : '';
-    showToast({ text: t('budgetFiles.kinds.import_undone') + kept });
+    const kept = keptCount > 0 ? `. ${t('budgetHistory.kept', { count: keptCount })}` : '';
+    showToast({ text: t('budgetHistory.kinds.import_undone') + kept });
   }
 
   async function ask() {
     const agreed = await confirm({
-      title: t('budgetFiles.undoTitle'),
-      text: t('budgetFiles.undoText'),
-      confirmLabel: t('budgetFiles.undoConfirm'),
-      cancelLabel: t('budgetFiles.undoCancel'),
+      title: t('budgetHistory.undoTitle'),
+      text: t('budgetHistory.undoText'),
+      confirmLabel: t('budgetHistory.undoConfirm'),
+      cancelLabel: t('budgetHistory.undoCancel'),
       danger: true,
     });
     if (agreed) await undo.mutateAsync().then(report, showFailure);
@@ -42,7 +42,7 @@ function UndoImport({ projectId, importId }) {
       compact
       variant="secondary"
       icon="arrow-undo-outline"
-      title={t('budgetFiles.undo')}
+      title={t('budgetHistory.undo')}
       busy={undo.isPending}
       onPress={ask}
     />
@@ -60,7 +60,7 @@ export function HistoryEntry({ entry }) {
   return (
     <Panel testID="budget-change">
       <Text variant="label" tone="muted">
-        {t(`budgetFiles.kinds.${entry.kind}`)}
+        {t(`budgetHistory.kinds.${entry.kind}`)}
       </Text>
       <SumRow
         sign
@@ -75,7 +75,7 @@ export function HistoryEntry({ entry }) {
         </Text>
       )}
       <InfoRow icon="time-outline">{`${authorLabel(entry.authorName)} · ${when}`}</InfoRow>
-      {entry.undone && <Badge>{t('budgetFiles.undone')}</Badge>}
+      {entry.undone && <Badge>{t('budgetHistory.undone')}</Badge>}
       {entry.kind === 'import' && !entry.undone && can('editBudget') && (
         <UndoImport projectId={project.id} importId={entry.id} />
       )}
