@@ -13,6 +13,7 @@ describe('settings', () => {
     assert.deepEqual(readSettings({}), {
       port: 4000,
       host: '127.0.0.1',
+      publicUrl: undefined,
       dataDir: path.resolve('data'),
       mongodbUri: undefined,
       tokenSecret: undefined,
@@ -21,6 +22,7 @@ describe('settings', () => {
       crashReportsOrigin: undefined,
       trustProxy: 0,
       writesPerMinute: 1200,
+      fileQuotaBytes: 20 * 1024 ** 3,
       logLevel: 'warn',
       webDir: path.resolve(import.meta.dirname, '../../mobile/dist'),
     });

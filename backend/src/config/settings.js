@@ -31,6 +31,12 @@ function isGatewayUrl(text) {
   return /^https?:$/.test(url?.protocol) && !url.username && !url.password;
 }
 
+// The web app's own addresses start at the root, so it cannot live under a path.
+function isSiteAddress(text) {
+  const url = URL.parse(text);
+  return /^https?:$/.test(url?.protocol) && url.href === `${url.origin}/`;
+}
+
 const proxyAddresses = z.array(
   z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]),
 );
@@ -51,6 +57,10 @@ const variables = z
     NODE_ENV: z.string().optional(),
     PORT: wholeNumber(0, 65535).default(4000),
     HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z
+      .string()
+      .refine(isSiteAddress, 'must be an address with no path, such as https://turnkey.example.ru')
+      .optional(),
     DATA_DIR: z.string().default('./data'),
     MONGODB_URI: z
       .string()
@@ -73,6 +83,7 @@ const variables = z
       .optional(),
     TRUST_PROXY: trustedProxies.default(0),
     WRITES_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(1200),
+    FILE_QUOTA_MB: wholeNumber(1, 1_000_000_000).default(20 * 1024),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),
   })
   .refine((values) => !values.MONGODB_URI || values.TOKEN_SECRET, {
@@ -109,6 +120,7 @@ export function readSettings(env = process.env) {
   return {
     port: data.PORT,
     host: data.HOST,
+    publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
     dataDir: data.DATA_DIR === THROWAWAY_DATA_DIR ? data.DATA_DIR : path.resolve(data.DATA_DIR),
     mongodbUri: data.MONGODB_URI,
     tokenSecret: data.TOKEN_SECRET,
@@ -117,6 +129,7 @@ export function readSettings(env = process.env) {
     crashReportsOrigin: data.EXPO_PUBLIC_SENTRY_DSN && new URL(data.EXPO_PUBLIC_SENTRY_DSN).origin,
     trustProxy: data.TRUST_PROXY,
     writesPerMinute: data.WRITES_PER_MINUTE,
+    fileQuotaBytes: data.FILE_QUOTA_MB * 1024 * 1024,
     logLevel: data.LOG_LEVEL,
     webDir: WEB_DIR,
   };

@@ -24,8 +24,14 @@ const admitEarly = (route) => async (request, _response, next) => {
   next();
 };
 
+const callOf = (route, request, services) => ({
+  ...services,
+  ...readCall(route, request),
+  publicUrl: services.settings.publicUrl ?? `${request.protocol}://${request.host}`,
+});
+
 const answerWrite = (route, services) => async (request, response) => {
-  const call = { ...services, ...readCall(route, request) };
+  const call = callOf(route, request, services);
   const { json, revision } = await services.writer.write(route, call);
   if (revision !== undefined) response.set('Revision', String(revision));
   response.status(route.status).type('json').send(json);
@@ -42,7 +48,7 @@ async function read(route, call) {
 }
 
 const answerRead = (route, services) => async (request, response) => {
-  const call = { ...services, ...readCall(route, request) };
+  const call = callOf(route, request, services);
   Object.assign(call, await admit(route, call));
   if (route.body) call.body = validate(route.body, call.rawBody, call.language);
   const reply = await read(route, call);
