@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MINUTE_MS } from '@turnkey/domain/dates';
 import { Card } from '../src/models/Card.js';
+import { Project } from '../src/models/Project.js';
 import { BYTES } from './support/budget.js';
 import { requestFor, ROUTE_TABLE, send } from './support/routeTable.js';
 import { newScene } from './support/scene.js';
@@ -165,4 +166,25 @@ test('a user makes 1,200 writes a minute, whatever others do', async (t) => {
   await assertNamesLimit(attempt, [429, 'too_many_writes'], 1200);
   assert.equal((await attempt()).headers['retry-after'], '60');
   await other.patch('/me', {});
+});
+
+test('an owner has 1,000 projects, whether made or handed over', async () => {
+  const studio = await world.ownerWithProject();
+  const heir = await world.member(studio, 'staff');
+  const members = [{ userId: heir.id, role: 'owner', status: 'active' }];
+  await Project.insertMany(Array.from({ length: 999 }, () => ({ members })));
+  const create = (headers) =>
+    heir.try.post('/projects', { name: 'Дом', designStartDate: '2027-01-11' }, headers);
+  const path = `/projects/${studio.project.id}/transfer`;
+  const transfer = (headers) =>
+    studio.owner.try.post(path, { memberId: heir.membershipId }, headers);
+
+  const last = await create();
+  assert.equal(last.status, 201);
+  for (const attempt of [create, transfer]) {
+    await assertNamesLimit(attempt, [422, 'too_many_projects'], 1000);
+  }
+  await heir.delete(`/projects/${last.body.id}`);
+  const rivals = await Promise.all([create(), transfer()]);
+  assert.equal(rivals.filter(({ ok }) => ok).length, 1);
 });

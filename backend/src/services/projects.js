@@ -1,8 +1,8 @@
 import { rightsAt } from '@turnkey/domain/rights';
 import { insert } from '../models/define.js';
 import { Project } from '../models/Project.js';
+import { holdNewOwner } from './ownership.js';
 import { applyEdit, createSchedule, loadSchedule } from './schedule.js';
-import { holdUser } from './users.js';
 import { lastWriteWins } from './writes/lastWriteWins.js';
 
 export const projectsOf = (userId) =>
@@ -13,7 +13,7 @@ export const projectsOf = (userId) =>
 
 export async function createProject(write, { id, name, address, designStartDate }) {
   const { _id: userId, phone, workspace } = write.user;
-  await holdUser(phone);
+  await holdNewOwner({ userId, phone });
   const owner = { userId, phone, name: write.user.name, role: 'owner', status: 'active' };
   const project = await insert(Project, {
     _id: id,
