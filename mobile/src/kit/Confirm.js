@@ -9,6 +9,7 @@ import { Dialog } from './overlay/Dialog';
 import { useIsTopLayer } from './overlay/layers';
 import { Overlay } from './overlay/Overlay';
 import { Text } from './Text';
+import { noteLeaving } from './typing';
 
 const open = atom(null);
 
@@ -22,6 +23,7 @@ export function confirm(question) {
   return new Promise((resolve) => {
     const answer = (agreed) => {
       open.set(null);
+      if (agreed && question.danger) noteLeaving();
       resolve(agreed);
     };
     open.set({ ...question, answer });

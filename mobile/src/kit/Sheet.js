@@ -10,6 +10,7 @@ import { Overlay } from './overlay/Overlay';
 import { useDrawer } from './overlay/useDrawer';
 import { Text } from './Text';
 import { ToastHost } from './Toast';
+import { noteLeaving } from './typing';
 import { useSystemBack } from './useSystemBack';
 
 /**
@@ -24,8 +25,12 @@ export function Sheet({ title, onClose, footer, dirty, contentStyle, children })
   const [wide] = useState(useIsWide());
   const Frame = wide ? Dialog : Drawer;
 
+  const close = () => {
+    noteLeaving();
+    onClose();
+  };
   const requestClose = async () => {
-    if (!dirty || (await confirmDiscard())) onClose();
+    if (!dirty || (await confirmDiscard())) close();
   };
   useSystemBack(dirty, requestClose);
 
@@ -45,7 +50,7 @@ export function Sheet({ title, onClose, footer, dirty, contentStyle, children })
         <Frame
           header={header}
           footer={footer ? <View style={styles.footer}>{footer}</View> : null}
-          onSwipeAway={dirty ? undefined : onClose}
+          onSwipeAway={dirty ? undefined : close}
           contentStyle={[styles.content, contentStyle]}
         >
           {children}

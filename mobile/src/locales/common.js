@@ -29,6 +29,11 @@ export default {
     discardText: 'То, что вы ввели, пропадёт.',
     discard: 'Не сохранять',
     keepEditing: 'Продолжить ввод',
+    strandedTitle: 'Остался несохранённый текст',
+    strandedText:
+      'Пока вы писали, запись удалили или доступ к ней изменился. Текст можно скопировать.',
+    strandedShow: 'Показать',
+    strandedDrop: 'Удалить текст',
   },
   en: {
     appName: 'Turnkey',
@@ -60,5 +65,10 @@ export default {
     discardText: 'What you entered will be lost.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
+    strandedTitle: 'Some text was not saved',
+    strandedText:
+      'While you were typing, this was deleted or your access changed. You can copy the text.',
+    strandedShow: 'Show',
+    strandedDrop: 'Delete the text',
   },
 };

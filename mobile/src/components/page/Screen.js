@@ -4,6 +4,7 @@ import { FormScrollView } from '@/kit/FormScrollView';
 import { colors, sizes, space } from '@/theme';
 import { SCROLLS_BY_KEYBOARD } from '@/utils/scrollsByKeyboard';
 import { SyncBanner } from '../sync/SyncBanner';
+import { StrandedText } from './StrandedText';
 
 /**
  * A page. `header` and `footer` stay put while `scroll` moves the content between them.
@@ -28,6 +29,7 @@ export function Screen({
       >
         {header}
         {edges.includes('top') && <SyncBanner listsProblems={listsProblems} />}
+        {edges.includes('top') && <StrandedText />}
         {scroll ? (
           <FormScrollView
             {...SCROLLS_BY_KEYBOARD}

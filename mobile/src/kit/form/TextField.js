@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes, space, typography } from '@/theme';
 import { InputContext } from '../overlay/InputContext';
+import { noteTyping } from '../typing';
 import { Field } from './Field';
 import { FieldBox } from './FieldBox';
 
@@ -48,6 +49,7 @@ export function TextField({
           aria-describedby={error || hint ? noteId : undefined}
           value={String(field.value ?? '')}
           onChangeText={(text) => {
+            noteTyping(control, name, label);
             field.onChange(text);
             onChangeText?.(text);
           }}
