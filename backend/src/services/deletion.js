@@ -1,13 +1,11 @@
 import { Refusal } from '@turnkey/domain/errors';
 import mongoose from 'mongoose';
-import { Allowance } from '../models/Allowance.js';
 import { Project } from '../models/Project.js';
 import { Receipt } from '../models/Receipt.js';
 import { Schedule } from '../models/Schedule.js';
 import { SmsCode } from '../models/SmsCode.js';
 import { User } from '../models/User.js';
 import { deleteFilesOf } from './files.js';
-import { inviteAllowanceOf } from './invites.js';
 import { viewerOf } from './members.js';
 import { releaseFromProject } from './memberships.js';
 import { disownSignIns } from './signIns.js';
@@ -56,8 +54,6 @@ export async function deleteAccount(write) {
   await deleteWhere('userId', userId);
   await forgetRepliesAbout(user, projects);
 
-  const phoneKey = phoneKeyOf(signer, phone);
-  await SmsCode.deleteOne({ _id: phoneKey });
-  await Allowance.deleteMany({ _id: { $in: [phoneKey, inviteAllowanceOf(signer, userId)] } });
+  await SmsCode.deleteOne({ _id: phoneKeyOf(signer, phone) });
   await User.deleteOne({ _id: userId });
 }
