@@ -34,7 +34,8 @@ export function buildApp(services) {
       customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
     }),
   );
-  const connectSrc = ["'self'", services.settings.crashReportsOrigin].filter(Boolean);
+  // The app reads a picked file back through its blob: address.
+  const connectSrc = ["'self'", 'blob:', services.settings.crashReportsOrigin].filter(Boolean);
   // On the local network the app is served over plain HTTP, where an upgrade would break it.
   app.use(
     helmet({

@@ -34,6 +34,9 @@ export function receiptOf(route, write, { record, json, revision }) {
   };
 }
 
+export const hasReceipt = async (call) =>
+  Boolean(call.idempotencyKey && (await Receipt.exists({ _id: receiptIdOf(call) })));
+
 /** The first result of the write that this call repeats, or null if it repeats none. */
 export async function firstResultOf(route, call) {
   const receipt = await Receipt.findById(receiptIdOf(call)).lean();
