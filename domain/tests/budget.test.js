@@ -4,7 +4,8 @@ import * as budgetEdits from '../src/budget/edits.js';
 import { describeBudget, describeItem, describeSection } from '../src/budget/figures.js';
 import { keepForRestore } from '../src/budget/lookup.js';
 import { markOverlap } from '../src/budget/overlap.js';
-import { foldName, foundFigures, searchBudget } from '../src/budget/search.js';
+import { foundFigures, searchBudget } from '../src/budget/search.js';
+import { foldName } from '../src/search.js';
 import { LIMITS } from '../src/limits.js';
 
 const edits = { ...budgetEdits };

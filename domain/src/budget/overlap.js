@@ -1,5 +1,5 @@
 // How an estimate that is being imported meets the budget that is already there.
-import { foldName } from './search.js';
+import { foldName } from '../search.js';
 
 /** A function from an imported section's name to the existing section that it joins, if any. */
 export function sectionsToJoin(existing) {
