@@ -12,6 +12,7 @@ COPY --from=build /turnkey /opt/turnkey
 RUN ln -s /opt/turnkey/bin/turnkey.js /usr/local/bin/turnkey \
   && install -d -o mongodb -g mongodb /var/lib/turnkey /backups
 ARG EXPO_PUBLIC_SENTRY_DSN
+# TRUST_PROXY is left to whoever runs the image: only they know what stands in front of it.
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=4000 EXPO_PUBLIC_SENTRY_DSN=$EXPO_PUBLIC_SENTRY_DSN
 USER mongodb
 WORKDIR /var/lib/turnkey

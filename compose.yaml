@@ -10,6 +10,7 @@ services:
     env_file: .env
     environment:
       MONGODB_URI: mongodb://db:27017/turnkey?replicaSet=turnkey
+      # The one proxy that the port below is meant for.
       TRUST_PROXY: ${TRUST_PROXY:-1}
     # On loopback, so that the only way in is the TLS proxy on this host.
     ports:

@@ -12,6 +12,7 @@ const USAGE = `Usage: turnkey [COMMAND]
   backup FILE [--replace]   Save the database and the uploaded files; the server may be running
   restore FILE [--replace]  Load a backup into an empty database, or in place of what is there
   holidays FILE             Load years of the production calendar from a JSON file
+  sms-test PHONE            Send one text through the SMS gateway, and print its reply
   --help, --version
 
 Settings are environment variables, such as PORT, HOST, DATA_DIR (./data) and MONGODB_URI.
@@ -57,6 +58,12 @@ const FILE_COMMANDS = {
   },
 };
 
+async function testSms(phone) {
+  const { readSettings } = await import('../backend/src/config/settings.js');
+  const { sendTestSms } = await import('../backend/src/sendTestSms.js');
+  console.log(await sendTestSms(readSettings(), phone));
+}
+
 function readArguments() {
   try {
     return parseArgs({ options: OPTIONS, allowPositionals: true });
@@ -67,14 +74,19 @@ function readArguments() {
 
 await command(async () => {
   const { values, positionals } = readArguments();
-  const [name = 'serve', ...files] = positionals;
+  const [name = 'serve', ...operands] = positionals;
   if (values.help) return console.log(USAGE);
   if (values.version) return console.log(createRequire(import.meta.url)('../package.json').version);
   if (name === 'serve') {
-    if (files.length > 0) throw misuse('serve takes no arguments.');
+    if (operands.length > 0) throw misuse('serve takes no arguments.');
     return import('../backend/src/index.js');
   }
+  if (name === 'sms-test') {
+    if (operands.length === 0) throw misuse('sms-test takes a PHONE.');
+    // The shell splits a number that is typed with spaces.
+    return testSms(operands.join(' '));
+  }
   if (!Object.hasOwn(FILE_COMMANDS, name)) throw misuse(`There is no command "${name}".`);
-  if (files.length !== 1) throw misuse(`${name} takes one FILE.`);
-  return FILE_COMMANDS[name](path.resolve(files[0]), values);
+  if (operands.length !== 1) throw misuse(`${name} takes one FILE.`);
+  return FILE_COMMANDS[name](path.resolve(operands[0]), values);
 });

@@ -161,7 +161,9 @@ test('no collection holds the phone or name of a deleted account', async () => {
   assert.ok((await collectionsWith(...traces)).includes('receipts'));
   const key = keyed();
   await leaver.delete('/me', undefined, key);
-  assert.deepEqual(await collectionsWith(...traces), []);
+  // The count of codes sent to the number stays for its hour, under a keyed hash.
+  assert.deepEqual(await collectionsWith(...traces), ['allowances']);
+  assert.deepEqual(await collectionsWith(phone.slice(2), 'Зинови'), []);
 
   assert.deepEqual(await leaver.delete('/me', undefined, key), { id: user.id });
   for (const path of ['/me', '/projects', '/notifications', `${asStaff.path}/cards`]) {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { Readable } from 'node:stream';
@@ -138,7 +138,11 @@ describe('backup and restore', { skip }, () => {
     assert.equal(await notesOf('studio').countDocuments(), 1);
 
     await client.db('studio').createCollection(RESTORE_MARK);
-    await fails([], { ...env, TOKEN_SECRET: 's', PORT: '0' }, /restore .* has not finished/);
+    await fails(
+      [],
+      { ...env, TOKEN_SECRET: randomUUID(), PORT: '0' },
+      /restore .* has not finished/,
+    );
 
     const again = newFile();
     await succeeds(['restore', saved, '--replace'], env);

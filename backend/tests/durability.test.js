@@ -96,7 +96,7 @@ test(
 test('an outside database that is shut down gives 503, and is used again when it is back', async (t) => {
   const dataDir = temporaryFolder();
   let database = await startEmbeddedDatabase(dataDir);
-  const env = { MONGODB_URI: database.uri, TOKEN_SECRET: 'test' };
+  const env = { MONGODB_URI: database.uri, TOKEN_SECRET: randomUUID() };
   const { server, owner, cards } = await startStudio(t, env).finally(database.stop);
   const addCard = () => owner.try.post(cards, { title: 'Замер' });
   await assertAllRefused([server.anonymous.try.get('/health'), owner.try.get(cards), addCard()]);

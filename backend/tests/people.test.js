@@ -51,7 +51,7 @@ test('an invite is pending until its phone signs in, and sends one SMS', async (
   });
   assert.deepEqual(
     textsTo(member.phone).map(({ text }) => text),
-    ['Вас пригласили в проект «Квартира». Войдите в «Под ключ» по этому номеру'],
+    [`Анна приглашает вас в «Под ключ». Войдите по своему номеру: ${world.url}`],
   );
 
   const session = await world.anonymous.post('/auth/sms/verify', await codeEntryFor(member.phone));
@@ -106,7 +106,12 @@ test('a fourth client is refused, also when invites arrive together', async () =
 test('a duplicate in any spelling, the own number and a wrong one are refused', async () => {
   const { owner, invite, tryInvite } = await newStudio();
   const { id } = await invite('staff', { phone: '+79035550101' });
-  for (const phone of ['8 (903) 555-01-01', '9035550101', '\u202a+7\u00a0903 555‑01‑01\u202c']) {
+  for (const phone of [
+    '8 (903) 555-01-01',
+    '9035550101',
+    '+7\ufe0f 903 555-01-01\ufe0e',
+    '\u202a+7\u00a0903 555‑01‑01\u202c',
+  ]) {
     await assertRefused(tryInvite('client', { phone }), 422, 'already_invited', 'phone');
   }
   assert.equal(textsTo('+79035550101').length, 1);

@@ -1,5 +1,6 @@
 // The fixture is a made-up studio's database as release 0.1.0 wrote it, with that release's replies.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { after, before, test } from 'node:test';
 import mongoose from 'mongoose';
@@ -29,7 +30,7 @@ before(async () => {
   }
   await client.close();
 
-  world = await startWorld({ env: { MONGODB_URI: database.uri, TOKEN_SECRET: 'test' } });
+  world = await startWorld({ env: { MONGODB_URI: database.uri, TOKEN_SECRET: randomUUID() } });
   world.setTime(readAt);
   const { phone } = collections.users.records[0];
   assert.equal(world.newPhone(), phone, 'people made later must get other numbers');

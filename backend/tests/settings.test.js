@@ -2,11 +2,16 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { describe, it } from 'node:test';
-import { readSettings, SETTING_NAMES } from '../src/config/settings.js';
+import { readDatabaseSettings, readSettings, SETTING_NAMES } from '../src/config/settings.js';
 import { loadTokenSecret } from '../src/config/tokenSecret.js';
 import { temporaryFolder } from './support/temporaryFolder.js';
 
-const PRODUCTION = { NODE_ENV: 'production', SMS_GATEWAY_URL: 'https://sms.example/send' };
+const PRODUCTION = {
+  NODE_ENV: 'production',
+  SMS_GATEWAY_URL: 'https://sms.example/send',
+  PUBLIC_URL: 'https://turnkey.example',
+  TRUST_PROXY: '0',
+};
 
 describe('settings', () => {
   it('default to loopback and a data folder that lasts', () => {
@@ -17,8 +22,9 @@ describe('settings', () => {
       dataDir: path.resolve('data'),
       mongodbUri: undefined,
       tokenSecret: undefined,
-      smsGatewayUrl: undefined,
-      smsGatewayToken: undefined,
+      privacyUrl: undefined,
+      smsGateway: undefined,
+      newNumberTextsPerDay: 500,
       crashReportsOrigin: undefined,
       trustProxy: 0,
       writesPerMinute: 1200,
@@ -53,6 +59,19 @@ describe('settings', () => {
     assert.deepEqual(trusted('loopback, 10.0.0.0/8,::1'), ['loopback', '10.0.0.0/8', '::1']);
   });
 
+  it('take the prefixes that a gateway may text', () => {
+    const prefixes = (SMS_PREFIXES) =>
+      readSettings({ ...PRODUCTION, SMS_PREFIXES }).smsGateway.prefixes;
+    assert.deepEqual(prefixes(), ['+7']);
+    assert.deepEqual(prefixes('+79, +375'), ['+79', '+375']);
+  });
+
+  it('let a backup be made with settings that the server would refuse', () => {
+    const env = { ...PRODUCTION, PUBLIC_URL: '', TRUST_PROXY: '', TOKEN_SECRET: 'weak' };
+    const MONGODB_URI = 'mongodb://127.0.0.1/turnkey';
+    assert.equal(readDatabaseSettings({ ...env, MONGODB_URI }).mongodbUri, MONGODB_URI);
+  });
+
   for (const [env, message] of [
     [{ PORT: 'http' }, /^PORT must be a whole number from 0 to 65535\.$/],
     [{ PORT: '65536' }, /^PORT must be/],
@@ -66,9 +85,25 @@ describe('settings', () => {
     [{ SMS_GATEWAY_TOKEN: 'ключ' }, /^SMS_GATEWAY_TOKEN must be/],
     [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY must be the number of proxies/],
     [{ NODE_ENV: 'production' }, /^SMS_GATEWAY_URL is required with NODE_ENV=production/],
+    [{ ...PRODUCTION, TRUST_PROXY: '' }, /^TRUST_PROXY is required with NODE_ENV=production/],
+    [{ ...PRODUCTION, PUBLIC_URL: '' }, /^PUBLIC_URL is required with SMS_GATEWAY_URL/],
+    [{ PUBLIC_URL: 'turnkey.example' }, /^PUBLIC_URL must be/],
+    [{ PUBLIC_URL: 'https://example.ru/turnkey' }, /^PUBLIC_URL must be an address with no path/],
+    [{ PRIVACY_URL: 'javascript:alert(1)' }, /^PRIVACY_URL must be an http/],
+    [{ SMS_PREFIXES: '7' }, /^SMS_PREFIXES must be/],
+    [{ SMS_GATEWAY_FORMAT: 'xml' }, /^SMS_GATEWAY_FORMAT must be one of json, form, query/],
+    [{ SMS_GATEWAY_FIELDS: 'to={phone}' }, /^SMS_GATEWAY_FIELDS must be a JSON object/],
+    [{ SMS_GATEWAY_FIELDS: '{"to":"{phone}"}' }, /^SMS_GATEWAY_FIELDS must hold \{text\}/],
+    [{ SMS_GATEWAY_FIELDS: '{"a":"{phone}{text}{token}"}' }, /^SMS_GATEWAY_TOKEN is required/],
+    [
+      { SMS_GATEWAY_FIELDS: '{"a":["{phone}{text}"]}', SMS_GATEWAY_FORMAT: 'form' },
+      /only with SMS_GATEWAY_FORMAT=json/,
+    ],
+    [{ SMS_GATEWAY_USER: 'anna' }, /^SMS_GATEWAY_TOKEN is required/],
+    [{ SMS_GATEWAY_SUCCESS: '(' }, /^SMS_GATEWAY_SUCCESS must be a regular expression/],
     ...['short-but-Varied-1', 'ab'.repeat(20) + 'c', '0123456789'.repeat(4)].map((TOKEN_SECRET) => [
-      { ...PRODUCTION, TOKEN_SECRET },
-      /^TOKEN_SECRET is too weak .*openssl rand/,
+      { TOKEN_SECRET },
+      /^TOKEN_SECRET is too weak.*openssl rand/,
     ]),
     [{ PORT: '-1', LOG_LEVEL: 'loud' }, /^PORT .*\nLOG_LEVEL /],
   ]) {

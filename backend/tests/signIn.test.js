@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR_MS, MINUTE_MS } from '@turnkey/domain/dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@turnkey/domain/dates';
 import { SmsCode } from '../src/models/SmsCode.js';
 import { assertRefused, worldForFile } from './support/suite.js';
 
-const world = worldForFile();
+const PRIVACY_URL = 'https://example.ru/privacy';
+const world = worldForFile({ env: { PRIVACY_URL } });
 
 const ask = (phone, headers) => world.anonymous.try.post('/auth/sms/request', { phone }, headers);
 const verify = (phone, code) => world.anonymous.try.post('/auth/sms/verify', { phone, code });
@@ -97,15 +98,48 @@ test('an access token expires, and a refresh token is no access token', async ()
   assert.equal((await world.withToken(renewed.accessToken).try.get('/me')).status, 200);
 });
 
-test('a refresh can be repeated for a minute; later it ends the sign-in', async () => {
+test('a refresh can be repeated until its token is used; after that it ends the sign-in', async () => {
   const { refreshToken } = await signIn();
-  const next = (await refresh(refreshToken)).body.refreshToken;
-  assert.notEqual(next, refreshToken);
-  world.advance(50_000);
-  assert.equal((await refresh(refreshToken)).body.refreshToken, next);
-  world.advance(11_000);
+  const lost = (await refresh(refreshToken)).body.refreshToken;
+  assert.notEqual(lost, refreshToken);
+  world.advance(30 * DAY_MS);
+  const repeated = (await refresh(refreshToken)).body;
+  assert.equal(repeated.refreshToken, lost);
+  assert.equal((await world.withToken(repeated.accessToken).try.get('/me')).status, 200);
+
+  const next = (await refresh(lost)).body.refreshToken;
+  // A copy that was held up on its way does no harm.
+  await assertRefused(refresh(refreshToken), 401, 'signed_out');
+  assert.equal((await refresh(lost)).status, 200);
+  world.advance(2 * MINUTE_MS);
   await assertRefused(refresh(refreshToken), 401, 'signed_out');
   await assertRefused(refresh(next), 401, 'signed_out');
+});
+
+test('a sign-in that is unused for 90 days cannot be refreshed, nor its last refresh repeated', async () => {
+  const [unused, refreshed] = [await signIn(), await signIn()];
+  await refresh(refreshed.refreshToken);
+  world.advance(90 * DAY_MS);
+  await assertRefused(refresh(unused.refreshToken), 401, 'signed_out');
+  await assertRefused(refresh(refreshed.refreshToken), 401, 'signed_out');
+});
+
+test('consent is recorded when it is first given, once for each policy', async () => {
+  assert.deepEqual(await world.anonymous.get('/auth/privacy'), { url: PRIVACY_URL });
+  const phone = world.newPhone();
+  async function signInNextDay(consent) {
+    world.advance(DAY_MS);
+    await ask(phone);
+    const entry = { phone, code: world.lastCode(phone), consent };
+    const { user } = await world.anonymous.post('/auth/sms/verify', entry);
+    return user.consents.map(({ url, at }) => [url, at.slice(0, 10)]);
+  }
+  const first = [PRIVACY_URL, '2027-01-13'];
+  assert.deepEqual(await signInNextDay(), []);
+  assert.deepEqual(await signInNextDay(true), [first]);
+  assert.deepEqual(await signInNextDay(true), [first]);
+  world.services.settings.privacyUrl = `${PRIVACY_URL}/2`;
+  assert.deepEqual(await signInNextDay(true), [first, [`${PRIVACY_URL}/2`, '2027-01-15']]);
 });
 
 test('signing out, or altering the token, stops a refresh', async () => {
@@ -117,7 +151,7 @@ test('signing out, or altering the token, stops a refresh', async () => {
 
 // Last, as it uses up the allowance of the address that all these tests call from.
 test('an address gets a hundred codes an hour', async () => {
-  world.advance(5 * HOUR_MS);
+  world.advance(5 * DAY_MS);
   for (let sent = 0; sent < 100; sent += 1) assert.equal((await ask(world.newPhone())).status, 200);
   await assertRefused(ask(world.newPhone()), 429, 'code_hourly_limit');
 });

@@ -1,7 +1,9 @@
 import { endSignIn, refreshSignIn, startSignIn } from '../services/signIns.js';
 import { redeemCode, sendCode } from '../services/smsCodes.js';
-import { acceptInvites, findOrCreateUser } from '../services/users.js';
+import { acceptInvites, findOrCreateUser, withConsent } from '../services/users.js';
 import { presentUser } from './profile.js';
+
+export const privacy = ({ settings }) => ({ url: settings.privacyUrl ?? null });
 
 export async function requestCode(call) {
   await sendCode(call, call.body.phone);
@@ -9,9 +11,11 @@ export async function requestCode(call) {
 }
 
 export async function verifyCode(call) {
-  const { phone, code } = call.body;
+  const { phone, code, consent } = call.body;
+  const { privacyUrl } = call.settings;
   await redeemCode(call, phone, code);
-  const user = await findOrCreateUser(phone, call.now);
+  let user = await findOrCreateUser(phone, call.now);
+  if (consent && privacyUrl) user = await withConsent(user, privacyUrl, call.now);
   await call.writer.transact(user._id, (write) => acceptInvites(write, user));
   return { ...(await startSignIn(call, user._id)), user: presentUser(user) };
 }

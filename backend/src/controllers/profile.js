@@ -1,11 +1,12 @@
 import { deleteAccount } from '../services/deletion.js';
 import { editProfile } from '../services/users.js';
 
-export const presentUser = ({ _id, phone, name, workspace, createdAt }) => ({
+export const presentUser = ({ _id, phone, name, workspace, consents = [], createdAt }) => ({
   id: _id,
   phone,
   name,
   studioName: workspace.name,
+  consents,
   createdAt,
 });
 

@@ -10,6 +10,8 @@ const member = embedded({
   role: { type: String, enum: ['owner', 'staff', 'client'] },
   rights: Object,
   status: { type: String, enum: ['pending', 'active', 'revoked'] },
+  // `{ cause, at }`, if the SMS with their invite did not go out.
+  unsentText: Object,
 });
 
 /** The parts of a project that change, and are fetched, apart from each other. */

@@ -6,6 +6,8 @@ export const User = defineModel(
     phone: String,
     name: { type: String, default: null },
     workspace: embedded({ id: uuid, name: { type: String, default: null } }),
+    // Each privacy policy that they agreed to, and when they first did.
+    consents: [embedded({ url: String, at: Date })],
     // Raised by a transaction that copies from this record, to shut out one that changes it.
     holds: Number,
     createdAt: Date,

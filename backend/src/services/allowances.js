@@ -11,10 +11,10 @@ export const tooOften = (code, limit, waitMs) => {
 };
 
 /**
- * Counts one use of `key`, or refuses with 429. `limits` are sliding windows, longest first:
- * `[{ count, windowMs, code }]`. They live in the database, so all instances share them.
+ * Counts one use of an allowance, or refuses with 429. Its `limits` are sliding windows, longest
+ * first: `[{ count, windowMs, code }]`. Uses live in the database, so all instances share them.
  */
-export async function spendAllowance(key, limits, now) {
+async function spend({ key, limits }, now) {
   const [longest] = limits;
   const { uses } = await Allowance.findOneAndUpdate(
     { _id: key },
@@ -22,18 +22,34 @@ export async function spendAllowance(key, limits, now) {
     { upsert: true, returnDocument: 'after' },
   ).lean();
 
+  const hasRoom = { _id: key };
   for (const { count, windowMs, code } of limits) {
     const freeAt = uses[count - 1] + windowMs;
     if (freeAt > now) throw tooOften(code, count, freeAt - now);
+    hasRoom[`uses.${count - 1}`] = { $not: { $gt: now - windowMs } };
   }
-  const { matchedCount } = await Allowance.updateOne(
-    { _id: key, uses },
-    { uses: [now, ...uses].slice(0, longest.count) },
-  );
-  // Another request was counted in between: judge this one again.
-  if (matchedCount === 0) await spendAllowance(key, limits, now);
+  const { matchedCount } = await Allowance.updateOne(hasRoom, {
+    $push: { uses: { $each: [now], $position: 0, $slice: longest.count } },
+  });
+  // Another request took the last use in between: judge this one again.
+  if (matchedCount === 0) await spend({ key, limits }, now);
 }
 
-/** Takes back the use counted at `now`, for something that did not happen after all. */
-export const refundAllowance = (key, now) =>
-  Allowance.updateOne({ _id: key }, { $pull: { uses: now } });
+/** Takes back the uses counted at `now`, for something that did not happen after all. */
+export async function refundAllowances(allowances, now) {
+  for (const { key } of allowances) {
+    // Pulling `now` itself would also take back other requests of the same millisecond.
+    await Allowance.updateOne({ _id: key, uses: now }, { 'uses.$': 0 });
+    await Allowance.updateOne({ _id: key }, { $pull: { uses: 0 } });
+  }
+}
+
+/** Counts a use of each allowance, or refuses and counts none. */
+export async function spendAllowances(allowances, now) {
+  for (const [index, allowance] of allowances.entries()) {
+    await spend(allowance, now).catch(async (error) => {
+      if (error instanceof Refusal) await refundAllowances(allowances.slice(0, index), now);
+      throw error;
+    });
+  }
+}

@@ -5,8 +5,8 @@ import { insert, purgeIn } from '../models/define.js';
 import { SignIn } from '../models/SignIn.js';
 
 const IDLE_LIFE_MS = 90 * DAY_MS;
-// A device whose reply was lost, or a second tab, may repeat a refresh for this long.
-const REPEAT_MS = MINUTE_MS;
+// For this long after a refresh, an older token may be a request that was held up on its way.
+const STRAGGLER_MS = MINUTE_MS;
 
 const refreshTokenOf = (signer, id, generation) =>
   `${id}.${generation}.${signer.hash('refresh', id, generation)}`;
@@ -34,25 +34,26 @@ export async function startSignIn(call, userId) {
   );
 }
 
+/** A refresh can be repeated until the token that it gave is used, since its reply may be lost. */
 export async function refreshSignIn(call, token) {
   const { signer, now } = call;
   const { id, generation } = readRefreshToken(signer, token);
   if (await SignIn.exists({ _id: id, userId: null }))
     throw new Refusal('account_deleted', { status: 401 });
-  await SignIn.updateOne(
-    { _id: id, generation, rotatedAt: { $gt: now - IDLE_LIFE_MS } },
+  const signIn = await SignIn.findOneAndUpdate(
+    {
+      _id: id,
+      generation: { $in: [generation, generation + 1] },
+      rotatedAt: { $gt: now - IDLE_LIFE_MS },
+    },
     { generation: generation + 1, ...freshlyRotated(now) },
-  );
+    { returnDocument: 'after' },
+  ).lean();
+  if (signIn) return tokensOf(call, signIn);
 
-  const signIn = await SignIn.findById(id).lean();
-  if (!signIn) throw signedOut();
-  if (now - signIn.rotatedAt > REPEAT_MS) {
-    // A spent token that turns up later may be a stolen copy, so the whole sign-in ends.
-    await SignIn.deleteOne({ _id: id });
-    throw signedOut();
-  }
-  if (signIn.generation !== generation + 1) throw signedOut();
-  return tokensOf(call, signIn);
+  // A spent token that turns up later may be a stolen copy, so the whole sign-in ends.
+  await SignIn.deleteOne({ _id: id, rotatedAt: { $lt: now - STRAGGLER_MS } });
+  throw signedOut();
 }
 
 export const endSignIn = ({ signer }, token) =>

@@ -1,43 +1,39 @@
 import { randomInt } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS } from '@turnkey/domain/dates';
+import { MINUTE_MS } from '@turnkey/domain/dates';
 import { Refusal } from '@turnkey/domain/errors';
 import { CODE_LENGTH } from '@turnkey/domain/schemas/signIn';
+import { requireTextable } from '../config/smsGateway.js';
 import { translate } from '../config/translate.js';
 import { purgeIn } from '../models/define.js';
 import { SmsCode } from '../models/SmsCode.js';
-import { refundAllowance, spendAllowance, tooOften } from './allowances.js';
+import { User } from '../models/User.js';
+import { refundAllowances, spendAllowances, tooOften } from './allowances.js';
+import { codesFromAddress, codesToPhone, textsToNewNumbers } from './smsLimits.js';
 
 const CODE_LIFE_MS = 5 * MINUTE_MS;
 const MAX_TRIES = 5;
-const PHONE_LIMITS = [
-  { count: 5, windowMs: HOUR_MS, code: 'code_hourly_limit' },
-  { count: 1, windowMs: MINUTE_MS, code: 'code_too_soon' },
-];
-const ADDRESS_LIMITS = [{ count: 100, windowMs: HOUR_MS, code: 'code_hourly_limit' }];
 
 export const phoneKeyOf = (signer, phone) => signer.hash('phone', phone);
 
-export async function sendCode({ signer, sms, logger, address, language, now }, phone) {
-  const phoneKey = phoneKeyOf(signer, phone);
-  const addressKey = signer.hash('address', address);
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-
-  await spendAllowance(phoneKey, PHONE_LIMITS, now);
-  try {
-    await spendAllowance(addressKey, ADDRESS_LIMITS, now);
-    await sms.send(phone, translate(language, 'sms_code', { code })).catch(async (error) => {
-      logger.error({ err: error }, 'The SMS gateway failed');
-      await refundAllowance(addressKey, now);
-      throw new Refusal('sms_failed', { status: 502 });
-    });
-  } catch (error) {
-    // No text went out, so the person need not wait before they ask again.
-    await refundAllowance(phoneKey, now);
+export async function sendCode({ settings, signer, sms, logger, address, language, now }, phone) {
+  requireTextable(sms, phone);
+  const allowances = [codesToPhone(signer, phone), codesFromAddress(signer, address)];
+  if (!(await User.exists({ phone }))) allowances.push(textsToNewNumbers(settings));
+  await spendAllowances(allowances, now).catch((error) => {
+    if (error.code === 'sms_daily_limit') logger.warn('SMS_NEW_NUMBERS_PER_DAY stopped a sign-up');
     throw error;
-  }
+  });
+
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  await sms.send(phone, translate(language, 'sms_code', { code })).catch(async (error) => {
+    logger.error({ err: error }, 'The SMS gateway failed');
+    // No text went out, so the person need not wait before they ask again.
+    await refundAllowances(allowances, now);
+    throw new Refusal('sms_failed', { status: 502 });
+  });
   // Only now: a failed send costs nothing, so it must not earn fresh guesses or void the last code.
   await SmsCode.updateOne(
-    { _id: phoneKey },
+    { _id: phoneKeyOf(signer, phone) },
     {
       codeHash: signer.hash('code', phone, code),
       tries: 0,

@@ -9,6 +9,16 @@ export const findOrCreateUser = (phone, now) =>
     { upsert: true, returnDocument: 'after' },
   ).lean();
 
+/** The user, with their agreement to the privacy policy at `url` on record. */
+export async function withConsent(user, url, at) {
+  const updated = await User.findOneAndUpdate(
+    { _id: user._id, 'consents.url': { $ne: url } },
+    { $push: { consents: { url, at } } },
+    { returnDocument: 'after' },
+  ).lean();
+  return updated ?? user;
+}
+
 // A write and not a read, so that it cannot interleave with a rename or the account's deletion,
 // which would leave the project with a stale copy of the name.
 export const holdUser = (phone) => User.findOneAndUpdate({ phone }, { $inc: { holds: 1 } }).lean();
@@ -25,7 +35,11 @@ async function updateMemberships(write, match, changes) {
 }
 
 export const acceptInvites = (write, { _id, phone, name }) =>
-  updateMemberships(write, { phone, status: 'pending' }, { userId: _id, name, status: 'active' });
+  updateMemberships(
+    write,
+    { phone, status: 'pending' },
+    { userId: _id, name, status: 'active', unsentText: undefined },
+  );
 
 export async function editProfile(write, { name, studioName }) {
   const user = await User.findByIdAndUpdate(

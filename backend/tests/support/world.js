@@ -6,8 +6,8 @@ import { readSettings } from '../../src/config/settings.js';
 import { Allowance } from '../../src/models/Allowance.js';
 import { Project } from '../../src/models/Project.js';
 import { startServer } from '../../src/server.js';
-import { inviteAllowanceOf } from '../../src/services/invites.js';
 import { startSignIn } from '../../src/services/signIns.js';
+import { invitesFromPhone } from '../../src/services/smsLimits.js';
 import { findOrCreateUser } from '../../src/services/users.js';
 
 /** A Monday morning in Moscow, in the first working week of 2027. */
@@ -71,12 +71,12 @@ export function peopleOn(server) {
     const joined = await person(name);
     const { signer } = server.services;
     const { members } = await Project.findById(project.id).lean();
-    const ownerId = members.find((each) => each.role === 'owner').userId;
+    const { userId: ownerId, phone } = members.find((each) => each.role === 'owner');
     const owner = createCaller(server.url, () => signer.signAccess(ownerId, clock.now()));
     const invite = { phone: joined.phone, role, rights };
     const membership = await owner.post(`/projects/${project.id}/members`, invite);
     // Setting a scene does not use up the owner's invites for the day.
-    await Allowance.deleteOne({ _id: inviteAllowanceOf(signer, ownerId) });
+    await Allowance.deleteOne({ _id: invitesFromPhone(signer, phone).key });
     return { ...joined, membershipId: membership.id };
   }
 

@@ -8,7 +8,8 @@ export default {
     owner_access_fixed: 'Доступ владельца нельзя изменить или закрыть',
     client_rights_fixed: 'Права клиента не настраиваются',
     share_needs_staff: 'Карточку можно открыть только сотруднику, который уже вошёл в проект',
-    sms_invite: 'Вас пригласили в проект «{{project}}». Войдите в «Под ключ» по этому номеру',
+    sms_invite: '{{name}} приглашает вас в «Под ключ». Войдите по своему номеру: {{url}}',
+    sms_invite_unsigned: 'Вас приглашают в «Под ключ». Войдите по своему номеру: {{url}}',
   },
   en: {
     too_many_clients: 'A project can have at most {{limit}} client contacts',
@@ -19,6 +20,7 @@ export default {
     owner_access_fixed: "The owner's access cannot be changed or revoked",
     client_rights_fixed: "A client's rights cannot be changed",
     share_needs_staff: 'A card can be shared only with staff who have joined this project',
-    sms_invite: 'You are invited to the project "{{project}}". Sign in to Turnkey with this number',
+    sms_invite: '{{name}} invites you to Turnkey. Sign in with your number: {{url}}',
+    sms_invite_unsigned: 'You are invited to Turnkey. Sign in with your number: {{url}}',
   },
 };

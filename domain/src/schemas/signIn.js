@@ -10,5 +10,5 @@ const code = z
   .refine((digits) => /^\d{6}$/.test(digits), refusedAs('code_format'));
 
 export const codeRequestSchema = z.strictObject({ phone });
-export const codeEntrySchema = z.strictObject({ phone, code });
+export const codeEntrySchema = z.strictObject({ phone, code, consent: z.boolean().optional() });
 export const refreshSchema = z.strictObject({ refreshToken: z.string().max(500) });

@@ -17,6 +17,7 @@ export const rows = [
   //                                                     owner   view    none    client  outsider
   //                                                         edit    noBudget cardOnly revoked noToken
   row('GET /health',                                    '200 200 200 200 200 200 200 200 200 200'),
+  row('GET /auth/privacy',                              '200 200 200 200 200 200 200 200 200 200'),
   row('POST /auth/sms/request',                         '200 200 200 200 200 200 200 200 200 200', { body: newPhone }),
   row('POST /auth/sms/verify',                          '200 200 200 200 200 200 200 200 200 200', { body: codeEntry }),
   row('POST /auth/refresh',                             '200 200 200 200 200 200 200 200 200 200', { body: refreshToken }),
