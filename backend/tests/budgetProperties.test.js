@@ -96,7 +96,7 @@ function writeFor({ kind, picks, name, line, fields, amount }, { budget, path, b
     restoreItem: restore('items'),
     addExpense: onItem('post', '/expenses', { id, amount }),
     deleteExpense:
-      expenseId && onItem('delete', `/expenses/${expenseId}`, undefined, { expenseId }),
+      expenseId && onItem('delete', `/expenses/${expenseId}`, undefined, { params: { expenseId } }),
   }[kind];
 }
 
@@ -138,12 +138,12 @@ async function play(steps) {
       continue;
     }
 
-    const edit = { ...given, date: '2027-01-11', author: owner };
     const list = kind.endsWith('Section') ? bin.sections : bin.items;
-    const kept = list.findLast(({ record }) => record.id === edit.targetId);
+    const local = list.findLast(({ record }) => record.id === given.targetId);
+    const edit = { ...given, local, editedAt: world.now(), author: owner };
     if (kind === 'deleteSection' || kind === 'deleteItem')
       list.push(keepForRestore(budget, edit.targetId));
-    const device = applyOnDevice(kind, budget, edit, kept);
+    const device = applyOnDevice(kind, budget, edit);
     const reply = await owner.try[method](url, edit.body);
     assert.equal(reply.body.code, device.code, kind);
 
@@ -151,7 +151,7 @@ async function play(steps) {
     // Only the server knows where a record belongs among those added since it was deleted.
     const comparable = kind.startsWith('restore') ? inAnyOrder : (same) => same;
     assert.deepEqual(comparable(device.budget), comparable(budget), kind);
-    if (!device.code) assert.equal(edits[kind](budget, edit, kept), budget, `${kind} twice`);
+    if (!device.code) assert.equal(edits[kind](budget, edit), budget, `${kind} twice`);
     assertFigures(budget);
   }
   assertFigures(budget);

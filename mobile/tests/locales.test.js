@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CARD_TYPES, COLUMNS } from '@turnkey/domain/board/cards';
+import { EDIT_KINDS } from '@turnkey/domain/edits/index';
 import { LEVELS, SECTIONS } from '@turnkey/domain/rights';
 import { i18n } from '@/locales';
-import { EDIT_KINDS } from '@/sync/edits';
 
 const ROOT = join(__dirname, '../..');
 const PLURAL = /_(zero|one|two|few|many|other)$/;

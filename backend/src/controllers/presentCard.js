@@ -1,4 +1,4 @@
-import { cardAsSeenBy } from '@turnkey/domain/board/cards';
+import { cardAsSeenBy, plainFieldsOf } from '@turnkey/domain/board/cards';
 import { highlightOf } from '@turnkey/domain/board/highlight';
 import { may } from '@turnkey/domain/rights';
 import { nameOf } from '../services/members.js';
@@ -17,13 +17,10 @@ export function presentCard({ project, viewer, now }, stored) {
     id: card._id,
     projectId: card.projectId,
     phaseKind: card.phaseKind,
-    type: card.type,
-    title: card.title,
-    description: card.description,
+    ...plainFieldsOf(card),
     column: card.column,
     status: card.status,
     position: card.position,
-    dueDate: card.dueDate,
     assigneeId: isClient ? null : card.assigneeId,
     assigneeName: isClient ? null : nameOf(project, card.assigneeId),
     amount: amountOf(card),

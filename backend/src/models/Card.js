@@ -1,3 +1,4 @@
+import { PLAIN_FIELDS } from '@turnkey/domain/board/cards';
 import { defineModel, editTimes, embedded } from './define.js';
 
 /** A client's answer, with the card as it read when they gave it. */
@@ -11,18 +12,18 @@ const decision = embedded({
   amount: String,
 });
 
+// Of any type: their schema has checked them.
+const plainFields = Object.fromEntries(Object.keys(PLAIN_FIELDS).map((name) => [name, Object]));
+
 export const Card = defineModel(
   'Card',
   {
     projectId: String,
     phaseKind: String,
-    type: String,
-    title: String,
-    description: String,
+    ...plainFields,
     column: String,
     status: String,
     position: Number,
-    dueDate: String,
     assigneeId: String,
     amount: { type: String, default: null },
     clientDecision: String,

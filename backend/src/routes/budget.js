@@ -1,10 +1,9 @@
-import * as schemas from '@turnkey/domain/schemas/budget';
 import { pageQuery } from '@turnkey/domain/schemas/fields';
 import * as budget from '../controllers/budget.js';
 import { BudgetItem } from '../models/BudgetItem.js';
 import { BudgetSection } from '../models/BudgetSection.js';
 import { projectTarget, recordTarget } from '../services/access.js';
-import { route } from './define.js';
+import { editRoute, route } from './define.js';
 
 export const reading = (needs, options) => ({ target: projectTarget, needs, ...options });
 export const editing = (target) => (options) => ({
@@ -16,6 +15,7 @@ export const editing = (target) => (options) => ({
 export const onBudget = editing(projectTarget);
 const onSection = editing(recordTarget(BudgetSection));
 const onItem = editing(recordTarget(BudgetItem));
+
 export default [
   route('GET /projects/:id/budget', reading('viewBudget'), budget.show),
   route(
@@ -24,38 +24,18 @@ export default [
     budget.history,
   ),
 
-  route(
-    'POST /projects/:id/budget/sections',
-    onBudget({ body: schemas.newSectionSchema, status: 201 }),
-    budget.createSection,
-  ),
-  route(
-    'PATCH /budget/sections/:id',
-    onSection({ body: schemas.sectionEditSchema }),
-    budget.editSection,
-  ),
-  route(
-    'POST /budget/sections/:id/move',
-    onSection({ body: schemas.sectionMoveSchema }),
-    budget.moveSection,
-  ),
-  route('DELETE /budget/sections/:id', onSection(), budget.deleteSection),
-  route('POST /budget/sections/:id/restore', onSection(), budget.restoreSection),
+  editRoute('addSection', onBudget({ status: 201 }), budget.createSection),
+  editRoute('editSection', onSection(), budget.editSection),
+  editRoute('moveSection', onSection(), budget.moveSection),
+  editRoute('deleteSection', onSection(), budget.deleteSection),
+  editRoute('restoreSection', onSection(), budget.restoreSection),
 
-  route(
-    'POST /budget/sections/:id/items',
-    onSection({ body: schemas.newItemSchema, status: 201 }),
-    budget.createItem,
-  ),
-  route('PATCH /budget/items/:id', onItem({ body: schemas.itemEditSchema }), budget.editItem),
-  route('POST /budget/items/:id/move', onItem({ body: schemas.itemMoveSchema }), budget.moveItem),
-  route('DELETE /budget/items/:id', onItem(), budget.deleteItem),
-  route('POST /budget/items/:id/restore', onItem(), budget.restoreItem),
+  editRoute('addItem', onSection({ status: 201 }), budget.createItem),
+  editRoute('editItem', onItem(), budget.editItem),
+  editRoute('moveItem', onItem(), budget.moveItem),
+  editRoute('deleteItem', onItem(), budget.deleteItem),
+  editRoute('restoreItem', onItem(), budget.restoreItem),
 
-  route(
-    'POST /budget/items/:id/expenses',
-    onItem({ body: schemas.newExpenseSchema, status: 201 }),
-    budget.addExpense,
-  ),
-  route('DELETE /budget/items/:id/expenses/:expenseId', onItem(), budget.deleteExpense),
+  editRoute('addExpense', onItem({ status: 201 }), budget.addExpense),
+  editRoute('deleteExpense', onItem(), budget.deleteExpense),
 ];

@@ -1,3 +1,5 @@
+import { EDIT_KINDS } from '@turnkey/domain/edits/index';
+
 /**
  * A route is data, so that one pipeline guards them all and a test can list them. Its options:
  *
@@ -16,4 +18,10 @@
 export function route(signature, options, handle) {
   const [method, path] = signature.split(' ');
   return { method, path, status: 200, ...options, handle };
+}
+
+/** The route of an edit that devices queue. Its definition gives the signature, `part` and `body`. */
+export function editRoute(kind, options, handle) {
+  const { request, part, schema } = EDIT_KINDS[kind];
+  return route(request, { ...options, kind, part, body: schema?.() }, handle);
 }

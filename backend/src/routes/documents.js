@@ -4,10 +4,10 @@ import * as downloads from '../controllers/downloads.js';
 import { receiveFile } from '../middleware/receiveFile.js';
 import { Document } from '../models/Document.js';
 import { projectTarget, recordTarget } from '../services/access.js';
-import { route } from './define.js';
+import { editRoute, route } from './define.js';
 
 const onList = { target: projectTarget, part: 'documents' };
-const onDocument = { target: recordTarget(Document), part: 'documents' };
+const onDocument = { target: recordTarget(Document) };
 
 export default [
   route('GET /projects/:id/documents', { ...onList, needs: 'viewDocuments' }, documents.list),
@@ -22,12 +22,8 @@ export default [
     },
     documents.create,
   ),
-  route(
-    'PATCH /documents/:id',
-    { ...onDocument, needs: 'editDocument', body: schemas.documentEditSchema },
-    documents.edit,
-  ),
-  route('DELETE /documents/:id', { ...onDocument, needs: 'deleteDocument' }, documents.remove),
+  editRoute('editDocument', { ...onDocument, needs: 'editDocument' }, documents.edit),
+  editRoute('deleteDocument', { ...onDocument, needs: 'deleteDocument' }, documents.remove),
   route('GET /documents/:id/download', downloads.READING, downloads.link),
   // The link's own token says who asked for it.
   route('GET /files/:id', { public: true, query: schemas.linkQuery }, downloads.send),

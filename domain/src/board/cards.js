@@ -34,13 +34,24 @@ export function cardAsSeenBy(viewer, card) {
 export const asksAgain = (card, column) =>
   column === 'waiting_client' && card.clientDecision !== 'none';
 
+/**
+ * The typed fields that are stored as they are and read by all who see the card, clients too, each
+ * with its value when left blank.
+ */
+export const PLAIN_FIELDS = { type: 'task', title: '', description: '', dueDate: null };
+
+/** Those fields of a card. One that was stored before a field existed has it blank. */
+export function plainFieldsOf(card) {
+  const fields = {};
+  for (const name in PLAIN_FIELDS) fields[name] = card[name] ?? PLAIN_FIELDS[name];
+  return fields;
+}
+
 /** What a card holds until it is given something else. */
 export const NEW_CARD = {
-  type: 'task',
-  description: '',
+  ...PLAIN_FIELDS,
   column: 'todo',
   status: 'active',
-  dueDate: null,
   assigneeId: null,
   clientDecision: 'none',
   waitingSince: null,

@@ -1,9 +1,9 @@
 // What each queued write does to the budget as the server sent it, so that the device shows an
-// unsent edit at once. An edit is `{targetId, body, date, author}`: the id in the write's path, its
-// body as the schema returns it, the day it was made, and `{id, name}` of who made it.
+// unsent edit at once. These are the reducers of `edits/budget.js`.
 //
 // Untouched sections and lines keep their identity. A budget that already holds the edit, as after
 // a refetch that overtook the reply, is returned as it is.
+import { moscowDate } from '../dates.js';
 import { notFound } from '../errors.js';
 import { placeAfter } from '../order.js';
 import { describeBudget, describeItem, describeSection, exchangeFigures } from './figures.js';
@@ -41,20 +41,22 @@ function reorder(list, entry, afterId) {
   return idBefore(moved, entry) === idBefore(list, entry) ? list : moved;
 }
 
-const expenseOf = ({ date, author }, fields) => ({
+const expenseOf = ({ editedAt, author }, fields) => ({
   id: fields.id,
   amount: fields.amount,
-  date: fields.date ?? date,
+  date: fields.date ?? moscowDate(editedAt),
   note: fields.note ?? '',
   authorId: author.id,
   authorName: author.name,
 });
 
-const differenceOf = (edit) => (amount) => expenseOf(edit, { id: edit.body.expenseId, amount });
+// A new line's first expense has the line's id, unless it is given its own.
+const differenceOf = (edit) => (amount) =>
+  expenseOf(edit, { id: edit.body.expenseId ?? edit.body.id, amount });
 
 export function addSection(budget, { body }) {
   const record = describeSection(body, []);
-  return restoreSection(budget, { targetId: body.id }, { record, afterId: body.afterId });
+  return restoreSection(budget, { targetId: body.id, local: { record, afterId: body.afterId } });
 }
 
 export function editSection(budget, { targetId, body }) {
@@ -74,10 +76,10 @@ export function deleteSection(budget, { targetId }) {
   return section ? withSections(budget, without(budget.sections, section)) : budget;
 }
 
-/** `deleted` is what `keepForRestore` gave before the delete. */
-export function restoreSection(budget, { targetId }, deleted) {
+/** `local` is what `keepForRestore` gave before the delete. */
+export function restoreSection(budget, { targetId, local }) {
   if (findSection(budget, targetId)) return budget;
-  const { record, afterId } = found(deleted);
+  const { record, afterId } = found(local);
   rules.requireSectionRoom(budget.sections.length);
   // Someone may have moved a line out before the delete arrived, and it must not count twice.
   const elsewhere = new Set(budget.sections.flatMap(({ items }) => items.map(({ id }) => id)));
@@ -120,10 +122,10 @@ export function deleteItem(budget, { targetId }) {
   return item ? withItems(budget, section, without(section.items, item), { before: item }) : budget;
 }
 
-/** `deleted` is what `keepForRestore` gave before the delete. */
-export function restoreItem(budget, { targetId }, deleted) {
+/** `local` is what `keepForRestore` gave before the delete. */
+export function restoreItem(budget, { targetId, local }) {
   if (findItem(budget, targetId)) return budget;
-  const { record, sectionId, afterId } = found(deleted);
+  const { record, sectionId, afterId } = found(local);
   const section = found(findSection(budget, sectionId));
   rules.requireItemRoom(countItems(budget));
   return insertItem(budget, section, record, afterId);
@@ -138,9 +140,8 @@ export function addExpense(budget, edit) {
   return replaceItem(budget, place, rules.withExpense(place.item, expenseOf(edit, edit.body)));
 }
 
-/** The path of this write has two ids, so its edit has `expenseId` beside the line's `targetId`. */
-export function deleteExpense(budget, { targetId, expenseId }) {
+export function deleteExpense(budget, { targetId, params }) {
   const place = found(findItem(budget, targetId));
-  if (!holdsExpense(place, expenseId)) return budget;
-  return replaceItem(budget, place, rules.withoutExpense(place.item, expenseId));
+  if (!holdsExpense(place, params.expenseId)) return budget;
+  return replaceItem(budget, place, rules.withoutExpense(place.item, params.expenseId));
 }

@@ -6,10 +6,16 @@ import { outbox, submitEdit } from '@/sync';
 import { useStore } from '@/utils/useStore';
 import { useResource } from './useResource';
 
-export const submitCardEdit = (kind, card, edit) =>
-  submitEdit(kind, { projectId: card.projectId, targetId: card.id, label: card.title, ...edit });
+const submitOn = (kind, card, typed) => submitEdit(kind, card.projectId, card, typed);
 
-const confirmAskingAgain = () =>
+// These three reject with a Refusal, for a form to show.
+export const createCard = (project, typed) => submitEdit('createCard', project.id, project, typed);
+export const editCard = (opened, typed) => submitOn('editCard', opened, typed);
+export const addComment = (card, typed) => submitOn('addComment', card, typed);
+
+/** Asks what has to be asked before a move, and resolves to whether to make it. */
+export const confirmMove = async (card, column) =>
+  !asksAgain(card, column) ||
   confirm({
     title: i18n.t('card.askAgainTitle'),
     text: i18n.t('card.askAgainText'),
@@ -18,10 +24,8 @@ const confirmAskingAgain = () =>
 
 /** `afterId` is the card to follow: `null` for the top, left out for the bottom. */
 export async function moveCard(card, column, afterId) {
-  const askAgain = asksAgain(card, column);
-  if (askAgain && !(await confirmAskingAgain())) return;
-  const body = { column, fromColumn: card.column, afterId, askAgain };
-  await submitCardEdit('moveCard', card, { body }).catch(showFailure);
+  if (!(await confirmMove(card, column))) return;
+  await submitOn('moveCard', card, { column, afterId }).catch(showFailure);
 }
 
 /** Asks first, and resolves to whether the card is gone. */
@@ -32,7 +36,7 @@ export async function deleteCard(card) {
     confirmLabel: i18n.t('common.delete'),
     danger: true,
   });
-  return agreed && Boolean(await submitCardEdit('deleteCard', card).catch(showFailure));
+  return agreed && Boolean(await submitOn('deleteCard', card).catch(showFailure));
 }
 
 /** A card's comments. Until the server's arrive, they are those written on this device. */

@@ -10,8 +10,6 @@ import { addUpload } from '@/sync/uploads/uploads';
 import { askBeforeUnload } from '@/utils/askBeforeUnload';
 import { markRead, useNotifications } from './useNotifications';
 
-const LABEL_CHARACTERS = 40;
-
 /** By project, what was typed and not sent, so that a look at another section does not lose it. */
 export const drafts = new Map();
 onUserChange(() => drafts.clear());
@@ -74,10 +72,7 @@ export function useMarkChatRead({ messages }) {
 export async function sendToChat(project, text, files) {
   const projectId = project.id;
   const phaseKind = phaseKindOf(project);
-  if (text) {
-    const label = [...text].slice(0, LABEL_CHARACTERS).join('');
-    await submitEdit('sendMessage', { projectId, body: { text }, local: { phaseKind }, label });
-  }
+  if (text) await submitEdit('sendMessage', projectId, project, { text, phaseKind });
   const path = `/projects/${projectId}/messages/attachments`;
   for (const file of files) addUpload({ projectId, part: 'chat', path, file, phaseKind });
 }

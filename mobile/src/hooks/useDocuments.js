@@ -29,10 +29,9 @@ export function uploadDocuments(projectId, files, fields) {
   for (const file of files) addUpload({ projectId, part: 'documents', path, file, fields });
 }
 
-const submitOn = (kind, { projectId, id, fileName }, body) =>
-  submitEdit(kind, { projectId, targetId: id, body, label: fileName });
+const submitOn = (kind, document, typed) => submitEdit(kind, document.projectId, document, typed);
 
-export const editDocument = (document, changes) => submitOn('editDocument', document, changes);
+export const editDocument = (document, settings) => submitOn('editDocument', document, settings);
 
 export async function deleteDocument(document) {
   const isSure = await confirm({

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { hasUnsentEdits, outbox, resourceQuery } from '@/sync';
 import { isPending } from '@/sync/queue/outbox';
 import { idsTouchedBy, withEdits } from '@/sync/queue/overlay';
@@ -20,6 +20,13 @@ export function useResource(resource, projectId, id, options) {
   const data = reply && withEdits(reply, edits, { resource, projectId });
   return { data, error, fetchStatus, isFetching, isPlaceholderData, refetch };
 }
+
+/**
+ * A record of a resource as it was when the form opened. An edit built from it leaves alone what
+ * others change meanwhile, and if it replaces a value of theirs they are told.
+ */
+export const useOpened = (resource, projectId, record) =>
+  useState(() => record && outbox.see(resource, projectId, record))[0];
 
 const pendingIdsByQueue = new WeakMap();
 

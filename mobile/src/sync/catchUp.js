@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@turnkey/domain/dates';
+import { EDIT_KINDS } from '@turnkey/domain/edits/index';
 import { isDenial } from './cache/queryKinds.js';
 import { queryOf, resourcesOf } from './cache/resources.js';
-import { EDIT_KINDS } from './edits/index.js';
 import { isCoveredBy } from './queue/overlay.js';
 
 // Refetching a long list after each of a run of edits would get in the way of the next one.

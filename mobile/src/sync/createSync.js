@@ -122,11 +122,16 @@ export function createSync(given) {
     ready: () => Promise.allSettled([clockResumed, current?.ready, inTurn(ignore)]),
     query: (resource, projectId, id) => queryOf(api, resource, projectId, id),
 
+    /** The record with its `seenRevision`: how far the list that shows it now has been seen. */
+    see: (resource, projectId, record) => current?.see(resource, projectId, record) ?? record,
+
     /**
-     * Checks an edit on the device, stores it, shows it and queues it. Resolves to its checked body,
-     * which holds the id of what it creates; rejects with a Refusal. See EDIT_KINDS for the fields.
+     * Builds one of EDIT_KINDS, checks it on the device, stores it, shows it and queues it. `seen`
+     * is its target: as `see` gave it when typing began, or as it is on screen now. Resolves to the
+     * body, which holds the id of what it creates, or to null if nothing changes. Rejects with a
+     * Refusal.
      */
-    submit: async (kind, fields) => signedIn().submit(kind, fields),
+    submit: async (kind, projectId, seen, typed) => signedIn().submit(kind, projectId, seen, typed),
     retry: async (edit) => signedIn().retry(edit),
     setAside: async ({ key }) => signedIn().outbox.setAside(key),
     dismiss: async (...listed) => signedIn().outbox.dismiss(listed.map(({ key }) => key)),

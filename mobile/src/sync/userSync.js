@@ -1,12 +1,10 @@
-import { nothing } from '@turnkey/domain/schemas/fields';
-import { validate } from '@turnkey/domain/schemas/validate';
+import { buildEdit, EDIT_KINDS } from '@turnkey/domain/edits/index';
 import { createCache } from './cache/cache.js';
 import { createAccessWatch } from './cache/lostAccess.js';
 import { isDenial, isProjectList } from './cache/queryKinds.js';
 import { queryOf, resourcesOf } from './cache/resources.js';
 import { createStoredCopies } from './cache/storedCopies.js';
 import { createCatchUp } from './catchUp.js';
-import { EDIT_KINDS } from './edits/index.js';
 import { createOutbox, isPending } from './queue/outbox.js';
 import { splitSuperseded, withEdits } from './queue/overlay.js';
 import { sendEdit } from './queue/sendEdit.js';
@@ -48,10 +46,22 @@ export function openUserSync(userId, device) {
   const { refresh } = device;
   const catchUp = createCatchUp({ api, queryClient, cache, edits, refresh, forget: outbox.forget });
 
+  const replyOf = (...resource) => queryClient.getQueryData(queryOf(api, ...resource).queryKey);
+
+  function see(resource, projectId, record) {
+    const reply = replyOf(resource, projectId);
+    // An unsent edit hides what others have set since it was made, though the reply holds that.
+    const hiding = edits
+      .get()
+      .filter((edit) => isPending(edit) && edit.targetId === record.id)
+      .map(({ seenRevision = Infinity }) => seenRevision);
+    return { seenRevision: reply && Math.min(reply.revision, ...hiding), ...record };
+  }
+
   /** Throws the Refusal that the server would give, as far as this device can tell. */
   function check(edit) {
     for (const [resource, projectId, id] of resourcesOf(edit)) {
-      const reply = queryClient.getQueryData(queryOf(api, resource, projectId, id).queryKey);
+      const reply = replyOf(resource, projectId, id);
       if (!reply) continue;
       const shown = withEdits(reply, edits.get(), { resource, projectId });
       EDIT_KINDS[edit.kind].apply[resource](shown, edit);
@@ -82,11 +92,15 @@ export function openUserSync(userId, device) {
     outbox,
     cache,
 
-    async submit(kind, { body = {}, ...fields }) {
-      const { schema = () => nothing, creates } = EDIT_KINDS[kind];
-      const checked = validate(schema(), creates ? { id: newId(), ...body } : body, i18n.language);
-      await enqueue({ targetId: fields.projectId, ...fields, kind, body: checked });
-      return checked;
+    see,
+
+    async submit(kind, projectId, seen, typed) {
+      const edit = buildEdit(kind, seen, typed, { newId, language: i18n.language });
+      if (!edit) return null;
+      const { find, apply } = EDIT_KINDS[kind];
+      const { seenRevision } = find ? see(Object.keys(apply)[0], projectId, seen) : {};
+      await enqueue({ ...edit, projectId, seenRevision });
+      return edit.body;
     },
 
     /** Makes a refused or superseded edit afresh, as of now. */

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@turnkey/domain/dates';
-import { EDIT_KINDS } from '../../src/sync/edits/index.js';
+import { EDIT_KINDS } from '@turnkey/domain/edits/index';
 import { NETWORKS, until } from './support/device.mjs';
 import { setScene, summary, textOn } from './support/scene.mjs';
 
@@ -142,8 +142,7 @@ test('a refused message is shown again when it is sent again', async () => {
   await device.fetch('messages', id);
   const response = { status: 422, headers: {}, data: { code: 'invalid_value', message: 'Нет' } };
   device.network = () => Promise.reject({ response });
-  const local = { phaseKind: 'design' };
-  await device.sync.submit('sendMessage', { projectId: id, body: { text: 'Едем' }, local });
+  await device.submit('sendMessage', id, null, { text: 'Едем', phaseKind: 'design' });
   await device.sendAll();
 
   device.network = up;

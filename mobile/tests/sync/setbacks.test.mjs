@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { keepForRestore } from '@turnkey/domain/budget/lookup';
 import { canRetry } from '../../src/sync/queue/problems.js';
 import { NETWORKS, until } from './support/device.mjs';
 import { setScene, textOn } from './support/scene.mjs';
@@ -90,10 +89,10 @@ test('a section restored offline does not count a line that has been moved out o
   const addSection = (name) => owner.post(`${path}/budget/sections`, { name });
   const [kitchen, hall] = [await addSection('Кухня'), await addSection('Холл')];
   const tile = await owner.post(`/budget/sections/${kitchen.id}/items`, LINE);
-  const local = keepForRestore(await device.fetch('budget', id), kitchen.id);
+  const budget = await device.fetch('budget', id);
   device.network = (pass, { method }) => (method === 'get' ? up : down)(pass);
   await device.submit('deleteSection', id, kitchen.id);
-  await device.sync.submit('restoreSection', { projectId: id, targetId: kitchen.id, local });
+  await device.submit('restoreSection', id, kitchen.id, { budget });
 
   await owner.post(`/budget/items/${tile.id}/move`, { sectionId: hall.id });
   await device.fetch('budget', id);

@@ -18,7 +18,7 @@ async function saveItem({ target }, fields) {
 
 export async function createItem(write, { id = randomUUID(), afterId, expenseId, ...fields }) {
   const section = inSight(write.target);
-  const line = newLine(fields, differenceOf(write, [], expenseId));
+  const line = newLine(fields, differenceOf(write, [], expenseId ?? id));
   await countItems(write, 1);
   const item = await insert(BudgetItem, {
     ...line,

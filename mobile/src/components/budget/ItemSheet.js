@@ -8,6 +8,8 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
+import { useProject } from '@/context/ProjectContext';
+import { useOpened } from '@/hooks/useResource';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { Button } from '@/kit/Button';
 import { confirmDiscard } from '@/kit/Confirm';
@@ -58,8 +60,7 @@ function LiveTotal({ control }) {
 /** Edits `item`, or adds lines to `section` one after another. */
 export function ItemSheet({ item, section, actions, openSheet, onClose }) {
   const { t, i18n } = useTranslation();
-  // Changes are measured from what the form showed, so others' edits since then are left alone.
-  const [opened] = useState(item);
+  const opened = useOpened('budget', useProject().project.id, item);
   const [lastAdded, setLastAdded] = useState(null);
   const units = UNITS.map((key) => t(`budget.units.${key}`));
   const form = useSchemaForm(

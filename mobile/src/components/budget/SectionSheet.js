@@ -1,5 +1,7 @@
 import { newSectionSchema } from '@turnkey/domain/schemas/budget';
 import { useTranslation } from 'react-i18next';
+import { useProject } from '@/context/ProjectContext';
+import { useOpened } from '@/hooks/useResource';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { SubmitButton } from '@/kit/form/SubmitButton';
 import { TextField } from '@/kit/form/TextField';
@@ -8,10 +10,10 @@ import { Sheet } from '@/kit/Sheet';
 /** Names a new section, or renames `section`. */
 export function SectionSheet({ section, actions, onClose }) {
   const { t } = useTranslation();
+  const opened = useOpened('budget', useProject().project.id, section);
   const form = useSchemaForm(newSectionSchema, { name: section?.name ?? '' });
-  const save = form.submit(async ({ name }) => {
-    if (!section) await actions.addSection({ name });
-    else if (form.isDirty) await actions.editSection(section, { name });
+  const save = form.submit(async (typed) => {
+    await (opened ? actions.editSection(opened, typed) : actions.addSection(typed));
     onClose();
   });
 

@@ -1,11 +1,12 @@
-import { CARD_TYPES, NEW_CARD, waitsUnseen } from '@turnkey/domain/board/cards';
+import { CARD_TYPES, NEW_CARD, plainFieldsOf, waitsUnseen } from '@turnkey/domain/board/cards';
 import { editableMoney } from '@turnkey/domain/money';
 import { cardEditSchema } from '@turnkey/domain/schemas/board';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
-import { submitCardEdit } from '@/hooks/useCard';
+import { createCard, editCard } from '@/hooks/useCard';
+import { useOpened } from '@/hooks/useResource';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { ChoiceField } from '@/kit/form/ChoiceField';
 import { DateField } from '@/kit/form/DateField';
@@ -13,29 +14,20 @@ import { SubmitButton } from '@/kit/form/SubmitButton';
 import { TextField } from '@/kit/form/TextField';
 import { Notice } from '@/kit/Notice';
 import { Sheet } from '@/kit/Sheet';
-import { submitEdit } from '@/sync';
-import { changedFields } from '@/utils/changedFields';
 import { revealCard } from '../board/useNewCardInView';
 import { CARD_ICONS } from './cardLook';
 
-const formValuesOf = (
-  { type, title = '', description, dueDate, assigneeId, amount },
-  language,
-) => ({
-  type,
-  title,
-  description,
-  dueDate,
-  assigneeId,
-  amount: amount ? editableMoney(amount, language) : '',
+const formValuesOf = (card, language) => ({
+  ...plainFieldsOf(card),
+  assigneeId: card.assigneeId,
+  amount: card.amount ? editableMoney(card.amount, language) : '',
 });
 
 /** Edits `card`, or without one adds a card to `column`. */
 export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
   const { t, i18n } = useTranslation();
   const { project, can } = useProject();
-  // Compared with the card as it was opened, so that what others change meanwhile is not undone.
-  const [opened] = useState(card ?? NEW_CARD);
+  const opened = useOpened('cards', project.id, card) ?? NEW_CARD;
   const form = useSchemaForm(cardEditSchema, formValuesOf(opened, i18n.language));
   const { control, resetField } = form;
   const chosenType = useWatch({ control, name: 'type' });
@@ -48,17 +40,12 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
   }, [hasAmount, resetField]);
 
   const save = form.submit(async ({ amount, ...values }) => {
-    const body = changedFields(opened, values);
-    if (hasAmount && (body.type || amount !== opened.amount)) body.amount = amount;
-    if (opened.status === 'draft') body.status = 'active';
-    const assignee = project.team.find(({ id }) => id === body.assigneeId);
-    const local = 'assigneeId' in body ? { assigneeName: assignee?.name ?? null } : undefined;
-
+    const assigneeName = project.team.find(({ id }) => id === values.assigneeId)?.name;
+    const typed = { ...values, assigneeName, ...(hasAmount && { amount }) };
     if (!card) {
-      const edit = { projectId: project.id, body: { ...body, column }, local, label: body.title };
-      revealCard((await submitEdit('createCard', edit)).id);
-    } else if (Object.keys(body).length > 0) {
-      await submitCardEdit('editCard', card, { body, local });
+      revealCard((await createCard(project, { ...typed, column })).id);
+    } else {
+      await editCard(opened, typed);
       if (opened.status === 'draft') revealCard(card.id);
     }
     onClose();

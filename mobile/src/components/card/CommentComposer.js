@@ -1,7 +1,7 @@
 import { isRequest, wasAnswered } from '@turnkey/domain/board/cards';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
-import { submitCardEdit } from '@/hooks/useCard';
+import { addComment } from '@/hooks/useCard';
 import { ChoiceField } from '@/kit/form/ChoiceField';
 import { SubmitButton } from '@/kit/form/SubmitButton';
 import { TextField } from '@/kit/form/TextField';
@@ -15,9 +15,9 @@ export function CommentComposer({ card, form }) {
   const choosesReaders = clientSeesCard && !isClient;
 
   const send = form.submit(async ({ text, forClient }) => {
-    const body = { text, forClient: clientSeesCard && forClient };
-    await submitCardEdit('addComment', card, { body });
-    form.reset({ text: '', forClient: body.forClient });
+    const comment = { text, forClient: clientSeesCard && forClient };
+    await addComment(card, comment);
+    form.reset({ text: '', forClient: comment.forClient });
   });
 
   return (

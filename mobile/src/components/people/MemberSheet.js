@@ -1,3 +1,4 @@
+import { changedFields } from '@turnkey/domain/edits/builders';
 import { rightsEditSchema } from '@turnkey/domain/schemas/people';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { confirm } from '@/kit/Confirm';
 import { SubmitButton } from '@/kit/form/SubmitButton';
 import { Sheet } from '@/kit/Sheet';
 import { showFailure } from '@/kit/showFailure';
-import { changedFields } from '@/utils/changedFields';
 import { AccessFields } from './AccessFields';
 import { memberTitle } from './memberTitle';
 

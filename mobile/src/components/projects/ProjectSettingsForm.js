@@ -1,3 +1,4 @@
+import { changedFields } from '@turnkey/domain/edits/builders';
 import { projectEditSchema } from '@turnkey/domain/schemas/project';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,7 +10,6 @@ import { DateField } from '@/kit/form/DateField';
 import { SubmitButton } from '@/kit/form/SubmitButton';
 import { TextField } from '@/kit/form/TextField';
 import { Header, goBack } from '@/kit/Header';
-import { changedFields } from '@/utils/changedFields';
 import { Screen } from '../page/Screen';
 import { ProjectFields } from './ProjectFields';
 import { projectLink } from './projectLinks';

@@ -1,10 +1,10 @@
 import { durationNeedsReason, whyNotShift } from '@turnkey/domain/schedule/stageRules';
 import { newStageSchema, stageEditSchema } from '@turnkey/domain/schemas/schedule';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProject } from '@/context/ProjectContext';
+import { useOpened } from '@/hooks/useResource';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { TextField } from '@/kit/form/TextField';
-import { changedFields } from '@/utils/changedFields';
 import { ReasonField, ScheduleForm } from './ScheduleForm';
 
 function StageFields({ control, hasDuration = true, autoFocus }) {
@@ -43,19 +43,14 @@ export function NewStageSheet({ actions, onClose }) {
 
 export function EditStageSheet({ schedule, stage, actions, onClose }) {
   const { t } = useTranslation();
-  const [opened] = useState(stage);
+  const opened = useOpened('schedule', useProject().project.id, stage);
   const form = useSchemaForm(stageEditSchema, {
     name: opened.name,
     durationDays: String(opened.durationDays),
     reason: '',
   });
   const hasDuration = !whyNotShift(opened);
-
-  async function save({ reason, ...fields }) {
-    const changes = changedFields(opened, fields);
-    if (Object.keys(changes).length === 0) return;
-    await actions.submit('editStage', stage, { ...changes, reason });
-  }
+  const save = (typed) => actions.submit('editStage', opened, typed);
 
   return (
     <ScheduleForm form={form} title={opened.name} onSave={save} onClose={onClose}>

@@ -5,27 +5,19 @@ import { useProject } from '@/context/ProjectContext';
 import { confirm } from '@/kit/Confirm';
 import { showFailure } from '@/kit/showFailure';
 import { submitEdit } from '@/sync';
-import { newId } from '@/utils/newId';
 import { outcomeWords } from './scheduleWords';
 
 /** What the screen's buttons, menu and sheets do. `open(name, stage?, props?)` shows a sheet. */
 export function useStageActions(schedule, open) {
   const translation = useTranslation();
   const { t } = translation;
-  const projectId = useProject().project.id;
+  const { project } = useProject();
   const { calendar, today } = schedule;
 
   /** Rejects with a Refusal, for a form to show. */
-  const submit = (kind, stage, body) =>
-    submitEdit(kind, { projectId, targetId: stage.id, body, label: stage.name });
-  const run = (kind, stage, body) => submit(kind, stage, body).catch(showFailure);
-
-  const add = (stages) =>
-    submitEdit('addStages', {
-      projectId,
-      body: { stages: stages.map((stage) => ({ ...stage, id: newId() })) },
-      label: stages.map(({ name }) => name).join(', '),
-    });
+  const submit = (kind, seen, typed) => submitEdit(kind, project.id, seen, typed);
+  const run = (kind, stage, typed) => submit(kind, stage, typed).catch(showFailure);
+  const add = (stages) => submit('addStages', project, { stages });
 
   function complete(stage) {
     const suggestedDays = shiftToEndToday(stage, calendar, today);

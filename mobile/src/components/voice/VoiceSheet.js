@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform, StyleSheet } from 'react-native';
 import { messageOf } from '@/config/errors';
 import { useProject } from '@/context/ProjectContext';
+import { createCard } from '@/hooks/useCard';
 import { Button } from '@/kit/Button';
 import { InfoRow } from '@/kit/InfoRow';
 import { Notice } from '@/kit/Notice';
 import { Sheet } from '@/kit/Sheet';
 import { Text } from '@/kit/Text';
-import { submitEdit } from '@/sync';
 import { useDictation } from './useDictation';
 import { VoiceProblem } from './VoiceProblem';
 
@@ -17,8 +17,7 @@ function Attempt({ onDraft, onRetry, onType, onClose }) {
   const { project } = useProject();
   const [failure, setFailure] = useState(null);
   const { step, text, problem, stop } = useDictation((fields) => {
-    const body = { ...fields, status: 'draft', afterId: null };
-    submitEdit('createCard', { projectId: project.id, body, label: fields.title }).then(
+    createCard(project, { ...fields, status: 'draft', afterId: null }).then(
       ({ id }) => onDraft(id),
       (error) => setFailure(messageOf(error)),
     );

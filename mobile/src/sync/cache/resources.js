@@ -1,5 +1,5 @@
+import { EDIT_KINDS } from '@turnkey/domain/edits/index';
 import { projectKey } from '../../config/queryClient.js';
-import { EDIT_KINDS } from '../edits/index.js';
 
 /** What edits are shown on top of: the part of a project that each belongs to, and its address. */
 export const RESOURCES = {

@@ -1,7 +1,7 @@
 // What a screen shows is the server's last reply with this device's edits applied on top. The
 // reply itself is never changed, so a refetch cannot hide an edit and a refused edit just vanishes.
+import { EDIT_KINDS } from '@turnkey/domain/edits/index';
 import { Refusal } from '@turnkey/domain/errors';
-import { EDIT_KINDS } from '../edits/index.js';
 
 /** Whether a reply was read after the server had taken the edit. */
 export const isCoveredBy = (edit, reply) =>

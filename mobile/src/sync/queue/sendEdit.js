@@ -1,4 +1,4 @@
-import { EDIT_KINDS } from '../edits/index.js';
+import { EDIT_KINDS } from '@turnkey/domain/edits/index';
 
 /** Sends an edit, which is safe to do again. Resolves to what the server said of it. */
 export async function sendEdit(api, edit) {
@@ -12,6 +12,7 @@ export async function sendEdit(api, edit) {
     headers: {
       'Idempotency-Key': edit.repeats ?? edit.key,
       'Edited-At': new Date(edit.editedAt).toISOString(),
+      'Seen-Revision': edit.seenRevision,
     },
   });
   return { revision: Number(headers.revision), superseded: data.superseded };

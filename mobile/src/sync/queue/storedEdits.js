@@ -1,6 +1,6 @@
 // The queue on disk: an entry per edit, so that no write puts another edit at risk and two tabs
 // never overwrite each other's.
-import { EDIT_KINDS } from '../edits/index.js';
+import { EDIT_KINDS } from '@turnkey/domain/edits/index';
 import { keysUnder, parseEntry, readKeys, removeKeys } from '../entries.js';
 
 // Devices hold edits across releases, so a new format must come with a reader for this one.

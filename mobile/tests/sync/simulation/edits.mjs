@@ -1,7 +1,6 @@
 // The edits that a person might make on what their screen shows. Every typed text is unique.
-import { randomUUID } from 'node:crypto';
 import { COLUMNS } from '@turnkey/domain/board/cards';
-import { findSection, keepForRestore } from '@turnkey/domain/budget/lookup';
+import { findSection } from '@turnkey/domain/budget/lookup';
 import { stagesOf } from '@turnkey/domain/schedule/describe';
 
 // Most edits go to a list's first few records, so that people do collide.
@@ -40,8 +39,8 @@ export const SIMULATED_RESOURCES = Object.keys(WEIGHTS);
 export const itemsOf = ({ sections }) =>
   sections.flatMap(({ id, items }) => items.map((item) => ({ ...item, sectionId: id })));
 
-/** Each of these gives the fields for `submit`, or nothing if the screen has no record for it. */
-function makersFor({ dice, number, deleted }) {
+/** Each of these gives what was `seen` and `typed`, or nothing if the screen has no record for it. */
+function makersFor({ dice, number, deleted, project }) {
   const text = `Текст ${number}`;
   const money = `${number}.${dice.between(10, 99)}`;
   const oneOf = (list) => dice.pick(dice.chance(0.7) ? list.slice(0, BUSY_RECORDS) : list);
@@ -52,36 +51,29 @@ function makersFor({ dice, number, deleted }) {
       Object.entries(fields).filter(([name]) => name === always || dice.chance(0.3)),
     );
   };
-  const on = (record, bodyOf = () => ({})) =>
-    record && { targetId: record.id, body: bodyOf(record) };
+  const on = (seen, type = () => ({})) => seen && { seen, typed: type(seen) };
   const unfinished = (schedule) => stagesOf(schedule).filter(({ state }) => state !== 'done');
   const change = (stage, body) =>
     stage && { kind: 'changeStage', ...on(stage, () => ({ ...body, reason: text })) };
 
   function remove(record, budget, undoable) {
-    if (record) undoable.push({ targetId: record.id, local: keepForRestore(budget, record.id) });
+    if (record) undoable.push(on(record, () => ({ budget })));
     return on(record);
   }
 
   return {
-    createCard: ({ cards }) => ({
-      body: { title: text, column: dice.pick(COLUMNS), afterId: afterOneOf(cards) },
-    }),
+    createCard: ({ cards }) =>
+      on(project, () => ({ title: text, column: dice.pick(COLUMNS), afterId: afterOneOf(cards) })),
     editCard: ({ cards }) =>
       on(oneOf(cards), () =>
         someOf({ title: text, description: text, dueDate: `2027-03-${dice.between(10, 31)}` }),
       ),
     moveCard: ({ cards }) =>
-      on(oneOf(cards), ({ column }) => ({
-        column: dice.pick(COLUMNS),
-        fromColumn: column,
-        afterId: afterOneOf(cards),
-        askAgain: false,
-      })),
+      on(oneOf(cards), () => ({ column: dice.pick(COLUMNS), afterId: afterOneOf(cards) })),
     addComment: ({ cards }) => on(oneOf(cards), () => ({ text })),
     deleteCard: ({ cards }) => on(dice.pick(cards)),
 
-    addStages: () => ({ body: { stages: [{ id: randomUUID(), name: text, durationDays: 5 }] } }),
+    addStages: () => on(project, () => ({ stages: [{ name: text, durationDays: '5' }] })),
     editStage: (schedule) =>
       on(oneOf(unfinished(schedule)), () => ({
         ...someOf({ name: text, durationDays: dice.between(1, 30) }),
@@ -101,7 +93,8 @@ function makersFor({ dice, number, deleted }) {
     completeStage: (schedule) => on(unfinished(schedule)[0]),
     reopenStage: (schedule) => on(stagesOf(schedule).findLast(({ state }) => state === 'done')),
 
-    addSection: ({ sections }) => ({ body: { name: text, afterId: afterOneOf(sections) } }),
+    addSection: ({ sections }) =>
+      on(project, () => ({ name: text, afterId: afterOneOf(sections) })),
     editSection: ({ sections }) => on(oneOf(sections), () => ({ name: text })),
     moveSection: ({ sections }) => on(oneOf(sections), () => ({ afterId: afterOneOf(sections) })),
     deleteSection: (budget) => remove(dice.pick(budget.sections), budget, deleted.sections),
@@ -109,8 +102,9 @@ function makersFor({ dice, number, deleted }) {
     addItem: ({ sections }) =>
       on(oneOf(sections), ({ items }) => ({
         name: text,
-        qty: '1.5',
+        qty: '1,5',
         unitPrice: money,
+        ...(dice.chance(0.3) && { spent: money }),
         afterId: afterOneOf(items),
       })),
     editItem: (budget) =>
@@ -130,7 +124,7 @@ function makersFor({ dice, number, deleted }) {
       })),
     deleteExpense(budget) {
       const item = oneOf(itemsOf(budget).filter(({ expenses }) => expenses.length > 0));
-      return item && { ...on(item), params: { expenseId: dice.pick(item.expenses).id } };
+      return on(item, ({ expenses }) => dice.pick(expenses));
     },
   };
 }
@@ -138,6 +132,6 @@ function makersFor({ dice, number, deleted }) {
 /** `number` makes its texts unique. `deleted` is what this person can still undo. */
 export function randomEdit(resource, shown, context) {
   const kind = context.dice.weighted(WEIGHTS[resource]);
-  const fields = makersFor(context)[kind](shown);
-  return fields && { kind, ...fields };
+  const gesture = makersFor(context)[kind](shown);
+  return gesture && { kind, ...gesture };
 }

@@ -19,7 +19,7 @@ const recordOf = ({ kind, body, targetId }) =>
 
 /** The fields that an edit sets. A reorder sets none. */
 function claimsOf({ kind, body, targetId }) {
-  const { id: _id, afterId: _afterId, reason: _reason, ...fields } = body.stages?.[0] ?? body;
+  const { id, afterId, reason, spent, expenseId, ...fields } = body.stages?.[0] ?? body;
   if (kind === 'moveCard') return body.column === body.fromColumn ? {} : { column: body.column };
   if (kind === 'addItem') return { ...fields, sectionId: targetId };
   return CREATES.includes(kind) || /^(edit|moveItem)/.test(kind) ? fields : {};
@@ -97,11 +97,16 @@ function checkComments(arrived, { comments }) {
 function checkExpenses(arrived, { budget }) {
   const removed = new Set(ofKind(arrived, 'deleteExpense').map(({ params }) => params.expenseId));
   for (const item of itemsOf(budget)) {
-    const kept = ofKind(arrived, 'addExpense')
-      .filter(({ targetId, body }) => targetId === item.id && !removed.has(body.id))
-      .map(({ body }) => body);
-    const notesOf = (expenses) => expenses.map(({ note }) => note);
-    sameMembers(notesOf(item.expenses), notesOf(kept), 'the expenses of a line');
+    const kept = [
+      ...ofKind(arrived, 'addExpense').map(({ targetId, body }) => ({ ...body, itemId: targetId })),
+      ...ofKind(arrived, 'addItem').map(({ body }) => ({
+        id: body.expenseId,
+        amount: body.spent,
+        itemId: body.id,
+      })),
+    ].filter(({ id, amount, itemId }) => amount && itemId === item.id && !removed.has(id));
+    const listOf = (expenses) => expenses.map(({ id, note = '' }) => `${id} ${note}`);
+    sameMembers(listOf(item.expenses), listOf(kept), 'the expenses of a line');
     assert.equal(kopecks(item.spent), sum(kept.map(({ amount }) => kopecks(amount))));
   }
 }

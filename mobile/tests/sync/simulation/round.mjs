@@ -14,6 +14,7 @@ const BETWEEN_EDITS_MS = 20_000;
 const RIGHTS = { board: 'edit', schedule: 'edit', budget: 'edit' };
 const EVENTS = {
   edit: 130,
+  openForm: 30,
   refetch: 36,
   changeSignal: 10,
   readNotSent: 6,
@@ -53,43 +54,55 @@ export async function playRound(world, { seed, size, count }) {
     revisionsByKey.get(key) ?? revisionsByKey.set(key, new Set()).get(key);
   const onApplied = (key, revision) => revisionsOf(key).add(revision);
 
-  /** `save(label)` makes the edit. Its label is its number in the journal. */
-  async function record(worker, resource, save) {
-    const number = journal.length + 1;
+  const entryOf = (edit) => journal.find(({ key }) => key === edit.key);
+  let typings = 0;
+
+  /** `save()` makes the edit, whose author has `seen` these values of its target. */
+  async function record(worker, resource, seen, save) {
     const { sync } = worker.device;
     world.advance(BETWEEN_EDITS_MS);
     try {
-      await save(number);
+      await save();
     } catch (error) {
       // The person is told at once, and their form stays open.
       if (error instanceof Refusal) return;
       throw error;
     }
     await worker.staySignedIn();
-    const { key, kind, targetId, params, body } = sync.edits.get().find((e) => e.label === number);
-    const revisions = revisionsOf(key);
-    const author = worker.name;
-    journal.push({ number, author, resource, kind, targetId, params, body, revisions });
+    const edit = sync.edits.get().find((each) => !entryOf(each));
+    if (!edit) return;
+    const { key, kind, targetId, params, body } = edit;
+    const origin = { number: journal.length + 1, author: worker.name, resource, seen };
+    journal.push({ ...origin, key, kind, targetId, params, body, revisions: revisionsOf(key) });
   }
 
   function noteReports({ device }) {
-    for (const { label, superseded } of device.problems()) {
-      journal[label - 1].report = { isRefused: !superseded, superseded: superseded ?? [] };
+    for (const { key, superseded } of device.problems()) {
+      entryOf({ key }).report = { isRefused: !superseded, superseded: superseded ?? [] };
     }
     return device.problems();
   }
 
   const events = {
-    async edit(worker) {
+    async openForm(worker) {
       const resource = dice.pick(SIMULATED_RESOURCES);
       const shown = await worker.device.shown(resource, projectId);
       if (!shown) return events.refetch(worker, resource);
       checkScreen(journal, worker.name, resource, shown);
-      const context = { dice, number: journal.length + 1, deleted: worker.deleted };
-      const { kind, ...fields } = randomEdit(resource, shown, context) ?? {};
-      if (!kind) return;
+      const context = { dice, project, number: (typings += 1), deleted: worker.deleted };
+      const gesture = randomEdit(resource, shown, context);
+      const seen = gesture && worker.device.sync.see(resource, projectId, gesture.seen);
+      worker.form = gesture && { ...gesture, resource, seen };
+    },
+
+    /** Saves the form that was left open, or else a new one at once. */
+    async edit(worker) {
+      if (!worker.form) await events.openForm(worker);
+      if (!worker.form) return;
+      const { kind, resource, seen, typed } = worker.form;
+      worker.form = undefined;
       const { sync } = worker.device;
-      await record(worker, resource, (label) => sync.submit(kind, { projectId, label, ...fields }));
+      await record(worker, resource, seen, () => sync.submit(kind, projectId, seen, typed));
       if (dice.chance(0.6)) await sync.flush();
     },
 
@@ -107,8 +120,7 @@ export async function playRound(world, { seed, size, count }) {
       const edit = dice.pick(noteReports(worker));
       if (!edit) return;
       if (edit.problem.status === 404 || dice.chance(0.3)) return sync.dismiss(edit);
-      const { resource } = journal[edit.label - 1];
-      await record(worker, resource, (label) => sync.retry({ ...edit, label }));
+      await record(worker, entryOf(edit).resource, {}, () => sync.retry(edit));
     },
 
     restart: (worker) => worker.restart(),

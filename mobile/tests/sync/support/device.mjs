@@ -69,8 +69,9 @@ export async function startDevice(world, signedIn, options = {}) {
       return startDevice(world, session.get(), { ...same, ...changes });
     },
 
-    submit: (kind, projectId, targetId, body) =>
-      sync.submit(kind, { projectId, targetId: targetId ?? projectId, body }),
+    /** An edit by someone who knows no more of its target than the id. */
+    submit: (kind, projectId, targetId, typed) =>
+      sync.submit(kind, projectId, { id: targetId ?? projectId }, typed),
     /** Resolves once the server has answered every edit. */
     async sendAll() {
       sync.flush();

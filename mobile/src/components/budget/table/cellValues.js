@@ -4,7 +4,6 @@ import {
   editableQuantity,
   formatMoney,
   formatQuantity,
-  subtractMoney,
 } from '@turnkey/domain/money';
 import { itemEditSchema, newItemSchema } from '@turnkey/domain/schemas/budget';
 import { validate } from '@turnkey/domain/schemas/validate';
@@ -22,20 +21,10 @@ export function cellText({ row: { item }, field }, language, isEditing) {
   return formatMoney(value, language, { currency: false });
 }
 
-/** The edit that a typed cell stands for, or null if it changes nothing. Throws a Refusal. */
-export function editOfCell({ row: { item }, field }, text, language) {
-  const body = { [field]: field === 'spent' ? text.trim() || '0' : text };
-  const value = validate(itemEditSchema, body, language)[field];
-  if (value === item[field]) return null;
-  const target = { targetId: item.id, label: item.name };
-  if (field !== 'spent') return { kind: 'editItem', ...target, body };
-  // Sent as a difference, so that what two people pay at the same time adds up.
-  return { kind: 'addExpense', ...target, body: { amount: subtractMoney(value, item.spent) } };
-}
+/** The field that is typed in a line's cell, in its canonical form. Throws a Refusal. */
+export const readCell = ({ field }, text, language) =>
+  validate(itemEditSchema, { [field]: field === 'spent' ? text.trim() || '0' : text }, language);
 
-/** The edit that adds what is typed in a section's blank row. Throws a Refusal. */
-export function editOfBlankRow({ section }, texts, language) {
-  const body = { ...texts, qty: texts.qty.trim() || DEFAULT_QUANTITY };
-  const { name } = validate(newItemSchema, body, language);
-  return { kind: 'addItem', targetId: section.id, label: name, body };
-}
+/** The line that is typed in a section's blank row. Throws a Refusal. */
+export const readBlankRow = (texts, language) =>
+  validate(newItemSchema, { ...texts, qty: texts.qty.trim() || DEFAULT_QUANTITY }, language);

@@ -1,9 +1,10 @@
 import { atom } from 'nanostores';
 import { messageOf } from '@/config/errors';
+import { budgetActions } from '@/hooks/useBudget';
 import { i18n } from '@/locales';
-import { submitEdit } from '@/sync';
+import { outbox } from '@/sync';
 import { askBeforeUnload } from '@/utils/askBeforeUnload';
-import { editOfBlankRow, editOfCell } from './cellValues';
+import { readBlankRow, readCell } from './cellValues';
 import { blankCells, cellAcross, cellDown } from './rows';
 
 const keyOf = ({ row, field }) => `${row.id}/${field}`;
@@ -21,11 +22,12 @@ function draftsOf(userId) {
 
 /**
  * What is typed in the table and where the cursor is. A cell is `{row, field}`. Drafts,
- * `{text, error?}`, are held here so that they outlive a row that scrolls away; each cell watches
- * only its own, so a keystroke draws one cell.
+ * `{text, seen?, error?}`, are held here so that they outlive a row that scrolls away; each cell
+ * watches only its own, so a keystroke draws one cell. `seen` is the line when typing began.
  */
 export function createEditor(projectId, userId) {
   const drafts = draftsOf(userId);
+  const actions = budgetActions(projectId);
   const activeRowId = atom(null);
   const inputs = new Map();
   let rows = [];
@@ -49,7 +51,7 @@ export function createEditor(projectId, userId) {
 
   function showError(cells, error) {
     const cell = cells.find(({ field }) => field === error.field) ?? cells[0];
-    setDraft(cell, { text: textOf(cell), error: messageOf(error) });
+    setDraft(cell, { ...draftOf(cell), text: textOf(cell), error: messageOf(error) });
     return cell;
   }
 
@@ -57,18 +59,16 @@ export function createEditor(projectId, userId) {
    * Sends the edit that `cells` make, or returns the cell at fault. Drafts are taken before the
    * wait, so the next keystroke starts afresh and the blur that follows Enter sends nothing twice.
    */
-  function send(cells, makeEdit) {
-    let edit;
+  function send(cells, read, submit) {
+    let typed;
     try {
-      edit = makeEdit();
+      typed = read();
     } catch (error) {
       return showError(cells, error);
     }
     const taken = cells.map(draftOf);
     cells.forEach((cell) => setDraft(cell, null));
-    if (!edit) return;
-    const { kind, ...fields } = edit;
-    submitEdit(kind, { projectId, ...fields }).catch((error) => {
+    submit(typed).catch((error) => {
       cells.forEach((cell, index) => setDraft(cell, draftOf(cell) ?? taken[index]));
       showError(cells, error);
     });
@@ -77,13 +77,16 @@ export function createEditor(projectId, userId) {
   /** Whether the cell is now free of unsaved text. A blank row is saved whole, by `addLine`. */
   function save(cell) {
     if (cell.row.type === 'blank' || !draftOf(cell)) return true;
-    return !send([cell], () => editOfCell(cell, textOf(cell), i18n.language));
+    const { text, seen } = draftOf(cell);
+    const read = () => readCell(cell, text, i18n.language);
+    return !send([cell], read, (typed) => actions.editItem(seen, typed));
   }
 
   function addLine(row) {
     const cells = blankCells(row);
     const texts = Object.fromEntries(cells.map((cell) => [cell.field, textOf(cell)]));
-    focus(send(cells, () => editOfBlankRow(row, texts, i18n.language)) ?? cells[0]);
+    const read = () => readBlankRow(texts, i18n.language);
+    focus(send(cells, read, (line) => actions.addItem(row.section, line)) ?? cells[0]);
   }
 
   function down(cell, step) {
@@ -113,7 +116,11 @@ export function createEditor(projectId, userId) {
       }
       return () => inputs.delete(key);
     },
-    type: (cell, text) => setDraft(cell, { text }),
+    type(cell, text) {
+      const { item } = cell.row;
+      const seen = draftOf(cell)?.seen ?? (item && outbox.see('budget', projectId, item));
+      setDraft(cell, { text, seen });
+    },
     arrive: (cell) => activeRowId.set(cell.row.id),
     leave(cell) {
       save(cell);

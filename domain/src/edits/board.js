@@ -1,18 +1,20 @@
-import { asksAgain, NEW_CARD, withConsequences } from '@turnkey/domain/board/cards';
-import { notFound, requireRoom } from '@turnkey/domain/errors';
-import { LIMITS } from '@turnkey/domain/limits';
-import { placeAfter } from '@turnkey/domain/order';
+import { asksAgain, NEW_CARD, withConsequences } from '../board/cards.js';
+import { notFound, requireRoom } from '../errors.js';
+import { LIMITS } from '../limits.js';
+import { placeAfter } from '../order.js';
 import {
   cardEditSchema,
   cardMoveSchema,
   newCardSchema,
   newCommentSchema,
-} from '@turnkey/domain/schemas/board';
+} from '../schemas/board.js';
+import { buildNew, changedFields } from './builders.js';
+import { signatureOf, timeOf } from './signature.js';
 
-const timeOf = (edit) => new Date(edit.editedAt).toISOString();
+const find = ({ cards }, id) => cards.find((card) => card.id === id);
 
-function findCard({ cards }, id) {
-  const card = cards.find((candidate) => candidate.id === id);
+function findCard(board, id) {
+  const card = find(board, id);
   if (!card) throw notFound();
   return card;
 }
@@ -20,8 +22,19 @@ function findCard({ cards }, id) {
 const changed = (card, changes, edit) => ({
   ...card,
   ...withConsequences(card, changes, timeOf(edit)),
-  ...edit.local,
+  ...('assigneeId' in changes && edit.local),
 });
+
+/** An `assigneeId` is typed with its `assigneeName`, which shows until the server answers. */
+function buildCard(card, { assigneeName = null, ...typed }, { read }) {
+  const values = read(typed);
+  const body = changedFields(card, values);
+  // A card that was an invoice before keeps its amount out of sight.
+  if (body.type && values.amount !== undefined) body.amount = values.amount;
+  if (card.status === 'draft') body.status = 'active';
+  if (Object.keys(body).length === 0) return null;
+  return { body, local: 'assigneeId' in body ? { assigneeName } : undefined };
+}
 
 const replace = (board, card) => ({
   ...board,
@@ -41,7 +54,10 @@ export const boardEdits = {
     part: 'board',
     request: 'POST /projects/:id/cards',
     schema: () => newCardSchema,
-    creates: true,
+    build: (_project, typed, tools) => ({
+      ...buildCard(NEW_CARD, { id: tools.newId(), ...typed }, tools),
+      label: typed.title,
+    }),
     apply: {
       cards(board, edit) {
         const { afterId, ...fields } = edit.body;
@@ -61,6 +77,8 @@ export const boardEdits = {
     part: 'board',
     request: 'PATCH /cards/:id',
     schema: () => cardEditSchema,
+    find,
+    build: buildCard,
     apply: {
       cards: (board, edit) =>
         replace(board, changed(findCard(board, edit.targetId), edit.body, edit)),
@@ -71,6 +89,11 @@ export const boardEdits = {
     part: 'board',
     request: 'POST /cards/:id/move',
     schema: () => cardMoveSchema,
+    find,
+    // Whoever makes a move that asks the client again has confirmed it.
+    build: (card, { column = card.column, afterId }) => ({
+      body: { column, fromColumn: card.column, afterId, askAgain: asksAgain(card, column) },
+    }),
     apply: {
       cards(board, edit) {
         const { column, fromColumn, afterId, askAgain } = edit.body;
@@ -97,19 +120,13 @@ export const boardEdits = {
     part: 'board',
     request: 'POST /cards/:id/comments',
     schema: () => newCommentSchema,
-    creates: true,
+    build: buildNew,
     apply: {
       comments(thread, edit) {
-        const { body, targetId, author } = edit;
+        const { body, targetId } = edit;
         if (thread.cardId !== targetId || thread.comments.some(({ id }) => id === body.id))
           return thread;
-        const comment = {
-          ...body,
-          cardId: targetId,
-          authorId: author.id,
-          authorName: author.name,
-          at: timeOf(edit),
-        };
+        const comment = { ...body, cardId: targetId, ...signatureOf(edit) };
         return { ...thread, comments: [...thread.comments, comment] };
       },
     },

@@ -1,10 +1,16 @@
-import { documentEditSchema, newMessageSchema } from '@turnkey/domain/schemas/documents';
+import { documentEditSchema, newMessageSchema } from '../schemas/documents.js';
+import { buildChanges } from './builders.js';
+import { signatureOf } from './signature.js';
+
+const LABEL_CHARACTERS = 40;
 
 export const documentEdits = {
   editDocument: {
     part: 'documents',
     request: 'PATCH /documents/:id',
     schema: () => documentEditSchema,
+    find: ({ documents }, id) => documents.find((document) => document.id === id),
+    build: buildChanges,
     apply: {
       documents: (list, { targetId, body }) => ({
         ...list,
@@ -28,17 +34,20 @@ export const documentEdits = {
     part: 'chat',
     request: 'POST /projects/:id/messages',
     schema: () => newMessageSchema,
-    creates: true,
+    build: (_project, { text, document, phaseKind }, { newId }) => ({
+      body: { id: newId(), text, documentId: document?.id },
+      local: { phaseKind, document },
+      label: text ? [...text].slice(0, LABEL_CHARACTERS).join('') : document?.fileName,
+    }),
     apply: {
-      messages(thread, { body, local, author, editedAt }) {
+      messages(thread, edit) {
+        const { body, local } = edit;
         if (thread.messages.some(({ id }) => id === body.id)) return thread;
         const message = {
           ...body,
           phaseKind: local.phaseKind,
           document: local.document ?? null,
-          authorId: author.id,
-          authorName: author.name,
-          at: new Date(editedAt).toISOString(),
+          ...signatureOf(edit),
         };
         return { ...thread, total: thread.total + 1, messages: [message, ...thread.messages] };
       },

@@ -1,0 +1,63 @@
+import { createCalendar } from '../calendar.js';
+import { moscowDate } from '../dates.js';
+import { findStage } from '../schedule/describe.js';
+import { editSchedule } from '../schedule/edits.js';
+import {
+  newStagesSchema,
+  stageChangeSchema,
+  stageDeletionSchema,
+  stageEditSchema,
+  stageMoveSchema,
+} from '../schemas/schedule.js';
+import { buildChanges, buildNew } from './builders.js';
+import { signatureOf } from './signature.js';
+
+/** Runs the step of `editSchedule` that has the edit's name, as the server does. */
+function applyEdit(schedule, edit) {
+  const { key, kind, targetId, projectId, body, editedAt } = edit;
+  const id = body.id ?? key;
+  if (schedule.changes.some((change) => change.id === id)) return schedule;
+
+  const input = targetId === projectId ? body : { ...body, stageId: targetId };
+  const context = { calendar: createCalendar(schedule.holidays), today: moscowDate(editedAt) };
+  const edited = editSchedule(schedule, kind, input, context);
+  if (!edited.change) return edited.schedule;
+
+  return {
+    ...edited.schedule,
+    changes: [{ id, ...edited.change, ...signatureOf(edit) }, ...schedule.changes],
+  };
+}
+
+const define = (request, options) => ({
+  part: 'schedule',
+  request,
+  apply: { schedule: applyEdit },
+  ...options,
+});
+
+export const scheduleEdits = {
+  addStages: define('POST /projects/:id/stages/batch', {
+    schema: () => newStagesSchema,
+    build: (_project, typed, { newId }) => ({
+      body: { ...typed, stages: typed.stages.map((stage) => ({ id: newId(), ...stage })) },
+      label: typed.stages.map(({ name }) => name).join(', '),
+    }),
+  }),
+  editStage: define('PATCH /stages/:id', {
+    schema: () => stageEditSchema,
+    find: findStage,
+    build(stage, { reason, ...fields }, tools) {
+      const built = buildChanges(stage, fields, tools);
+      return built && { body: { ...built.body, reason } };
+    },
+  }),
+  moveStage: define('POST /stages/:id/move', { schema: () => stageMoveSchema, find: findStage }),
+  deleteStage: define('DELETE /stages/:id', { schema: () => stageDeletionSchema }),
+  changeStage: define('POST /stages/:id/changes', {
+    schema: () => stageChangeSchema,
+    build: buildNew,
+  }),
+  completeStage: define('POST /stages/:id/complete'),
+  reopenStage: define('POST /stages/:id/reopen'),
+};
