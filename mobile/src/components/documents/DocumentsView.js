@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { editDocument, uploadDocuments, useDocuments } from '@/hooks/useDocuments';
 import { fromFiles, pickFiles } from '@/hooks/useFiles';
+import { useOpened } from '@/hooks/useResource';
 import { BottomBar } from '@/kit/BottomBar';
 import { Button } from '@/kit/Button';
 import { EmptyState } from '@/kit/EmptyState';
 import { Pills } from '@/kit/Pills';
 import { space } from '@/theme';
-import { changedFields } from '@/utils/changedFields';
 import { FileLabel } from '../files/FileLabel';
 import { PickProblems } from '../files/PickProblems';
 import { UploadPanel } from '../files/UploadPanel';
@@ -51,17 +51,13 @@ function NoDocuments({ isFiltered }) {
 
 function EditSheet({ document, onClose }) {
   const { t } = useTranslation();
-  const initial = { category: document.category, clientVisible: document.clientVisible };
-  async function save(settings) {
-    const changes = changedFields(initial, settings);
-    if (Object.keys(changes).length > 0) await editDocument(document, changes);
-  }
+  const opened = useOpened('documents', document.projectId, document);
   return (
     <SettingsSheet
       title={document.fileName}
       action={t('common.save')}
-      initial={initial}
-      onSave={save}
+      initial={{ category: opened.category, clientVisible: opened.clientVisible }}
+      onSave={(settings) => editDocument(opened, settings)}
       onClose={onClose}
     />
   );

@@ -53,12 +53,7 @@ async function post({ id, path, file, fields }, controller) {
 const ON_STORED = {
   documents: ({ projectId }) => refreshParts(projectId, ['documents']),
   chat: ({ projectId, phaseKind }, document) =>
-    submitEdit('sendMessage', {
-      projectId,
-      body: { documentId: document.id },
-      local: { phaseKind, document },
-      label: document.fileName,
-    }),
+    submitEdit('sendMessage', projectId, { id: projectId }, { document, phaseKind }),
 };
 
 export async function sendNext() {

@@ -1,1 +1,0 @@
-export { changedFields } from '@turnkey/domain/edits/builders';
