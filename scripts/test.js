@@ -10,11 +10,18 @@ import { forgetServerSettings, provideChromium, provideMongod } from './steps/sa
 
 // Each API test file runs a mongod of its own.
 const FILES_AT_ONCE = Math.min(4, os.availableParallelism());
+// A hung file fails after this long. Jest and Playwright have their limits in their own settings.
+const FILE_TIMEOUT_MS = 10 * 60_000;
 
 function runNodeTests(folder, nodeFlags = []) {
   const files = listFiles(fromRoot(folder)).filter((file) => /\.test\.m?js$/.test(file));
   if (files.length === 0) throw new StartupError(`There are no tests in ${folder}.`);
-  const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${FILES_AT_ONCE}`];
+  const flags = [
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${FILES_AT_ONCE}`,
+    `--test-timeout=${FILE_TIMEOUT_MS}`,
+  ];
   return runNode([...nodeFlags, ...flags, ...files], { name: `A test in ${folder}` });
 }
 
