@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { LIMITS } from '@turnkey/domain/limits';
+import mongoose from 'mongoose';
 import { StartupError } from '../src/config/startupError.js';
 import { migrate } from '../src/database/migrate.js';
 import { Holiday } from '../src/models/Holiday.js';
 import { Notification } from '../src/models/Notification.js';
+import { Receipt } from '../src/models/Receipt.js';
 import { assertRefused, worldForFile } from './support/suite.js';
 
 const WRITES_PER_MINUTE = 60;
@@ -34,6 +37,50 @@ test('a repeated delete gets its first answer', async () => {
   await owner.delete(`/cards/${id}`, undefined, key);
   assert.deepEqual(await owner.delete(`/cards/${id}`, undefined, key), { id });
   await assertRefused(owner.try.delete(`/cards/${id}`), 404, 'not_found');
+});
+
+test('a receipt holds no long text, and a repeat gets back those that still exist', async () => {
+  const studio = await world.ownerWithProject();
+  const { owner, project } = studio;
+  const client = await world.member(studio, 'client');
+  const description = `${'я'.repeat(9999)}\n`;
+  const request = { type: 'approval', title: 'Цвет', description, column: 'waiting_client' };
+  const creation = [`/projects/${project.id}/cards`, request, newKey()];
+  const created = await owner.post(...creation);
+  await client.post(`/cards/${created.id}/decision`, { decision: 'approved' }, newKey());
+  const move = [`/cards/${created.id}/move`, { column: 'todo' }, newKey()];
+  const moved = await owner.post(...move);
+  assert.deepEqual(await owner.post(...move), moved);
+
+  const receipts = await Receipt.find({ recordId: created.id }).lean();
+  assert.deepEqual(
+    receipts.map((receipt) => JSON.stringify(receipt).length < 2500),
+    [true, true, true],
+  );
+
+  await owner.delete(`/cards/${created.id}`);
+  assert.deepEqual(await owner.post(...creation), created);
+  const late = await owner.post(...move);
+  assert.deepEqual([late.title, late.column, late.description], ['Цвет', 'todo', undefined]);
+});
+
+test('with the database locked, writes get 503 and are not made later', async () => {
+  const { owner, project } = await world.ownerWithProject();
+  const path = `/projects/${project.id}/cards`;
+  const keys = [newKey(), newKey()];
+  const add = (key) => owner.try.post(path, { title: 'Замер' }, key);
+  const askForCode = () => world.anonymous.try.post('/auth/sms/request', { phone: owner.phone });
+  const admin = mongoose.connection.db.admin();
+
+  await admin.command({ fsync: 1, lock: true });
+  await Promise.all(
+    [...keys.map(add), askForCode()].map((call) =>
+      assertRefused(call.timeout(LIMITS.requestMs), 503, 'database_away'),
+    ),
+  ).finally(() => admin.command({ fsyncUnlock: 1 }));
+
+  assert.equal((await add(keys[1])).status, 201);
+  assert.equal((await owner.get(path)).cards.length, 1);
 });
 
 test('a key belongs to one user and one request', async () => {

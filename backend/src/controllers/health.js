@@ -1,6 +1,9 @@
 import mongoose from 'mongoose';
+import { withDeadline } from '../database/deadline.js';
+
+const PING_MS = 2000;
 
 export async function check() {
-  await mongoose.connection.db.command({ ping: 1 }, { timeoutMS: 2000 });
+  await withDeadline(() => mongoose.connection.db.command({ ping: 1 }), PING_MS);
   return { status: 'ok' };
 }

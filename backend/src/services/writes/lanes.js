@@ -2,8 +2,6 @@ import mongoose from 'mongoose';
 import { isOutage } from '../../database/outage.js';
 
 const MAX_BATCH = 32;
-// Under the app's 15 s, so that it hears of an outage instead of timing out.
-const TRANSACTION_MS = 12_000;
 
 /**
  * Runs writes in transactions, one after another within a lane. Side by side, the writes of a
@@ -11,7 +9,7 @@ const TRANSACTION_MS = 12_000;
  * that arrive while it is being journalled share the next: either way, one wait for the disk.
  *
  * `begin()` makes the state that a transaction's jobs share; its `finish()` runs before the commit
- * and its `committed()` after.
+ * and its `committed()` after. A job whose `deadline` signal has fired is not committed.
  */
 export function createLanes(begin) {
   const waiting = new Map();
@@ -21,21 +19,20 @@ export function createLanes(begin) {
     let shared;
     let hasJobFailed;
     try {
-      const results = await mongoose.connection.transaction(
-        async () => {
-          hasJobFailed = true;
-          shared = begin();
-          const done = [];
-          for (const { job } of batch) {
-            done.push(await job(shared));
-            batch.push(...queue.splice(0, limit - batch.length));
-          }
-          await shared.finish();
-          hasJobFailed = false;
-          return done;
-        },
-        { timeoutMS: TRANSACTION_MS },
-      );
+      const results = await mongoose.connection.transaction(async () => {
+        hasJobFailed = true;
+        shared = begin();
+        const done = [];
+        for (const { job, deadline } of batch) {
+          deadline.throwIfAborted();
+          done.push(await job(shared));
+          batch.push(...queue.splice(0, limit - batch.length));
+        }
+        await shared.finish();
+        for (const { deadline } of batch) deadline.throwIfAborted();
+        hasJobFailed = false;
+        return done;
+      });
       batch.forEach(({ resolve }, index) => resolve(results[index]));
     } catch (error) {
       if (isOutage(error)) {
@@ -57,10 +54,10 @@ export function createLanes(begin) {
     waiting.delete(lane);
   }
 
-  return (lane, job) =>
+  return (lane, job, deadline) =>
     new Promise((resolve, reject) => {
       const queue = waiting.get(lane) ?? [];
-      queue.push({ job, resolve, reject });
+      queue.push({ job, deadline, resolve, reject });
       if (waiting.has(lane)) return;
       waiting.set(lane, queue);
       drain(lane, queue);

@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import { DAY_MS } from '@turnkey/domain/dates';
 import { notFound, Refusal } from '@turnkey/domain/errors';
 import { purgeIn } from '../../models/define.js';
 import { Receipt } from '../../models/Receipt.js';
 import { loadProject } from '../access.js';
 import { accessKeyOf, viewerOf } from '../members.js';
+import { digestOf, restoreReply, shortenReply } from './keptReply.js';
 
 // Longer than a device can stay signed in without reaching the server.
 const RECEIPT_LIFE_MS = 120 * DAY_MS;
@@ -12,9 +12,7 @@ const RECEIPT_LIFE_MS = 120 * DAY_MS;
 const receiptIdOf = ({ userId, idempotencyKey }) => `${userId}:${idempotencyKey}`;
 
 const fingerprintOf = (route, { params, rawBody }) =>
-  createHash('sha256')
-    .update(JSON.stringify([route.method, route.path, params, rawBody]))
-    .digest('base64url');
+  digestOf(JSON.stringify([route.method, route.path, params, rawBody]));
 
 export function receiptOf(route, write, { record, json, revision }) {
   // As the write left them: it may have passed the project on, or deleted it.
@@ -28,7 +26,7 @@ export function receiptOf(route, write, { record, json, revision }) {
     recordId: record.id,
     superseded: record.superseded,
     phone: record.phone,
-    json,
+    json: shortenReply(json),
     revision,
     purgeAt: purgeIn(RECEIPT_LIFE_MS),
   };
@@ -53,7 +51,8 @@ export async function firstResultOf(route, call) {
   }
   const { recordId: id, superseded, revision } = receipt;
   json ??= JSON.stringify({ id, superseded: superseded ?? undefined });
-  return { json, revision };
+  const target = await route.target?.(call.params.id);
+  return { json: restoreReply(json, [call.rawBody, target]), revision };
 }
 
 /**

@@ -3,6 +3,7 @@ import { validate } from '@turnkey/domain/schemas/validate';
 import { nothing } from '@turnkey/domain/schemas/fields';
 import { LRUCache } from 'lru-cache';
 import { clock } from '../../config/clock.js';
+import { withDeadline } from '../../database/deadline.js';
 import { isOutage } from '../../database/outage.js';
 import { admit } from '../access.js';
 import { createLanes } from './lanes.js';
@@ -42,20 +43,25 @@ async function perform(route, call, transaction) {
 export function createWriter(services) {
   const runInLane = createLanes(() => beginTransaction(services));
 
+  async function write(route, call, deadline) {
+    try {
+      const lane = await laneOf(route, call);
+      return await runInLane(lane, (transaction) => perform(route, call, transaction), deadline);
+    } catch (error) {
+      // A repeat always fails, at the latest on its receipt's id, so only a failure needs to look.
+      const first = call.idempotencyKey && !isOutage(error) && (await firstResultOf(route, call));
+      if (first) return first;
+      throw error;
+    }
+  }
+
   return {
-    async write(route, call) {
-      try {
-        const lane = await laneOf(route, call);
-        return await runInLane(lane, (transaction) => perform(route, call, transaction));
-      } catch (error) {
-        // A repeat always fails, at the latest on its receipt's id, so only a failure needs to look.
-        const first = call.idempotencyKey && !isOutage(error) && (await firstResultOf(route, call));
-        if (first) return first;
-        throw error;
-      }
-    },
+    write: (route, call) => withDeadline((deadline) => write(route, call, deadline)),
 
     /** For a change that no signed-in route stands for. `job` gets the same tools as a route. */
-    transact: (lane, job) => runInLane(lane, (transaction) => job(transaction.toolsFor({}))),
+    transact: (lane, job) =>
+      withDeadline((deadline) =>
+        runInLane(lane, (transaction) => job(transaction.toolsFor({})), deadline),
+      ),
   };
 }
