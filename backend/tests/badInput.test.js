@@ -92,8 +92,8 @@ function partsOf(row) {
 function faultOf({ status, body, request }, language) {
   if (status < 400) return null;
   if (!STATUSES.includes(status)) return 'status';
-  const { code, message, field = '', ...rest } = body;
-  const isShaped = [code, message, field].every((each) => typeof each === 'string');
+  const { code, message, field = '', requestId, ...rest } = body;
+  const isShaped = [code, message, field, requestId].every((each) => typeof each === 'string');
   if (!isShaped || Object.keys(rest).length > 0) return 'shape';
   // A message may quote the caller, and a spoiled Accept-Language may choose either language.
   const words = message.replace(/«.*»|".*"/s, '');

@@ -112,3 +112,17 @@ test('the most verbose log holds no phone, token, code, link or typed text', asy
     );
   }
 });
+
+test('an error carries the id under which the log has its request', async (t) => {
+  const owner = await world.person();
+  t.mock.method(Project, 'find', () => assert.fail(), { times: 1 });
+  for (const [path, status] of Object.entries({ '/projects': 500, '/nowhere': 404 })) {
+    const { body, headers } = await owner.try.get(path);
+    assert.equal(headers['x-request-id'], body.requestId);
+    const entries = log.filter(({ req }) => req?.id === body.requestId);
+    assert.deepEqual(
+      entries.map(({ res }) => res.statusCode),
+      [status],
+    );
+  }
+});

@@ -20,7 +20,7 @@ function describeError(error) {
 
 /** Only named fields reach the log, so no header, query, body or typed text can. */
 export const LOG_SERIALIZERS = {
-  req: ({ method }) => ({ method }),
+  req: ({ id, method }) => ({ id, method }),
   res: ({ statusCode, req }) => ({ statusCode, route: req.route?.path }),
   err: describeError,
 };

@@ -4,6 +4,7 @@ import { validate } from '@turnkey/domain/schemas/validate';
 import cors from 'cors';
 import { Router } from 'express';
 import { clock } from '../config/clock.js';
+import { withDeadline } from '../database/deadline.js';
 import { isOutage } from '../database/outage.js';
 import { admit } from '../services/access.js';
 import { authenticate } from './authenticate.js';
@@ -13,14 +14,19 @@ import { writeLimit } from './writeLimit.js';
 
 const isWrite = (route) => route.method !== 'GET' && !route.public && !route.readOnly;
 
-function stampReply(_request, response, next) {
-  response.set({ 'Cache-Control': 'no-store', 'Server-Time': String(clock.now()) });
+function stampReply(request, response, next) {
+  response.set({
+    'Cache-Control': 'no-store',
+    'Server-Time': String(clock.now()),
+    'X-Request-Id': request.id,
+  });
   next();
 }
 
 // A large body is not worth reading for someone who will be turned away.
-const admitEarly = (route) => async (request, _response, next) => {
-  await admit(route, readCall(route, request));
+const admitEarly = (route, services) => async (request, _response, next) => {
+  const call = callOf(route, request, services);
+  request.admitted = { ...call, ...(await admit(route, call)) };
   next();
 };
 
@@ -51,7 +57,9 @@ const answerRead = (route, services) => async (request, response) => {
   const call = callOf(route, request, services);
   Object.assign(call, await admit(route, call));
   if (route.body) call.body = validate(route.body, call.rawBody, call.language);
-  const reply = await read(route, call);
+  // Signing in writes too, though outside the writer.
+  const isSignIn = route.public && route.method !== 'GET';
+  const reply = await (isSignIn ? withDeadline(() => read(route, call)) : read(route, call));
   if (typeof reply === 'function') await reply(request, response);
   else response.status(route.status).json(reply);
 };
@@ -65,7 +73,15 @@ export function createApi(routes, services) {
   const router = Router();
   // Tokens travel in a header and never in a cookie, so any origin may call.
   router.use(
-    cors({ exposedHeaders: ['Server-Time', 'Revision', 'Retry-After', 'Content-Disposition'] }),
+    cors({
+      exposedHeaders: [
+        'Server-Time',
+        'Revision',
+        'Retry-After',
+        'Content-Disposition',
+        'X-Request-Id',
+      ],
+    }),
     stampReply,
   );
   for (const route of routes) {
@@ -73,7 +89,7 @@ export function createApi(routes, services) {
     if (!route.public) steps.push(requireToken);
     if (route.method !== 'GET') {
       if (!route.public) steps.push(limitWrites);
-      steps.push(route.receive ? [admitEarly(route), route.receive] : readJson);
+      steps.push(route.receive ? [admitEarly(route, services), route.receive] : readJson);
     }
     const answer = isWrite(route) ? answerWrite : answerRead;
     router[route.method.toLowerCase()](route.path, steps, answer(route, services));

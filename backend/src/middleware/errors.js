@@ -1,6 +1,6 @@
 import { Refusal } from '@turnkey/domain/errors';
 import { translate } from '../config/translate.js';
-import { isOutage } from '../database/outage.js';
+import { databaseAway, isOutage } from '../database/outage.js';
 import { languageOf } from './readCall.js';
 
 const DUPLICATE_KEY = 11000;
@@ -8,7 +8,7 @@ const DUPLICATE_KEY = 11000;
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error.code === DUPLICATE_KEY) return new Refusal('id_taken', { status: 409, field: 'id' });
-  if (isOutage(error)) return new Refusal('database_away', { status: 503 });
+  if (isOutage(error)) return databaseAway();
 
   // Express and its body parsers mark what is the caller's fault with a 4xx status.
   if (error.status === 413) {
@@ -20,7 +20,7 @@ function asRefusal(error) {
   return new Refusal('server_error', { status: 500 });
 }
 
-/** Makes the one error shape, `{ code, message, field? }`. */
+/** Makes the one error shape, `{ code, message, field?, requestId }`. */
 export function answerError(error, request, response, _next) {
   if (response.headersSent) {
     // Express would do the same, but print the error's message, which may quote a user's text.
@@ -36,5 +36,10 @@ export function answerError(error, request, response, _next) {
   if (status === 429) response.set('Retry-After', String(params.seconds));
   response
     .status(status)
-    .json({ code, message: translate(languageOf(request), code, params), field });
+    .json({
+      code,
+      message: translate(languageOf(request), code, params),
+      field,
+      requestId: request.id,
+    });
 }
