@@ -1,22 +1,32 @@
 import { readSettings } from './config/settings.js';
 import { StartupError } from './config/startupError.js';
+import { explainNoSpace } from './database/disk.js';
 import { startServer } from './server.js';
 
 /** Runs the server as this process, until a signal stops it. `prepare` runs once it listens. */
 export async function serve(prepare) {
+  let settings;
   let server;
+  function report(failure) {
+    const error = explainNoSpace(settings, failure);
+    console.error(error instanceof StartupError ? error.message : error);
+    process.exitCode = 1;
+  }
+  async function exit() {
+    await server?.stop().catch(report);
+    process.exit();
+  }
+
   try {
-    server = await startServer(readSettings());
+    settings = readSettings();
+    server = await startServer(settings);
     await prepare?.(server);
   } catch (error) {
-    console.error(error instanceof StartupError ? error.message : error);
-    await server?.stop();
-    process.exit(1);
+    report(error);
+    await exit();
   }
   console.log(`Turnkey is running at ${server.url}`);
 
-  let stopping;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
-  }
+  let exiting;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (exiting ??= exit()));
 }

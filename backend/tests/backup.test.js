@@ -11,12 +11,14 @@ import { startEmbeddedDatabase } from '../src/database/embedded.js';
 import { RESTORE_MARK } from '../src/database/migrate.js';
 import { findMongoTool } from '../src/database/mongoProgram.js';
 import { seedDemo } from '../src/seed/seedDemo.js';
+import { readReleased } from './support/released.js';
 import { runTurnkey } from './support/serverProcess.js';
 import { temporaryFolder } from './support/temporaryFolder.js';
 import { startWorld } from './support/world.js';
 
 const { GridFSBucket, MongoClient } = mongoose.mongo;
 const DRAWING = randomBytes(700_000);
+const ROLES = ['readWrite', { role: 'backup', db: 'admin' }];
 const SHELL_SCRIPTS = { skip: process.platform === 'win32' };
 
 const newFile = () => path.join(temporaryFolder(), 'копия 1.archive');
@@ -77,7 +79,10 @@ describe('backup and restore', { skip }, () => {
 
   test("a running server's backup restores into an empty folder, whole", async (t) => {
     const DATA_DIR = temporaryFolder();
-    assert.match(await succeeds(['restore', saved], { DATA_DIR }), /token secret/);
+    assert.match(
+      await succeeds(['restore', saved], { DATA_DIR }),
+      /Step 1 of 3[^]*Step 3 of 3[^]*token secret/,
+    );
     if (process.platform !== 'win32') assert.equal(fs.statSync(saved).mode & 0o777, 0o600);
 
     // With no server running, the command starts the database for itself.
@@ -92,6 +97,17 @@ describe('backup and restore', { skip }, () => {
       await buffer(new GridFSBucket(db).openDownloadStreamByName('План.pdf')),
       DRAWING,
     );
+  });
+
+  test('a backup made by 0.2.0 restores whole', async (t) => {
+    const DATA_DIR = temporaryFolder();
+    const file = path.join(import.meta.dirname, 'fixtures', 'release-0.2.0.archive');
+    await succeeds(['restore', file], { DATA_DIR });
+
+    const restored = await contentsOf((await open(t, DATA_DIR)).client.db());
+    for (const [name, { records }] of Object.entries(readReleased('0.2.0').collections)) {
+      assert.deepEqual(new Set(restored[name].records), new Set(records), name);
+    }
   });
 
   test('a backup made under writes shows one moment', async (t) => {
@@ -122,7 +138,7 @@ describe('backup and restore', { skip }, () => {
 
   test('an outside database is replaced only when told, and only by a sound backup', async (t) => {
     const { client, host } = await open(t, ':memory:');
-    await client.db('studio').command({ createUser: 'anna', pwd: 'hun@ter2', roles: [] });
+    await client.db('studio').command({ createUser: 'anna', pwd: 'hun@ter2', roles: ROLES });
     const env = { MONGODB_URI: `mongodb://anna:hun%40ter2@${host}/studio?replicaSet=turnkey` };
     const notesOf = (name) => client.db(name).collection('notes');
     for (const name of ['studio', 'turnkey']) await notesOf(name).insertOne({ text: 'mine' });
@@ -162,7 +178,7 @@ describe('backup and restore', { skip }, () => {
     const mongodump = path.join(tools, 'mongodump');
     fs.writeFileSync(mongodump, script, { mode: 0o700 });
     const { db, host, port } = mongoose.connection;
-    await db.command({ createUser: 'anna', pwd: 'hunter2', roles: [] });
+    await db.command({ createUser: 'anna', pwd: 'hunter2', roles: ROLES });
     const env = {
       MONGODB_URI: `mongodb://anna:hunter2@${host}:${port}/turnkey`,
       MONGOMS_SYSTEM_BINARY: path.join(tools, 'mongod'),

@@ -10,7 +10,10 @@ import { openDatabase } from '../src/database/connection.js';
 import { startEmbeddedDatabase } from '../src/database/embedded.js';
 import { findMongod } from '../src/database/mongoProgram.js';
 import { launchMongod } from '../src/database/mongodProcess.js';
+import { runTurnkey, serveTurnkey } from './support/serverProcess.js';
 import { temporaryFolder } from './support/temporaryFolder.js';
+
+const SHELL_SCRIPTS = { skip: process.platform === 'win32' };
 
 const notes = () => mongoose.connection.collection('notes');
 const readNotes = () => notes().distinct('text');
@@ -58,6 +61,38 @@ describe('the embedded database', () => {
       const { w, journal } = mongoose.connection.getClient().writeConcern;
       assert.deepEqual({ w, journal }, { w: 'majority', journal: true });
     });
+  });
+
+  it('lets nobody in without the password, which a folder that has none is given', async () => {
+    const { dataDir } = await usedFolder();
+    const file = path.join(dataDir, 'mongodb-password');
+    const earlier = fs.readFileSync(file, 'utf8').trim();
+    fs.rmSync(file);
+    await withDatabase({ dataDir }, async ({ uri }) => {
+      assert.deepEqual(await readNotes(), ['kept']);
+      const { host, password } = new URL(uri);
+      for (const attempt of [`mongodb://${host}/turnkey`, uri.replace(password, earlier)]) {
+        const client = new mongoose.mongo.MongoClient(attempt);
+        const read = client.db().collection('notes').findOne();
+        await assert.rejects(read, /not authorized|authentication/i).finally(() => client.close());
+      }
+    });
+  });
+
+  it('is opened only by the minor version that it keeps', SHELL_SCRIPTS, async (t) => {
+    const { dataDir } = await usedFolder();
+    const other = path.join(temporaryFolder(), 'mongod');
+    fs.writeFileSync(other, '#!/bin/sh\necho "db version v8.99.1"', { mode: 0o700 });
+    const cache = temporaryFolder();
+    const cached = path.join(cache, 'turnkey', 'mongodb-8', 'bin');
+    fs.mkdirSync(cached, { recursive: true });
+    fs.symlinkSync(await findMongod(), path.join(cached, 'mongod'));
+    const env = { DATA_DIR: dataDir, PORT: '0', XDG_CACHE_HOME: cache, PATH: path.dirname(other) };
+
+    const refused = await runTurnkey([], { ...env, MONGOMS_SYSTEM_BINARY: other }).ended;
+    assert.match(refused.output, /^The data folder needs MongoDB 8\.\d+ .* another version\.\n$/);
+    const server = await serveTurnkey(t, { ...env, MONGOMS_SYSTEM_BINARY: undefined });
+    assert.match(server.output, /Passing over .*mongod, which is not MongoDB 8\.\d+\./);
   });
 
   it('leaves nothing behind when it is a throwaway', async () => {
@@ -148,8 +183,17 @@ describe('the embedded database', () => {
   });
 
   it('leaves alone the database that won a race for its port', async () => {
-    await withDatabase({ dataDir: ':memory:' }, async ({ uri }) => {
-      await assert.rejects(launchMongod({ dbPath: temporaryFolder(), port: portOf(uri) }));
+    const dataDir = temporaryFolder();
+    const rival = {
+      program: await findMongod(),
+      dbPath: temporaryFolder(),
+      keyFile: path.join(dataDir, 'mongodb-password'),
+    };
+    await withDatabase({ dataDir }, async ({ uri }) => {
+      await assert.rejects(
+        launchMongod({ ...rival, port: portOf(uri) }),
+        /already in use|only one usage/i,
+      );
       await addNote('still up');
       assert.deepEqual(await readNotes(), ['still up']);
     });
@@ -162,7 +206,7 @@ describe('an outside database', () => {
     t.after(stop);
     const nameFor = (ending) =>
       withDatabase(
-        { mongodbUri: `mongodb://127.0.0.1:${portOf(uri)}${ending}` },
+        { mongodbUri: uri.replace('/turnkey?directConnection=true', ending) },
         () => mongoose.connection.db.databaseName,
       );
     assert.equal(await nameFor('/?replicaSet=turnkey'), 'turnkey');

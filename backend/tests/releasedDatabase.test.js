@@ -1,37 +1,12 @@
-// The fixture is a made-up studio's database as release 0.1.0 wrote it, with that release's replies.
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
-import fs from 'node:fs';
-import { after, before, test } from 'node:test';
-import mongoose from 'mongoose';
-import { startEmbeddedDatabase } from '../src/database/embedded.js';
-import { startWorld } from './support/world.js';
+import { test } from 'node:test';
+import { assertReadsAsBefore, openReleased } from './support/released.js';
 
-const { BSON, MongoClient } = mongoose.mongo;
-const { readAt, collections, replies } = BSON.EJSON.parse(
-  fs.readFileSync(new URL('fixtures/release-0.1.0.json', import.meta.url), 'utf8'),
-);
+const { world, collections, replies } = openReleased('0.1.0');
 const path = `/projects/${collections.projects.records[0]._id}`;
-let database;
-let world;
 let owner;
 
-before(async () => {
-  database = await startEmbeddedDatabase(':memory:');
-  const client = new MongoClient(database.uri);
-  for (const [name, { indexes, records }] of Object.entries(collections)) {
-    const collection = await client.db().createCollection(name);
-    // The fixture's age must not let MongoDB sweep its records away.
-    const kept = records.map((each) =>
-      each.purgeAt ? { ...each, purgeAt: new Date(2e13) } : each,
-    );
-    if (indexes.length > 0) await collection.createIndexes(indexes);
-    if (kept.length > 0) await collection.insertMany(kept);
-  }
-  await client.close();
-
-  world = await startWorld({ env: { MONGODB_URI: database.uri, TOKEN_SECRET: randomUUID() } });
-  world.setTime(readAt);
+test('its owner signs in', async () => {
   const { phone } = collections.users.records[0];
   assert.equal(world.newPhone(), phone, 'people made later must get other numbers');
   await world.anonymous.post('/auth/sms/request', { phone });
@@ -40,23 +15,10 @@ before(async () => {
     (await world.anonymous.post('/auth/sms/verify', { phone, code })).accessToken,
   );
 });
-after(async () => {
-  await world?.stop();
-  await database.stop();
-});
-
-/** `value` without the fields that `earlier` did not have, since a reply may grow. */
-function cutTo(earlier, value) {
-  if (!earlier || !value || typeof value !== 'object') return value;
-  if (Array.isArray(value)) return value.map((each, index) => cutTo(earlier[index], each));
-  return Object.fromEntries(
-    Object.keys(earlier).map((key) => [key, cutTo(earlier[key], value[key])]),
-  );
-}
 
 test('it reads as it did under the release that wrote it', async () => {
   for (const [address, earlier] of Object.entries(replies)) {
-    assert.deepEqual(cutTo(earlier, await owner.get(address)), earlier, address);
+    assertReadsAsBefore(await owner.get(address), earlier);
   }
   const { total, spent } = await owner.get(`${path}/budget`);
   assert.deepEqual([total, spent], ['13000.00', '3300.00']);

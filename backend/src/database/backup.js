@@ -88,6 +88,8 @@ async function findTurnkeys(uri, preferred) {
   );
 }
 
+const onProgress = ({ collection, size }) => console.log(`  ${collection}: ${size}`);
+
 /**
  * Replays a backup on a throwaway server, and writes Turnkey's database alone to `archive`. So a
  * damaged file is found before the target is touched, and the target's neighbours never are.
@@ -95,13 +97,17 @@ async function findTurnkeys(uri, preferred) {
 async function extract(file, preferred, { archive, signal }) {
   const { uri, stop } = await startEmbeddedDatabase(THROWAWAY_DATA_DIR);
   try {
+    console.log('Step 1 of 3: reading the backup…');
     const replay = ['--gzip', '--oplogReplay', '--stopOnError'];
-    await runMongoTool('mongorestore', replay, { uri, archive: file, signal }).catch((error) => {
-      throw new StartupError(
-        `Cannot read the backup ${file}. Nothing was changed.\n${error.message}`,
-      );
-    });
+    await runMongoTool('mongorestore', replay, { uri, archive: file, signal, onProgress }).catch(
+      (error) => {
+        throw new StartupError(
+          `Cannot read the backup ${file}. Nothing was changed.\n${error.message}`,
+        );
+      },
+    );
     const name = await findTurnkeys(uri, preferred);
+    console.log(`Step 2 of 3: taking the database ${name} out of it…`);
     await runMongoTool('mongodump', [`--db=${name}`], { uri, archive, signal });
     return name;
   } finally {
@@ -128,10 +134,15 @@ export async function restore(settings, file, { replace, signal } = {}) {
     const run = { archive: path.join(folder, 'archive'), signal };
     try {
       const source = await extract(file, db.databaseName, run);
+      console.log('Step 3 of 3: loading the database…');
       if (!present.includes(RESTORE_MARK)) await db.createCollection(RESTORE_MARK);
       for (const name of present) if (name !== RESTORE_MARK) await db.dropCollection(name);
       const renaming = [`--nsFrom=${source}.*`, `--nsTo=${db.databaseName}.*`];
-      await runMongoTool('mongorestore', [...renaming, '--stopOnError'], { ...server, ...run });
+      await runMongoTool('mongorestore', [...renaming, '--stopOnError'], {
+        ...server,
+        ...run,
+        onProgress,
+      });
       await db.dropCollection(RESTORE_MARK);
     } finally {
       await fs.rm(folder, { recursive: true, force: true });

@@ -5,10 +5,17 @@ import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
-import { prepareDataFolder, readDataFile, writeDataFile } from '../config/dataFolder.js';
+import {
+  keptSecret,
+  prepareDataFolder,
+  readDataFile,
+  writeDataFile,
+} from '../config/dataFolder.js';
 import { THROWAWAY_DATA_DIR } from '../config/settings.js';
 import { StartupError } from '../config/startupError.js';
+import { explainNoSpace } from './disk.js';
 import { launchMongod, LOOPBACK } from './mongodProcess.js';
+import { findMongod, versionOf } from './mongoProgram.js';
 import { becomePrimary } from './replicaSet.js';
 
 export const DATABASE_NAME = 'turnkey';
@@ -16,12 +23,24 @@ export const DATABASE_NAME = 'turnkey';
 const DATABASE_FOLDER = 'mongodb';
 // Holds {port, pid}: the last port used, and the server that has the folder open, if any does.
 const STATE_FILE = 'mongodb.json';
+const PASSWORD_FILE = 'mongodb-password';
+const VERSION_FILE = 'mongodb-version';
 const FOLDER_WAIT_MS = 30_000;
 const RETRY_MS = 300;
 const REVIVE_RETRY_MS = 5000;
 
-const databaseUri = (port) =>
-  `mongodb://${LOOPBACK}:${port}/${DATABASE_NAME}?directConnection=true`;
+/**
+ * The password is the replica set's key, by which MongoDB lets in its built-in user `__system`. So
+ * no account is stored in the database: a backup holds none, and a lost password is made anew.
+ */
+function databaseUri(dataDir, port) {
+  const password = readDataFile(dataDir, PASSWORD_FILE);
+  const address = `${LOOPBACK}:${port}/${DATABASE_NAME}?directConnection=true`;
+  // A server of an earlier release has none, and may be backed up while it runs.
+  return password
+    ? `mongodb://__system:${encodeURIComponent(password)}@${address}&authSource=local`
+    : `mongodb://${address}`;
+}
 
 function readState(dataDir) {
   const text = readDataFile(dataDir, STATE_FILE);
@@ -36,7 +55,7 @@ function readState(dataDir) {
 const writeState = (dataDir, state) => writeDataFile(dataDir, STATE_FILE, JSON.stringify(state));
 
 /** The preferred port if it is free, or else any free one. */
-async function freePort(preferred = 0) {
+export async function freePort(preferred = 0) {
   const probe = net.createServer().listen(preferred, LOOPBACK);
   try {
     await once(probe, 'listening');
@@ -67,12 +86,12 @@ function refuseIfDataIsGone(dataDir, dbPath) {
 }
 
 /** mongod's own lock says who has the folder. A killed server's mongod holds it a few seconds. */
-async function launchWhenFree(dataDir, dbPath) {
+async function launchWhenFree(dataDir, launch) {
   const deadline = Date.now() + FOLDER_WAIT_MS;
   let announced = false;
   for (;;) {
     try {
-      return await launchMongod({ dbPath, port: await freePort(readState(dataDir)?.port) });
+      return await launch(await freePort(readState(dataDir)?.port));
     } catch (error) {
       const late = Date.now() > deadline;
       if (error.message.includes('DBPathInUse')) {
@@ -95,7 +114,7 @@ async function launchWhenFree(dataDir, dbPath) {
 }
 
 /** Starts mongod again, on the same port, whenever it dies. Returns the way to stop it for good. */
-function keepAlive(first, dbPath) {
+function keepAlive(first, launch) {
   const stopping = new AbortController();
   let mongod = first;
   let reviving;
@@ -106,7 +125,7 @@ function keepAlive(first, dbPath) {
     );
     while (!stopping.signal.aborted) {
       try {
-        mongod = await launchMongod({ dbPath, port: first.port });
+        mongod = await launch(first.port);
         return watch();
       } catch (error) {
         console.error(`The database did not start, and will be tried again.\n${error.message}`);
@@ -130,19 +149,29 @@ async function startIn(dataDir) {
   refuseIfDataIsGone(dataDir, dbPath);
   prepareDataFolder(dbPath);
 
+  const keptVersion = readDataFile(dataDir, VERSION_FILE);
+  const program = await findMongod(keptVersion);
+  const keyFile = path.join(dataDir, PASSWORD_FILE);
+  const launch = (port) => launchMongod({ program, dbPath, keyFile, port });
+
   let mongod;
   try {
-    mongod = await launchWhenFree(dataDir, dbPath);
+    keptSecret(dataDir, PASSWORD_FILE);
+    // mongod refuses a key that others can read, as they may in a copied folder.
+    fs.chmodSync(keyFile, 0o600);
+    mongod = await launchWhenFree(dataDir, launch);
     writeState(dataDir, { port: mongod.port, pid: process.pid });
-    await becomePrimary(`${LOOPBACK}:${mongod.port}`);
+    await becomePrimary(databaseUri(dataDir, mongod.port));
+    if (!keptVersion) writeDataFile(dataDir, VERSION_FILE, `${await versionOf(program)}\n`);
   } catch (cause) {
     await mongod?.stop();
     if (cause instanceof StartupError) throw cause;
-    throw new StartupError(`The database in ${dbPath} did not start.\n${cause.message}`, { cause });
+    const message = `The database in ${dbPath} did not start.\n${cause.message}`;
+    throw explainNoSpace({ dataDir }, new StartupError(message, { cause }));
   }
-  const stopMongod = keepAlive(mongod, dbPath);
+  const stopMongod = keepAlive(mongod, launch);
   return {
-    uri: databaseUri(mongod.port),
+    uri: databaseUri(dataDir, mongod.port),
     async stop() {
       try {
         writeState(dataDir, { port: mongod.port });
@@ -174,7 +203,7 @@ export function startEmbeddedDatabase(dataDir) {
 async function findRunning(dataDir) {
   const { port, pid } = readState(dataDir);
   if (!isAnotherLiveProcess(pid)) return undefined;
-  const uri = databaseUri(port);
+  const uri = databaseUri(dataDir, port);
   const client = new mongoose.mongo.MongoClient(uri, { serverSelectionTimeoutMS: 5000 });
   try {
     const { parsed } = await client.db('admin').command({ getCmdLineOpts: 1 });

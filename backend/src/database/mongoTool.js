@@ -3,10 +3,12 @@ import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
+import readline from 'node:readline';
 import { StartupError } from '../config/startupError.js';
 import { findMongoTool } from './mongoProgram.js';
 
-const OUTPUT_KEPT = 2000;
+// Every three seconds mongorestore says how much it has loaded of each collection under way.
+const PROGRESS = /\t *[^\s.]+\.(?<collection>\S+)\s+(?<size>[\d.]+[KMG]?B)$/;
 const URI_PARTS = /^(?<server>[^/]*\/\/[^/?]*)\/?(?<database>[^?]*)\??(?<query>.*)$/s;
 
 /** The tools take a database in a URI as the only one to work on, so it is left out. */
@@ -21,7 +23,7 @@ function wholeServerUri(uri, authSource) {
  * Runs mongodump or mongorestore on the server at `uri`, with an archive in the file `archive`.
  * The URI goes in a private file, since any user of the machine can read a command line.
  */
-export async function runMongoTool(name, args, { uri, authSource, archive, signal }) {
+export async function runMongoTool(name, args, { uri, authSource, archive, signal, onProgress }) {
   const program = await findMongoTool(name);
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'turnkey-tool-'));
   try {
@@ -33,12 +35,14 @@ export async function runMongoTool(name, args, { uri, authSource, archive, signa
       signal,
       killSignal: 'SIGKILL',
     });
-    let output = '';
-    tool.stderr.on('data', (text) => (output = (output + text).slice(-OUTPUT_KEPT)));
+    let reason = '';
+    readline.createInterface(tool.stderr).on('line', (line) => {
+      if (!reason.includes('Failed:')) reason = line;
+      const progress = line.match(PROGRESS)?.groups;
+      if (progress) onProgress?.(progress);
+    });
     const [code] = await once(tool, 'close');
     if (code === 0) return;
-    const lines = output.trim().split('\n');
-    const reason = lines.findLast((line) => line.includes('Failed:')) ?? lines.at(-1);
     throw new StartupError(`${name} failed: ${reason.replace(/^\S+\t|(?<=:\/\/)\S*@/g, '')}`);
   } finally {
     await fs.rm(folder, { recursive: true, force: true });

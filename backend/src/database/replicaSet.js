@@ -23,13 +23,12 @@ async function configure(client, host) {
 }
 
 /**
- * Makes the mongod at `host` the primary of a one-member replica set, which transactions need.
+ * Makes the mongod at `uri` the primary of a one-member replica set, which transactions need.
  * The set remembers its member's port, so it is told when that has changed.
  */
-export async function becomePrimary(host) {
-  const client = await mongoose.mongo.MongoClient.connect(`mongodb://${host}`, {
-    directConnection: true,
-  });
+export async function becomePrimary(uri) {
+  const { host } = new URL(uri);
+  const client = await mongoose.mongo.MongoClient.connect(uri);
   const deadline = Date.now() + ELECTION_TIMEOUT_MS;
   // mongod drops its connections on finding that its stored address is no longer its own.
   const hello = () =>

@@ -9,6 +9,11 @@ import { startWorld } from './world.js';
 
 const { BSON, MongoClient } = mongoose.mongo;
 
+export function readReleased(version) {
+  const file = new URL(`../fixtures/release-${version}.json`, import.meta.url);
+  return BSON.EJSON.parse(fs.readFileSync(file, 'utf8'));
+}
+
 async function load(uri, collections) {
   const client = new MongoClient(uri);
   for (const [name, { indexes, records }] of Object.entries(collections)) {
@@ -25,8 +30,7 @@ async function load(uri, collections) {
 
 /** The release's fixture, and `world`: today's server on that database, for one test file. */
 export function openReleased(version) {
-  const file = new URL(`../fixtures/release-${version}.json`, import.meta.url);
-  const fixture = BSON.EJSON.parse(fs.readFileSync(file, 'utf8'));
+  const fixture = readReleased(version);
   const TOKEN_SECRET = fixture.tokenSecret ?? randomBytes(32).toString('hex');
   const world = {};
   let database;
