@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import compression from 'compression';
 import express from 'express';
@@ -8,7 +9,9 @@ import { createApi } from './middleware/api.js';
 import { answerError } from './middleware/errors.js';
 import { serveWebApp } from './middleware/webApp.js';
 import { routes } from './routes/index.js';
+import { eraseDeletedProjects } from './services/erasure.js';
 import { createSigner } from './services/signer.js';
+import { createSweeper } from './services/sweeper.js';
 import { createWriter } from './services/writes/writer.js';
 
 // The photo picker measures a picture through a blob: address.
@@ -18,7 +21,8 @@ const imgSrc = ["'self'", 'data:', 'blob:'];
 export function createServices({ settings, tokenSecret, sms, logger }) {
   const changes = new EventEmitter();
   const writer = createWriter({ changes, logger });
-  return { settings, sms, logger, changes, writer, signer: createSigner(tokenSecret) };
+  const eraser = createSweeper(eraseDeletedProjects, logger);
+  return { settings, sms, logger, changes, writer, eraser, signer: createSigner(tokenSecret) };
 }
 
 /** Builds the Express app without listening. */
@@ -29,6 +33,7 @@ export function buildApp(services) {
   app.use(
     pinoHttp({
       logger: services.logger,
+      genReqId: () => randomUUID(),
       serializers: LOG_SERIALIZERS,
       wrapSerializers: false,
       customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),

@@ -8,7 +8,8 @@ import { StartupError } from './config/startupError.js';
 import { loadTokenSecret } from './config/tokenSecret.js';
 import { openDatabase } from './database/connection.js';
 import { migrate } from './database/migrate.js';
-import { startSweepingFiles } from './services/files.js';
+import { sweepFiles } from './services/files.js';
+import { createSweeper } from './services/sweeper.js';
 import { attachSocketServer, WebSocketOnlyRequest } from './socketServer.js';
 
 // How long requests under way get to finish when the server stops.
@@ -45,11 +46,13 @@ export async function startServer(
     const options = { requestTimeout: LIMITS.uploadMs, IncomingMessage: WebSocketOnlyRequest };
     const server = createServer(options, buildApp(services));
     const url = await listen(server, settings);
-    const stopSweeping = startSweepingFiles(logger);
+    const sweepers = [services.eraser, createSweeper(sweepFiles, logger)];
+    for (const sweeper of sweepers) sweeper.start();
     const sockets = attachSocketServer(server, services);
     function stop() {
+      for (const sweeper of sweepers) sweeper.stop();
       sockets.hangUp();
-      return drain(server).then(sockets.close).finally(stopSweeping).finally(database.close);
+      return drain(server).then(sockets.close).finally(database.close);
     }
     return { url, services, stop };
   } catch (error) {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { rightsAt } from '@turnkey/domain/rights';
 import mongoose from 'mongoose';
+import { Erasure } from '../src/models/Erasure.js';
 import { Project } from '../src/models/Project.js';
 import { User } from '../src/models/User.js';
 import { routes } from '../src/routes/index.js';
@@ -116,7 +117,7 @@ test('a deleted project leaves no record and no file, and spares the next one', 
   assert.equal(replies[3].status, 200);
   assert.ok(replies.every(({ status }) => [200, 201, 404].includes(status)));
 
-  await until(async () => (await storedCounts()).files === files.files);
+  await until(async () => !(await Erasure.exists({})));
   assert.deepEqual(await storedCounts(), files);
   assert.deepEqual(await collectionsWith(project.id), []);
   assert.deepEqual(await collectionsWith(spared.project.id), sparedIn);

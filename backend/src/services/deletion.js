@@ -1,38 +1,30 @@
 import { Refusal } from '@turnkey/domain/errors';
-import mongoose from 'mongoose';
+import { Erasure } from '../models/Erasure.js';
 import { Project } from '../models/Project.js';
 import { Receipt } from '../models/Receipt.js';
 import { Schedule } from '../models/Schedule.js';
 import { SmsCode } from '../models/SmsCode.js';
 import { User } from '../models/User.js';
-import { deleteFilesOf } from './files.js';
+import { modelsWith } from './erasure.js';
 import { viewerOf } from './members.js';
 import { releaseFromProject } from './memberships.js';
 import { disownSignIns } from './signIns.js';
 import { phoneKeyOf } from './smsCodes.js';
 import { forgetRepliesAbout } from './writes/receipts.js';
 
-/** Empties every model that has this field, so that a new model cannot be forgotten. */
-async function deleteWhere(field, value) {
-  for (const Model of Object.values(mongoose.models)) {
-    if (Model.schema.path(field)) await Model.deleteMany({ [field]: value });
-  }
-}
-
+/** Without the project nothing in it can be reached, so the rest is left to the eraser. */
 export async function deleteProject(write) {
   const { _id: projectId, members } = write.project;
   // This tells their devices, and turns away the writes that follow in the same transaction.
   await write.updateMembers([]);
-  await write.storeReceipts();
 
-  await deleteWhere('projectId', projectId);
   // The receipt of its creation belongs to no project.
   const userIds = members.map(({ userId }) => userId);
-  await Receipt.deleteMany({ userId: { $in: userIds }, recordId: projectId });
+  await Receipt.deleteMany({ userId: { $in: userIds }, projectId: null, recordId: projectId });
   await Schedule.deleteOne({ _id: projectId });
   await Project.deleteOne({ _id: projectId });
-  // Too large for a transaction. Should the server stop first, the sweep of files finds them.
-  write.afterCommit(() => deleteFilesOf(projectId));
+  await Erasure.create({ _id: projectId });
+  write.afterCommit(write.eraser.wake);
 }
 
 /** Erases who the user is. What they wrote for others stays, with no name to it. */
@@ -51,7 +43,7 @@ export async function deleteAccount(write) {
   }
   await write.storeReceipts();
   await disownSignIns(userId);
-  await deleteWhere('userId', userId);
+  for (const Model of modelsWith('userId')) await Model.deleteMany({ userId });
   await forgetRepliesAbout(user, projects);
 
   await SmsCode.deleteOne({ _id: phoneKeyOf(signer, phone) });
