@@ -34,12 +34,10 @@ export function answerError(error, request, response, _next) {
   // Closing under a caller who is still sending would show them a broken pipe, not the refusal.
   if (request.method === 'POST' && !request.complete) response.set('Connection', 'keep-alive');
   if (status === 429) response.set('Retry-After', String(params.seconds));
-  response
-    .status(status)
-    .json({
-      code,
-      message: translate(languageOf(request), code, params),
-      field,
-      requestId: request.id,
-    });
+  response.status(status).json({
+    code,
+    message: translate(languageOf(request), code, params),
+    field,
+    requestId: request.id,
+  });
 }
