@@ -5,7 +5,6 @@ import * as items from '../services/budget/items.js';
 import * as sections from '../services/budget/sections.js';
 import { loadBudget } from '../services/budget/store.js';
 import { pageOf } from '../services/paging.js';
-import { withSuperseded } from '../services/writes/lastWriteWins.js';
 import { cachedReply } from './cachedReply.js';
 import { presentBudget, presentChange, presentExpense, presentItem } from './presentBudget.js';
 
@@ -28,28 +27,23 @@ export const createSection = async (write) =>
   sectionReply(await sections.createSection(write, write.body));
 export const restoreSection = async (write) => sectionReply(await sections.restoreSection(write));
 
-const editedSectionReply = ({ section, superseded }) =>
-  withSuperseded(sectionReply(section), superseded);
-
 export const editSection = async (write) =>
-  editedSectionReply(await sections.editSection(write, write.body));
+  sectionReply(await sections.editSection(write, write.body));
 export const moveSection = async (write) =>
-  editedSectionReply(await sections.moveSection(write, write.body));
+  sectionReply(await sections.moveSection(write, write.body));
 
 export async function deleteSection(write) {
   await sections.deleteSection(write);
   return { id: write.target._id };
 }
 
-const itemReply = (write, { item, superseded = [] }) =>
-  withSuperseded({ ...presentItem(write, item), sectionId: item.sectionId }, superseded);
+const itemReply = (write, item) => ({ ...presentItem(write, item), sectionId: item.sectionId });
 
 export const createItem = async (write) =>
-  itemReply(write, { item: await items.createItem(write, write.body) });
+  itemReply(write, await items.createItem(write, write.body));
 export const editItem = async (write) => itemReply(write, await items.editItem(write, write.body));
 export const moveItem = async (write) => itemReply(write, await items.moveItem(write, write.body));
-export const restoreItem = async (write) =>
-  itemReply(write, { item: await items.restoreItem(write) });
+export const restoreItem = async (write) => itemReply(write, await items.restoreItem(write));
 
 export async function deleteItem(write) {
   await items.deleteItem(write);

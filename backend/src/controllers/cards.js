@@ -1,19 +1,15 @@
 import { createCard, deleteCard, editCard, moveCard } from '../services/cards.js';
 import { decideOnCard } from '../services/decisions.js';
-import { withSuperseded } from '../services/writes/lastWriteWins.js';
 import { boardJson } from './boardJson.js';
 import { cachedReply } from './cachedReply.js';
 import { presentCard } from './presentCard.js';
-
-const presentEdited = (write, { card, superseded }) =>
-  withSuperseded(presentCard(write, card), superseded);
 
 export const list = (call) => cachedReply(call, 'board', (revision) => boardJson(call, revision));
 
 export const show = (call) => presentCard(call, call.target);
 export const create = async (write) => presentCard(write, await createCard(write, write.body));
-export const edit = async (write) => presentEdited(write, await editCard(write, write.body));
-export const move = async (write) => presentEdited(write, await moveCard(write, write.body));
+export const edit = async (write) => presentCard(write, await editCard(write, write.body));
+export const move = async (write) => presentCard(write, await moveCard(write, write.body));
 export const decide = async (write) => presentCard(write, await decideOnCard(write, write.body));
 
 export async function remove(write) {

@@ -1,6 +1,5 @@
 import { addDocument, deleteDocument, editDocument, loadDocuments } from '../services/documents.js';
 import { nameOf } from '../services/members.js';
-import { withSuperseded } from '../services/writes/lastWriteWins.js';
 
 export const presentDocument = (project, document) => ({
   id: document._id,
@@ -25,10 +24,8 @@ export const list = async (call) => ({
 export const create = async (write) =>
   presentDocument(write.project, await addDocument(write, write.body));
 
-export async function edit(write) {
-  const { document, superseded } = await editDocument(write, write.body);
-  return withSuperseded(presentDocument(write.project, document), superseded);
-}
+export const edit = async (write) =>
+  presentDocument(write.project, await editDocument(write, write.body));
 
 export async function remove(write) {
   await deleteDocument(write);

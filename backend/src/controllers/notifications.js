@@ -1,5 +1,11 @@
 import { loadFeed, markAllRead, markRead } from '../services/feed.js';
 import { nameOf, viewerOf } from '../services/members.js';
+import { withPeopleNamed } from '../services/writes/conflicts.js';
+
+const presentDetails = (project, details) => ({
+  ...details,
+  conflicts: details?.conflicts?.map((conflict) => withPeopleNamed(project, conflict)),
+});
 
 const presentNotification = (project, row) => ({
   id: row._id,
@@ -11,7 +17,7 @@ const presentNotification = (project, row) => ({
   // The reader's, which decides where the row leads.
   role: viewerOf(project, row.userId).role,
   authorName: nameOf(project, row.authorId),
-  details: row.details ?? {},
+  details: presentDetails(project, row.details),
   readAt: row.readAt,
   at: row.at,
 });

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { findStage } from '@turnkey/domain/schedule/describe';
 import { nameOf } from '../services/members.js';
 import * as schedules from '../services/schedule.js';
-import { withSuperseded } from '../services/writes/lastWriteWins.js';
 
-const presentStage = ({ editedAt, ...stage }) => stage;
+const presentStage = ({ editedAt, editedBy, ...stage }) => stage;
 
 const presentChange = (project, { _id, projectId, order, ...change }) => ({
   id: _id,
@@ -41,13 +40,11 @@ export const addStages = async (write) => ({
   stages: await schedules.addStages(write, write.body.stages),
 });
 
-const contested = (edit) => async (write) => {
-  const edited = await edit(write, write.body);
-  return withSuperseded(targetIn(edited, write), edited.superseded);
-};
+export const editStage = async (write) =>
+  targetIn(await schedules.editStage(write, write.body), write);
 
-export const editStage = contested(schedules.editStage);
-export const moveStage = contested(schedules.moveStage);
+export const moveStage = async (write) =>
+  targetIn(await schedules.moveStage(write, write.body), write);
 
 export async function deleteStage(write) {
   await editTarget(write, 'deleteStage');

@@ -8,6 +8,11 @@ import { clock } from '../config/clock.js';
 const headersSchema = z.object({
   'idempotency-key': z.string().min(1).max(200).optional(),
   'edited-at': z.iso.datetime({ offset: true }).optional(),
+  'seen-revision': z
+    .string()
+    .regex(/^\d{1,15}$/)
+    .transform(Number)
+    .optional(),
   'origin-id': z.string().max(100).optional(),
 });
 
@@ -39,6 +44,7 @@ export function readCall(route, request) {
     storageKey: request.storageKey,
     idempotencyKey: headers['idempotency-key'],
     editedAt: Math.min(Math.max(claimedAt, EARLIEST_EDIT), now),
+    seenRevision: headers['seen-revision'],
     origin: headers['origin-id'],
   };
 }

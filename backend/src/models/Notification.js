@@ -1,6 +1,9 @@
 import { defineModel, NEWEST_FIRST, timeline } from './define.js';
 
-/** `details` holds no money and no person's name: both depend on who reads it, and when. */
+/**
+ * `details` holds no person's name, and no money unless it says `holdsMoney`: both depend on who
+ * reads it, and when.
+ */
 export const Notification = defineModel(
   'Notification',
   {

@@ -14,6 +14,7 @@ const stage = embedded({
   pauseReason: String,
   hasHistory: Boolean,
   editedAt: Object,
+  editedBy: Object,
 });
 
 const phase = embedded({ id: String, kind: String, startDate: String, stages: [stage] });

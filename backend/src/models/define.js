@@ -13,8 +13,8 @@ export const timeline = {
 };
 export const NEWEST_FIRST = { at: -1, order: -1 };
 
-/** When each field was last edited, in milliseconds: see `lastWriteWins`. */
-export const editTimes = { editedAt: { type: Object, default: () => ({}) } };
+/** When each field was last edited, in milliseconds, and by whom: see `services/writes/claims.js`. */
+export const editTimes = { editedAt: { type: Object, default: () => ({}) }, editedBy: Object };
 
 /** The index that lets MongoDB sweep a record away once its `purgeAt` has passed. */
 export const PURGE_INDEX = [{ purgeAt: 1 }, { expireAfterSeconds: 0 }];

@@ -1,4 +1,5 @@
 import { EDIT_KINDS } from '@turnkey/domain/edits/index';
+import { reportingConflicts } from '../services/writes/conflicts.js';
 
 /**
  * A route is data, so that one pipeline guards them all and a test can list them. Its options:
@@ -23,5 +24,9 @@ export function route(signature, options, handle) {
 /** The route of an edit that devices queue. Its definition gives the signature, `part` and `body`. */
 export function editRoute(kind, options, handle) {
   const { request, part, schema } = EDIT_KINDS[kind];
-  return route(request, { ...options, kind, part, body: schema?.() }, handle);
+  return route(
+    request,
+    { ...options, part, body: schema?.() },
+    reportingConflicts({ kind, part }, handle),
+  );
 }

@@ -6,7 +6,7 @@ import { Card } from '../models/Card.js';
 /** A project's cards as BSON, in order within each column. */
 export const loadRawCards = (project) =>
   Card.collection
-    .find({ projectId: project._id }, { projection: { editedAt: 0 }, raw: true })
+    .find({ projectId: project._id }, { projection: { editedAt: 0, editedBy: 0 }, raw: true })
     .sort({ column: 1, position: 1 })
     .batchSize(LIMITS.cards)
     .toArray();

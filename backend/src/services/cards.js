@@ -17,7 +17,7 @@ import { Notification } from '../models/Notification.js';
 import { activeClients, activeTeam } from './members.js';
 import { CARD_KINDS, notify } from './notifications.js';
 import { positionAfter } from './ordering.js';
-import { judgeMove, lastWriteWins } from './writes/lastWriteWins.js';
+import { claimFields, claimMove, giveWay } from './writes/claims.js';
 
 function checkFields({ project, viewer }, card, fields) {
   const { assigneeId, amount } = fields;
@@ -88,34 +88,40 @@ export async function createCard(write, { id = randomUUID(), afterId, ...fields 
 export async function editCard(write, fields) {
   const before = write.target;
   checkFields(write, before, fields);
-  const { accepted, superseded } = lastWriteWins(before, fields, write.editedAt);
+  const accepted = claimFields(write, before, fields);
   const rereads = DECIDED_ON.some(
     (field) => field in accepted && accepted[field] !== before[field],
   );
-  const card = await saveCard(write, { ...accepted, version: before.version + Number(rereads) });
-  return { card, superseded };
+  return saveCard(write, { ...accepted, version: before.version + Number(rereads) });
 }
 
 export async function moveCard(write, { column, fromColumn, afterId, askAgain = true }) {
   const before = write.target;
-  const move = { field: 'column', from: fromColumn, to: column };
-  const { takesPlace, accepted, superseded } = judgeMove(before, write.editedAt, move);
-  if (!takesPlace) return { card: await saveCard(write, accepted), superseded };
+  if (asksAgain(before, column) && !askAgain) {
+    giveWay(write, before, 'column', column);
+    return before;
+  }
+  const move = { field: 'column', from: fromColumn, to: column, afterId };
+  const { takesPlace, accepted } = claimMove(write, before, move);
+  if (!takesPlace) return saveCard(write, accepted);
 
-  if (asksAgain(before, column)) {
-    if (!askAgain) return { card: before, superseded: ['column'] };
-    if (!may(write.viewer, 'editBoard')) throw new Refusal('ask_again_forbidden', { status: 403 });
+  if (asksAgain(before, column) && !may(write.viewer, 'editBoard')) {
+    throw new Refusal('ask_again_forbidden', { status: 403 });
   }
   const staysPut = afterId === before._id && column === before.column;
   const position = staysPut
     ? before.position
     : await placeInColumn(write, before._id, { column, afterId });
-  return { card: await saveCard(write, { ...accepted, position }), superseded };
+  return saveCard(write, { ...accepted, position });
 }
 
 export async function deleteCard({ target }) {
   await Card.deleteOne({ _id: target._id });
   await Comment.deleteMany({ cardId: target._id });
   const { _id: targetId, projectId } = target;
-  await Notification.deleteMany({ projectId, kind: { $in: CARD_KINDS }, targetId });
+  await Notification.deleteMany({
+    projectId,
+    kind: { $in: [...CARD_KINDS, 'edit_replaced'] },
+    targetId,
+  });
 }

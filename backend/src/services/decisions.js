@@ -3,6 +3,7 @@ import { conflict, Refusal } from '@turnkey/domain/errors';
 import { inChargeOf, placeInColumn, saveCard } from './cards.js';
 import { nameOf } from './members.js';
 import { notify } from './notifications.js';
+import { overrule } from './writes/claims.js';
 
 function checkDecision({ project, target: card }, { decision, version = card.version }) {
   if (!isRequest(card)) {
@@ -23,12 +24,10 @@ export async function decideOnCard(write, body) {
   const asRead = Object.fromEntries(DECIDED_ON.map((field) => [field, target[field]]));
 
   const card = await saveCard(write, {
-    column: 'done',
+    ...overrule(write, 'board', target, { column: 'done' }),
     position: await placeInColumn(write, target._id, { column: 'done', afterId: null }),
     clientDecision: decision,
     decisions: [...target.decisions, { decision, authorId: userId, at: new Date(now), ...asRead }],
-    // By the server's clock, so that every drag made before now loses to it.
-    editedAt: { ...target.editedAt, column: now },
   });
 
   await notify(write, inChargeOf(project, card), {

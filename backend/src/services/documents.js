@@ -7,7 +7,7 @@ import { Notification } from '../models/Notification.js';
 import { discardFile, keepFile, releaseFile } from './files.js';
 import { activeMembers } from './members.js';
 import { notify } from './notifications.js';
-import { lastWriteWins } from './writes/lastWriteWins.js';
+import { claimFields } from './writes/claims.js';
 
 const readersOf = (project, document) =>
   activeMembers(project).filter((member) => may(member, 'viewDocument', document));
@@ -63,7 +63,7 @@ export const addAttachment = (write, fields) =>
 
 export async function editDocument(write, changes) {
   const { project, target } = write;
-  const { accepted, superseded } = lastWriteWins(target, changes, write.editedAt);
+  const accepted = claimFields(write, target, changes);
   const document = { ...target, ...accepted };
   requireVisibleToAuthor(write, document);
   await Document.updateOne({ _id: target._id }, accepted);
@@ -74,7 +74,7 @@ export async function editDocument(write, changes) {
   await announce(write, newReaders, document);
   // A message may point to it.
   write.touch(['chat']);
-  return { document, superseded };
+  return document;
 }
 
 export async function deleteDocument({ target, touch, afterCommit }) {

@@ -11,12 +11,15 @@ import { projectsOf } from './projects.js';
 /**
  * Who may read each kind of row, by the rights that they have now. With the action `needs`, they
  * read every such row of the project. Without it, they read those whose `target` record they may
- * see: `fields` are what `sees(viewer, record)` looks at.
+ * see: `fields` are what `sees(viewer, record)` looks at. A row about a replaced edit is read as
+ * the others of its `part` are.
  */
 const READERS = [
-  { kinds: ['stage_shift', 'stage_pause'], needs: 'viewSchedule' },
+  { kinds: ['stage_shift', 'stage_pause'], part: 'schedule', needs: 'viewSchedule' },
+  { kinds: [], part: 'budget', needs: 'viewBudget' },
   {
     kinds: CARD_KINDS,
+    part: 'board',
     needs: 'viewBoard',
     target: {
       Model: Card,
@@ -26,13 +29,14 @@ const READERS = [
   },
   {
     kinds: ['new_document'],
+    part: 'documents',
     target: {
       Model: Document,
       fields: 'inChat category clientVisible',
       sees: (viewer, document) => may(viewer, 'viewDocument', document),
     },
   },
-  { kinds: ['message'], needs: 'viewChat' },
+  { kinds: ['message'], part: 'chat', needs: 'viewChat' },
 ];
 
 async function seenTargetIds({ Model, fields, sees }, rows, viewers) {
@@ -46,15 +50,15 @@ async function seenTargetIds({ Model, fields, sees }, rows, viewers) {
     .map(({ _id }) => _id);
 }
 
-async function readableRows({ kinds, needs, target }, userId, viewers) {
+async function readableRows({ kinds, part, needs, target }, userId, viewers) {
   const readsAll = (projectId) => needs && may(viewers.get(projectId), needs);
   const projectIds = [...viewers.keys()];
-  const kind = { $in: kinds };
-  const conditions = [{ kind, projectId: { $in: projectIds.filter(readsAll) } }];
+  const $or = [{ kind: { $in: kinds } }, { kind: 'edit_replaced', 'details.part': part }];
+  const conditions = [{ $or, projectId: { $in: projectIds.filter(readsAll) } }];
 
   const others = projectIds.filter((projectId) => !readsAll(projectId));
   if (target && others.length > 0) {
-    const rows = { kind, projectId: { $in: others } };
+    const rows = { $or, projectId: { $in: others } };
     const ids = await seenTargetIds(target, { userId, ...rows }, viewers);
     conditions.push({ ...rows, targetId: { $in: ids } });
   }
@@ -66,7 +70,9 @@ export async function loadFeed(userId, before) {
   const projects = await projectsOf(userId);
   const viewers = new Map(projects.map((project) => [project._id, viewerOf(project, userId)]));
   const conditions = await Promise.all(READERS.map((rule) => readableRows(rule, userId, viewers)));
-  const filter = { userId, $or: conditions.flat() };
+  const withoutBudget = [...viewers.keys()].filter((id) => !may(viewers.get(id), 'viewBudget'));
+  const hiddenMoney = { 'details.holdsMoney': true, projectId: { $in: withoutBudget } };
+  const filter = { userId, $or: conditions.flat(), $nor: [hiddenMoney] };
   const [page, unreadCount] = await Promise.all([
     pageOf(Notification, filter, before),
     Notification.countDocuments({ ...filter, readAt: null }),

@@ -10,7 +10,7 @@ import { StageChange } from '../models/StageChange.js';
 import { loadHolidays } from './holidays.js';
 import { activeClients } from './members.js';
 import { notify } from './notifications.js';
-import { judgeReorder, lastWriteWins } from './writes/lastWriteWins.js';
+import { claimFields, claimPlace } from './writes/claims.js';
 
 export async function stageTarget(id) {
   const schedule = await Schedule.findOne({ 'phases.stages.id': id }).lean();
@@ -96,10 +96,9 @@ export async function addStages(write, given) {
 }
 
 export async function editStage(write, { reason, ...fields }) {
-  const { accepted, superseded } = lastWriteWins(write.target, fields, write.editedAt);
+  const { editedAt, editedBy, ...accepted } = claimFields(write, write.target, fields, { reason });
   const input = { ...accepted, reason, stageId: write.target.id };
-  const stageFields = { editedAt: accepted.editedAt };
-  return { ...(await applyEdit(write, 'editStage', input, { stageFields })), superseded };
+  return applyEdit(write, 'editStage', input, { stageFields: { editedAt, editedBy } });
 }
 
 export async function moveStage(write, { afterId }) {
@@ -107,8 +106,8 @@ export async function moveStage(write, { afterId }) {
     throw new Refusal('other_project', { field: 'afterId' });
   }
   const { project, target, now } = write;
-  const { takesPlace, accepted, superseded } = judgeReorder(target, write.editedAt);
-  if (!takesPlace) return { schedule: await loadSchedule(project, now), superseded };
+  const { takesPlace, accepted } = claimPlace(write, target, afterId);
+  if (!takesPlace) return { schedule: await loadSchedule(project, now) };
   const input = { stageId: target.id, afterId };
-  return { ...(await applyEdit(write, 'moveStage', input, { stageFields: accepted })), superseded };
+  return applyEdit(write, 'moveStage', input, { stageFields: accepted });
 }

@@ -15,6 +15,7 @@ const define = (request, reducer, options) => ({
   part: 'budget',
   request,
   apply: { budget: reducer },
+  mayComeBack: true,
   ...options,
 });
 
@@ -27,8 +28,12 @@ const withExpenseId = (build) => (seen, typed, tools) => {
   return { ...built, body: { expenseId: tools.newId(), ...built.body } };
 };
 
-/** `budget` is as it was before the record was deleted. */
-const buildRestore = ({ id }, { budget }) => ({ local: keepForRestore(budget, id) });
+const restoring = {
+  // `budget` is as it was before the record was deleted.
+  build: ({ id }, { budget }) => ({ local: keepForRestore(budget, id) }),
+  // That copy of the server's records must not stay on a device that has been turned away.
+  mayComeBack: false,
+};
 
 export const budgetEdits = {
   addSection: define('POST /projects/:id/budget/sections', reducers.addSection, {
@@ -45,9 +50,7 @@ export const budgetEdits = {
     find: findSection,
   }),
   deleteSection: define('DELETE /budget/sections/:id', reducers.deleteSection),
-  restoreSection: define('POST /budget/sections/:id/restore', reducers.restoreSection, {
-    build: buildRestore,
-  }),
+  restoreSection: define('POST /budget/sections/:id/restore', reducers.restoreSection, restoring),
 
   addItem: define('POST /budget/sections/:id/items', reducers.addItem, {
     schema: () => newItemSchema,
@@ -63,9 +66,7 @@ export const budgetEdits = {
     find: findLine,
   }),
   deleteItem: define('DELETE /budget/items/:id', reducers.deleteItem),
-  restoreItem: define('POST /budget/items/:id/restore', reducers.restoreItem, {
-    build: buildRestore,
-  }),
+  restoreItem: define('POST /budget/items/:id/restore', reducers.restoreItem, restoring),
 
   addExpense: define('POST /budget/items/:id/expenses', reducers.addExpense, {
     schema: () => newExpenseSchema,

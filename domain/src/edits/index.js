@@ -20,12 +20,16 @@ import { scheduleEdits } from './schedule.js';
  *   pure, must change nothing when the data already holds the edit, and may throw a Refusal.
  * - `find(data, id)`: its target, for an edit that sets values which someone else may set too. Such
  *   an edit tells the server what its author had seen, and is built anew when a value is put back.
+ * - `mayComeBack`: its target can be restored, so it is worth sending again after a 404.
  *
  * An edit is `{ key, kind, projectId, targetId, params, body, local, label, author, editedAt }`.
  * `local` is anything that `apply` needs and the server does not; `label` names it to the user.
  * Devices keep edits across releases, so a kind's name stays and its old bodies remain valid.
  */
 export const EDIT_KINDS = { ...boardEdits, ...scheduleEdits, ...budgetEdits, ...documentEdits };
+
+/** Whether a value that this kind of edit sets is only for those who have the budget. */
+export const isMoney = (kind, field) => EDIT_KINDS[kind].part === 'budget' || field === 'amount';
 
 const asTyped = (_seen, typed) => ({ body: typed });
 

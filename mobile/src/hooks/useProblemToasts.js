@@ -2,12 +2,13 @@ import { useEffect } from 'react';
 import { showToast } from '@/kit/Toast';
 import { i18n } from '@/locales';
 import { lastAnswered } from '@/sync';
-import { causeOf } from '@/sync/queue/problems';
+import { causeOf, isPartlySaved } from '@/sync/queue/problems';
 
 function reportProblem(edit) {
   if (!edit.problem) return;
   const words = { label: edit.label, cause: causeOf(edit, i18n.t) };
-  const text = i18n.t(edit.label ? 'sync.notSavedNamed' : 'sync.notSaved', words);
+  const named = isPartlySaved(edit) ? 'sync.partlySavedNamed' : 'sync.notSavedNamed';
+  const text = i18n.t(edit.label ? named : 'sync.notSaved', words);
   showToast({ text, tone: 'danger' });
 }
 

@@ -132,7 +132,13 @@ export function createSync(given) {
      * Refusal.
      */
     submit: async (kind, projectId, seen, typed) => signedIn().submit(kind, projectId, seen, typed),
-    retry: async (edit) => signedIn().retry(edit),
+    /**
+     * Sets an edit's values again, as of now, if `confirm(kind, seen, typed)` agrees. Resolves to
+     * whether it did.
+     */
+    redo: async (edit, confirm) => signedIn().redo(edit, confirm),
+    /** Makes an edit on the "Not sent" list again, and takes it off the list. */
+    retry: async (edit, confirm) => signedIn().retry(edit, confirm),
     setAside: async ({ key }) => signedIn().outbox.setAside(key),
     dismiss: async (...listed) => signedIn().outbox.dismiss(listed.map(({ key }) => key)),
     flush: async () => current?.outbox.flush(),

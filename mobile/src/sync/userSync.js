@@ -1,12 +1,15 @@
 import { buildEdit, EDIT_KINDS } from '@turnkey/domain/edits/index';
+import { projectKey } from '../config/queryClient.js';
 import { createCache } from './cache/cache.js';
 import { createAccessWatch } from './cache/lostAccess.js';
-import { isDenial, isProjectList } from './cache/queryKinds.js';
+import { isDenial, isProjectList, partsOfKey } from './cache/queryKinds.js';
 import { queryOf, resourcesOf } from './cache/resources.js';
 import { createStoredCopies } from './cache/storedCopies.js';
 import { createCatchUp } from './catchUp.js';
 import { createOutbox, isPending } from './queue/outbox.js';
-import { splitSuperseded, withEdits } from './queue/overlay.js';
+import { withEdits } from './queue/overlay.js';
+import { conflictsLeft } from './queue/problems.js';
+import { recall, renewReplies } from './queue/recall.js';
 import { sendEdit } from './queue/sendEdit.js';
 import { createStoredEdits } from './queue/storedEdits.js';
 
@@ -17,7 +20,10 @@ export function openUserSync(userId, device) {
   const copies = createStoredCopies({ storage, userId, newId, isVital: isProjectList });
   const accessWatch = createAccessWatch({
     queryClient,
-    remove: (matches) => cache.remove(matches),
+    remove(matches) {
+      forgetOthersValues(matches);
+      cache.remove(matches);
+    },
   });
   const { onFit, onRestored, whenIdle } = device;
   const { onReply, onDenied } = accessWatch;
@@ -45,6 +51,15 @@ export function openUserSync(userId, device) {
   });
   const { refresh } = device;
   const catchUp = createCatchUp({ api, queryClient, cache, edits, refresh, forget: outbox.forget });
+
+  /** An edit that lost holds the values that won, which leave the device with the right to them. */
+  function forgetOthersValues(matches) {
+    const matchesKey = (key) => matches(partsOfKey(key), key);
+    for (const edit of edits.get().filter(({ conflicts }) => conflicts)) {
+      const conflicts = conflictsLeft(edit, (part) => matchesKey(projectKey(edit.projectId, part)));
+      if (conflicts.length < edit.conflicts.length) outbox.amend(edit.key, { conflicts });
+    }
+  }
 
   const replyOf = (...resource) => queryClient.getQueryData(queryOf(api, ...resource).queryKey);
 
@@ -80,6 +95,36 @@ export function openUserSync(userId, device) {
     });
   }
 
+  async function submit(kind, projectId, seen, typed) {
+    const edit = buildEdit(kind, seen, typed, { newId, language: i18n.language });
+    if (!edit) return null;
+    const { find, apply } = EDIT_KINDS[kind];
+    const { seenRevision } = find ? see(Object.keys(apply)[0], projectId, seen) : {};
+    await enqueue({ ...edit, projectId, seenRevision });
+    return edit.body;
+  }
+
+  async function redo(edit, confirm = () => true) {
+    await renewReplies(edit, device);
+    const { seen, typed } = await recall(edit, device);
+    const isAgreed = await confirm(edit.kind, seen, typed);
+    if (isAgreed) await submit(edit.kind, edit.projectId, seen, typed);
+    return isAgreed;
+  }
+
+  async function resend({ problem, key, repeats = key, editedAt, ...built }) {
+    // Its target may have been restored since.
+    if (problem.status === 404) await renewReplies(built, device);
+    // The server never gave a verdict on one that was set aside, and may have taken it after all.
+    await enqueue(problem.isSetAside ? { ...built, repeats, editedAt } : built);
+    return true;
+  }
+
+  async function retry(edit, confirm) {
+    const again = EDIT_KINDS[edit.kind].find && !edit.problem.isSetAside ? redo : resend;
+    if (await again(edit, confirm)) await outbox.dismiss([edit.key]);
+  }
+
   async function resume() {
     await Promise.all([outbox.loaded, cache.restored()]);
     for (const edit of edits.get()) if (edit.state === 'sent' && !edit.problem) catchUp.after(edit);
@@ -93,28 +138,9 @@ export function openUserSync(userId, device) {
     cache,
 
     see,
-
-    async submit(kind, projectId, seen, typed) {
-      const edit = buildEdit(kind, seen, typed, { newId, language: i18n.language });
-      if (!edit) return null;
-      const { find, apply } = EDIT_KINDS[kind];
-      const { seenRevision } = find ? see(Object.keys(apply)[0], projectId, seen) : {};
-      await enqueue({ ...edit, projectId, seenRevision });
-      return edit.body;
-    },
-
-    /** Makes a refused or superseded edit afresh, as of now. */
-    async retry(edit) {
-      const { kind, projectId, targetId, params, local, label } = edit;
-      const body = edit.superseded ? splitSuperseded(edit).lost : edit.body;
-      // The server never gave a verdict on one that was set aside, and may have taken it after all.
-      const same = edit.problem.isSetAside && {
-        repeats: edit.repeats ?? edit.key,
-        editedAt: edit.editedAt,
-      };
-      await enqueue({ kind, projectId, targetId, params, local, label, body, ...same });
-      await outbox.dismiss([edit.key]);
-    },
+    submit,
+    redo,
+    retry,
 
     close() {
       catchUp.close();

@@ -19,7 +19,10 @@ export const logExpense = (write, kind, { section, item }, { id, amount, date, n
 
 // An expense counts as an edit of `spent`, so that a figure typed before it cannot cancel it.
 const saveExpenses = (write, { _id, expenses }) =>
-  BudgetItem.updateOne({ _id }, { expenses, $max: { 'editedAt.spent': write.editedAt } });
+  BudgetItem.updateOne(
+    { _id },
+    { expenses, $max: { 'editedAt.spent': write.editedAt }, $unset: { 'editedBy.spent': 1 } },
+  );
 
 export async function addExpense(write, fields) {
   const place = await targetItem(write);

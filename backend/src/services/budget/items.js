@@ -3,7 +3,7 @@ import { spentOf } from '@turnkey/domain/budget/figures';
 import { lineChanges, newLine, withFields } from '@turnkey/domain/budget/rules';
 import { BudgetItem } from '../../models/BudgetItem.js';
 import { insert } from '../../models/define.js';
-import { judgeMove, lastWriteWins } from '../writes/lastWriteWins.js';
+import { claimFields, claimMove } from '../writes/claims.js';
 import { logExpense, newExpense } from './expenses.js';
 import { aboutItem, logChange } from './history.js';
 import { countItems, inSight, itemPosition, loadSection, targetItem } from './store.js';
@@ -37,7 +37,7 @@ export async function createItem(write, { id = randomUUID(), afterId, expenseId,
 export async function editItem(write, { expenseId, ...fields }) {
   const { item: before, section } = await targetItem(write);
   const current = { ...before, spent: spentOf(before.expenses) };
-  const { accepted, superseded } = lastWriteWins(current, fields, write.editedAt);
+  const { editedAt, editedBy, ...accepted } = claimFields(write, current, fields);
   const line = withFields(before, accepted, differenceOf(write, before.expenses, expenseId));
   const changes = lineChanges(before, line);
   const recorded = line.expenses.slice(before.expenses.length);
@@ -45,7 +45,8 @@ export async function editItem(write, { expenseId, ...fields }) {
   const item = await saveItem(write, {
     ...Object.fromEntries(changes.map(({ field, to }) => [field, to])),
     ...(recorded.length > 0 && { expenses: line.expenses }),
-    editedAt: accepted.editedAt,
+    editedAt,
+    editedBy,
   });
   if (changes.length > 0) {
     const details = { ...aboutItem(section, item), changes, removed: [before], added: [item] };
@@ -54,7 +55,7 @@ export async function editItem(write, { expenseId, ...fields }) {
   for (const expense of recorded) {
     await logExpense(write, 'expense_added', { section, item }, expense);
   }
-  return { item, superseded };
+  return item;
 }
 
 export async function moveItem(write, { sectionId: named, afterId }) {
@@ -62,10 +63,10 @@ export async function moveItem(write, { sectionId: named, afterId }) {
   const sectionId = named ?? from._id;
   const to = sectionId === from._id ? from : await loadSection(write, sectionId);
   // To name a section is to move the line, even if someone else has since put it there.
-  const move = { field: 'sectionId', from: named ? null : sectionId, to: sectionId };
-  const { takesPlace, accepted, superseded } = judgeMove(before, write.editedAt, move);
+  const move = { field: 'sectionId', from: named ? null : sectionId, to: sectionId, afterId };
+  const { takesPlace, accepted } = claimMove(write, before, move);
   const staysPut = to === from && afterId === before._id;
-  if (!takesPlace || staysPut) return { item: await saveItem(write, accepted), superseded };
+  if (!takesPlace || staysPut) return saveItem(write, accepted);
 
   const position = await itemPosition(write, sectionId, before._id, afterId);
   const item = await saveItem(write, { ...accepted, position });
@@ -73,7 +74,7 @@ export async function moveItem(write, { sectionId: named, afterId }) {
     const changes = [{ field: 'section', from: from.name, to: to.name }];
     await logChange(write, 'item_moved', { ...aboutItem(to, item), changes });
   }
-  return { item, superseded };
+  return item;
 }
 
 export async function deleteItem(write) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { requireSectionRoom } from '@turnkey/domain/budget/rules';
 import { BudgetSection } from '../../models/BudgetSection.js';
 import { insert } from '../../models/define.js';
-import { judgeReorder, lastWriteWins } from '../writes/lastWriteWins.js';
+import { claimFields, claimPlace } from '../writes/claims.js';
 import { aboutSection, logChange } from './history.js';
 import { countItems, inSight, loadItems, sectionPosition } from './store.js';
 
@@ -31,21 +31,21 @@ export async function createSection(write, { id = randomUUID(), name, afterId })
 
 export async function editSection(write, fields) {
   const before = inSight(write.target);
-  const { accepted, superseded } = lastWriteWins(before, fields, write.editedAt);
-  const section = await saveSection(write, accepted);
+  const section = await saveSection(write, claimFields(write, before, fields));
   if (section.name !== before.name) {
     const changes = [{ field: 'name', from: before.name, to: section.name }];
     await logChange(write, 'section_renamed', { ...aboutSection(section), changes });
   }
-  return { section, superseded };
+  return section;
 }
 
 export async function moveSection(write, { afterId }) {
   const section = inSight(write.target);
-  const { takesPlace, accepted, superseded } = judgeReorder(section, write.editedAt);
-  if (!takesPlace || afterId === section._id) return { section, superseded };
+  if (afterId === section._id) return section;
+  const { takesPlace, accepted } = claimPlace(write, section, afterId);
+  if (!takesPlace) return section;
   const position = await sectionPosition(write, section._id, afterId);
-  return { section: await saveSection(write, { ...accepted, position }), superseded };
+  return saveSection(write, { ...accepted, position });
 }
 
 export async function deleteSection(write) {

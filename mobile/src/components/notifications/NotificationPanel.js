@@ -8,6 +8,7 @@ import { Text } from '@/kit/Text';
 import { colors, radius, space, tones } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
+import { ReplacedEdit } from '../sync/ReplacedEdit';
 import { describeNotification, openNotification } from './kinds';
 
 export function NotificationPanel({ row }) {
@@ -17,6 +18,7 @@ export function NotificationPanel({ row }) {
   const { ground, text: color } = tones[row.readAt ? 'neutral' : 'accent'];
   const year = yearOf(moscowDate(row.at)) !== yearOf(today);
   const when = formatMoment(row.at, translation.i18n.language, { year });
+  if (row.kind === 'edit_replaced') return <ReplacedEdit row={row} when={when} />;
 
   return (
     <Panel testID="notification" onPress={() => openNotification(row)} style={styles.panel}>

@@ -33,7 +33,8 @@ const aboutCard = (icon) => ({
 
 /**
  * For each kind of row: its icon, the `part` of the project that it is about, the `screen` that it
- * opens, and its `words`: a title and any further lines.
+ * opens, and its `words`: a title and any further lines. With no `screen`, all that there is to
+ * see and do is in the feed.
  */
 const KINDS = {
   stage_shift: aboutSchedule('calendar-outline'),
@@ -47,6 +48,11 @@ const KINDS = {
     part: 'documents',
     screen: () => 'documents',
     words: ({ details }, _today, { t }) => [t('notifications.kind.new_document'), details.fileName],
+  },
+  edit_replaced: {
+    icon: 'swap-horizontal-outline',
+    part: 'notifications',
+    words: ({ details }, _today, { t }) => [t('sync.replaced'), details.label],
   },
   message: {
     icon: 'chatbubble-outline',
@@ -63,7 +69,9 @@ export function describeNotification(row, today, translation) {
 }
 
 export const notificationLink = (row) =>
-  sectionLink({ id: row.projectId, role: row.role }, KINDS[row.kind].screen(row));
+  KINDS[row.kind].screen
+    ? sectionLink({ id: row.projectId, role: row.role }, KINDS[row.kind].screen(row))
+    : '/notifications';
 
 export function openNotification(row) {
   // The row may be newer than what was last loaded of its target.

@@ -29,7 +29,7 @@ export function refused(edit, { status, message }, queue) {
   // Nothing is kept of what the person has no right to do, except that it was not done.
   const body = status === 403 ? {} : edit.body;
   // `local` may hold the server's records, and is needed only by an edit that can be sent again.
-  const local = canRetry({ problem }) ? edit.local : undefined;
+  const local = canRetry({ ...edit, problem }) ? edit.local : undefined;
   return { ...edit, body, local, state: 'refused', problem };
 }
 
@@ -39,11 +39,12 @@ export const setAside = ({ isStuck: _isStuck, ...edit }) => ({
   problem: { isSetAside: true },
 });
 
-export const sent = (edit, { revision, superseded }) => ({
+export const sent = (edit, { revision, superseded, conflicts }) => ({
   ...edit,
   state: 'sent',
   revision,
   answeredAt: Date.now(),
   superseded,
+  conflicts,
   problem: superseded && {},
 });

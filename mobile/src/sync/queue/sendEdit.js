@@ -15,5 +15,6 @@ export async function sendEdit(api, edit) {
       'Seen-Revision': edit.seenRevision,
     },
   });
-  return { revision: Number(headers.revision), superseded: data.superseded };
+  const { superseded, conflicts } = data;
+  return { revision: Number(headers.revision), superseded, conflicts };
 }

@@ -10,6 +10,8 @@ const PREFIX = 'turnkey.edit:';
 /** An entry that this release cannot read is left alone: a newer one may have written it. */
 function parseEdit(text) {
   const { edit } = parseEntry(text, FORMAT) ?? {};
+  // Up to 0.2.0 a new line's first expense was made without an id. It then gets the line's.
+  if (edit?.kind === 'deleteExpense') edit.params = { expenseId: edit.targetId, ...edit.params };
   return edit?.kind in EDIT_KINDS ? edit : undefined;
 }
 
