@@ -20,9 +20,9 @@ export default function NotSentScreen() {
   const failedUploads = useStore(uploads).filter(hasFailed);
   const rows = [...queue.filter(({ isStuck }) => isStuck), ...edits, ...failedUploads];
   const projects = useProjects().data?.projects;
-  const nameOf = ({ projectId }) => projects?.find(({ id }) => id === projectId)?.name;
+  const projectOf = ({ projectId }) => projects?.find(({ id }) => id === projectId);
   const placeOf = (upload) =>
-    [t(`sync.uploadTo.${upload.part}`), nameOf(upload)].filter(Boolean).join(' · ');
+    [t(`sync.uploadTo.${upload.part}`), projectOf(upload)?.name].filter(Boolean).join(' · ');
 
   async function dismissAll() {
     const isAgreed = await confirm({
@@ -51,7 +51,7 @@ export default function NotSentScreen() {
           item.file ? (
             <UploadPanel upload={item} place={placeOf(item)} />
           ) : (
-            <NotSentEdit edit={item} projectName={nameOf(item)} />
+            <NotSentEdit edit={item} project={projectOf(item)} />
           )
         }
         ListEmptyComponent={

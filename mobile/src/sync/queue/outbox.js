@@ -189,6 +189,15 @@ export function createOutbox({ stored, send, exclusively, onChange, onAnswered }
       await forget(listed.filter(({ state }) => state === 'refused').map(({ key }) => key));
     },
 
+    /** Changes what is kept of an answered edit. */
+    amend: (key, changes) =>
+      inTurn(async () => {
+        if (isClosed || !edits.has(key)) return;
+        remember({ ...edits.get(key), ...changes });
+        publish();
+        await stored.write(edits.get(key));
+      }),
+
     /** Follows another tab's change to storage. */
     follow(storageKey, text) {
       const { key, edit } = stored.changeOf(storageKey, text) || {};
