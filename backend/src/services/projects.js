@@ -1,6 +1,7 @@
 import { rightsAt } from '@turnkey/domain/rights';
 import { insert } from '../models/define.js';
 import { Project } from '../models/Project.js';
+import { refuseIfBeingErased } from './erasure.js';
 import { holdNewOwner } from './ownership.js';
 import { applyEdit, createSchedule, loadSchedule } from './schedule.js';
 import { lastWriteWins } from './writes/lastWriteWins.js';
@@ -14,6 +15,7 @@ export const projectsOf = (userId) =>
 export async function createProject(write, { id, name, address, designStartDate }) {
   const { _id: userId, phone, workspace } = write.user;
   await holdNewOwner({ userId, phone });
+  if (id) await refuseIfBeingErased(id);
   const owner = { userId, phone, name: write.user.name, role: 'owner', status: 'active' };
   const project = await insert(Project, {
     _id: id,

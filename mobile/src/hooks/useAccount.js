@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@turnkey/domain/dates';
 import { api, fetchJson } from '@/config/api';
+import { sendOnce } from '@/config/sendOnce';
 import { session } from '@/config/session';
 import { confirm } from '@/kit/Confirm';
 import { i18n } from '@/locales';
 import { hasUnsentEdits, outbox } from '@/sync';
 import { hasProblem } from '@/sync/queue/problems';
-import { uploads } from '@/sync/uploads/uploadList';
+import { hasDrafts } from './drafts';
 
 /** Resolves to the time, on this device's clock, from which another code may be asked for. */
 export async function requestCode(phone) {
@@ -41,8 +42,7 @@ export const wipeDevice = outbox.wipe;
 
 export async function signOut() {
   const userId = session.get().user.id;
-  const hasEditsToLose =
-    hasUnsentEdits() || outbox.edits.get().some(hasProblem) || uploads.get().length > 0;
+  const hasEditsToLose = hasUnsentEdits() || outbox.edits.get().some(hasProblem) || hasDrafts();
   if (hasEditsToLose && !(await agreesToLoseEdits())) return;
   const refreshToken = session.get()?.refreshToken;
   const wiped = wipeDevice(userId);
@@ -65,6 +65,6 @@ export const useFreshProfile = () =>
 /** With the same `key`, a retry after a lost reply succeeds. */
 export async function deleteAccount(key) {
   const userId = session.get().user.id;
-  await api.delete('/me', { headers: { 'Idempotency-Key': key } });
+  await sendOnce(key, (options) => api.delete('/me', options));
   await wipeDevice(userId);
 }

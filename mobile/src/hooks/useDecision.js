@@ -1,14 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { api } from '@/config/api';
 import { refreshParts } from '@/config/queryClient';
+import { sendOnce } from '@/config/sendOnce';
 
 /** Sends a client's `{ decision, version }`. It is never queued, as the card may change meanwhile. */
 export const useDecision = ({ id, projectId, decisions }) =>
   useMutation({
     mutationFn(body) {
-      // The same answer to the same asking has the same key, so a retry is not a second answer.
-      const key = [id, decisions.length, body.version, body.decision].join(':');
-      return api.post(`/cards/${id}/decision`, body, { headers: { 'Idempotency-Key': key } });
+      // Every answer to one asking has the same key, so a retry is not a second answer.
+      const key = [id, decisions.length, body.version].join(':');
+      return sendOnce(key, (options) => api.post(`/cards/${id}/decision`, body, options));
     },
     onSuccess: () => refreshParts(projectId, ['board']),
     // A refusal means that the card on the screen is out of date.

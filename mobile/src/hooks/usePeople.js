@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { api, fetchJson } from '@/config/api';
-import { projectKey, refreshParts } from '@/config/queryClient';
+import { projectKey } from '@/config/queryClient';
+import { sendOnce, thenRefresh } from '@/config/sendOnce';
 
 export const useMembers = (projectId) =>
   useQuery({
@@ -9,23 +10,38 @@ export const useMembers = (projectId) =>
   });
 
 // A change of access is never queued: the owner must not believe that it holds before it does.
-async function changeAccess(projectId, call) {
-  const refresh = () => refreshParts(projectId, ['project', 'board']);
-  try {
-    await call;
-  } catch (error) {
-    // The change may have been made and its reply lost, or the screen may be out of date.
-    refresh();
-    throw error;
+const changeAccess = (projectId, write) => thenRefresh(write, projectId, ['project', 'board']);
+
+const nationalDigits = (phone) => phone.replace(/\D/g, '').slice(-10);
+
+function sendInvite(projectId, details) {
+  const { id, phone, role, rights } = details;
+  const path = `/projects/${projectId}/members`;
+
+  async function amend(nextId) {
+    const earlier = (await fetchJson(path)).members.find((member) => member.id === id);
+    if (earlier && nationalDigits(earlier.phone) === nationalDigits(phone)) {
+      return role === 'staff' ? api.patch(`/members/${id}`, { rights }) : { data: earlier };
+    }
+    // The number has been corrected, so the mistyped one must not keep its access.
+    if (earlier) await api.delete(`/members/${id}`);
+    return sendInvite(projectId, { ...details, id: nextId });
   }
-  await refresh();
+  return sendOnce(id, (options) => api.post(path, details, options), amend);
 }
 
 export const invite = (projectId, details) =>
-  changeAccess(projectId, api.post(`/projects/${projectId}/members`, details));
+  changeAccess(projectId, sendInvite(projectId, details));
 
-export const changeRights = ({ projectId, id }, rights) =>
-  changeAccess(projectId, api.patch(`/members/${id}`, { rights }));
+export function changeRights({ projectId, id }, { changes, values }, key) {
+  const send = (rights, options) => api.patch(`/members/${id}`, { rights }, options);
+  const sent = sendOnce(
+    key,
+    (options) => send(changes, options),
+    () => send(values),
+  );
+  return changeAccess(projectId, sent);
+}
 
 export const revoke = ({ projectId, id }) => changeAccess(projectId, api.delete(`/members/${id}`));
 

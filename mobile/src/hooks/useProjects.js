@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { api, fetchJson } from '@/config/api';
 import { projectKey, PROJECTS_KEY, queryClient, refreshParts } from '@/config/queryClient';
+import { sendOnce, thenRefresh } from '@/config/sendOnce';
 
 export const projectsQuery = { queryKey: PROJECTS_KEY, queryFn: () => fetchJson('/projects') };
 
@@ -19,18 +20,26 @@ export const projectQuery = (projectId) => ({
 
 export const useProjectQuery = (projectId) => useQuery(projectQuery(projectId));
 
-/** Sending the same `id` and details again makes no second project. */
-export async function createProject(details) {
-  const headers = { 'Idempotency-Key': details.id };
-  const { data } = await api.post('/projects', details, { headers });
+export async function createProject({ id, ...details }) {
+  const { data } = await sendOnce(
+    id,
+    (options) => api.post('/projects', { id, ...details }, options),
+    () => api.patch(`/projects/${id}`, details),
+  );
   queryClient.setQueryData(projectKey(data.id, 'project'), data);
   queryClient.invalidateQueries({ queryKey: PROJECTS_KEY });
   return data;
 }
 
-export async function editProject(projectId, changes) {
-  await api.patch(`/projects/${projectId}`, changes);
-  await refreshParts(projectId, ['project', 'schedule']);
+/** `values` are all that the form holds: a field may have been put back since an earlier try. */
+export function editProject(projectId, { changes, values }, key) {
+  const path = `/projects/${projectId}`;
+  const sent = sendOnce(
+    key,
+    (options) => api.patch(path, changes, options),
+    () => api.patch(path, values),
+  );
+  return thenRefresh(sent, projectId, ['project', 'schedule']);
 }
 
 /** Shows a change in the list at once, and has the server confirm it. */
@@ -42,16 +51,18 @@ function relist(projectId, change) {
   refreshParts(projectId, ['project']);
 }
 
-/** With the same `key`, a retry after a lost reply succeeds. So it does in `deleteProject`. */
 export async function transferProject(projectId, memberId, key) {
-  const headers = { 'Idempotency-Key': key };
-  const { data } = await api.post(`/projects/${projectId}/transfer`, { memberId }, { headers });
+  const send = (options) => api.post(`/projects/${projectId}/transfer`, { memberId }, options);
+  const { data } = await sendOnce(key, send).catch((error) => {
+    if (!error.isPassing) refreshParts(projectId, ['project']);
+    throw error;
+  });
   relist(projectId, (all) =>
     all.map((each) => (each.id === projectId ? { ...each, ...data } : each)),
   );
 }
 
 export async function deleteProject(projectId, key) {
-  await api.delete(`/projects/${projectId}`, { headers: { 'Idempotency-Key': key } });
+  await sendOnce(key, (options) => api.delete(`/projects/${projectId}`, options));
   relist(projectId, (all) => all.filter(({ id }) => id !== projectId));
 }

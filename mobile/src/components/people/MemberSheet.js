@@ -9,6 +9,7 @@ import { confirm } from '@/kit/Confirm';
 import { SubmitButton } from '@/kit/form/SubmitButton';
 import { Sheet } from '@/kit/Sheet';
 import { showFailure } from '@/kit/showFailure';
+import { newId } from '@/utils/newId';
 import { AccessFields } from './AccessFields';
 import { memberTitle } from './memberTitle';
 
@@ -34,11 +35,12 @@ function RevokeButton({ member }) {
 }
 
 export function MemberSheet({ member, onClose }) {
+  const [key] = useState(newId);
   const [opened] = useState(member.rights);
   const form = useSchemaForm(rightsEditSchema, { rights: opened });
 
   const save = form.submit(async ({ rights }) => {
-    await changeRights(member, changedFields(opened, rights));
+    await changeRights(member, { changes: changedFields(opened, rights), values: rights }, key);
     onClose();
   });
 

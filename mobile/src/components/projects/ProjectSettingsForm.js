@@ -1,7 +1,7 @@
 import { changedFields } from '@turnkey/domain/edits/builders';
 import { projectEditSchema } from '@turnkey/domain/schemas/project';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/useNow';
 import { editProject } from '@/hooks/useProjects';
@@ -10,6 +10,7 @@ import { DateField } from '@/kit/form/DateField';
 import { SubmitButton } from '@/kit/form/SubmitButton';
 import { TextField } from '@/kit/form/TextField';
 import { Header, goBack } from '@/kit/Header';
+import { newId } from '@/utils/newId';
 import { Screen } from '../page/Screen';
 import { ProjectFields } from './ProjectFields';
 import { projectLink } from './projectLinks';
@@ -18,6 +19,7 @@ import { projectLink } from './projectLinks';
 export function ProjectSettingsForm({ project, children }) {
   const { t } = useTranslation();
   const today = useToday();
+  const [key] = useState(newId);
   const startField = project.currentPhase === 'design' ? 'designStartDate' : 'renovationStartDate';
   const [original] = useState({
     name: project.name,
@@ -27,12 +29,15 @@ export function ProjectSettingsForm({ project, children }) {
   });
   const form = useSchemaForm(projectEditSchema, original);
   const { control } = form;
+  // The server may ask for one here too: an earlier try moved the date, and this moves it back.
+  const isReasonAsked = Boolean(useFormState({ control }).errors.reason);
+  const hasReason = Boolean(useWatch({ control, name: 'reason' }));
   const movesStartedPhase =
     useWatch({ control, name: startField }) !== original[startField] &&
     original[startField] <= today;
 
   const save = form.submit(async (values) => {
-    await editProject(project.id, changedFields(original, values));
+    await editProject(project.id, { changes: changedFields(original, values), values }, key);
     goBack(projectLink(project));
   });
 
@@ -52,7 +57,7 @@ export function ProjectSettingsForm({ project, children }) {
           hint={t('projects.startHint')}
         />
       )}
-      {movesStartedPhase && (
+      {(movesStartedPhase || isReasonAsked || hasReason) && (
         <TextField
           control={control}
           name="reason"

@@ -24,7 +24,7 @@ export function TransferSheet({ project, onDone, onClose }) {
   const [key] = useState(newId);
   const query = useMembers(project.id);
   const transfer = useMutation({
-    mutationFn: ({ id }) => transferProject(project.id, id, `${key}/${id}`),
+    mutationFn: ({ id }) => transferProject(project.id, id, key),
     onError: showFailure,
     onSuccess(_reply, member) {
       onDone();
