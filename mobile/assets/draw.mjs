@@ -1,4 +1,4 @@
-// Redraws the icons beside this file: CHROME_PATH=/path/to/chromium node mobile/assets/draw.mjs
+// Redraws the app's icons: CHROME_PATH=/path/to/chromium node mobile/assets/draw.mjs
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 
@@ -20,6 +20,7 @@ const icons = [
   // Android masks all but the middle 61% of an adaptive icon.
   { file: 'adaptive-icon.png', size: 1024, ground: 'none', scale: 0.64 },
   { file: 'favicon.png', size: 96, ground: AMBER, corner: 22, scale: 1.1 },
+  { file: '../public/touch-icon.png', size: 512, ground: AMBER, scale: 0.95 },
 ];
 
 const browser = await chromium.launch({ executablePath: process.env.CHROME_PATH });

@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#FAFAFA" />
     <meta name="color-scheme" content="only light" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/touch-icon.png" />
     <title>Под ключ</title>
     <style>
       html,

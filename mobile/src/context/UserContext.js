@@ -23,6 +23,12 @@ export function UserProvider({ children }) {
     return () => clearInterval(timer);
   }, []);
 
+  // Or a browser may erase the sign-in and the unsent edits of a site that is seldom opened.
+  const isSignedIn = Boolean(user);
+  useEffect(() => {
+    if (isSignedIn) globalThis.navigator?.storage?.persist?.();
+  }, [isSignedIn]);
+
   return (
     <QueryClientProvider client={queryClient}>
       <UserContext value={user}>{isReady && children}</UserContext>

@@ -7,18 +7,25 @@ import { useStore } from '@/utils/useStore';
 import { Button } from './Button';
 import { Dialog } from './overlay/Dialog';
 import { useIsTopLayer } from './overlay/layers';
-import { Overlay } from './overlay/Overlay';
+import { InnerOverlay, Overlay } from './overlay/Overlay';
 import { Text } from './Text';
 import { noteLeaving } from './typing';
 
 const open = atom(null);
+
+/** Answers the open question with a no, and says whether there was one. */
+export function dismissQuestion() {
+  const question = open.get();
+  question?.answer(false);
+  return Boolean(question);
+}
 
 /**
  * Asks `{ title, text?, confirmLabel, cancelLabel?, danger? }`, and resolves to true on a yes.
  * A newer question answers an open one with a no.
  */
 export function confirm(question) {
-  open.get()?.answer(false);
+  dismissQuestion();
   if (Platform.OS !== 'web') Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (agreed) => {
@@ -48,6 +55,8 @@ export function ConfirmHost({ layer }) {
   if (!question || !onTop) return null;
 
   const { title, text, confirmLabel, cancelLabel, danger, answer } = question;
+  // In a browser only a window of its own holds the keyboard's focus.
+  const Frame = layer && Platform.OS !== 'web' ? InnerOverlay : Overlay;
   const buttons = (
     <View style={styles.block}>
       <Button
@@ -64,14 +73,14 @@ export function ConfirmHost({ layer }) {
   );
 
   return (
-    <Overlay shielded label={title} onRequestClose={() => answer(false)}>
+    <Frame label={title} onRequestClose={() => answer(false)}>
       <Dialog width={380} footer={buttons} contentStyle={[styles.block, styles.words]}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}
         </Text>
         {text ? <Text tone="muted">{text}</Text> : null}
       </Dialog>
-    </Overlay>
+    </Frame>
   );
 }
 

@@ -1,9 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space, useIsWide } from '@/theme';
-import { ConfirmHost, confirmDiscard } from './Confirm';
+import { ConfirmHost, confirmDiscard, dismissQuestion } from './Confirm';
 import { IconButton } from './IconButton';
+import { AboveSheetsHost } from './overlay/AboveSheets';
 import { Dialog } from './overlay/Dialog';
 import { useLayer } from './overlay/layers';
 import { Overlay } from './overlay/Overlay';
@@ -17,7 +19,12 @@ import { useSystemBack } from './useSystemBack';
  * Open while mounted: a bottom sheet, or a dialog on a wide screen. While `dirty`, it asks
  * before it calls `onClose`. `footer` is a column that stays in sight.
  */
-export function Sheet({ title, onClose, footer, dirty, contentStyle, children }) {
+export function Sheet(props) {
+  // A link may open another screen above its own. It waits there, and shows again on the way back.
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, footer, dirty, contentStyle, children }) {
   const { t } = useTranslation();
   const layer = useLayer();
   const Drawer = useDrawer();
@@ -30,6 +37,8 @@ export function Sheet({ title, onClose, footer, dirty, contentStyle, children })
     onClose();
   };
   const requestClose = async () => {
+    // Android's Back comes here while a question is drawn in this window.
+    if (dismissQuestion()) return;
     if (!dirty || (await confirmDiscard())) close();
   };
   useSystemBack(dirty, requestClose);
@@ -50,12 +59,14 @@ export function Sheet({ title, onClose, footer, dirty, contentStyle, children })
         <Frame
           header={header}
           footer={footer ? <View style={styles.footer}>{footer}</View> : null}
+          onPressOutside={requestClose}
           onSwipeAway={dirty ? undefined : close}
           contentStyle={[styles.content, contentStyle]}
         >
           {children}
         </Frame>
       )}
+      <AboveSheetsHost layer={layer} />
       <ToastHost layer={layer} />
       <ConfirmHost layer={layer} />
     </Overlay>

@@ -8,6 +8,7 @@ import { useUser } from '@/context/UserContext';
 import { useToday } from '@/hooks/useNow';
 import { Icon } from '@/kit/Icon';
 import { IconButton } from '@/kit/IconButton';
+import { AboveSheets } from '@/kit/overlay/AboveSheets';
 import { Tappable } from '@/kit/Tappable';
 import { Text } from '@/kit/Text';
 import { colors, radius, shadows, sizes, space } from '@/theme';
@@ -71,9 +72,11 @@ function Alerts() {
   }, [rows]);
 
   return (
-    <View aria-live="polite" style={[styles.host, { top: top + space.sm }]}>
-      {rows.length > 0 && <Alert rows={rows} onClose={() => setRows([])} />}
-    </View>
+    <AboveSheets>
+      <View aria-live="polite" style={[styles.host, { top: top + space.sm }]}>
+        {rows.length > 0 && <Alert rows={rows} onClose={() => setRows([])} />}
+      </View>
+    </AboveSheets>
   );
 }
 

@@ -20,16 +20,17 @@ export function Screen({
   listsProblems,
   children,
 }) {
+  const isOuter = edges.includes('top');
   return (
     <SafeAreaView edges={edges} style={styles.page}>
-      {/* Android pans the window by itself, and a browser resizes it. */}
+      {/* A browser resizes the page. A phone's window is edge to edge, and keeps its size. */}
       <KeyboardAvoidingView
-        behavior={Platform.OS === 'ios' ? 'padding' : undefined}
+        behavior={Platform.OS !== 'web' && isOuter ? 'padding' : undefined}
         style={styles.fill}
       >
         {header}
-        {edges.includes('top') && <SyncBanner listsProblems={listsProblems} />}
-        {edges.includes('top') && <StrandedText />}
+        {isOuter && <SyncBanner listsProblems={listsProblems} />}
+        {isOuter && <StrandedText />}
         {scroll ? (
           <FormScrollView
             {...SCROLLS_BY_KEYBOARD}

@@ -9,7 +9,8 @@ import { FieldBox } from './FieldBox';
 
 /**
  * `keyboard` is an input mode: `decimal`, `numeric`, `tel` or `search`. `style` is for the whole
- * field and `inputStyle` for the text; other props go to the TextInput.
+ * field and `inputStyle` for the text; other props go to the TextInput. One that `hidesError`
+ * is only marked as invalid: the row that it is in shows the message.
  */
 export function TextField({
   control,
@@ -17,6 +18,7 @@ export function TextField({
   label,
   icon,
   hint,
+  hidesError,
   multiline,
   keyboard,
   ref,
@@ -31,6 +33,7 @@ export function TextField({
     field: { ref: register, ...field },
     fieldState: { error },
   } = useController({ control, name });
+  const message = hidesError ? undefined : error?.message;
   const Input = use(InputContext);
   const input = useRef(null);
   const noteId = useId();
@@ -39,14 +42,14 @@ export function TextField({
   useImperativeHandle(register, () => input.current);
 
   return (
-    <Field label={label} hint={hint} error={error?.message} noteId={noteId} style={style}>
+    <Field label={label} hint={hint} error={message} noteId={noteId} style={style}>
       <FieldBox icon={icon} focused={focused} invalid={Boolean(error)}>
         {/* oxlint-disable-next-line react/static-components -- picked from existing components */}
         <Input
           ref={input}
           aria-label={label}
           aria-invalid={Boolean(error)}
-          aria-describedby={error || hint ? noteId : undefined}
+          aria-describedby={message || hint ? noteId : undefined}
           value={String(field.value ?? '')}
           onChangeText={(text) => {
             noteTyping(control, name, label);

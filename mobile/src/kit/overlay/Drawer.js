@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '@/theme';
 import { FormScrollView } from '../FormScrollView';
 import { InputContext } from './InputContext';
+import { Scrim } from './Overlay';
 
 // BottomSheetTextInput throws on blur in a browser.
 const Input = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
@@ -28,7 +29,7 @@ function useHeight(initial) {
  * It measures itself because the library's footer lies over the content, where it would hide the
  * field being typed in.
  */
-export function Drawer({ header, footer, onSwipeAway, contentStyle, children }) {
+export function Drawer({ header, footer, onPressOutside, onSwipeAway, contentStyle, children }) {
   const insets = useSafeAreaInsets();
   const [room, measureRoom] = useHeight(Infinity);
   // The library refuses a snap point of zero.
@@ -36,7 +37,8 @@ export function Drawer({ header, footer, onSwipeAway, contentStyle, children }) 
   const [contentHeight, measureContent] = useHeight(0);
   const [footerHeight, measureFooter] = useHeight(0);
   const topInset = insets.top + space.xxl;
-  const height = Math.min(handleHeight + contentHeight + footerHeight, room - topInset);
+  // A point short of the top: the library does not move a sheet to position 0 when its room changes.
+  const height = Math.min(handleHeight + contentHeight + footerHeight, room - topInset - 1);
 
   const handle = (
     <View onLayout={measureHandle}>
@@ -47,6 +49,8 @@ export function Drawer({ header, footer, onSwipeAway, contentStyle, children }) 
 
   return (
     <GestureHandlerRootView onLayout={measureRoom} style={styles.root}>
+      {/* On Android this root takes every touch, whatever its pointerEvents. */}
+      <Scrim clear onPress={onPressOutside} />
       <HandleContent value={handle}>
         <BottomSheet
           accessible={false}
@@ -62,6 +66,7 @@ export function Drawer({ header, footer, onSwipeAway, contentStyle, children }) 
           overDragResistanceFactor={0}
           keyboardBehavior="interactive"
           keyboardBlurBehavior="restore"
+          // An edge-to-edge window is not resized, and only in this mode does the sheet lift itself.
           android_keyboardInputMode="adjustPan"
           backgroundComponent={Ground}
           handleComponent={Handle}
@@ -84,7 +89,7 @@ export function Drawer({ header, footer, onSwipeAway, contentStyle, children }) 
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, pointerEvents: 'box-none' },
+  root: { flex: 1 },
   ground: {
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,

@@ -1,10 +1,11 @@
 import { Navigator, router, Slot, useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BoardPlaceProvider } from '@/components/board/place';
 import { Screen } from '@/components/page/Screen';
-import { Unavailable } from '@/components/page/Unavailable';
 import { sectionLink, sectionsFor, TEAM_SECTIONS } from '@/components/projects/projectLinks';
 import { useProject } from '@/context/ProjectContext';
+import { EmptyState } from '@/kit/EmptyState';
 import { Header } from '@/kit/Header';
 import { Pills } from '@/kit/Pills';
 
@@ -20,13 +21,16 @@ function Sections() {
   const { t } = useTranslation();
   const { project, can } = useProject();
   const open = useOpenSection();
+  // Without it around the Slot, a section is never told that it has the focus.
+  const { NavigationContent } = Navigator.useContext();
   const options = sectionsFor(project).map(({ name }) => ({
     value: name,
     label: t(`projects.section.${name}`),
   }));
   // After a link, the address names no section until the Slot has mounted once.
   const section = TEAM_SECTIONS.find(({ name }) => name === open);
-  if (section && !can(section.needs)) return <Unavailable />;
+  const isClosed = Boolean(section) && !can(section.needs);
+  const show = (name) => router.replace(sectionLink(project, name));
 
   const settings = {
     icon: 'settings-outline',
@@ -48,7 +52,7 @@ function Sections() {
           label={t('projects.sections')}
           options={options}
           value={open}
-          onChange={(name) => router.replace(sectionLink(project, name))}
+          onChange={show}
         />
       )}
     </>
@@ -56,7 +60,21 @@ function Sections() {
 
   return (
     <Screen header={header}>
-      <Slot />
+      {isClosed ? (
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('common.sectionClosedTitle')}
+          text={t('common.sectionClosedText')}
+          action={{
+            label: t('common.openSection', { name: options[0].label }),
+            onPress: () => show(options[0].value),
+          }}
+        />
+      ) : (
+        <NavigationContent>
+          <Slot />
+        </NavigationContent>
+      )}
     </Screen>
   );
 }
@@ -66,7 +84,9 @@ function Sections() {
 export default function SectionsLayout() {
   return (
     <Navigator>
-      <Sections />
+      <BoardPlaceProvider>
+        <Sections />
+      </BoardPlaceProvider>
     </Navigator>
   );
 }
