@@ -2,6 +2,7 @@ import { cardAsSeenBy } from '@turnkey/domain/board/cards';
 import { highlightOf } from '@turnkey/domain/board/highlight';
 import { may, SECTIONS, seesCard } from '@turnkey/domain/rights';
 import { loadLateCards } from '../services/board.js';
+import { loadClientSummaries } from '../services/clientSummaries.js';
 import { deleteProject } from '../services/deletion.js';
 import { activeTeam, viewerOf } from '../services/members.js';
 import { transferProject } from '../services/ownership.js';
@@ -13,7 +14,12 @@ import { withSuperseded } from '../services/writes/lastWriteWins.js';
 const startOf = (schedule, kind) =>
   schedule?.phases.find((phase) => phase.kind === kind)?.startDate ?? null;
 
-function presentProject(project, viewer, fullSchedule, { highlightCount, hasSharedCards }) {
+function presentProject(
+  project,
+  viewer,
+  fullSchedule,
+  { highlightCount, hasSharedCards, forClient },
+) {
   const schedule = may(viewer, 'viewSchedule') ? fullSchedule : undefined;
   const hasOnlyCards =
     viewer.role === 'staff' && SECTIONS.every((section) => viewer.rights[section] === 'none');
@@ -33,6 +39,7 @@ function presentProject(project, viewer, fullSchedule, { highlightCount, hasShar
     handoverProvisional: schedule?.handoverProvisional ?? false,
     highlightCount,
     hasSharedCards,
+    ...forClient,
     team: may(viewer, 'viewBoard')
       ? activeTeam(project).map(({ userId, name, role }) => ({ id: userId, name, role }))
       : [],
@@ -51,14 +58,16 @@ export async function presentProjects({ userId, now }, projects) {
       counts.set(card.projectId, (counts.get(card.projectId) ?? 0) + 1);
     }
   }
-  const asStaff = projects.filter(({ _id }) => viewers.get(_id).role === 'staff');
-  const sharing = await projectsSharingWith(userId, asStaff);
+  const withRole = (role) => projects.filter(({ _id }) => viewers.get(_id).role === role);
+  const sharing = await projectsSharingWith(userId, withRole('staff'));
+  const forClients = await loadClientSummaries(withRole('client'));
 
   return projects.map((project) => {
     const { _id } = project;
     return presentProject(project, viewers.get(_id), schedules.get(_id), {
       highlightCount: counts.get(_id) ?? 0,
       hasSharedCards: sharing.includes(_id),
+      forClient: forClients.get(_id),
     });
   });
 }

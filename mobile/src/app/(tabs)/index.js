@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { OnlyHome, onlyHomeAmong } from '@/components/client/OnlyHome';
 import { PanelList } from '@/components/page/PanelList';
 import { QueryState } from '@/components/page/QueryState';
 import { Screen } from '@/components/page/Screen';
@@ -14,6 +15,8 @@ export default function ProjectsScreen() {
   const query = useProjects();
   const hasStudio = Boolean(useUser()?.studioName);
   const create = { label: t('projects.new'), onPress: () => router.push('/projects/new') };
+  const home = onlyHomeAmong(query.data?.projects);
+  if (home) return <OnlyHome project={home} />;
 
   const empty = hasStudio ? (
     <EmptyState

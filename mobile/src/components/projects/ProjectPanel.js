@@ -34,8 +34,10 @@ export function ProjectPanel({ project: listed }) {
   const { t } = useTranslation();
   const project = useProjectWithEdits(listed);
   const { name, address, currentPhase, currentStage, pauseReason, highlightCount } = project;
+  const isClient = project.role === 'client';
+  const count = isClient ? project.awaitingCount : highlightCount;
   // A paused project has no week that a client could rely on.
-  const showsWeek = Boolean(project.handoverWeek) && !(pauseReason && project.role === 'client');
+  const showsWeek = Boolean(project.handoverWeek) && !(pauseReason && isClient);
 
   return (
     <Panel testID="project" onPress={() => router.push(projectLink(project))} style={styles.panel}>
@@ -57,12 +59,16 @@ export function ProjectPanel({ project: listed }) {
         </InfoRow>
       )}
       <OfflineMarks projectId={project.id} />
-      {(showsWeek || highlightCount > 0) && (
+      {(showsWeek || count > 0) && (
         <View style={[styles.row, styles.foot]}>
           {showsWeek && <Handover project={project} />}
-          {highlightCount > 0 && (
-            <Badge tone="danger" icon="alert-circle" style={styles.count}>
-              {t('projects.highlighted', { count: highlightCount })}
+          {count > 0 && (
+            <Badge
+              tone={highlightCount > 0 ? 'danger' : 'warning'}
+              icon="alert-circle"
+              style={styles.count}
+            >
+              {t(isClient ? 'client.waiting' : 'projects.highlighted', { count })}
             </Badge>
           )}
         </View>
