@@ -3,6 +3,7 @@ import '@/locales';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { AlertHost } from '@/components/notifications/AlertHost';
+import { AwaitedLink } from '@/components/page/AwaitedLink';
 import { UserProvider, useUser } from '@/context/UserContext';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useProblemToasts } from '@/hooks/useProblemToasts';
@@ -22,16 +23,21 @@ function Screens() {
   useServiceWorker();
   usePrefetchedDrawer();
   return (
-    <Stack screenOptions={stackOptions}>
-      <Stack.Protected guard={isReady}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="(team)" />
-        <Stack.Screen name="(client)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isReady}>
-        <Stack.Screen name="(auth)/sign-in" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Protected guard={isReady}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="(team)/projects" />
+          <Stack.Screen name="(team)/not-sent" />
+          <Stack.Screen name="(team)/delete-account" />
+          <Stack.Screen name="(client)/client" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isReady}>
+          <Stack.Screen name="(auth)/sign-in" />
+        </Stack.Protected>
+      </Stack>
+      <AwaitedLink isSignedIn={isReady} />
+    </>
   );
 }
 

@@ -1,0 +1,1 @@
+export { ProjectStack as default } from '@/components/projects/ProjectStack';
