@@ -1,18 +1,6 @@
 // Forms that wait for the server: the first try arrives, its reply is lost, and a field is changed.
 import { button, expect, field, test } from '../support/fixtures.js';
-
-/** Presses `control`, and loses the reply to the write that follows. */
-async function pressAndLose(page, control) {
-  let isLost = false;
-  await page.route('**/api/**', async (route) => {
-    if (isLost || route.request().method() === 'GET') return route.fallback();
-    expect((await route.fetch()).ok()).toBe(true);
-    isLost = true;
-    await route.abort();
-  });
-  await control.click();
-  await expect.poll(() => isLost).toBe(true);
-}
+import { pressAndLose } from '../support/lostReply.js';
 
 const retry = (page) => button(page, 'Повторить').click();
 const setBudgetRight = (page, name) =>
