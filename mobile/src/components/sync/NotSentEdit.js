@@ -15,6 +15,7 @@ export function NotSentEdit({ edit, project }) {
 
   return (
     <EditPanel
+      testID="not-sent"
       edit={{ ...edit, body: unsavedOf(edit) }}
       context={[action, project?.name, formatMoment(edit.editedAt, i18n.language)]}
       cause={causeOf(edit, t)}

@@ -46,9 +46,13 @@ function checkEachOnce(journal, server, firstRevisions) {
 
 const revisionOf = ({ revisions }) => [...revisions][0];
 
-/** Each record as its latest edits leave it. Whoever came too late for a field must be told. */
+/**
+ * Each record as its latest edits leave it, and the values that were `replaced` on the way. Whoever
+ * came too late for a field must be told.
+ */
 function expectedRecords(arrived) {
   const records = new Map();
+  const replaced = [];
   for (const edit of arrived) {
     if (CREATES.includes(edit.kind)) records.set(recordOf(edit), { kind: edit.kind, setBy: {} });
     const record = records.get(recordOf(edit));
@@ -60,14 +64,47 @@ function expectedRecords(arrived) {
       const isLate = holder?.number > edit.number;
       const isTold = Boolean(edit.report?.superseded.includes(field));
       assert.equal(isTold, isLate && holder.value !== value, `${nameOf(edit)} lost its ${field}`);
-      if (!isLate) record.setBy[field] = { number: edit.number, value };
+      const own = CREATES.includes(edit.kind) ? [] : [edit.userId];
+      if (holder?.value === value) {
+        holder.number = Math.max(holder.number, edit.number);
+        holder.userIds.push(...own);
+      } else if (!isLate) {
+        if (holder) replaced.push({ ...holder, field, by: edit });
+        record.setBy[field] = { number: edit.number, value, userIds: own };
+      }
     }
   }
-  return records;
+  return { records, replaced };
 }
 
-function checkRecords(arrived, { cards, schedule, budget }) {
-  const records = expectedRecords(arrived);
+/** Each replaced value was seen by the winner or told to its authors, and nothing else was told. */
+function checkReplaced(replaced, journal, rows) {
+  const told = rows.flatMap(({ userId, targetId, details: { revision, conflicts } }) =>
+    conflicts.map(({ field, lost, kept }) =>
+      [userId, targetId, revision, field, lost, kept].join(),
+    ),
+  );
+  const losses = replaced.flatMap(({ field, value, userIds, by }) => {
+    const looks = journal
+      .slice(0, by.number)
+      .filter(({ userId, targetId }) => userId === by.userId && targetId === by.targetId);
+    const wasSeen = userIds.includes(by.userId) || looks.some(({ seen }) => seen[field] === value);
+    return [...new Set(userIds)]
+      .filter((userId) => userId !== by.userId)
+      .map((userId) => {
+        const loss = [userId, by.targetId, revisionOf(by), field, value, by.body[field]].join();
+        assert.ok(wasSeen || told.includes(loss), `${nameOf(by)} replaced a ${field} in silence`);
+        return loss;
+      });
+  });
+  sameMembers(
+    told,
+    losses.filter((loss) => told.includes(loss)),
+    'the losses that were told',
+  );
+}
+
+function checkRecords(records, { cards, schedule, budget }) {
   const isVisible = ({ isDeleted, setBy }) =>
     !isDeleted && !records.get(setBy.sectionId?.value)?.isDeleted;
   const held = [...cards.cards, ...stagesIn(schedule), ...budget.sections, ...itemsOf(budget)];
@@ -125,13 +162,17 @@ function checkStageChanges(arrived, { schedule, notices }) {
   }
 }
 
-/** `server` is `{ cards, schedule, budget, comments, notices }` once every queue is empty. */
+/** `server` is `{ cards, schedule, budget, comments, notices, replaced }` once all is sent. */
 export function checkServer(journal, server, firstRevisions) {
   checkEachOnce(journal, server, firstRevisions);
   const arrived = journal
     .filter(({ revisions }) => revisions.size > 0)
     .sort((a, b) => revisionOf(a) - revisionOf(b));
-  checkRecords(arrived, server);
+  const { records, replaced } = expectedRecords(arrived);
+  checkRecords(records, server);
+  // A card's notifications are deleted with it.
+  const isKept = ({ by }) => !(by.resource === 'cards' && records.get(by.targetId).isDeleted);
+  checkReplaced(replaced.filter(isKept), journal, server.replaced);
   checkComments(arrived, server);
   checkExpenses(arrived, server);
   checkStageChanges(arrived, server);

@@ -33,7 +33,8 @@ async function readServer(owner, client, projectId) {
     server.comments[id] = await owner.get(`/cards/${id}/comments`);
   }
   const rows = await Notification.find({ userId: client.id, kind: /^stage_/ }).lean();
-  return { ...server, notices: rows.map(({ details }) => details) };
+  const replaced = await Notification.find({ projectId, kind: 'edit_replaced' }).lean();
+  return { ...server, replaced, notices: rows.map(({ details }) => details) };
 }
 
 /** Makes `size` edits and checks the outcome. `count(name)` hears of each thing that happened. */
@@ -65,14 +66,20 @@ export async function playRound(world, { seed, size, count }) {
       await save();
     } catch (error) {
       // The person is told at once, and their form stays open.
-      if (error instanceof Refusal) return;
+      if (error instanceof Refusal || error.isPassing) return;
       throw error;
     }
     await worker.staySignedIn();
     const edit = sync.edits.get().find((each) => !entryOf(each));
     if (!edit) return;
     const { key, kind, targetId, params, body } = edit;
-    const origin = { number: journal.length + 1, author: worker.name, resource, seen };
+    const origin = {
+      number: journal.length + 1,
+      author: worker.name,
+      userId: edit.author.id,
+      resource,
+      seen,
+    };
     journal.push({ ...origin, key, kind, targetId, params, body, revisions: revisionsOf(key) });
   }
 
@@ -120,7 +127,11 @@ export async function playRound(world, { seed, size, count }) {
       const edit = dice.pick(noteReports(worker));
       if (!edit) return;
       if (edit.problem.status === 404 || dice.chance(0.3)) return sync.dismiss(edit);
-      await record(worker, entryOf(edit).resource, {}, () => sync.retry(edit));
+      const { resource, seen } = entryOf(edit);
+      const winners = Object.fromEntries(
+        edit.conflicts?.map(({ field, kept }) => [field, kept]) ?? [],
+      );
+      await record(worker, resource, { ...seen, ...winners }, () => sync.retry(edit));
     },
 
     restart: (worker) => worker.restart(),
@@ -175,6 +186,7 @@ export async function playRound(world, { seed, size, count }) {
     const server = await readServer(owner, client, projectId);
     const revisions = SIMULATED_RESOURCES.map((name) => [name, first[name].revision]);
     checkServer(journal, server, Object.fromEntries(revisions));
+    server.replaced.forEach(() => count('replaced unseen'));
     await Promise.all(workers.map((worker) => checkDevice(worker, server)));
   } finally {
     workers.forEach(({ device }) => device.kill());
