@@ -3,19 +3,22 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { boardLayout, cardAt, cardToFollow, landingAt } from '@/components/board/geometry';
 import { openApp, ownerWithProject } from './support/app';
 
-test('a drop is placed by how far the board and the column have scrolled', () => {
-  const layout = boardLayout({ width: 360, height: 500, isWide: false, fontScale: 1 });
-  const cards = ['a', 'b', 'c', 'd'].map((id) => ({ id }));
-  const columns = { todo: [], in_progress: cards, waiting_client: [], done: [] };
-  const scroll = { x: 320, todo: 0, in_progress: 2 * layout.row, waiting_client: 0, done: 0 };
+test('a drop is placed by the rows’ heights and by how far the board has scrolled', () => {
+  const layout = boardLayout({ width: 360, height: 500, isWide: false });
+  const heights = new Map(Object.entries({ a: 50, b: 150, c: 60, d: 200 }));
+  const cards = [...heights.keys()].map((id) => ({ id }));
+  const columns = { todo: [], in_progress: cards, waiting_client: [{ id: 'e' }], done: [] };
+  const scroll = { x: 320, todo: 0, in_progress: 200, waiting_client: 0, done: 0 };
+  const board = { layout, scroll, heights, columns };
 
-  const found = cardAt(layout, scroll, columns, { x: 100, y: 60 });
-  expect(found).toMatchObject({ card: { id: 'c' }, column: 'in_progress', index: 2 });
-  expect(cardAt(layout, scroll, columns, { x: 100, y: 20 })).toBeNull();
-  const landing = (x, top) => landingAt(layout, scroll, columns, found.card, { x, top });
-  expect(landing(100, found.top)).toEqual({ column: 'in_progress', index: 2 });
-  expect(landing(100, 480)).toEqual({ column: 'in_progress', index: 3 });
-  expect(landing(350, 480)).toEqual({ column: 'waiting_client', index: 0 });
+  const found = cardAt(board, { x: 100, y: 60 });
+  expect(found).toEqual({ card: { id: 'c' }, x: 20, y: layout.listTop });
+  expect(cardAt(board, { x: 100, y: 4 })).toBeNull();
+  expect(cardAt(board, { x: 350, y: 60 })).toBeNull();
+  const landing = (x, y) => landingAt(board, found.card, { x, y: found.y + y });
+  expect(landing(100, 99)).toEqual({ column: 'in_progress', index: 2, top: 200 });
+  expect(landing(100, 101)).toEqual({ column: 'in_progress', index: 3, top: 400 });
+  expect(landing(350, -76)).toEqual({ column: 'in_progress', index: 1, top: 50 });
   expect([0, 1, 4].map((index) => cardToFollow(cards, index))).toEqual([null, 'a', undefined]);
 });
 

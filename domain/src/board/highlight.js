@@ -14,11 +14,27 @@ export function highlightOf(card, now) {
   return now >= waitTooLongFrom(card) ? 'client_wait' : null;
 }
 
-/** How many days a highlighted card has been overdue, or has waited on the client. */
-export function highlightDays(card, now) {
-  return highlightOf(card, now) === 'overdue'
-    ? Math.floor((now - overdueFrom(card)) / DAY_MS) + 1
-    : Math.floor((now - new Date(card.waitingSince).getTime()) / DAY_MS);
+/** Each `{ highlight, days }` that holds, the one that gives the card its colour first. */
+export const highlightReasons = (card, now) =>
+  [
+    { highlight: 'overdue', from: overdueFrom(card), head: DAY_MS },
+    { highlight: 'client_wait', from: waitTooLongFrom(card), head: CLIENT_WAIT_MS + 1 },
+  ]
+    .filter(({ from }) => now >= from)
+    // `head` is the time already counted at the instant when a highlight starts.
+    .map(({ highlight, from, head }) => ({
+      highlight,
+      days: Math.floor((now - from + head) / DAY_MS),
+    }));
+
+/** How many of `cards` have each colour. */
+export function countHighlights(cards, now) {
+  const counts = { overdue: 0, client_wait: 0 };
+  for (const card of cards) {
+    const highlight = highlightOf(card, now);
+    if (highlight) counts[highlight] += 1;
+  }
+  return counts;
 }
 
 /** The first instant after `now` at which time alone may change the highlight of any of `cards`. */

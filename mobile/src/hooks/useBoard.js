@@ -1,8 +1,15 @@
 import { COLUMNS } from '@turnkey/domain/board/cards';
 import { useResource } from './useResource';
 
-const byColumn = (cards) =>
-  Object.fromEntries(COLUMNS.map((name) => [name, cards.filter(({ column }) => column === name)]));
+/** `valueOf(name)` under each column's name. */
+export const perColumn = (valueOf) =>
+  Object.fromEntries(COLUMNS.map((name) => [name, valueOf(name)]));
+
+function byColumn(cards) {
+  const columns = perColumn(() => []);
+  for (const card of cards) columns[card.column].push(card);
+  return columns;
+}
 
 /** A query result whose data is each column's cards, in order. */
 export function useBoard(projectId) {

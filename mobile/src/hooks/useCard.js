@@ -22,12 +22,6 @@ export const confirmMove = async (card, column) =>
     confirmLabel: i18n.t('card.askAgain'),
   });
 
-/** `afterId` is the card to follow: `null` for the top, left out for the bottom. */
-export async function moveCard(card, column, afterId) {
-  if (!(await confirmMove(card, column))) return;
-  await submitOn('moveCard', card, { column, afterId }).catch(showFailure);
-}
-
 /** Asks first, and resolves to whether the card is gone. */
 export async function deleteCard(card) {
   const agreed = await confirm({

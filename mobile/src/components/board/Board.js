@@ -1,55 +1,101 @@
+import { COLUMNS } from '@turnkey/domain/board/cards';
+import { isSearching, NO_SEARCH } from '@turnkey/domain/board/search';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardSheet } from '@/components/card/CardSheet';
 import { MoveMenu } from '@/components/card/MoveMenu';
 import { useVoiceCapture } from '@/components/voice/useVoiceCapture';
+import { minute } from '@/config/clock';
 import { useProject } from '@/context/ProjectContext';
-import { space, useIsWide } from '@/theme';
+import { EmptyState } from '@/kit/EmptyState';
+import { IconButton } from '@/kit/IconButton';
+import { colors, space, useIsWide } from '@/theme';
+import { useStore } from '@/utils/useStore';
+import { AddButton } from './AddButton';
+import { BoardToolbar } from './BoardToolbar';
 import { Columns } from './Columns';
+import { ColumnStrip } from './ColumnStrip';
+import { createView } from './createView';
 import { boardLayout } from './geometry';
+import { usePlace } from './place';
+import { useFoundCards } from './useFoundCards';
 
 const openCard = ({ projectId, id }) => router.push(`/projects/${projectId}/cards/${id}`);
 
+function AddToColumnInSight({ view, onAdd }) {
+  return <AddButton column={COLUMNS[useStore(view.page)]} variant="primary" onAdd={onAdd} />;
+}
+
+function NothingFound({ board: { search, found }, onFind }) {
+  const { t } = useTranslation();
+  if (!isSearching(search) || COLUMNS.some((name) => found[name].length > 0)) return null;
+  return (
+    <View role="status" style={[StyleSheet.absoluteFill, styles.cover]}>
+      <EmptyState
+        icon="search-outline"
+        title={t('board.nothingFound')}
+        text={t('board.nothingFoundText')}
+        action={{ label: t('board.showAll'), onPress: () => onFind(NO_SEARCH) }}
+      />
+    </View>
+  );
+}
+
 export function Board({ columns }) {
-  const { can } = useProject();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { t } = useTranslation();
+  const { project, can } = useProject();
+  const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
+  const view = usePlace(project.id, () => createView(columns, minute.get()));
+  const board = useFoundCards(view, columns);
   const [size, setSize] = useState({ width, height });
   const [addingTo, setAddingTo] = useState(null);
   const [moving, setMoving] = useState(null);
   const [dictate, voiceSheet] = useVoiceCapture(columns.todo);
+  const layout = boardLayout({ ...size, isWide });
+  const onAdd = can('editBoard') ? setAddingTo : undefined;
 
-  function measure({ nativeEvent: { layout } }) {
+  function measure({ nativeEvent: { layout: box } }) {
     // On the web a screen that lies under another measures zero.
-    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+    if (box.width > 0) setSize({ width: box.width, height: box.height });
   }
 
   return (
     <>
-      <GestureHandlerRootView style={[styles.root, { paddingBottom: bottom }]}>
-        <View style={styles.fill} onLayout={measure}>
-          <Columns
-            columns={columns}
-            layout={boardLayout({ ...size, isWide, fontScale })}
-            onAdd={can('editBoard') ? setAddingTo : undefined}
-            onDictate={can('editBoard') ? dictate : undefined}
-            onOpen={openCard}
-            onMove={setMoving}
-          />
-        </View>
-      </GestureHandlerRootView>
+      <BoardToolbar board={board} onFind={view.find}>
+        {onAdd && <IconButton icon="mic-outline" label={t('voice.dictate')} onPress={dictate} />}
+        {onAdd && !layout.hasHeaders && <AddToColumnInSight view={view} onAdd={onAdd} />}
+      </BoardToolbar>
+      {!isWide && <ColumnStrip columns={board.found} view={view} layout={layout} />}
+      <View style={[styles.columns, { marginBottom: bottom }]} onLayout={measure}>
+        <Columns
+          board={board}
+          view={view}
+          layout={layout}
+          onAdd={onAdd}
+          onOpen={openCard}
+          onMove={setMoving}
+        />
+        <NothingFound board={board} onFind={view.find} />
+      </View>
       {addingTo && <CardSheet column={addingTo} onClose={() => setAddingTo(null)} />}
       {voiceSheet}
-      {moving && <MoveMenu card={moving} onClose={() => setMoving(null)} />}
+      {moving && (
+        <MoveMenu
+          card={moving}
+          among={board.found[moving.column]}
+          onClose={() => setMoving(null)}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, paddingTop: space.sm },
-  fill: { flex: 1 },
+  columns: { flex: 1, marginTop: space.sm },
+  cover: { backgroundColor: colors.page },
 });

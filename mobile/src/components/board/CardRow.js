@@ -4,27 +4,31 @@ import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { IconButton } from '@/kit/IconButton';
 import { CardFace } from './CardFace';
-import { gapIn, INSET } from './geometry';
+import { INSET } from './geometry';
 import { Shifted } from './motion';
 
 const SLIDE_MS = 140;
 
 /** A card in its column. It closes up if it `followsHeld`, and makes room if it is below the gap. */
 export const CardRow = memo(function CardRow(props) {
-  const { card, column, index, height, row, held, slides, followsHeld, isHeld } = props;
-  const { onOpen, onMove } = props;
+  const { card, index, held, slides, followsHeld, isHeld, onMeasure, onOpen, onMove } = props;
   const { t } = useTranslation();
   const { can } = useProject();
-  const rowsUp = followsHeld ? 1 : 0;
-  const rowsDown = (now) => (index - rowsUp >= gapIn(column, now) ? 1 : 0);
-  const shiftOf = (now) => (rowsDown(now) - rowsUp) * row;
+
+  function shiftOf(gap) {
+    if (!gap) return 0;
+    const rowsUp = followsHeld ? 1 : 0;
+    const rowsDown = gap.column === card.column && index - rowsUp >= gap.index ? 1 : 0;
+    return (rowsDown - rowsUp) * gap.height;
+  }
 
   return (
     <Shifted
       store={held}
       shiftOf={shiftOf}
       duration={slides ? SLIDE_MS : 0}
-      style={[styles.row, { height }, isHeld && styles.held]}
+      onLayout={({ nativeEvent }) => onMeasure(card, nativeEvent.layout.height)}
+      style={[styles.row, isHeld && styles.held]}
     >
       <CardFace card={card} onPress={() => onOpen(card)} />
       {can('moveCard', card) && (
@@ -42,7 +46,7 @@ export const CardRow = memo(function CardRow(props) {
 });
 
 const styles = StyleSheet.create({
-  row: { marginBottom: INSET },
+  row: { paddingBottom: INSET },
   held: { opacity: 0 },
   move: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,89 +1,90 @@
 import { COLUMNS } from '@turnkey/domain/board/cards';
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
-import { moveCard } from '@/hooks/useCard';
-import { radius, shadows } from '@/theme';
+import { moveCard } from '@/hooks/cardMoves';
+import { shadows } from '@/theme';
 import { useStore } from '@/utils/useStore';
 import { CardFace } from './CardFace';
 import { Column } from './Column';
 import { createDrag } from './createDrag';
-import { dragGesture } from './dragGesture';
-import { GUTTER } from './geometry';
+import { DragSurface } from './DragSurface';
+import { columnsOn, GUTTER, nearestPage } from './geometry';
 import { Following, usePoint } from './motion';
-import { useScrollLock } from './useScrollLock';
+import { Scroller } from './Scroller';
 
-/** The four columns, and the card that is being carried over them. */
-export function Columns({ columns, layout, onAdd, onDictate, onOpen, onMove }) {
+function CarriedCard({ held, corner, width }) {
+  const card = useStore(held, (gap) => gap?.card);
+  if (!card) return null;
+  return (
+    <Following aria-hidden point={corner} style={[styles.carried, { width }]}>
+      <CardFace testID="held-card" card={card} style={styles.lifted} />
+    </Following>
+  );
+}
+
+/** The four columns of `board`, which is `{ columns, search, found }`, and the card carried over them. */
+export function Columns({ board, view, layout, onAdd, onOpen, onMove }) {
   const { can } = useProject();
-  const surface = useRef(null);
+  const { stride, inSight } = layout;
   const corner = usePoint({ x: 0, y: 0 });
   const [drag] = useState(() =>
-    createDrag({ onCarry: (point) => corner.set(point), onDrop: moveCard }),
+    createDrag({ view, onCarry: (point) => corner.set(point), onDrop: moveCard }),
   );
-  const [gesture] = useState(() => dragGesture(drag));
-  const heldCard = useStore(drag.held, (held) => held?.card);
-  // The columns in sight are drawn first, and the others straight after.
-  const filled = useDeferredValue(COLUMNS.length, Math.floor(layout.width / layout.stride));
+  // The cards in sight are drawn first. Other columns and spare rows follow straight after.
+  const settled = useDeferredValue(board, null);
+  const spare = layout.height / 2;
+  const isNewSearch = settled?.search !== board.search;
+  const urgentPage = useStore(view.page, (page) => (settled === board ? 0 : page));
+  const urgent = columnsOn(layout, nearestPage(layout, urgentPage));
 
-  useEffect(() => drag.setBoard({ layout, columns, mayMove: (card) => can('moveCard', card) }));
+  useLayoutEffect(() => view.fit({ stride, inSight }), [view, stride, inSight]);
+  useEffect(() => {
+    drag.setBoard({ layout, columns: board.found, mayMove: (card) => can('moveCard', card) });
+  });
   useEffect(() => drag.cancel, [drag]);
-  useScrollLock(surface, drag);
 
   const open = (card) => drag.allowsPress() && onOpen(card);
   const move = (card) => drag.allowsPress() && onMove(card);
-  const size = { width: layout.cardWidth, height: layout.cardHeight };
 
   return (
-    <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View ref={surface} collapsable={false} style={styles.surface}>
-        <ScrollView
-          ref={(scroller) => drag.setScroller('x', scroller)}
-          horizontal
-          // The web snaps by `pagingEnabled`; a phone prefers the interval.
-          pagingEnabled
-          snapToInterval={layout.stride}
-          decelerationRate="fast"
-          showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => drag.setScroll('x', nativeEvent)}
-          contentContainerStyle={styles.columns}
-        >
-          {COLUMNS.map((name, index) => (
-            <Column
-              key={name}
-              name={name}
-              cards={columns[name]}
-              layout={layout}
-              drag={drag}
-              waits={index >= filled}
-              onAdd={onAdd}
-              onDictate={name === 'todo' ? onDictate : undefined}
-              onOpen={open}
-              onMove={move}
-            />
-          ))}
-        </ScrollView>
-        {heldCard && (
-          <Following aria-hidden point={corner} tilt="2deg" style={[styles.carried, size]}>
-            <CardFace testID="held-card" card={heldCard} />
-          </Following>
-        )}
-      </View>
-    </GestureDetector>
+    <DragSurface drag={drag} style={styles.surface}>
+      <Scroller
+        view={view}
+        name="x"
+        startAt={nearestPage(layout, view.page.get()) * stride}
+        onOffset={(offset) => view.noteScroll('x', offset)}
+        horizontal
+        // The web snaps by `pagingEnabled`; a phone prefers the interval.
+        pagingEnabled
+        snapToInterval={stride}
+        decelerationRate="fast"
+        contentContainerStyle={styles.columns}
+      >
+        {COLUMNS.map((name) => (
+          <Column
+            key={name}
+            name={name}
+            board={urgent.includes(name) ? board : settled}
+            spare={isNewSearch && urgent.includes(name) ? 0 : spare}
+            layout={layout}
+            view={view}
+            held={drag.held}
+            onAdd={onAdd}
+            onOpen={open}
+            onMove={move}
+          />
+        ))}
+      </Scroller>
+      <CarriedCard held={drag.held} corner={corner} width={layout.cardWidth} />
+    </DragSurface>
   );
 }
 
 const styles = StyleSheet.create({
   surface: { flex: 1, overflow: 'hidden' },
   columns: { paddingRight: GUTTER },
-  carried: {
-    ...shadows.raised,
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    borderRadius: radius.md,
-    pointerEvents: 'none',
-  },
+  carried: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  // Tilted apart from the view that moves: a browser sorts its layers anew when a tilted one does.
+  lifted: { ...shadows.raised, transform: [{ rotate: '2deg' }] },
 });

@@ -1,45 +1,44 @@
-import { COLUMNS } from '@turnkey/domain/board/cards';
 import { atom } from 'nanostores';
-import { cardAt, cardToFollow, clamp, HEADER_HEIGHT, landingAt, without } from './geometry';
+import { cardAt, cardToFollow, clamp, landingAt } from './geometry';
+import { FOOT, heightOf, spanOf } from './rows';
 
-const FRAME_MS = 16;
+/** As long as a phone's own long press, so that a finger which rests before it scrolls lifts nothing. */
+export const HOLD_MS = 500;
 const SIDE_EDGE = 48;
 const END_EDGE = 64;
-const MAX_SCROLL_PER_FRAME = 18;
+const MAX_SCROLL_PER_MS = 1;
 const FIRST_TURN_MS = 250;
-const NEXT_TURN_MS = 700;
+// Time for a column to slide in, and for the finger to be lifted once it has.
+const NEXT_TURN_MS = 1200;
 // A card picked up near an edge scrolls nothing until it has been carried this far.
 const INTENT = 12;
 // A browser follows the release with a click.
 const CLICK_AFTER_DROP_MS = 250;
 
 /**
- * One drag at a time for the whole board. It belongs to no card, because a virtualised column
- * unmounts a card that has scrolled away. `held` is null or
- * `{ card, column, index, scrolled, isDropped }`, and `onCarry` gets the held card's corner.
+ * One drag at a time for the whole board. It belongs to no card, because a column unmounts a card
+ * that has scrolled away. `held` is null or `{ card, height, column, index, top, isDropped }`, which
+ * says where the gap is, and `onCarry` gets the held card's corner.
  */
-export function createDrag({ onCarry, onDrop }) {
+export function createDrag({ view, onCarry, onDrop }) {
   const held = atom(null);
-  const scroll = Object.fromEntries(['x', ...COLUMNS].map((name) => [name, 0]));
-  const scrollers = {};
-  let board, origin, start, finger, timer, turnAt;
+  const { scroll, heights } = view;
+  let board, origin, start, finger, frame, frameAt, turnAt;
   let releasedAt = 0;
 
-  const corner = () => ({
-    x: origin.left + finger.x - start.x,
-    y: origin.top + finger.y - start.y,
-  });
+  const corner = () => ({ x: origin.x + finger.x - start.x, y: origin.y + finger.y - start.y });
 
   function placeGap() {
-    const { y: top } = corner();
     const { card } = origin;
-    const landing = landingAt(board.layout, scroll, board.columns, card, { x: finger.x, top });
+    const landing = landingAt(board, card, { x: finger.x, y: corner().y });
     const shown = held.get();
-    if (shown?.column !== landing.column || shown.index !== landing.index)
-      held.set({ card, ...landing, scrolled: { ...scroll } });
+    if (Object.keys(landing).some((key) => landing[key] !== shown?.[key]))
+      held.set({ card, height: heightOf(card, heights), ...landing });
   }
 
-  function follow() {
+  function carry({ x, y }) {
+    if (!origin) return;
+    finger = { x, y };
     onCarry(corner());
     placeGap();
   }
@@ -54,63 +53,54 @@ export function createDrag({ onCarry, onDrop }) {
   }
 
   function scrollAtEdges() {
-    const { width, height, stride } = board.layout;
+    const { width, height, listTop } = board.layout;
+    const now = Date.now();
     const side = Math.sign(edgeDepth('x', 0, width, SIDE_EDGE));
-    if (side === 0) turnAt = Date.now() + FIRST_TURN_MS;
-    else if (Date.now() >= turnAt) {
-      turnAt = Date.now() + NEXT_TURN_MS;
-      const page = clamp(Math.round(scroll.x / stride) + side, 0, COLUMNS.length - 1);
-      scrollers.x?.scrollTo({ x: page * stride });
+    if (side === 0) turnAt = Math.max(turnAt, now + FIRST_TURN_MS);
+    else if (now >= turnAt) {
+      turnAt = now + NEXT_TURN_MS;
+      view.turnTo(view.page.get() + side);
     }
 
     const { column } = held.get();
-    const step = edgeDepth('y', HEADER_HEIGHT, height, END_EDGE) * MAX_SCROLL_PER_FRAME;
+    const step = edgeDepth('y', listTop, height, END_EDGE) * MAX_SCROLL_PER_MS * (now - frameAt);
     if (step !== 0) {
-      const room = (board.columns[column].length + 1) * board.layout.row - height + HEADER_HEIGHT;
-      scroll[column] = clamp(scroll[column] + step, 0, Math.max(0, room));
-      scrollers[column]?.scrollToOffset({ offset: scroll[column], animated: false });
+      const room = spanOf(board.columns[column], heights) + FOOT - height + listTop;
+      view.jump(column, clamp(scroll[column] + step, 0, Math.max(0, room)));
     }
     placeGap();
+    frameAt = now;
+    frame = requestAnimationFrame(scrollAtEdges);
   }
 
   function release() {
-    clearInterval(timer);
+    cancelAnimationFrame(frame);
     origin = null;
     releasedAt = Date.now();
+    // A turn that has only begun goes back, so that the card's column is the one on screen.
+    view.turnTo(view.page.get());
   }
 
   return {
     held,
+    carry,
     isActive: () => Boolean(origin),
     allowsPress: () => !origin && Date.now() - releasedAt > CLICK_AFTER_DROP_MS,
     /** `{ layout, columns, mayMove }` as they are on screen now. */
-    setBoard: (next) => void (board = next),
-    /** `name` is a column, or `x` for the board itself. */
-    setScroller: (name, scroller) => void (scrollers[name] = scroller),
-    setScroll(name, { contentOffset, layoutMeasurement }) {
-      // On the web a scroll's last event comes late, and reads zero if a screen now lies on top.
-      if (layoutMeasurement.width > 0) scroll[name] = contentOffset[name === 'x' ? 'x' : 'y'];
-    },
+    setBoard: (next) => void (board = { ...next, scroll, heights }),
 
     aim({ x, y }) {
       if (!origin) start = { x, y, hasLeft: {} };
     },
 
-    pickUp({ x, y }) {
-      const found = cardAt(board.layout, scroll, board.columns, start);
+    pickUp(point) {
+      const found = cardAt(board, start);
       if (origin || !found || !board.mayMove(found.card)) return;
       origin = found;
-      finger = { x, y };
-      turnAt = Date.now() + FIRST_TURN_MS;
-      held.set({ card: found.card, column: found.column, index: found.index });
-      follow();
-      timer = setInterval(scrollAtEdges, FRAME_MS);
-    },
-
-    carry({ x, y }) {
-      if (!origin) return;
-      finger = { x, y };
-      follow();
+      frameAt = Date.now();
+      turnAt = frameAt + FIRST_TURN_MS;
+      carry(point);
+      frame = requestAnimationFrame(scrollAtEdges);
     },
 
     cancel() {
@@ -121,17 +111,18 @@ export function createDrag({ onCarry, onDrop }) {
 
     async drop() {
       if (!origin) return;
-      const { card, column, index } = held.get();
-      // Other people's cards may have come or gone above it since it was picked up.
-      const isInPlace = board.columns[column][index]?.id === card.id;
+      const dropped = { ...held.get(), isDropped: true };
+      const { card, column, index } = dropped;
+      const cards = board.columns[column];
       release();
-      if (isInPlace) return held.set(null);
+      // Other people's cards may have come or gone above it since it was picked up.
+      if (cards[index]?.id === card.id) return held.set(null);
 
       // The card waits in its gap until the move shows, so that it never jumps back first.
-      const dropped = { card, column, index, isDropped: true };
       held.set(dropped);
+      const others = cards.filter(({ id }) => id !== card.id);
       try {
-        await onDrop(card, column, cardToFollow(without(board.columns[column], card), index));
+        await onDrop(card, column, cardToFollow(others, index));
       } finally {
         if (held.get() === dropped) held.set(null);
       }

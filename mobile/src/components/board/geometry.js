@@ -1,47 +1,58 @@
-// Every card is equally high, so where a card is follows from its index and nothing is measured.
 import { COLUMNS } from '@turnkey/domain/board/cards';
 import { sizes, space } from '@/theme';
+import { rowAt, slotAt } from './rows';
 
 export const GUTTER = space.md;
 export const INSET = space.sm;
-export const HEADER_HEIGHT = sizes.touch + space.sm;
-const CARD_TEXT_HEIGHT = 94;
+const HEADER_HEIGHT = sizes.touch + space.sm;
 const NEXT_COLUMN_PEEK = 40;
-const MAX_SWIPED_COLUMN = 360;
+const MIN_SWIPED_COLUMN = 300;
 
 export const clamp = (value, least, most) => Math.max(least, Math.min(most, value));
 
-/** `stride` is a column with the gutter before it, and `row` a card with the space under it. */
-export function boardLayout({ width, height, isWide, fontScale }) {
-  const stride = isWide
-    ? (width - GUTTER) / COLUMNS.length
-    : Math.min(width - NEXT_COLUMN_PEEK, MAX_SWIPED_COLUMN);
-  const cardHeight = Math.ceil(CARD_TEXT_HEIGHT * Math.max(1, fontScale)) + 2 * space.md;
+/**
+ * `inSight` columns fit whole, `stride` is a column with the gutter before it, and cards start
+ * `listTop` down. A column that is alone in sight has no header, since the strip names it.
+ */
+export function boardLayout({ width, height, isWide }) {
+  const room = width - (isWide ? GUTTER : NEXT_COLUMN_PEEK);
+  const inSight = isWide ? COLUMNS.length : clamp(Math.floor(room / MIN_SWIPED_COLUMN), 1, 2);
+  const stride = room / inSight;
+  const hasHeaders = inSight > 1;
+  const listTop = hasHeaders ? HEADER_HEIGHT : INSET;
   const cardWidth = stride - GUTTER - 2 * INSET;
-  return { width, height, stride, cardWidth, cardHeight, row: cardHeight + INSET };
+  return { width, height, inSight, stride, hasHeaders, listTop, cardWidth };
 }
 
-const columnIndexAt = (layout, scroll, x) =>
-  clamp(Math.floor((x + scroll.x) / layout.stride), 0, COLUMNS.length - 1);
+/** A page is the index of the first column in sight. This is the nearest one that exists. */
+export const nearestPage = (layout, page) =>
+  clamp(Math.round(page), 0, COLUMNS.length - layout.inSight);
 
-/** The card under a point of the board, with its place and its top left corner; or null. */
-export function cardAt(layout, scroll, columns, { x, y }) {
+export const columnsOn = (layout, page) => COLUMNS.slice(page, page + layout.inSight);
+
+const columnIndexAt = (layout, scroll, x) => Math.floor((x + scroll.x) / layout.stride);
+
+/** The column at `x`, among those that fill the screen: the next one's edge does not count. */
+function columnAt(layout, scroll, x) {
+  const page = nearestPage(layout, scroll.x / layout.stride);
+  return COLUMNS[clamp(columnIndexAt(layout, scroll, x), page, page + layout.inSight - 1)];
+}
+
+/** The card under a point of the board, with its top left corner; or null. */
+export function cardAt({ layout, scroll, heights, columns }, { x, y }) {
+  const column = columnAt(layout, scroll, x);
   const columnIndex = columnIndexAt(layout, scroll, x);
-  const column = COLUMNS[columnIndex];
-  const index = Math.floor((y - HEADER_HEIGHT + scroll[column]) / layout.row);
+  const listTop = layout.listTop - scroll[column];
+  const { index, top } = rowAt(columns[column], heights, y - listTop);
   const card = columns[column][index];
-  if (!card || y < HEADER_HEIGHT) return null;
-  const left = columnIndex * layout.stride + GUTTER + INSET - scroll.x;
-  return { card, column, index, left, top: HEADER_HEIGHT + index * layout.row - scroll[column] };
+  if (!card || y < layout.listTop || COLUMNS[columnIndex] !== column) return null;
+  return { card, x: columnIndex * layout.stride + GUTTER + INSET - scroll.x, y: listTop + top };
 }
 
-export const without = (cards, card) => cards.filter(({ id }) => id !== card.id);
-
-/** Where a card would land with the finger at `x` and its own top edge at `top`. */
-export function landingAt(layout, scroll, columns, card, { x, top }) {
-  const column = COLUMNS[columnIndexAt(layout, scroll, x)];
-  const index = Math.round((top - HEADER_HEIGHT + scroll[column]) / layout.row);
-  return { column, index: clamp(index, 0, without(columns[column], card).length) };
+/** Where `card` would land with the finger at `x` and its own top edge at `y`. */
+export function landingAt({ layout, scroll, heights, columns }, card, { x, y }) {
+  const column = columnAt(layout, scroll, x);
+  return { column, ...slotAt(columns[column], heights, card, y - layout.listTop + scroll[column]) };
 }
 
 /** Null for the top. Undefined below the last card, to stay last whatever others have added. */
@@ -49,6 +60,3 @@ export function cardToFollow(others, index) {
   if (index >= others.length) return undefined;
   return index === 0 ? null : others[index - 1].id;
 }
-
-/** The index at which a column keeps a gap for the held card: Infinity if it is not over it. */
-export const gapIn = (column, held) => (held?.column === column ? held.index : Infinity);

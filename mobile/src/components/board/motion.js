@@ -12,11 +12,11 @@ export function Shifted({ store, shiftOf, duration, style, ...props }) {
   return <Animated.View style={[style, shifted]} {...props} />;
 }
 
-/** A view, turned by `tilt`, that follows a `point` from `usePoint` without being drawn again. */
-export function Following({ point, tilt, style, ...props }) {
+/** A view that follows a `point` from `usePoint` without being drawn again. */
+export function Following({ point, style, ...props }) {
   const placed = useAnimatedStyle(() => {
     const { x, y } = point.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { rotate: tilt }] };
+    return { transform: [{ translateX: x }, { translateY: y }] };
   });
   return <Animated.View style={[style, placed]} {...props} />;
 }

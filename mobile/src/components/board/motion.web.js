@@ -22,20 +22,18 @@ function useTransform(store, transformOf) {
 }
 
 export function Shifted({ store, shiftOf, duration, style, ...props }) {
-  const view = useTransform(store, (value) => {
-    const shift = shiftOf(value);
-    return shift === 0 ? 'none' : `translateY(${shift}px)`;
-  });
+  const view = useTransform(store, (value) => `translateY(${shiftOf(value)}px)`);
   const timing = { transitionDuration: `${duration}ms` };
-  return <View ref={view} style={[style, styles.shifted, timing]} {...props} />;
+  return <View ref={view} style={[style, styles.layer, styles.shifted, timing]} {...props} />;
 }
 
-export function Following({ point, tilt, style, ...props }) {
-  const view = useTransform(point, ({ x, y }) => `translate(${x}px, ${y}px) rotate(${tilt})`);
-  return <View ref={view} style={[style, styles.following]} {...props} />;
+export function Following({ point, style, ...props }) {
+  const view = useTransform(point, ({ x, y }) => `translate(${x}px, ${y}px)`);
+  return <View ref={view} style={[style, styles.layer]} {...props} />;
 }
 
 const styles = StyleSheet.create({
   shifted: { transitionProperty: 'transform', transitionTimingFunction: 'ease-in-out' },
-  following: { willChange: 'transform' },
+  // Spares the browser painting the column again at each move.
+  layer: { willChange: 'transform' },
 });

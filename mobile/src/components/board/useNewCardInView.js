@@ -1,24 +1,23 @@
+import { NO_SEARCH } from '@turnkey/domain/board/search';
 import { atom } from 'nanostores';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useStore } from '@/utils/useStore';
 
 const awaited = atom(null);
 
-/** Has the column that holds this card scroll to it, once. */
+/** Has the board go to this card, once. */
 export const revealCard = (id) => awaited.set(id);
 
-/** A ref for the list of `cards`, whose rows are `rowHeight` high. */
-export function useNewCardInView(cards, rowHeight) {
-  const list = useRef(null);
+/** Goes to the awaited card if it is among `all` of a column's. A search that hides it is dropped. */
+export function useNewCardInView(view, column, { all, cards, scrollToCard }) {
   const id = useStore(awaited);
-  const index = id ? cards.findIndex((card) => card.id === id) : -1;
 
   useEffect(() => {
-    if (index < 0) return;
+    const isAwaited = (card) => card.id === id;
+    if (!id || !all.some(isAwaited)) return;
+    if (!cards.some(isAwaited)) return view.find(NO_SEARCH);
     awaited.set(null);
-    // Not animated: a long column would draw every card on the way.
-    list.current.scrollToOffset({ offset: Math.max(0, index - 1) * rowHeight, animated: false });
-  }, [index, rowHeight]);
-
-  return list;
+    if (!view.isInSight(column)) view.jumpToColumn(column);
+    scrollToCard(id);
+  }, [id, all, cards, view, column, scrollToCard]);
 }

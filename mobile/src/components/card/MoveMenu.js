@@ -1,16 +1,19 @@
 import { asksAgain, COLUMNS } from '@turnkey/domain/board/cards';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
-import { moveCard } from '@/hooks/useCard';
+import { moveCard } from '@/hooks/cardMoves';
 import { useResource } from '@/hooks/useResource';
 import { MenuSheet } from '@/kit/MenuSheet';
 
-/** Every move that dragging makes, for keyboards and screen readers. */
-export function MoveMenu({ card, onClose }) {
+/**
+ * Every move that dragging makes, for keyboards and screen readers. `among` is the cards that a
+ * search has left in sight, so that a step up or down passes one of those.
+ */
+export function MoveMenu({ card, among, onClose }) {
   const { t } = useTranslation();
   const { project, can } = useProject();
   const { data } = useResource('cards', project.id, undefined, { refetchOnMount: false });
-  const ids = (data?.cards ?? [])
+  const ids = (among ?? data?.cards ?? [])
     .filter(({ column }) => column === card.column)
     .map(({ id }) => id);
   const index = ids.indexOf(card.id);
@@ -19,7 +22,7 @@ export function MoveMenu({ card, onClose }) {
     icon: COLUMNS.indexOf(column) < COLUMNS.indexOf(card.column) ? 'arrow-back' : 'arrow-forward',
     label: t('card.moveTo', { column: t(`card.column.${column}`) }),
     disabled: asksAgain(card, column) && !can('editBoard'),
-    onPress: () => moveCard(card, column),
+    onPress: () => moveCard(card, column, column === 'done' ? null : undefined),
   });
   const within = (icon, label, afterId) => ({
     icon,

@@ -1,4 +1,4 @@
-import { highlightDays, highlightOf } from '@turnkey/domain/board/highlight';
+import { highlightReasons } from '@turnkey/domain/board/highlight';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/hooks/useNow';
 import { Badge } from '@/kit/Badge';
@@ -11,22 +11,19 @@ export const CARD_ICONS = {
   invoice: 'receipt-outline',
 };
 
-const HIGHLIGHT_LOOKS = {
+export const HIGHLIGHT_LOOKS = {
   overdue: { icon: 'alert-circle', tone: 'danger' },
   client_wait: { icon: 'hourglass', tone: 'warning' },
 };
 
-/** Why the card is highlighted, on one line; nothing when it is not. */
-export function HighlightNote({ card }) {
+/** A row for each reason why the card is highlighted. */
+export function HighlightNote({ card, style }) {
   const { t } = useTranslation();
-  const now = useNow();
-  const highlight = highlightOf(card, now);
-  if (!highlight) return null;
-  return (
-    <InfoRow {...HIGHLIGHT_LOOKS[highlight]} numberOfLines={1}>
-      {t(`card.highlight.${highlight}`, { count: highlightDays(card, now) })}
+  return highlightReasons(card, useNow()).map(({ highlight, days }) => (
+    <InfoRow key={highlight} {...HIGHLIGHT_LOOKS[highlight]} style={style}>
+      {t(`card.highlight.${highlight}`, { count: days })}
     </InfoRow>
-  );
+  ));
 }
 
 /** The client's answer, while it stands. */

@@ -1,0 +1,90 @@
+import { memo, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/kit/Text';
+import { radius, space, tones } from '@/theme';
+import { useStore } from '@/utils/useStore';
+import { CardRow } from './CardRow';
+import { INSET } from './geometry';
+import { Shifted } from './motion';
+import { FOOT } from './rows';
+import { Scroller } from './Scroller';
+import { useNewCardInView } from './useNewCardInView';
+import { useRowWindow } from './useRowWindow';
+
+/** The gap for a card that is held over the column; or else the `note`, if there is one. */
+function GapOrNote({ column, held, note }) {
+  const height = useStore(held, (gap) => (gap?.column === column ? gap.height : 0));
+  if (height > 0) {
+    return (
+      <Shifted
+        testID="landing-gap"
+        store={held}
+        shiftOf={(gap) => gap?.top ?? 0}
+        duration={0}
+        style={[styles.gap, { height: height - INSET }]}
+      />
+    );
+  }
+  if (!note) return null;
+  return (
+    <Text variant="small" tone="faint" style={styles.note}>
+      {note}
+    </Text>
+  );
+}
+
+/** A column's `cards`, which a search has left of `all`. Only those near the screen are drawn. */
+export const CardList = memo(function CardList(props) {
+  const { name, all, cards, height, spare, emptyNote, view, held, onOpen, onMove } = props;
+  const { watcher, first, end, above, below } = useRowWindow(view, name, { cards, height, spare });
+  // Where the gap is changes all through a drag, so only the rows and the gap itself watch that.
+  const heldId = useStore(held, (gap) => gap?.card.id);
+  const slides = useStore(held, (gap) => Boolean(gap) && !gap.isDropped);
+  const heldIndex = heldId ? cards.findIndex(({ id }) => id === heldId) : -1;
+
+  useLayoutEffect(() => {
+    if (view.scroll[name] > 0) view.jump(name, view.scroll[name]);
+  }, [view, name]);
+  useNewCardInView(view, name, { all, cards, scrollToCard: watcher.scrollToCard });
+
+  return (
+    <Scroller view={view} name={name} startAt={view.scroll[name]} onOffset={watcher.onScroll}>
+      <View style={styles.rows}>
+        <GapOrNote column={name} held={held} note={cards.length === 0 && emptyNote} />
+        <View style={{ height: above }} />
+        {cards.slice(first, end).map((card, at) => (
+          <CardRow
+            key={card.id}
+            card={card}
+            // Only a drag needs it, and without it a card that arrives above draws no other again.
+            index={heldId ? first + at : -1}
+            held={held}
+            slides={slides}
+            followsHeld={heldIndex >= 0 && first + at > heldIndex}
+            isHeld={card.id === heldId}
+            onMeasure={watcher.onMeasure}
+            onOpen={onOpen}
+            onMove={onMove}
+          />
+        ))}
+        <View style={{ height: below + FOOT }} />
+      </View>
+    </Scroller>
+  );
+});
+
+const styles = StyleSheet.create({
+  rows: { paddingHorizontal: INSET },
+  note: { padding: space.lg, textAlign: 'center' },
+  gap: {
+    position: 'absolute',
+    top: 0,
+    left: INSET,
+    right: INSET,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: tones.accent.edge,
+    borderRadius: radius.md,
+    backgroundColor: tones.accent.ground,
+  },
+});
