@@ -86,5 +86,7 @@ const styles = StyleSheet.create({
     borderColor: tones.accent.edge,
     borderRadius: radius.md,
     backgroundColor: tones.accent.ground,
+    // Spares a browser painting the column again at each move.
+    willChange: 'transform',
   },
 });

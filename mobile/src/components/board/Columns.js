@@ -1,5 +1,5 @@
 import { COLUMNS } from '@turnkey/domain/board/cards';
-import { useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { moveCard } from '@/hooks/cardMoves';
@@ -12,6 +12,22 @@ import { DragSurface } from './DragSurface';
 import { columnsOn, GUTTER, nearestPage } from './geometry';
 import { Following, usePoint } from './motion';
 import { Scroller } from './Scroller';
+
+const PAUSE_MS = 300;
+
+/**
+ * The board and its page as they were at the last pause; null at first. Only the cards in sight are
+ * drawn at once: other columns and spare rows wait for this, so that they hold up no key or swipe.
+ */
+function useSettled(board, page) {
+  const [settled, setSettled] = useState(null);
+  const pause = settled ? PAUSE_MS : 0;
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettled({ board, page })), pause);
+    return () => clearTimeout(timer);
+  }, [board, page, pause]);
+  return settled;
+}
 
 function CarriedCard({ held, corner, width }) {
   const card = useStore(held, (gap) => gap?.card);
@@ -31,12 +47,11 @@ export function Columns({ board, view, layout, onAdd, onOpen, onMove }) {
   const [drag] = useState(() =>
     createDrag({ view, onCarry: (point) => corner.set(point), onDrop: moveCard }),
   );
-  // The cards in sight are drawn first. Other columns and spare rows follow straight after.
-  const settled = useDeferredValue(board, null);
-  const spare = layout.height / 2;
-  const isNewSearch = settled?.search !== board.search;
-  const urgentPage = useStore(view.page, (page) => (settled === board ? 0 : page));
-  const urgent = columnsOn(layout, nearestPage(layout, urgentPage));
+  const page = nearestPage(layout, useStore(view.page));
+  const settled = useSettled(board, page);
+  const isSearchSettled = settled?.board.search === board.search;
+  const current = isSearchSettled ? COLUMNS : columnsOn(layout, page);
+  const roomy = isSearchSettled ? columnsOn(layout, settled.page) : [];
 
   useLayoutEffect(() => view.fit({ stride, inSight }), [view, stride, inSight]);
   useEffect(() => {
@@ -52,7 +67,7 @@ export function Columns({ board, view, layout, onAdd, onOpen, onMove }) {
       <Scroller
         view={view}
         name="x"
-        startAt={nearestPage(layout, view.page.get()) * stride}
+        startAt={page * stride}
         onOffset={(offset) => view.noteScroll('x', offset)}
         horizontal
         // The web snaps by `pagingEnabled`; a phone prefers the interval.
@@ -65,8 +80,8 @@ export function Columns({ board, view, layout, onAdd, onOpen, onMove }) {
           <Column
             key={name}
             name={name}
-            board={urgent.includes(name) ? board : settled}
-            spare={isNewSearch && urgent.includes(name) ? 0 : spare}
+            board={current.includes(name) ? board : settled?.board}
+            spare={roomy.includes(name) ? layout.height : 0}
             layout={layout}
             view={view}
             held={drag.held}

@@ -1,9 +1,9 @@
 // In a browser Reanimated computes every frame on the page's one thread. CSS moves these off it.
-import { atom } from 'nanostores';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore } from '@/utils/createStore';
 
-export const usePoint = (initial) => useState(() => atom(initial))[0];
+export const usePoint = (initial) => useState(() => createStore(initial))[0];
 
 /** A ref for a view whose transform follows `store` without the view being drawn again. */
 function useTransform(store, transformOf) {
@@ -16,24 +16,26 @@ function useTransform(store, transformOf) {
       applied = transform;
     }
     apply();
-    return store.listen(apply);
+    return store.subscribe(apply);
   }, [store, transformOf]);
   return view;
 }
 
 export function Shifted({ store, shiftOf, duration, style, ...props }) {
-  const view = useTransform(store, (value) => `translateY(${shiftOf(value)}px)`);
+  const view = useTransform(store, (value) => {
+    const shift = shiftOf(value);
+    return shift === 0 ? 'none' : `translateY(${shift}px)`;
+  });
   const timing = { transitionDuration: `${duration}ms` };
-  return <View ref={view} style={[style, styles.layer, styles.shifted, timing]} {...props} />;
+  return <View ref={view} style={[style, styles.shifted, timing]} {...props} />;
 }
 
 export function Following({ point, style, ...props }) {
   const view = useTransform(point, ({ x, y }) => `translate(${x}px, ${y}px)`);
-  return <View ref={view} style={[style, styles.layer]} {...props} />;
+  return <View ref={view} style={[style, styles.following]} {...props} />;
 }
 
 const styles = StyleSheet.create({
   shifted: { transitionProperty: 'transform', transitionTimingFunction: 'ease-in-out' },
-  // Spares the browser painting the column again at each move.
-  layer: { willChange: 'transform' },
+  following: { willChange: 'transform' },
 });

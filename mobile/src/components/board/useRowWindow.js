@@ -4,8 +4,12 @@ import { rowsBetween, spanOf } from './rows';
 // How much of the row above is left in sight over a card that is scrolled to.
 const LEAD = 40;
 
-const rowsAround = ({ cards, height, spare }, { top, heights }) =>
-  rowsBetween(cards, heights, top - spare, top + height + spare);
+/** The window moves by half its spare room at a time: several rows cost little more than one. */
+function rowsAround({ cards, height, spare }, { top, heights }) {
+  const step = spare / 2 || 1;
+  const from = Math.round(top / step) * step;
+  return rowsBetween(cards, heights, from - spare, from + height + spare);
+}
 
 /** Watches a column's scroll and its rows' heights, and calls `redraw` when other rows are due. */
 function createWatcher(view, name, redraw) {
