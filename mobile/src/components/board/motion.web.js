@@ -1,9 +1,9 @@
 // In a browser Reanimated computes every frame on the page's one thread. CSS moves these off it.
+import { atom } from 'nanostores';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createStore } from '@/utils/createStore';
 
-export const usePoint = (initial) => useState(() => createStore(initial))[0];
+export const usePoint = (initial) => useState(() => atom(initial))[0];
 
 /** A ref for a view whose transform follows `store` without the view being drawn again. */
 function useTransform(store, transformOf) {
@@ -16,7 +16,7 @@ function useTransform(store, transformOf) {
       applied = transform;
     }
     apply();
-    return store.subscribe(apply);
+    return store.listen(apply);
   }, [store, transformOf]);
   return view;
 }
