@@ -12,19 +12,21 @@ const npm = (args, options) =>
   runNpm([...args, '--loglevel=error'], { stdio: ['ignore', 'ignore', 'inherit'], ...options });
 const namesUnder = (folder) => listFiles(folder).map((file) => path.relative(folder, file));
 
-test('the tarball installs with no registry, and serves the API and the web app', async (t) => {
+test('the tarball installs with only sharp from a registry, and serves the API and the web app', async (t) => {
   const [project, cwd] = [temporaryFolder(), temporaryFolder()];
   await npm(['pack', '--ignore-scripts'], { env: { npm_config_pack_destination: project } });
   const [tarball] = fs.readdirSync(project);
   fs.writeFileSync(path.join(project, 'package.json'), '{}');
-  await npm(['install', '--offline', '--no-audit', '--cache=cache', tarball], { cwd: project });
+  await npm(['install', '--prefer-offline', '--no-audit', tarball], { cwd: project });
 
   const installed = path.join(project, 'node_modules', 'turnkey');
   const files = namesUnder(installed);
+  // sharp's binary is per platform, so it is installed beside the package and not packed in it.
   assert.deepEqual(
     files.filter(
       (name) =>
-        /node_modules.(expo|react-native|prettier)\W/.test(name) && !name.startsWith('mobile'),
+        /node_modules.(expo|react-native|prettier|sharp|@img)\W/.test(name) &&
+        !name.startsWith('mobile'),
     ),
     [],
   );
