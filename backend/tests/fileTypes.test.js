@@ -57,6 +57,8 @@ async function setUp() {
 
 // prettier-ignore
 const ALLOWED = [
+  ['act.pdf', 'application/pdf', startingWith('\r\n\r\n%PDF-1.4')],
+  ['marked.pdf', 'application/pdf', startingWith('\xef\xbb\xbf\n%PDF-1.4')],
   ['photo.HEIC', 'image/heic', startingWith('\0\0\0\x18ftypheic')],
   ['a PNG named.jpg', 'image/png', PNG],
   ['plan.dwg', 'image/vnd.dwg', startingWith('AC1032')],

@@ -14,9 +14,9 @@ import {
   settledCounts,
   storedCounts,
   tryUpload,
-  until,
   upload,
 } from './support/files.js';
+import { eventually } from './support/serverProcess.js';
 import { assertRefused, worldForFile } from './support/suite.js';
 
 const world = worldForFile();
@@ -44,7 +44,8 @@ function beginUpload(caller, path, headers) {
   return sending;
 }
 
-const chunksArrive = (before) => until(async () => (await storedCounts()).chunks > before.chunks);
+const chunksArrive = (before) =>
+  eventually(async () => (await storedCounts()).chunks > before.chunks);
 
 async function replyTo(sending) {
   const [response] = await once(sending, 'response');

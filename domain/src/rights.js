@@ -1,6 +1,7 @@
 // Who may do what in a project. The server enforces this table; the app reads it to hide what
 // would be refused. A viewer is `{ userId, role, rights }`.
-import { isRequest, wasAnswered } from './board/cards.js';
+import { cardAsSeenBy, isRequest, wasAnswered } from './board/cards.js';
+import { isListed } from './documents/files.js';
 
 export const SECTIONS = ['board', 'schedule', 'budget', 'documents', 'chat'];
 export const LEVELS = ['none', 'view', 'edit'];
@@ -19,14 +20,47 @@ const sharedStaff = ({ role, userId }, card) =>
   role === 'staff' && card.sharedWith.includes(userId);
 const askedClient = (viewer, card) => client(viewer) && (isRequest(card) || wasAnswered(card));
 
-// A file sent in the chat follows the chat's rights. An estimate is money, so it needs the budget's.
-function readsDocument(viewer, { inChat, category, clientVisible }) {
+// An estimate is money, and so are the files on an invoice: they need the budget's rights.
+const hidesFiles = (viewer, { type }) => type === 'invoice' && !may(viewer, 'viewBudget');
+
+/** Of the files on a card, or on a decision about it, those that one who sees the card may read. */
+export const attachmentsSeenBy = (viewer, holder) =>
+  (holder.attachments ?? []).filter(
+    (file) => !hidesFiles(viewer, holder) && (!isListed(file) || readsDocument(viewer, file)),
+  );
+
+function readsOnCard(viewer, { _id, card, commentId, clientVisible, uploadedBy }) {
+  if (!card || !seesCard(viewer, card)) return false;
+  if (commentId && client(viewer)) return clientVisible;
+  if (commentId) return !hidesFiles(viewer, card) || uploadedBy === viewer.userId;
+  return [cardAsSeenBy(viewer, card), ...card.decisions].some((holder) =>
+    attachmentsSeenBy(viewer, holder).some(({ id }) => id === _id),
+  );
+}
+
+const ownUpload = ({ userId }, { keepUntil, uploadedBy }) =>
+  Boolean(keepUntil) && uploadedBy === userId;
+
+/** A document with a `cardId` must come with that `card`. */
+function readsDocument(viewer, document) {
+  const { inChat, keepUntil, cardId, category, clientVisible } = document;
   if (inChat) return may(viewer, 'viewChat');
+  if (keepUntil) return ownUpload(viewer, document);
+  if (cardId) return readsOnCard(viewer, document);
   if (client(viewer)) return clientVisible;
   return may(viewer, 'viewDocuments') && (category !== 'estimate' || may(viewer, 'viewBudget'));
 }
 const managesDocument = (viewer, document) =>
-  !document.inChat && may(viewer, 'editDocuments') && readsDocument(viewer, document);
+  isListed(document) && may(viewer, 'editDocuments') && readsDocument(viewer, document);
+const changesCardFiles = (viewer, { type }) =>
+  may(viewer, 'editBoard') && (type !== 'invoice' || may(viewer, 'editBudget'));
+const removesFromCard = (viewer, document) =>
+  Boolean(document.card) &&
+  !document.commentId &&
+  changesCardFiles(viewer, document.card) &&
+  readsDocument(viewer, document);
+const wroteMessage = (viewer, { authorId }) =>
+  authorId === viewer.userId && may(viewer, 'writeInChat');
 const sentInChat = (viewer, { inChat, uploadedBy }) =>
   inChat && uploadedBy === viewer.userId && may(viewer, 'writeInChat');
 
@@ -40,6 +74,7 @@ const ALLOWED = {
   viewCard: [owner, staff('board', 'view'), sharedStaff, askedClient],
   moveCard: [owner, staff('board', 'edit'), sharedStaff],
   commentOnCard: [owner, staff('board', 'edit'), sharedStaff, askedClient],
+  changeCardFiles: [changesCardFiles],
   decideOnCard: [askedClient],
 
   viewSchedule: [owner, staff('schedule', 'view'), client],
@@ -53,10 +88,11 @@ const ALLOWED = {
   editDocuments: [owner, staff('documents', 'edit')],
   viewDocument: [readsDocument],
   editDocument: [managesDocument],
-  deleteDocument: [owner, managesDocument, sentInChat],
+  deleteDocument: [owner, managesDocument, sentInChat, ownUpload, removesFromCard],
 
   viewChat: [owner, staff('chat', 'view'), client],
   writeInChat: [owner, staff('chat', 'edit'), client],
+  deleteMessage: [wroteMessage],
 };
 
 /** `subject` is the record that the action is about, for the actions that depend on one. */

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checkPickedFile } from '../src/documents/files.js';
 
-function verdictOn(name, size) {
+function verdictOn(fileName, sizeBytes) {
   try {
-    checkPickedFile({ name, size });
+    checkPickedFile({ fileName, sizeBytes });
     return 'sent';
   } catch (error) {
     return error.code;

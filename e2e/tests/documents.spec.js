@@ -43,6 +43,14 @@ test('a client downloads a visible file and is refused a hidden one', async ({ w
   await expect(page.getByText('У вас нет прав на это действие')).toBeVisible();
 
   await button(designer, 'Действия: Черновик.pdf').click();
+  await button(designer, 'Изменить имя или категорию').click();
+  await field(designer, 'Имя файла').fill('План 12.05');
+  await button(designer, 'Сохранить').click();
+  await expect
+    .poll(async () => (await owner.get(`/projects/${project.id}/documents`)).documents[1].fileName)
+    .toBe('План 12.05.pdf');
+
+  await button(designer, 'Действия: План 12.05.pdf').click();
   await button(designer, 'Удалить').click();
   await expect(designer.getByText('Удалить документ?')).toBeVisible();
   await button(designer, 'Удалить').click();
@@ -71,10 +79,9 @@ test('an upload waits offline, and one whose reply was lost is retried without a
   await tab(page, 'Документы').click();
   await expect(page.getByTestId('document')).toHaveCount(1);
 
-  await page.route(`**/api${path}`, async (route) => {
+  await page.route(`**/api${path}/uploads`, async (route) => {
     const id = route.request().headers()['idempotency-key'];
-    const fields = { id, category: 'certificate', clientVisible: false, name: 'Акт.pdf' };
-    if (id) await tryUpload(owner, path, fields).set('Idempotency-Key', id);
+    await tryUpload(owner, `${path}/uploads`, { id, name: 'Акт.pdf' }).set('Idempotency-Key', id);
     await route.abort();
   });
   await uploadAs(page, 'Акт', { 'Акт.pdf': pdfOf() });
@@ -86,6 +93,7 @@ test('an upload waits offline, and one whose reply was lost is retried without a
 
   await uploadAs(page, 'Другое', { 'Страница.pdf': Buffer.from('<html></html>') });
   await expect(page.getByTestId('upload')).toContainText('Подойдут PDF');
+  await expect(button(page, 'Повторить')).toBeHidden();
   await button(page, 'Убрать').click();
   await expect(page.getByTestId('upload')).toBeHidden();
 });

@@ -1,37 +1,48 @@
-import { addMessage, countMessages, loadMessages } from '../services/chat.js';
-import { addAttachment } from '../services/documents.js';
+import { storeUpload } from '../services/attachments.js';
+import {
+  addMessage,
+  countMessages,
+  deleteMessage,
+  documentIdsOf,
+  loadMessages,
+} from '../services/chat.js';
 import { nameOf } from '../services/members.js';
-import { presentDocument } from './documents.js';
+import { presentDocument, presentFiles } from './documents.js';
 
-/** `document` is null beside a `documentId` when it was deleted or is not the viewer's to read. */
-const presentMessage = (project, message, document) => ({
-  id: message._id,
-  projectId: message.projectId,
-  phaseKind: message.phaseKind,
-  authorId: message.authorId,
-  authorName: nameOf(project, message.authorId),
-  text: message.text,
-  documentId: message.documentId,
-  document: document ? presentDocument(project, document) : null,
-  at: message.at,
-});
+function presentMessage(project, { message, documents }) {
+  const { documentId } = message;
+  const files = presentFiles(project, documents, documentIdsOf(message));
+  return {
+    id: message._id,
+    projectId: message.projectId,
+    phaseKind: message.phaseKind,
+    authorId: message.authorId,
+    authorName: nameOf(project, message.authorId),
+    text: message.text,
+    ...files,
+    documentId,
+    document: files.attachments.find(({ id }) => id === documentId) ?? null,
+    at: message.at,
+  };
+}
 
 export async function list(call) {
-  const { messages, documents, hasMore } = await loadMessages(call);
+  const { rows, hasMore } = await loadMessages(call);
   return {
-    messages: messages.map((message) =>
-      presentMessage(call.project, message, documents.get(message.documentId)),
-    ),
+    messages: rows.map((row) => presentMessage(call.project, row)),
     hasMore,
     total: call.query.before ? undefined : await countMessages(call),
     revision: call.project.revisions.chat,
   };
 }
 
-export async function create(write) {
-  const { message, document } = await addMessage(write, write.body);
-  return presentMessage(write.project, message, document);
+export const create = async (write) =>
+  presentMessage(write.project, await addMessage(write, write.body));
+
+export async function remove(write) {
+  await deleteMessage(write);
+  return { id: write.target._id };
 }
 
-export const attach = async (write) =>
-  presentDocument(write.project, await addAttachment(write, write.body));
+export const upload = async (write) =>
+  presentDocument(write.project, await storeUpload(write, { inChat: true, clientVisible: true }));

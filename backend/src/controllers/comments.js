@@ -1,21 +1,29 @@
+import { loadReadable } from '../services/attachments.js';
 import { addComment, loadComments } from '../services/comments.js';
 import { nameOf } from '../services/members.js';
+import { presentFiles } from './documents.js';
 
-const presentComment = (project, { _id, cardId, authorId, text, forClient, at }) => ({
-  id: _id,
-  cardId,
-  authorId,
-  authorName: nameOf(project, authorId),
-  text,
-  forClient,
-  at,
-});
+async function presentComments(call, comments) {
+  const { project, target: card } = call;
+  const ids = comments.map(({ documentIds = [] }) => documentIds);
+  const readable = await loadReadable(call, ids, card);
+  return comments.map(({ _id, cardId, authorId, text, forClient, at }, index) => ({
+    id: _id,
+    cardId,
+    authorId,
+    authorName: nameOf(project, authorId),
+    text,
+    ...presentFiles(project, readable[index], ids[index]),
+    forClient,
+    at,
+  }));
+}
 
 export const list = async (call) => ({
-  comments: (await loadComments(call)).map((comment) => presentComment(call.project, comment)),
+  comments: await presentComments(call, await loadComments(call)),
   cardId: call.target._id,
   revision: call.project.revisions.board,
 });
 
 export const create = async (write) =>
-  presentComment(write.project, await addComment(write, write.body));
+  (await presentComments(write, [await addComment(write, write.body)]))[0];

@@ -1,4 +1,12 @@
-import { addDocument, deleteDocument, editDocument, loadDocuments } from '../services/documents.js';
+import { isPicture } from '@turnkey/domain/documents/files';
+import { storeUpload } from '../services/attachments.js';
+import {
+  addDocument,
+  deleteDocument,
+  editDocument,
+  loadDocuments,
+  publishDocuments,
+} from '../services/documents.js';
 import { nameOf } from '../services/members.js';
 
 export const presentDocument = (project, document) => ({
@@ -6,14 +14,24 @@ export const presentDocument = (project, document) => ({
   projectId: document.projectId,
   phaseKind: document.phaseKind,
   inChat: document.inChat,
+  cardId: document.cardId,
   category: document.category,
   clientVisible: document.clientVisible,
   fileName: document.fileName,
   contentType: document.contentType,
   sizeBytes: document.sizeBytes,
+  isPicture: isPicture(document),
+  width: document.width,
+  height: document.height,
   uploadedBy: document.uploadedBy,
   uploaderName: nameOf(project, document.uploadedBy),
   at: document.at,
+});
+
+/** The files of a message or comment. Those missing were deleted, or are not the viewer's to read. */
+export const presentFiles = (project, documents, ids) => ({
+  attachments: documents.map((document) => presentDocument(project, document)),
+  missingAttachments: ids.length - documents.length,
 });
 
 export const list = async (call) => ({
@@ -26,6 +44,14 @@ export const create = async (write) =>
 
 export const edit = async (write) =>
   presentDocument(write.project, await editDocument(write, write.body));
+
+export const upload = async (write) => presentDocument(write.project, await storeUpload(write));
+
+export const publish = async (write) => ({
+  documents: (await publishDocuments(write, write.body)).map((document) =>
+    presentDocument(write.project, document),
+  ),
+});
 
 export async function remove(write) {
   await deleteDocument(write);

@@ -1,6 +1,6 @@
 import { cardAsSeenBy, plainFieldsOf } from '@turnkey/domain/board/cards';
 import { highlightOf } from '@turnkey/domain/board/highlight';
-import { may } from '@turnkey/domain/rights';
+import { attachmentsSeenBy, may } from '@turnkey/domain/rights';
 import { nameOf } from '../services/members.js';
 
 /** The only way in which a card leaves the server. */
@@ -24,10 +24,12 @@ export function presentCard({ project, viewer, now }, stored) {
     assigneeId: isClient ? null : card.assigneeId,
     assigneeName: isClient ? null : nameOf(project, card.assigneeId),
     amount: amountOf(card),
+    attachments: attachmentsSeenBy(viewer, card),
     clientDecision: card.clientDecision,
     decisions: card.decisions.map((decision) => ({
       ...decision,
       amount: amountOf(decision),
+      attachments: attachmentsSeenBy(viewer, decision),
       authorName: nameOf(project, decision.authorId),
     })),
     waitingSince: card.waitingSince,

@@ -3,8 +3,11 @@ import { emptyFile, fileTooLarge } from '@turnkey/domain/documents/files';
 import { Refusal } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
 import multer from 'multer';
-import { discardFile, storeFile } from '../services/files.js';
+import { requireDiskRoom, requireQuota } from '../services/fileRoom.js';
+import { discardFile, noteFindings, storeFile } from '../services/files.js';
 import { identifyFile } from '../services/fileTypes.js';
+import { preparePicture } from '../services/pictures.js';
+import { hasReceipt } from '../services/writes/receipts.js';
 
 const FORM_LIMITS = { files: 1, fields: 10, fieldSize: 1024, fieldNestingDepth: 0 };
 // More than the other fields and the form's own framing can add to the file.
@@ -19,7 +22,7 @@ const readForm = (request, response, onStoring) =>
       async _handleFile(_request, { stream }, done) {
         // Multer reports a failure only after the rest of the body, however long that is.
         stream.once('limit', () => reject(fileTooLarge()));
-        const storing = storeFile(request.storageKey, request.params.id.toLowerCase(), stream);
+        const storing = storeFile(request.storageKey, request.admitted.project._id, stream);
         onStoring(storing, stream);
         try {
           done(null, await storing);
@@ -43,30 +46,57 @@ const readForm = (request, response, onStoring) =>
     );
   });
 
+/** Refuses, before it is read, a file whose declared size leaves no doubt. */
+async function requireRoom(request) {
+  const { admitted } = request;
+  const leastBytes = Math.max(1, Number(request.get('Content-Length') ?? 0) - FORM_BYTES);
+  if (leastBytes > LIMITS.uploadBytes) throw fileTooLarge();
+  await requireDiskRoom(admitted, leastBytes);
+  // A repeat of an upload that did arrive is already counted.
+  if (!(await hasReceipt(admitted))) await requireQuota(admitted, leastBytes);
+}
+
+/** Resolves to the file as it was sent, which is what tells a repeat from another upload. */
+async function examine({ storageKey, admitted }, { originalname, sizeBytes, sha256 }, options) {
+  if (sizeBytes === 0) throw emptyFile();
+  const file = { ...(await identifyFile(storageKey, sizeBytes, originalname)), sizeBytes, sha256 };
+  const stored = { ...file, storageKey, projectId: admitted.project._id };
+  await noteFindings(storageKey, await preparePicture(stored, options));
+  return file;
+}
+
 /**
  * Streams a form's `file` into storage under `request.storageKey`, and describes it in the body.
  * However the request ends, the file is then erased unless a document has kept it.
  */
-export async function receiveFile(request, response, next) {
-  if (Number(request.get('Content-Length')) > LIMITS.uploadBytes + FORM_BYTES) throw fileTooLarge();
+const receiveFile = (options) => async (request, response, next) => {
+  await requireRoom(request);
   request.storageKey = randomUUID();
 
+  // All that may still write to the file.
+  const work = [];
   const closed = new Promise((resolve) => response.once('close', resolve));
   function cleanUpAfter(storing, stream) {
+    work.push(storing);
     closed
       .then(() => stream.destroy())
-      .then(() => Promise.allSettled([storing]))
+      .then(() => Promise.allSettled(work))
       .then(() => discardFile(request.storageKey))
       .catch((error) => request.log.error({ err: error }, 'An upload is left for the sweep'));
   }
 
   // Node closes a connection that has been silent for this long.
   request.setTimeout(LIMITS.uploadStallMs);
-  const { originalname, sizeBytes, sha256 } = await readForm(request, response, cleanUpAfter);
+  const received = await readForm(request, response, cleanUpAfter);
   request.setTimeout(0);
 
-  if (sizeBytes === 0) throw emptyFile();
-  const identity = await identifyFile(request.storageKey, sizeBytes, originalname);
-  request.body = { ...request.body, file: { ...identity, sizeBytes, sha256 } };
+  const examining = examine(request, received, options);
+  work.push(examining);
+  request.body = { ...request.body, file: await examining };
   next();
-}
+};
+
+export const receiveDocument = receiveFile({ keepsBytes: true });
+
+/** A photo for a card, a comment or a message loses its location. */
+export const receiveAttachment = receiveFile({ keepsBytes: false });

@@ -1,6 +1,9 @@
 import { PLAIN_FIELDS } from '@turnkey/domain/board/cards';
 import { defineModel, editTimes, embedded } from './define.js';
 
+// See services/cardFiles.js. Absent until there has been one.
+const attachments = { type: [Object], default: undefined };
+
 /** A client's answer, with the card as it read when they gave it. */
 const decision = embedded({
   decision: String,
@@ -10,6 +13,7 @@ const decision = embedded({
   title: String,
   description: String,
   amount: String,
+  attachments,
 });
 
 // Of any type: their schema has checked them.
@@ -29,6 +33,7 @@ export const Card = defineModel(
     clientDecision: String,
     decisions: [decision],
     waitingSince: Date,
+    attachments,
     sharedWith: [String],
     commentCount: Number,
     // Rises when what the client decides on changes.

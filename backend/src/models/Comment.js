@@ -7,6 +7,7 @@ export const Comment = defineModel(
     cardId: String,
     authorId: String,
     text: String,
+    documentIds: [String],
     forClient: Boolean,
     ...timeline,
   },

@@ -7,7 +7,9 @@ export const Message = defineModel(
     phaseKind: String,
     authorId: String,
     text: String,
+    // The first of `documentIds`, which a message from before 0.3.0 does not have.
     documentId: { type: String, default: null },
+    documentIds: [String],
     ...timeline,
   },
   [[{ projectId: 1, ...NEWEST_FIRST }]],

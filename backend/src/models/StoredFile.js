@@ -25,4 +25,11 @@ export const StoredChunk = gridModel(
  * cannot join a transaction but this mark can, so a crash at any point leaves nothing unaccounted
  * for. It has no `projectId`, because it must outlive the records of a deleted project.
  */
-export const LooseFile = defineModel('LooseFile', { keepUntil: Number });
+export const LooseFile = defineModel('LooseFile', {
+  keepUntil: Number,
+  // What was learnt of the file after it arrived, for its document.
+  findings: Object,
+});
+
+/** A picture's smaller copies, under its `storageKey`. One that could not be made is null. */
+export const Thumbnail = defineModel('Thumbnail', { thumb: Buffer, large: Buffer });

@@ -1,8 +1,10 @@
+import { EDIT_KINDS } from '@turnkey/domain/edits/index';
 import { newAttachmentSchema } from '@turnkey/domain/schemas/documents';
 import { pageQuery } from '@turnkey/domain/schemas/fields';
 import * as chat from '../controllers/chat.js';
-import { receiveFile } from '../middleware/receiveFile.js';
-import { projectTarget } from '../services/access.js';
+import { receiveAttachment } from '../middleware/receiveFile.js';
+import { Message } from '../models/Message.js';
+import { projectTarget, recordTarget } from '../services/access.js';
 import { editRoute, route } from './define.js';
 
 const reading = { target: projectTarget, needs: 'viewChat' };
@@ -12,8 +14,13 @@ export default [
   route('GET /projects/:id/messages', { ...reading, query: pageQuery }, chat.list),
   editRoute('sendMessage', writing, chat.create),
   route(
-    'POST /projects/:id/messages/attachments',
-    { ...writing, receive: receiveFile, body: newAttachmentSchema },
-    chat.attach,
+    EDIT_KINDS.sendMessage.upload,
+    { ...writing, receive: receiveAttachment, body: newAttachmentSchema },
+    chat.upload,
+  ),
+  editRoute(
+    'deleteMessage',
+    { target: recordTarget(Message), needs: 'deleteMessage' },
+    chat.remove,
   ),
 ];

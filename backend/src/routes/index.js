@@ -1,6 +1,7 @@
 import auth from './auth.js';
 import budget from './budget.js';
 import budgetFiles from './budgetFiles.js';
+import cardFiles from './cardFiles.js';
 import cards from './cards.js';
 import chat from './chat.js';
 import documents from './documents.js';
@@ -19,6 +20,7 @@ export const routes = [
   people,
   schedule,
   cards,
+  cardFiles,
   budget,
   budgetFiles,
   documents,

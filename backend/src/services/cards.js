@@ -14,6 +14,7 @@ import { Card } from '../models/Card.js';
 import { Comment } from '../models/Comment.js';
 import { insert } from '../models/define.js';
 import { Notification } from '../models/Notification.js';
+import { eraseDocuments } from './attachments.js';
 import { activeClients, activeTeam } from './members.js';
 import { CARD_KINDS, notify } from './notifications.js';
 import { positionAfter } from './ordering.js';
@@ -115,7 +116,9 @@ export async function moveCard(write, { column, fromColumn, afterId, askAgain = 
   return saveCard(write, { ...accepted, position });
 }
 
-export async function deleteCard({ target }) {
+export async function deleteCard(write) {
+  const { target } = write;
+  await eraseDocuments(write, { cardId: target._id });
   await Card.deleteOne({ _id: target._id });
   await Comment.deleteMany({ cardId: target._id });
   const { _id: targetId, projectId } = target;

@@ -1,29 +1,28 @@
-import { forbidden, notFound } from '@turnkey/domain/errors';
 import { phaseKindOf } from '@turnkey/domain/phases';
 import { may } from '@turnkey/domain/rights';
 import { insert } from '../models/define.js';
-import { Document } from '../models/Document.js';
 import { Message } from '../models/Message.js';
 import { Notification } from '../models/Notification.js';
+import { eraseDocuments, loadReadable, takeDocuments } from './attachments.js';
 import { activeMembers } from './members.js';
 import { notify } from './notifications.js';
 import { pageOf } from './paging.js';
 
-/** A page of the thread, and by id those of its documents that the viewer may read. */
-export async function loadMessages({ project, viewer, query }) {
-  const { records, hasMore } = await pageOf(Message, { projectId: project._id }, query.before);
-  const ids = records.map(({ documentId }) => documentId).filter(Boolean);
-  const filter = { _id: { $in: ids }, projectId: project._id };
-  const found = ids.length > 0 ? await Document.find(filter).lean() : [];
-  const readable = found.filter((document) => may(viewer, 'viewDocument', document));
-  return { messages: records, hasMore, documents: new Map(readable.map((one) => [one._id, one])) };
-}
+export const documentIdsOf = ({ documentId, documentIds }) =>
+  documentIds ?? (documentId ? [documentId] : []);
 
-async function attachedDocument({ project, viewer }, documentId) {
-  const document = await Document.findOne({ _id: documentId, projectId: project._id }).lean();
-  if (!document) throw notFound();
-  if (!may(viewer, 'viewDocument', document)) throw forbidden();
-  return document;
+/** A page of the thread: each message with those of its documents that the viewer may read. */
+export async function loadMessages(call) {
+  const { records, hasMore } = await pageOf(
+    Message,
+    { projectId: call.project._id },
+    call.query.before,
+  );
+  const readable = await loadReadable(call, records.map(documentIdsOf));
+  return {
+    rows: records.map((message, index) => ({ message, documents: readable[index] })),
+    hasMore,
+  };
 }
 
 /** A reader's feed holds one unread row for the chat: that of its latest message. */
@@ -43,18 +42,47 @@ async function announce(write, message) {
 
 export const countMessages = ({ project }) => Message.countDocuments({ projectId: project._id });
 
-export async function addMessage(write, { id, text, documentId }) {
+export async function addMessage(write, { id, text, documentId, documentIds = [] }) {
   const { project, userId, now } = write;
-  const document = documentId && (await attachedDocument(write, documentId));
+  const named = documentId ? [documentId, ...documentIds] : documentIds;
+  const documents = await takeDocuments(write, named, { inChat: true });
   const message = await insert(Message, {
     _id: id,
     projectId: project._id,
     phaseKind: phaseKindOf(project),
     authorId: userId,
     text,
-    documentId,
+    documentId: named[0],
+    documentIds: documents.map(({ _id }) => _id),
     at: now,
   });
   await announce(write, message);
-  return { message, document };
+  return { message, documents };
+}
+
+/** Its files go with it, but not a document of the project, nor a file that another message has. */
+export async function deleteMessage(write) {
+  const { _id, projectId } = write.target;
+  await Message.deleteOne({ _id });
+  const { deletedCount } = await Notification.deleteMany({
+    projectId,
+    kind: 'message',
+    targetId: _id,
+  });
+  if (deletedCount > 0)
+    write.hint(
+      activeMembers(write.project).map(({ userId }) => userId),
+      ['notifications'],
+    );
+
+  const own = { $in: documentIdsOf(write.target) };
+  if (own.$in.length === 0) return;
+  const others = await Message.find({
+    projectId,
+    $or: [{ documentId: own }, { documentIds: own }],
+  }).lean();
+  await eraseDocuments(write, {
+    _id: { ...own, $nin: others.flatMap(documentIdsOf) },
+    inChat: true,
+  });
 }

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { cardAsSeenBy } from '@turnkey/domain/board/cards';
 import { seesCard } from '@turnkey/domain/rights';
 import { Card } from '../models/Card.js';
 import { Comment } from '../models/Comment.js';
 import { insert } from '../models/define.js';
+import { takeDocuments } from './attachments.js';
 import { inChargeOf } from './cards.js';
 import { activeClients } from './members.js';
 import { notify } from './notifications.js';
@@ -24,9 +26,14 @@ async function announce(write) {
   await notify(write, readers, { kind: 'comment', targetId: card._id, details: { title } });
 }
 
-export async function addComment(write, { id, text, forClient: isAddressedToClient }) {
+export async function addComment(
+  write,
+  { id = randomUUID(), text, documentIds = [], forClient: isAddressedToClient },
+) {
   const { project, viewer, target, now } = write;
   const forClient = isAddressedToClient || viewer.role === 'client';
+  const place = { cardId: target._id, commentId: id, clientVisible: forClient };
+  const documents = await takeDocuments(write, documentIds, place);
   if (forClient) await announce(write);
   await Card.updateOne({ _id: target._id }, { $inc: { commentCount: 1 } });
   return insert(Comment, {
@@ -35,6 +42,7 @@ export async function addComment(write, { id, text, forClient: isAddressedToClie
     cardId: target._id,
     authorId: viewer.userId,
     text,
+    documentIds: documents.map(({ _id }) => _id),
     forClient,
     at: now,
   });

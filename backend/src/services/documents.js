@@ -1,13 +1,26 @@
+import { renamed } from '@turnkey/domain/documents/files';
 import { Refusal } from '@turnkey/domain/errors';
-import { phaseKindOf } from '@turnkey/domain/phases';
 import { may } from '@turnkey/domain/rights';
-import { insert, NEWEST_FIRST } from '../models/define.js';
+import { Card } from '../models/Card.js';
+import { NEWEST_FIRST } from '../models/define.js';
 import { Document } from '../models/Document.js';
 import { Notification } from '../models/Notification.js';
-import { discardFile, keepFile, releaseFile } from './files.js';
+import { eraseDocuments, storeDocument, takeDocuments } from './attachments.js';
+import { detachFromCard, followDocument } from './cardFiles.js';
 import { activeMembers } from './members.js';
 import { notify } from './notifications.js';
 import { claimFields } from './writes/claims.js';
+
+// A message, a card or a comment may point to a document.
+const PARTS_WITH_FILES = ['chat', 'board'];
+
+/** A route's target: a document, with the card that decides who reads it, if it is on one. */
+export async function documentTarget(id) {
+  const document = await Document.findById(id).lean();
+  return document?.cardId
+    ? { ...document, card: await Card.findById(document.cardId).lean() }
+    : document;
+}
 
 const readersOf = (project, document) =>
   activeMembers(project).filter((member) => may(member, 'viewDocument', document));
@@ -30,39 +43,41 @@ const withdrawNews = ({ _id, projectId }, stillReading) =>
   });
 
 export async function loadDocuments({ project, viewer }) {
-  const documents = await Document.find({ projectId: project._id, inChat: false })
+  const documents = await Document.find({
+    projectId: project._id,
+    inChat: false,
+    cardId: null,
+    keepUntil: null,
+  })
     .sort(NEWEST_FIRST)
     .batchSize(10_000)
     .lean();
   return documents.filter((document) => may(viewer, 'viewDocument', document));
 }
 
-async function storeDocument({ project, userId, now, storageKey }, { id, file, ...settings }) {
-  await keepFile(storageKey);
-  return insert(Document, {
-    _id: id,
-    projectId: project._id,
-    phaseKind: phaseKindOf(project),
-    ...settings,
-    ...file,
-    storageKey,
-    uploadedBy: userId,
-    at: now,
-  });
-}
-
 export async function addDocument(write, fields) {
   requireVisibleToAuthor(write, fields);
-  const document = await storeDocument(write, { ...fields, inChat: false });
+  const document = await storeDocument(write, fields);
   await announce(write, readersOf(write.project, document), document);
   return document;
 }
 
-export const addAttachment = (write, fields) =>
-  storeDocument(write, { ...fields, inChat: true, category: 'other', clientVisible: true });
+/** Lists files that were uploaded earlier. One that is listed already stays as it is. */
+export async function publishDocuments(write, { documentIds, ...settings }) {
+  requireVisibleToAuthor(write, settings);
+  const documents = await takeDocuments(write, documentIds, {
+    ...settings,
+    at: new Date(write.now),
+  });
+  for (const document of documents.filter(({ isNew }) => isNew)) {
+    await announce(write, readersOf(write.project, document), document);
+  }
+  return documents;
+}
 
-export async function editDocument(write, changes) {
+export async function editDocument(write, { fileName, ...changes }) {
   const { project, target } = write;
+  if (fileName) changes.fileName = renamed(target, fileName);
   const accepted = claimFields(write, target, changes);
   const document = { ...target, ...accepted };
   requireVisibleToAuthor(write, document);
@@ -72,15 +87,17 @@ export async function editDocument(write, changes) {
   const newReaders = readers.filter((member) => !may(member, 'viewDocument', target));
   await withdrawNews(document, readers);
   await announce(write, newReaders, document);
-  // A message may point to it.
-  write.touch(['chat']);
+  await followDocument(write, document._id, document);
+  write.touch(PARTS_WITH_FILES);
   return document;
 }
 
-export async function deleteDocument({ target, touch, afterCommit }) {
-  await Document.deleteOne({ _id: target._id });
-  await withdrawNews(target, []);
-  await releaseFile(target.storageKey);
-  afterCommit(() => discardFile(target.storageKey));
-  touch(['chat']);
+export async function deleteDocument(write) {
+  const { _id, card, commentId, keepUntil } = write.target;
+  if (keepUntil) return eraseDocuments(write, { _id });
+  write.touch(PARTS_WITH_FILES);
+  if (card && !commentId) return detachFromCard(write, card, _id);
+  await eraseDocuments(write, { _id });
+  await withdrawNews(write.target, []);
+  return followDocument(write, _id, null);
 }

@@ -1,11 +1,14 @@
 import { detectCfbf } from '@file-type/cfbf';
-import { extensionOf, kindOf, wrongFileType } from '@turnkey/domain/documents/files';
+import { extensionOf, kindOf, safeFileName, wrongFileType } from '@turnkey/domain/documents/files';
 import { Refusal } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
 import { fileTypeFromBlob, fileTypeFromBuffer } from 'file-type';
 import { readFilePart } from './files.js';
 
 const WINDOW_BYTES = 1024 * 1024;
+
+// Readers look for the header within this much, and some programs write blank lines or a BOM first.
+const PDF_HEADER_BYTES = 1024;
 
 const COMPOUND = { headerBytes: 512, sectorShiftAt: 30, directoryAt: 48, entryBytes: 128 };
 
@@ -56,6 +59,9 @@ async function compoundTypeOf(read) {
 
 async function typeOf(storageKey, size, extension) {
   const read = readerOf(storageKey, size);
+  if (/^\s*%PDF-/.test((await read(0, PDF_HEADER_BYTES)).toString())) {
+    return { ext: 'pdf', mime: 'application/pdf' };
+  }
   const type = await fileTypeFromBlob(asBlob(read, size));
   if (type?.ext !== 'cfb') return type;
   const exact = await compoundTypeOf(read);
@@ -75,12 +81,9 @@ function decodeName(sent) {
   }
 }
 
-// Path separators, control characters, and the marks that reverse text to disguise an extension.
-const UNSAFE_IN_NAME = /[/\\\p{Cc}\p{Bidi_Control}]/gu;
-
 /** The name and type under which a stored file is served, or a refusal of it. */
 export async function identifyFile(storageKey, sizeBytes, sentName) {
-  const name = decodeName(sentName).normalize().replace(UNSAFE_IN_NAME, '_').trim();
+  const name = safeFileName(decodeName(sentName));
   if (name.length > LIMITS.fileNameLength) {
     const params = { limit: LIMITS.fileNameLength };
     throw new Refusal('file_name_too_long', { field: 'file', params });

@@ -1,8 +1,9 @@
 // Small files of the allowed types, and ways to send them.
 import assert from 'node:assert/strict';
-import { setTimeout as sleep } from 'node:timers/promises';
+import sharp from 'sharp';
 import supertest from 'supertest';
 import { LooseFile, StoredChunk, StoredFile } from '../../src/models/StoredFile.js';
+import { eventually } from './serverProcess.js';
 
 /** A file that starts as a PDF does, padded to `size` bytes. */
 export function pdfOf(size = 64) {
@@ -15,6 +16,19 @@ export const PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==',
   'base64',
 );
+
+/** A sharp picture of one colour, still to be given its format. */
+export const canvas = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: '#9aa98f' }, limitInputPixels: false });
+
+/** A 12-megapixel JPEG of about 3 MB, with detail that a thumbnail does not smooth away. */
+export function phonePhoto() {
+  const raw = { width: 400, height: 300, channels: 3 };
+  const grain = Buffer.alloc(400 * 300 * 3).map(
+    (_, index) => 80 + ((Math.abs(Math.sin(index)) * 1e6) % 96),
+  );
+  return sharp(grain, { raw }).resize(4000).jpeg({ quality: 94 }).toBuffer();
+}
 
 /** The whole response to posting a form with a file and these fields. */
 export function tryUpload(caller, path, { name = 'План.pdf', bytes = pdfOf(), ...fields } = {}) {
@@ -37,10 +51,6 @@ export async function download(caller, { id }) {
   return follow(url).responseType('blob');
 }
 
-export async function until(isTrue) {
-  while (!(await isTrue())) await sleep(20);
-}
-
 export const storedCounts = async () => ({
   files: await StoredFile.countDocuments(),
   chunks: await StoredChunk.countDocuments(),
@@ -48,6 +58,8 @@ export const storedCounts = async () => ({
 
 /** What is stored once the clean-up that follows a reply has ended. */
 export async function settledCounts() {
-  await until(async () => !(await LooseFile.exists({})));
+  await eventually(async () => !(await LooseFile.exists({})));
   return storedCounts();
 }
+
+export { eventually as until };

@@ -10,7 +10,7 @@ export const DECISIONS = {
 };
 
 /** The fields that a client decides on. A change to any of them makes a new version of the card. */
-export const DECIDED_ON = ['type', 'title', 'description', 'amount'];
+export const DECIDED_ON = ['type', 'title', 'description', 'amount', 'attachments'];
 
 const isWaiting = (card) => card.status === 'active' && card.column === 'waiting_client';
 
@@ -25,9 +25,9 @@ export const wasAnswered = (card) => card.decisions.length > 0;
 /** A client keeps an answered card as it read when they decided, whatever the team did since. */
 export function cardAsSeenBy(viewer, card) {
   if (viewer.role !== 'client' || isRequest(card)) return card;
-  const { decision, type, title, description, amount } = card.decisions.at(-1);
+  const { decision, type, title, description, amount, attachments } = card.decisions.at(-1);
   const answered = { column: 'done', clientDecision: decision, dueDate: null, waitingSince: null };
-  return { ...card, type, title, description, amount, ...answered };
+  return { ...card, type, title, description, amount, attachments, ...answered };
 }
 
 /** Whether moving the card to `column` asks the client again about what they have decided. */

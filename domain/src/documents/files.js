@@ -23,8 +23,26 @@ export const extensionOf = (fileName) =>
 export const kindOf = (extension) =>
   Object.keys(EXTENSIONS).find((kind) => EXTENSIONS[kind].includes(extension));
 
-/** Whether every phone and browser can draw it. Browsers cannot draw HEIC or TIFF. */
-export const isPicture = ({ contentType }) => /^image\/(jpeg|a?png|gif|webp)$/.test(contentType);
+/** Whether it is shown by a thumbnail. Until the server has tried to make one, its type decides. */
+export const isPicture = (file) =>
+  file.isPicture ?? /^image\/(jpeg|a?png|gif|webp)$/.test(file.contentType);
+
+/** The picture on a card's face. */
+export const coverOf = (card) => card.attachments?.find(isPicture);
+
+/** Whether a document is under Documents: not in the chat, on a card, or an upload yet to be named. */
+export const isListed = ({ inChat, cardId, keepUntil }) => !inChat && !cardId && !keepUntil;
+
+// Path separators, control characters, and the marks that reverse text to disguise an extension.
+const UNSAFE_IN_NAME = /[/\\\p{Cc}\p{Bidi_Control}]/gu;
+
+export const safeFileName = (name) => name.normalize().replace(UNSAFE_IN_NAME, '_').trim();
+
+/** A file's new name. It keeps its extension, by which it is opened once downloaded. */
+export function renamed({ fileName }, typed) {
+  const [name, extension] = [safeFileName(typed), extensionOf(fileName)];
+  return extensionOf(name) === extension ? name : `${name}.${extension}`;
+}
 
 const refusal = (code, status, params) => new Refusal(code, { status, params, field: 'file' });
 
@@ -34,9 +52,9 @@ export const fileTooLarge = () =>
   refusal('file_too_large', 413, { megabytes: LIMITS.uploadBytes / 1024 / 1024 });
 
 /** Refuses what is not worth sending. A picker may not know the size. */
-export function checkPickedFile({ name, size }) {
-  const extension = extensionOf(name);
-  if (size === 0) throw emptyFile();
-  if (size > LIMITS.uploadBytes) throw fileTooLarge();
+export function checkPickedFile({ fileName, sizeBytes }) {
+  const extension = extensionOf(fileName);
+  if (sizeBytes === 0) throw emptyFile();
+  if (sizeBytes > LIMITS.uploadBytes) throw fileTooLarge();
   if (extension && !kindOf(extension)) throw wrongFileType();
 }

@@ -1,4 +1,5 @@
 import { asksAgain, NEW_CARD, withConsequences } from '../board/cards.js';
+import { withFiles } from '../documents/attachments.js';
 import { notFound, requireRoom } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { placeAfter } from '../order.js';
@@ -120,13 +121,19 @@ export const boardEdits = {
     part: 'board',
     request: 'POST /cards/:id/comments',
     schema: () => newCommentSchema,
-    build: buildNew,
+    upload: 'POST /cards/:id/uploads',
+    build: (card, { files, ...typed }, tools) => withFiles(buildNew(card, typed, tools), files),
     apply: {
       comments(thread, edit) {
         const { body, targetId } = edit;
         if (thread.cardId !== targetId || thread.comments.some(({ id }) => id === body.id))
           return thread;
-        const comment = { ...body, cardId: targetId, ...signatureOf(edit) };
+        const comment = {
+          ...body,
+          cardId: targetId,
+          attachments: edit.files,
+          ...signatureOf(edit),
+        };
         return { ...thread, comments: [...thread.comments, comment] };
       },
     },

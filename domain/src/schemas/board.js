@@ -2,16 +2,8 @@ import * as z from 'zod';
 import { CARD_TYPES, COLUMNS, DECISIONS } from '../board/cards.js';
 import { LIMITS } from '../limits.js';
 import { readMoney } from '../numbers.js';
-import {
-  afterId,
-  date,
-  id,
-  name,
-  optionalText,
-  perLanguage,
-  readField,
-  requiredText,
-} from './fields.js';
+import { withTextOrFiles } from './documents.js';
+import { afterId, date, id, name, optionalText, perLanguage, readField } from './fields.js';
 
 const column = z.enum(COLUMNS);
 
@@ -58,8 +50,10 @@ export const decisionSchema = z.strictObject({
   version: z.int().min(1).optional(),
 });
 
-export const newCommentSchema = z.strictObject({
-  id: id.optional(),
-  text: requiredText(LIMITS.commentLength),
+/** What is typed in the composer, which holds the files apart. */
+export const commentTextSchema = z.strictObject({
+  text: optionalText(LIMITS.commentLength).default(''),
   forClient: z.boolean().default(false),
 });
+
+export const newCommentSchema = withTextOrFiles(commentTextSchema);

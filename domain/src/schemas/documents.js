@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { CATEGORIES } from '../documents/files.js';
 import { LIMITS } from '../limits.js';
-import { id, optionalText, refusedAs } from './fields.js';
+import { id, optionalText, refusedAs, requiredText } from './fields.js';
 
 const category = z.enum(CATEGORIES);
 
@@ -21,8 +21,27 @@ export const newDocumentSchema = newAttachmentSchema.extend({
   clientVisible: z.stringbool().default(false),
 });
 
+/** Uploads, or documents of the project. */
+export const documentIds = z
+  .array(id)
+  .refine(
+    (ids) => ids.length <= LIMITS.attachments,
+    refusedAs('too_many_attachments', { limit: LIMITS.attachments }),
+  );
+
+export const attachingSchema = z.strictObject({ documentIds: documentIds.min(1) });
+
+export const publishingSchema = attachingSchema.extend({
+  category,
+  clientVisible: z.boolean().default(false),
+});
+
 export const documentEditSchema = z
-  .strictObject({ category, clientVisible: z.boolean() })
+  .strictObject({
+    fileName: requiredText(LIMITS.fileNameLength),
+    category,
+    clientVisible: z.boolean(),
+  })
   .partial();
 
 // The app has no default category: an estimate filed as another would be shown without budget access.
@@ -31,18 +50,22 @@ export const documentSettingsSchema = documentEditSchema.refine((settings) => se
   path: ['category'],
 });
 
-export const linkQuery = z.object({ token: z.string().optional() });
+export const sizeQuery = z.object({ size: z.enum(['thumb', 'large']).optional() });
+export const linkQuery = sizeQuery.extend({ token: z.string().optional() });
 
 export const messageTextSchema = z.strictObject({
   text: optionalText(LIMITS.messageLength).default(''),
 });
 
-export const newMessageSchema = messageTextSchema
-  .extend({
-    id: id.optional(),
-    documentId: id.nullable().default(null),
-  })
-  .refine(({ text, documentId }) => text || documentId, {
-    ...refusedAs('message_empty'),
-    path: ['text'],
-  });
+/** A new message or comment, from the schema of its `text`. */
+export const withTextOrFiles = (schema) =>
+  schema
+    .extend({ id: id.optional(), documentIds: documentIds.optional() })
+    .refine((body) => body.text || body.documentId || body.documentIds?.length > 0, {
+      ...refusedAs('message_empty'),
+      path: ['text'],
+    });
+
+export const newMessageSchema = withTextOrFiles(
+  messageTextSchema.extend({ documentId: id.nullish() }),
+);

@@ -3,17 +3,11 @@ import { phaseKindOf } from '@turnkey/domain/phases';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, useSyncExternalStore } from 'react';
 import { fetchJson } from '@/config/api';
-import { onUserChange } from '@/config/onUserChange';
 import { projectKey } from '@/config/queryClient';
-import { submitEdit } from '@/sync';
-import { addUpload } from '@/sync/uploads/uploads';
-import { askBeforeUnload } from '@/utils/askBeforeUnload';
+import { showFailure } from '@/kit/showFailure';
+import { outbox, submitEdit } from '@/sync';
+import { useStore } from '@/utils/useStore';
 import { markRead, useNotifications } from './useNotifications';
-
-/** By project, what was typed and not sent, so that a look at another section does not lose it. */
-export const drafts = new Map();
-onUserChange(() => drafts.clear());
-askBeforeUnload(() => [...drafts.values()].some((text) => text.trim()));
 
 /**
  * The whole thread that has been scrolled to, newest first. `latest` is the `messages` resource:
@@ -33,7 +27,12 @@ export function useThread(projectId, latest) {
   });
 
   const pages = history.data?.pages ?? [];
-  const all = pages.flatMap(({ messages }) => messages);
+  const deletions = useStore(outbox.edits).filter(
+    ({ kind, state }) => kind === 'deleteMessage' && state !== 'refused',
+  );
+  const all = pages
+    .flatMap(({ messages }) => messages)
+    .filter(({ id }) => !deletions.some(({ targetId }) => targetId === id));
   const oldestShown = latest.messages.at(-1);
   const earlier = all.slice(all.findIndex(({ id }) => id === oldestShown?.id) + 1);
   const hasEarlier = (pages.at(-1) ?? latest).hasMore;
@@ -68,11 +67,8 @@ export function useMarkChatRead({ messages }) {
   );
 }
 
-/** The text goes first and alone, so that no slow or failed upload holds it up or loses it. */
-export async function sendToChat(project, text, files) {
-  const projectId = project.id;
-  const phaseKind = phaseKindOf(project);
-  if (text) await submitEdit('sendMessage', projectId, project, { text, phaseKind });
-  const path = `/projects/${projectId}/messages/attachments`;
-  for (const file of files) addUpload({ projectId, part: 'chat', path, file, phaseKind });
-}
+export const sendMessage = (project, text, files) =>
+  submitEdit('sendMessage', project.id, project, { text, files, phaseKind: phaseKindOf(project) });
+
+export const deleteMessage = (project, message) =>
+  submitEdit('deleteMessage', project.id, message).catch(showFailure);

@@ -1,71 +1,44 @@
-// Choosing files, watching them upload and opening them: what Documents and Chat have in common.
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@turnkey/domain/dates';
-import { checkPickedFile } from '@turnkey/domain/documents/files';
-import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { atom } from 'nanostores';
-import { fetchJson } from '@/config/api';
-import { fileFailure, messageOf } from '@/config/errors';
+import pLimit from 'p-limit';
+import { api, fetchJson } from '@/config/api';
+import { fileFailure } from '@/config/errors';
 import { serverUrl } from '@/config/serverUrl';
 import { showToast } from '@/kit/Toast';
 import { downloadFile } from '@/sync/cache/downloadFile';
-import { uploads } from '@/sync/uploads/uploadList';
+import { keptPicture } from '@/sync/cache/pictures';
 import { useStore } from '@/utils/useStore';
 
-// Any type is offered, since phones know no type for DWG.
-export const fromFiles = async () => (await getDocumentAsync({ multiple: true })).assets;
+const TRY_AGAIN_MS = 10_000;
 
-export async function fromPhotos() {
-  const { assets } = await launchImageLibraryAsync({
-    allowsMultipleSelection: true,
-    // An iPhone then gives a JPEG, which a browser can show, in place of a HEIC.
-    preferredAssetRepresentationMode: 'compatible',
-  });
-  return assets?.map((photo) => ({
-    ...photo,
-    name: photo.fileName ?? photo.uri.split('/').at(-1),
-    size: photo.fileSize,
-  }));
+// A browser opens six connections to a server, and edits must not wait behind a screenful of pictures.
+const inTurn = pLimit(3);
+
+// The server's own address may be one that this device cannot reach.
+const linkTo = async ({ id }, size) =>
+  serverUrl + (await fetchJson(`/documents/${id}/download`, { params: { size } })).path;
+
+async function fetchPicture(file, size) {
+  const options = { responseType: 'arraybuffer', timeout: MINUTE_MS };
+  return (await api.get(await linkTo(file, size), options)).data;
 }
 
-/** Opens one of the pickers above. Resolves to the `files` fit to send and the others' `problems`. */
-export async function pickFiles(picker) {
-  const picked = { files: [], problems: [] };
-  let assets;
-  try {
-    assets = await picker();
-  } catch (error) {
-    picked.problems.push(fileFailure(error, 'documents.unreadable'));
-  }
-  for (const asset of assets ?? []) {
-    try {
-      checkPickedFile(asset);
-      picked.files.push(asset);
-    } catch (error) {
-      picked.problems.push(`${asset.name}: ${messageOf(error)}`);
-    }
-  }
-  return picked;
-}
-
-/** The uploads shown in a part of a project, newest first. */
-export const useUploads = (projectId, part) =>
-  useStore(uploads)
-    .filter((upload) => upload.projectId === projectId && upload.part === part)
-    .reverse();
-
-// Behind a proxy the server may not know its own address, and the app does.
-const linkTo = async ({ id }) => serverUrl + (await fetchJson(`/documents/${id}/download`)).path;
-
-/** A link to draw a picture from. Its key is outside the project's, or each message would reload it. */
-export const usePictureLink = (document) =>
-  useQuery({
-    queryKey: ['pictureLink', document.id],
-    queryFn: () => linkTo(document),
-    staleTime: 4 * MINUTE_MS,
-    refetchOnWindowFocus: false,
+/** The address to draw a picture from. Its key is outside the project's, or each edit would reload it. */
+export function usePicture(file, size) {
+  const { data, error } = useQuery({
+    queryKey: ['picture', file.id, size],
+    queryFn: () => keptPicture(file, size, () => inTurn(fetchPicture, file, size)),
+    enabled: !file.uri,
+    // It may be on the device.
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+    refetchOnReconnect: true,
+    refetchInterval: ({ state }) => Boolean(state.error?.isPassing) && TRY_AGAIN_MS,
   });
+  return { uri: file.uri ?? data, error };
+}
 
 const downloadingId = atom(null);
 

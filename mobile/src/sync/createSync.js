@@ -9,6 +9,7 @@ import { queryOf } from './cache/resources.js';
 import { eraseOthersCopies } from './cache/storedCopies.js';
 import { isPending } from './queue/outbox.js';
 import { countWaitingEdits, createStoredEdits } from './queue/storedEdits.js';
+import { sendable } from './uploads/held.js';
 import { createStoredUploads } from './uploads/storedUploads.js';
 import { openUserSync } from './userSync.js';
 
@@ -20,7 +21,8 @@ const ignore = () => {};
  * Follows `session`, and keeps the queue and the cache of whoever is signed in.
  *
  * Needs `storage` (AsyncStorage's interface), `api` (createApiClient), `clock` (createServerClock),
- * `session`, `queryClient`, `i18n` and `newId`. May be given `onAnswered(edit)`,
+ * `session`, `queryClient`, `i18n` and `newId`. May be given `isOnline()` and
+ * `appendFile(form, file)` for uploads, `onAnswered(edit)`, `onRemoved(matches)` as access is lost,
  * `refresh(projectId, parts)` to refetch what shows a change, `exclusively(job)`, a lock
  * between tabs, and `whenIdle(task)`, which lets the screen draw a reply before it is saved.
  */
@@ -35,6 +37,8 @@ export function createSync(given) {
 
   const device = {
     onAnswered: ignore,
+    isOnline: () => true,
+    uploading: atom({}),
     exclusively: (job) => job(),
     refresh: (projectId, [part]) =>
       queryClient.invalidateQueries({ queryKey: projectKey(projectId, part) }),
@@ -74,7 +78,8 @@ export function createSync(given) {
     inTurn(() => eraseOthersCopies(storage, session.get()?.user.id)).catch(ignore);
     current = userId && openUserSync(userId, device);
     // Its failure is met by each edit, which then says that it was not saved.
-    current?.ready.catch(ignore);
+    const { ready, submit } = current ?? {};
+    ready?.then(() => createStoredUploads({ storage, userId }).moveInto(submit)).catch(ignore);
     countWaiting();
   }
 
@@ -116,6 +121,9 @@ export function createSync(given) {
     waitingForSignIn,
     /** `{ projectId, resource }` of what did not fit on the device. */
     tooLarge,
+    /** `{ id, progress }` of the file that this tab is uploading. */
+    uploading: device.uploading,
+    uploads: () => current?.uploads,
     restoring: { listen: restores.listen, get: () => Boolean(current?.cache.isRestoring()) },
 
     /** Resolves once the clock, the queue and the project list have been read from disk. */
@@ -142,8 +150,13 @@ export function createSync(given) {
     setAside: async ({ key }) => signedIn().outbox.setAside(key),
     dismiss: async (...listed) => signedIn().outbox.dismiss(listed.map(({ key }) => key)),
     flush: async () => current?.outbox.flush(),
-    hasUnsent: (projectId) =>
-      edits.get().some((edit) => isPending(edit) && (!projectId || edit.projectId === projectId)),
+    /** In one project, what waits for an upload does not count: nothing there is to wait for that. */
+    hasUnsent(projectId) {
+      const pending = edits.get().filter(isPending);
+      return projectId
+        ? sendable(pending).some((edit) => edit.projectId === projectId)
+        : pending.length > 0;
+    },
 
     /** Stores the latest replies now, as before the app goes to the background. */
     saveReplies: async () => current?.cache.save().catch(ignore),

@@ -6,8 +6,12 @@ import { clock } from '@/config/clock';
 import { queryClient, refreshParts } from '@/config/queryClient';
 import { session } from '@/config/session';
 import { i18n } from '@/locales';
+import { askBeforeUnload } from '@/utils/askBeforeUnload';
 import { newId } from '@/utils/newId';
+import { removePictures } from './cache/pictures';
 import { createSync } from './createSync.js';
+import { appendFile } from './uploads/formFile';
+import { uploadsOf } from './uploads/held.js';
 
 const IDLE_WAIT = { timeout: 2000 };
 
@@ -28,15 +32,24 @@ export const outbox = createSync({
   newId,
   refresh: refreshParts,
   onAnswered: lastAnswered.set,
-  exclusively: (job) => (locks ? locks.request('turnkey.outbox', job) : job()),
+  exclusively: (job, name = 'outbox') => (locks ? locks.request(`turnkey.${name}`, job) : job()),
+  isOnline: () => onlineManager.isOnline(),
+  appendFile,
+  onRemoved: removePictures,
   whenIdle: page?.requestIdleCallback && ((task) => page.requestIdleCallback(task, IDLE_WAIT)),
 });
 
-onlineManager.subscribe((isOnline) => isOnline && outbox.flush());
+onlineManager.subscribe((isOnline) => {
+  if (!isOnline) return;
+  outbox.flush();
+  outbox.uploads()?.resume();
+});
 focusManager.subscribe((isFocused) => (isFocused ? outbox.flush() : outbox.saveReplies()));
 
 page?.addEventListener('storage', ({ key, newValue }) => outbox.follow(key, newValue));
 page?.addEventListener('pagehide', outbox.saveReplies);
 page?.addEventListener('pageshow', ({ persisted }) => persisted && outbox.reread());
+// A page's picked files go with it.
+askBeforeUnload(() => uploadsOf(outbox.edits.get()).some(({ file }) => !file.problem?.isLost));
 
 export const { submit: submitEdit, query: resourceQuery, hasUnsent: hasUnsentEdits } = outbox;

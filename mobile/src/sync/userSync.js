@@ -12,6 +12,7 @@ import { conflictsLeft } from './queue/problems.js';
 import { recall, renewReplies } from './queue/recall.js';
 import { sendEdit } from './queue/sendEdit.js';
 import { createStoredEdits } from './queue/storedEdits.js';
+import { createUploads } from './uploads/uploads.js';
 
 /** The queue and the cache of one user, from sign-in until `close`. See createSync for `device`. */
 export function openUserSync(userId, device) {
@@ -23,6 +24,7 @@ export function openUserSync(userId, device) {
     remove(matches) {
       forgetOthersValues(matches);
       cache.remove(matches);
+      device.onRemoved?.(matches);
     },
   });
   const { onFit, onRestored, whenIdle } = device;
@@ -49,6 +51,7 @@ export function openUserSync(userId, device) {
       catchUp.after(edit);
     },
   });
+  const uploads = createUploads(outbox, device);
   const { refresh } = device;
   const catchUp = createCatchUp({ api, queryClient, cache, edits, refresh, forget: outbox.forget });
 
@@ -57,7 +60,8 @@ export function openUserSync(userId, device) {
     const matchesKey = (key) => matches(partsOfKey(key), key);
     for (const edit of edits.get().filter(({ conflicts }) => conflicts)) {
       const conflicts = conflictsLeft(edit, (part) => matchesKey(projectKey(edit.projectId, part)));
-      if (conflicts.length < edit.conflicts.length) outbox.amend(edit.key, { conflicts });
+      if (conflicts.length < edit.conflicts.length)
+        outbox.amend(edit.key, (now) => ({ ...now, conflicts }));
     }
   }
 
@@ -98,6 +102,7 @@ export function openUserSync(userId, device) {
   async function submit(kind, projectId, seen, typed) {
     const edit = buildEdit(kind, seen, typed, { newId, language: i18n.language });
     if (!edit) return null;
+    if (await uploads.withdraw(edit)) return edit.body;
     const { find, apply } = EDIT_KINDS[kind];
     const { seenRevision } = find ? see(Object.keys(apply)[0], projectId, seen) : {};
     await enqueue({ ...edit, projectId, seenRevision });
@@ -129,12 +134,14 @@ export function openUserSync(userId, device) {
     await Promise.all([outbox.loaded, cache.restored()]);
     for (const edit of edits.get()) if (edit.state === 'sent' && !edit.problem) catchUp.after(edit);
     outbox.flush();
+    uploads.resume();
   }
 
   return {
     userId,
     ready: resume(),
     outbox,
+    uploads,
     cache,
 
     see,
@@ -144,6 +151,7 @@ export function openUserSync(userId, device) {
 
     close() {
       catchUp.close();
+      uploads.close();
       return Promise.all([outbox.close(), cache.close()]);
     },
   };

@@ -15,6 +15,8 @@ export const colors = {
   warning: '#92400E',
   success: '#166534',
   info: '#1D4ED8',
+  // Behind a picture: with no hue, which would change how its colours are judged.
+  darkroom: '#141414',
   scrim: 'rgba(15, 23, 42, 0.45)',
 };
 

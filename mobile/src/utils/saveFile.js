@@ -1,10 +1,14 @@
-import { File, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { localFile } from './localFile';
+
+export const shareFile = ({ uri }, { name, mimeType }) =>
+  shareAsync(uri, { mimeType, dialogTitle: name });
 
 /** Hands bytes to the user as a file: the share sheet on a phone, a download on the web. */
 export async function saveFile({ name, bytes, mimeType }) {
-  const file = new File(Paths.cache, name);
+  const file = localFile(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(bytes);
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  await shareFile(file, { name, mimeType });
 }

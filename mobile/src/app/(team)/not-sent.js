@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { UploadPanel } from '@/components/files/UploadPanel';
+import { UploadRow } from '@/components/files/lazyParts';
 import { PanelList } from '@/components/page/PanelList';
 import { Screen } from '@/components/page/Screen';
 import { NotSentEdit } from '@/components/sync/NotSentEdit';
@@ -7,22 +7,22 @@ import { useProjects } from '@/hooks/useProjects';
 import { confirm } from '@/kit/Confirm';
 import { EmptyState } from '@/kit/EmptyState';
 import { Header } from '@/kit/Header';
+import { Panel } from '@/kit/Panel';
 import { outbox } from '@/sync';
 import { hasProblem } from '@/sync/queue/problems';
-import { hasFailed, uploads } from '@/sync/uploads/uploadList';
-import { removeUpload } from '@/sync/uploads/uploads';
+import { failedUploads } from '@/sync/uploads/held';
 import { useStore } from '@/utils/useStore';
 
 export default function NotSentScreen() {
   const { t } = useTranslation();
   const queue = useStore(outbox.edits);
   const edits = queue.filter(hasProblem);
-  const failedUploads = useStore(uploads).filter(hasFailed);
-  const rows = [...queue.filter(({ isStuck }) => isStuck), ...edits, ...failedUploads];
+  const uploads = failedUploads(queue);
+  const rows = [...queue.filter(({ isStuck }) => isStuck), ...edits, ...uploads];
   const projects = useProjects().data?.projects;
   const projectOf = ({ projectId }) => projects?.find(({ id }) => id === projectId);
-  const placeOf = (upload) =>
-    [t(`sync.uploadTo.${upload.part}`), projectOf(upload)?.name].filter(Boolean).join(' · ');
+  const placeOf = (edit) =>
+    [t(`sync.action.${edit.kind}`), projectOf(edit)?.name].filter(Boolean).join(' · ');
 
   async function dismissAll() {
     const isAgreed = await confirm({
@@ -33,10 +33,10 @@ export default function NotSentScreen() {
     });
     if (!isAgreed) return;
     outbox.dismiss(...edits);
-    failedUploads.forEach(({ id }) => removeUpload(id));
+    uploads.forEach(({ file }) => outbox.uploads().cancel(file.id));
   }
 
-  const action = edits.length + failedUploads.length > 1 && {
+  const action = edits.length + uploads.length > 1 && {
     icon: 'trash-outline',
     label: t('sync.dismissAll'),
     onPress: dismissAll,
@@ -46,10 +46,12 @@ export default function NotSentScreen() {
     <Screen listsProblems header={<Header title={t('sync.notSent')} back="/" action={action} />}>
       <PanelList
         data={rows}
-        keyExtractor={({ key, id }) => key ?? id}
+        keyExtractor={({ key, file }) => key ?? file.id}
         renderItem={({ item }) =>
           item.file ? (
-            <UploadPanel upload={item} place={placeOf(item)} />
+            <Panel>
+              <UploadRow file={item.file} place={placeOf(item.edit)} />
+            </Panel>
           ) : (
             <NotSentEdit edit={item} project={projectOf(item)} />
           )

@@ -1,59 +1,38 @@
 import { messageTextSchema } from '@turnkey/domain/schemas/documents';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
-import { drafts, sendToChat } from '@/hooks/useChat';
-import { fromFiles, fromPhotos, pickFiles } from '@/hooks/useFiles';
+import { draftOf } from '@/hooks/drafts';
+import { sendMessage } from '@/hooks/useChat';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { BottomBar } from '@/kit/BottomBar';
 import { FormError } from '@/kit/form/FormError';
 import { TextField } from '@/kit/form/TextField';
 import { IconButton } from '@/kit/IconButton';
-import { MenuSheet } from '@/kit/MenuSheet';
 import { sizes, space, useIsWide } from '@/theme';
-import { FileLabel } from '../files/FileLabel';
-import { PickProblems } from '../files/PickProblems';
+import { useStore } from '@/utils/useStore';
+import { AttachButton } from '../files/AttachButton';
+import { PickedFiles } from '../files/PickedFiles';
 
 const isWeb = Platform.OS === 'web';
-
-function Attached({ files, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <ScrollView style={styles.attached} keyboardShouldPersistTaps="handled">
-      {files.map((file) => (
-        <View key={file.uri} style={styles.file}>
-          <FileLabel name={file.name} size={file.size} />
-          <IconButton
-            icon="close"
-            variant="plain"
-            label={t('chat.detach', { name: file.name })}
-            onPress={() => onChange(files.filter((other) => other !== file))}
-          />
-        </View>
-      ))}
-    </ScrollView>
-  );
-}
 
 export function Composer({ onSent }) {
   const { t } = useTranslation();
   const { project } = useProject();
   const isWide = useIsWide();
-  const form = useSchemaForm(messageTextSchema, { text: drafts.get(project.id) ?? '' });
-  const [files, setFiles] = useState([]);
-  const [problems, setProblems] = useState([]);
-  const [isChoosing, setChoosing] = useState(false);
+  const draft = draftOf(project.id, 'chat', 'writeInChat');
+  const form = useSchemaForm(messageTextSchema, { text: '' }, draft);
+  const { files = [] } = useStore(draft);
+  const setFiles = (chosen) => draft.set({ ...draft.get(), files: chosen });
 
   const send = form.submit(async ({ text }) => {
     const typed = form.getValues('text');
     if (!text && files.length === 0) return;
-    await sendToChat(project, text, files);
+    await sendMessage(project, text, files);
     // A quick typist has begun the next message while this one was being stored.
-    const rest = form.getValues('text').replace(typed, '');
-    form.reset({ text: rest });
-    drafts.set(project.id, rest);
-    setFiles([]);
+    const rest = { text: form.getValues('text').replace(typed, '') };
+    draft.set(rest);
+    form.reset(rest);
     // In a browser the tap on the button has taken the keyboard away.
     if (text) form.setFocus('text');
     onSent();
@@ -67,35 +46,18 @@ export function Composer({ onSent }) {
     send();
   }
 
-  async function attach(picker) {
-    const picked = await pickFiles(picker);
-    setProblems(picked.problems);
-    setFiles((earlier) => [...earlier, ...picked.files]);
-  }
-  const sources = [
-    { icon: 'image-outline', label: t('chat.photo'), onPress: () => attach(fromPhotos) },
-    { icon: 'document-outline', label: t('chat.file'), onPress: () => attach(fromFiles) },
-  ];
-
   return (
     <BottomBar style={styles.bar}>
-      <PickProblems problems={problems} onDismiss={() => setProblems([])} />
-      {files.length > 0 && <Attached files={files} onChange={setFiles} />}
+      <PickedFiles files={files} onChange={setFiles} />
       <FormError control={form.control} />
       <View style={styles.entry}>
-        <IconButton
-          icon="attach"
-          label={t('chat.attach')}
-          onPress={() => setChoosing(true)}
-          style={styles.button}
-        />
+        <AttachButton files={files} onChange={setFiles} style={styles.button} />
         <TextField
           control={form.control}
           name="text"
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
           multiline
-          onChangeText={(text) => drafts.set(project.id, text)}
           onKeyPress={isWeb && isWide ? sendOnEnter : undefined}
           style={styles.field}
           inputStyle={styles.input}
@@ -108,9 +70,6 @@ export function Composer({ onSent }) {
           style={styles.button}
         />
       </View>
-      {isChoosing && (
-        <MenuSheet title={t('chat.attach')} actions={sources} onClose={() => setChoosing(false)} />
-      )}
     </BottomBar>
   );
 }
@@ -123,8 +82,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.sm,
   },
-  attached: { maxHeight: 130 },
-  file: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
   entry: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   button: { marginBottom: (sizes.field - sizes.touch) / 2 },
   field: { flex: 1 },

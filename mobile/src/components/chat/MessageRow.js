@@ -1,44 +1,57 @@
-import { isPicture } from '@turnkey/domain/documents/files';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useProject } from '@/context/ProjectContext';
 import { useUser } from '@/context/UserContext';
-import { useIsDownloading } from '@/hooks/useFiles';
+import { deleteMessage } from '@/hooks/useChat';
 import { useIsPending } from '@/hooks/useResource';
 import { Badge } from '@/kit/Badge';
+import { IconButton } from '@/kit/IconButton';
 import { InfoRow } from '@/kit/InfoRow';
+import { LinkedText } from '@/kit/LinkedText';
+import { MenuSheet } from '@/kit/MenuSheet';
 import { PendingMark } from '@/kit/PendingMark';
-import { Tappable } from '@/kit/Tappable';
 import { Text } from '@/kit/Text';
 import { colors, radius, space } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatDate, localTime } from '@/utils/dates';
-import { FileLabel } from '../files/FileLabel';
-import { Picture } from '../files/Picture';
+import { Attachments } from '../files/Attachments';
 
-// There are no thumbnails, so a larger picture is fetched only when it is asked for.
-const INLINE_BYTES = 15 * 1024 * 1024;
-
-function Attachment({ document, onOpen }) {
-  const isDownloading = useIsDownloading(document);
-  const { fileName, sizeBytes } = document;
-  const isInline = isPicture(document) && sizeBytes <= INLINE_BYTES;
+function MessageMenu({ message }) {
+  const { t } = useTranslation();
+  const { project, can } = useProject();
+  const [isOpen, setOpen] = useState(false);
+  if (!can('deleteMessage', message)) return null;
+  const onPress = () => deleteMessage(project, message);
+  const actions = [{ icon: 'trash-outline', label: t('chat.delete'), danger: true, onPress }];
   return (
-    <Tappable aria-label={isInline ? fileName : undefined} onPress={() => onOpen(document)}>
-      {isInline ? (
-        <Picture document={document} resizeMode="cover" style={styles.picture} />
-      ) : (
-        <FileLabel name={fileName} size={sizeBytes} busy={isDownloading} />
+    <>
+      <IconButton
+        icon="ellipsis-vertical"
+        variant="plain"
+        tone="faint"
+        label={t('chat.actions')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <MenuSheet
+          title={message.text || t('chat.message')}
+          actions={actions}
+          onClose={() => setOpen(false)}
+        />
       )}
-    </Tappable>
+    </>
   );
 }
 
 /** A message, under the marks of the phase and day that it opens. `previous` came before it. */
-export function MessageRow({ message, previous, onOpen }) {
+export function MessageRow({ message, previous }) {
   const { t, i18n } = useTranslation();
   const isOwn = message.authorId === useUser()?.id;
   const isPending = useIsPending(message.id);
-  const { text, documentId, document, phaseKind, at } = message;
+  const { text, document, missingAttachments, phaseKind, at } = message;
+  // A thread that 0.2.0 stored on the device has only `document`.
+  const attachments = message.attachments ?? (document ? [document] : []);
   const { date: day, time } = localTime(at);
   const opensDay = !previous || localTime(previous.at).date !== day;
   const opensPhase = previous?.phaseKind !== phaseKind;
@@ -56,24 +69,30 @@ export function MessageRow({ message, previous, onOpen }) {
           {formatDate(day, i18n.language, { weekday: true })}
         </Text>
       )}
-      <View testID="message" style={[styles.bubble, isOwn && styles.own]}>
-        {!isOwn && opensRun && (
-          <Text variant="label" tone="link">
-            {authorLabel(message.authorName)}
-          </Text>
-        )}
-        {document && <Attachment document={document} onOpen={onOpen} />}
-        {documentId && !document && (
-          <InfoRow icon="lock-closed-outline">{t('chat.fileUnavailable')}</InfoRow>
-        )}
-        {text ? <Text selectable>{text}</Text> : null}
-        {isPending ? (
-          <PendingMark style={styles.time} />
-        ) : (
-          <Text variant="caption" tone="muted" style={styles.time}>
-            {time}
-          </Text>
-        )}
+      <View style={[styles.line, isOwn && styles.ownLine]}>
+        <MessageMenu message={message} />
+        <View
+          testID="message"
+          style={[styles.bubble, isOwn && styles.own, attachments.length > 0 && styles.withFiles]}
+        >
+          {!isOwn && opensRun && (
+            <Text variant="label" tone="link">
+              {authorLabel(message.authorName)}
+            </Text>
+          )}
+          <Attachments files={attachments} />
+          {missingAttachments > 0 && (
+            <InfoRow icon="lock-closed-outline">{t('chat.fileUnavailable')}</InfoRow>
+          )}
+          {text ? <LinkedText selectable>{text}</LinkedText> : null}
+          {isPending ? (
+            <PendingMark style={styles.time} />
+          ) : (
+            <Text variant="caption" tone="muted" style={styles.time}>
+              {time}
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -82,9 +101,10 @@ export function MessageRow({ message, previous, onOpen }) {
 const styles = StyleSheet.create({
   row: { gap: space.sm },
   mark: { alignSelf: 'center', marginTop: space.xs },
+  line: { flexDirection: 'row', alignItems: 'flex-end' },
+  ownLine: { justifyContent: 'flex-end' },
   bubble: {
     maxWidth: '85%',
-    alignSelf: 'flex-start',
     gap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
@@ -93,10 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
-  own: {
-    alignSelf: 'flex-end',
-    backgroundColor: colors.line,
-  },
-  picture: { width: 240, maxWidth: '100%', height: 180, marginTop: space.xs },
+  own: { backgroundColor: colors.line },
+  withFiles: { width: 380, paddingTop: space.md },
   time: { alignSelf: 'flex-end' },
 });

@@ -5,13 +5,11 @@ import { useMarkChatRead, useThread } from '@/hooks/useChat';
 import { Button } from '@/kit/Button';
 import { EmptyState } from '@/kit/EmptyState';
 import { space } from '@/theme';
-import { UploadPanel } from '../files/UploadPanel';
-import { useFileOpener } from '../files/useFileOpener';
 import { PanelList } from '../page/PanelList';
 import { MessageRow } from './MessageRow';
 
 /** The list is upside down: it opens at its newest row, and older pages do not move it. */
-export function Thread({ latest, uploads, ref }) {
+export function Thread({ latest, ref }) {
   const { t } = useTranslation();
   const { project } = useProject();
   const { messages, hasEarlier, loadEarlier, isLoadingEarlier, earlierError } = useThread(
@@ -19,22 +17,16 @@ export function Thread({ latest, uploads, ref }) {
     latest,
   );
   useMarkChatRead(latest);
-  const { open, preview } = useFileOpener();
-  const sentIds = new Set(messages.map(({ documentId }) => documentId));
-  const rows = [...uploads.filter(({ id }) => !sentIds.has(id)), ...messages];
 
-  if (rows.length === 0) {
+  if (messages.length === 0) {
     return (
       <EmptyState icon="chatbubbles-outline" title={t('chat.none')} text={t('chat.whoReads')} />
     );
   }
 
-  const renderItem = ({ item, index }) =>
-    item.file ? (
-      <UploadPanel upload={item} style={styles.upload} />
-    ) : (
-      <MessageRow message={item} previous={rows[index + 1]} onOpen={open} />
-    );
+  const renderItem = ({ item, index }) => (
+    <MessageRow message={item} previous={messages[index + 1]} />
+  );
   const earlier = (
     <Button
       variant="plain"
@@ -45,26 +37,22 @@ export function Thread({ latest, uploads, ref }) {
   );
 
   return (
-    <>
-      <PanelList
-        ref={ref}
-        inverted
-        testID="thread"
-        data={rows}
-        renderItem={renderItem}
-        initialNumToRender={20}
-        onEndReached={() => !earlierError && loadEarlier()}
-        ListFooterComponent={hasEarlier ? earlier : null}
-        // Keeps the reader's place when a message arrives, unless they are at the newest.
-        maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
-        contentContainerStyle={styles.list}
-      />
-      {preview}
-    </>
+    <PanelList
+      ref={ref}
+      inverted
+      testID="thread"
+      data={messages}
+      renderItem={renderItem}
+      initialNumToRender={20}
+      onEndReached={() => !earlierError && loadEarlier()}
+      ListFooterComponent={hasEarlier ? earlier : null}
+      // Keeps the reader's place when a message arrives, unless they are at the newest.
+      maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
+      contentContainerStyle={styles.list}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
-  upload: { width: '85%', alignSelf: 'flex-end' },
 });

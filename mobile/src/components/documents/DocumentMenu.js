@@ -18,7 +18,7 @@ export function DocumentMenu({ document, onEdit, onClose }) {
       label: t(clientVisible ? 'documents.hideFromClient' : 'documents.showToClient'),
       onPress: () => editDocument(document, { clientVisible: !clientVisible }).catch(showFailure),
     },
-    { icon: 'folder-outline', label: t('documents.changeCategory'), onPress: onEdit },
+    { icon: 'create-outline', label: t('documents.edit'), onPress: onEdit },
     {
       icon: 'trash-outline',
       label: t('common.delete'),

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
-import { useIsDownloading } from '@/hooks/useFiles';
 import { useIsPending } from '@/hooks/useResource';
 import { Badge } from '@/kit/Badge';
 import { IconButton } from '@/kit/IconButton';
@@ -16,15 +15,14 @@ export function DocumentPanel({ document, onOpen, onMenu }) {
   const { t, i18n } = useTranslation();
   const { viewer, can } = useProject();
   const isPending = useIsPending(document.id);
-  const isDownloading = useIsDownloading(document);
-  const { fileName, sizeBytes, category, phaseKind, clientVisible, at } = document;
+  const { fileName, category, phaseKind, clientVisible, at } = document;
   const date = formatDate(localTime(at).date, i18n.language);
 
   return (
     <Panel testID="document">
       <View style={styles.top}>
         <Tappable onPress={() => onOpen(document)} style={styles.file}>
-          <FileLabel name={fileName} size={sizeBytes} note={date} busy={isDownloading} />
+          <FileLabel file={document} note={date} />
         </Tappable>
         {can('editDocument', document) && (
           <IconButton

@@ -1,19 +1,23 @@
+import { isPicture } from '@turnkey/domain/documents/files';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
-import { editDocument, uploadDocuments, useDocuments } from '@/hooks/useDocuments';
-import { fromFiles, pickFiles } from '@/hooks/useFiles';
-import { useOpened } from '@/hooks/useResource';
+import { fromFiles, pickFiles } from '@/hooks/pickFiles';
+import { editDocument, uploadDocuments } from '@/hooks/useDocuments';
+import { downloadDocument } from '@/hooks/useFiles';
+import { useOpened, useResource } from '@/hooks/useResource';
 import { BottomBar } from '@/kit/BottomBar';
 import { Button } from '@/kit/Button';
 import { EmptyState } from '@/kit/EmptyState';
+import { Panel } from '@/kit/Panel';
 import { Pills } from '@/kit/Pills';
+import { isUnsentFile } from '@/sync/uploads/held';
 import { space } from '@/theme';
 import { FileLabel } from '../files/FileLabel';
 import { PickProblems } from '../files/PickProblems';
-import { UploadPanel } from '../files/UploadPanel';
-import { useFileOpener } from '../files/useFileOpener';
+import { UploadRow } from '../files/UploadRow';
+import { Viewer } from '../files/Viewer';
 import { PanelList } from '../page/PanelList';
 import { QueryState } from '../page/QueryState';
 import { DocumentMenu } from './DocumentMenu';
@@ -22,6 +26,8 @@ import { SettingsSheet } from './SettingsSheet';
 import { useCategories } from './useCategories';
 
 const ALL = 'all';
+// What this device's own uploads are shown on until the list has been fetched.
+const UNFETCHED = { placeholderData: { documents: [], revision: -1 } };
 
 const within = (filter, documents) =>
   documents.filter(({ category }) => filter === ALL || category === filter);
@@ -56,7 +62,11 @@ function EditSheet({ document, onClose }) {
     <SettingsSheet
       title={document.fileName}
       action={t('common.save')}
-      initial={{ category: opened.category, clientVisible: opened.clientVisible }}
+      initial={{
+        fileName: opened.fileName,
+        category: opened.category,
+        clientVisible: opened.clientVisible,
+      }}
       onSave={(settings) => editDocument(opened, settings)}
       onClose={onClose}
     />
@@ -66,8 +76,12 @@ function EditSheet({ document, onClose }) {
 export function DocumentsView() {
   const { t } = useTranslation();
   const { project, can } = useProject();
-  const { query, documents, unsent } = useDocuments(project.id);
-  const { open, preview } = useFileOpener();
+  const query = useResource('documents', project.id, undefined, UNFETCHED);
+  const all = query.data?.documents ?? [];
+  const documents = all.filter((document) => !isUnsentFile(document));
+  const [openedId, setOpenedId] = useState(null);
+  const open = (document) =>
+    isPicture(document) ? setOpenedId(document.id) : downloadDocument(document);
   const [filter, setFilter] = useState(ALL);
   const [sheet, setSheet] = useState({});
   const [problems, setProblems] = useState([]);
@@ -80,15 +94,17 @@ export function DocumentsView() {
     if (picked.files.length > 0) setSheet({ files: picked.files });
   }
 
-  function upload(settings) {
-    uploadDocuments(project.id, sheet.files, settings);
+  async function upload(settings) {
+    await uploadDocuments(project, sheet.files, settings);
     if (settings.category !== filter) setFilter(ALL);
     list.current.scrollToOffset({ offset: 0 });
   }
 
   const renderItem = ({ item }) =>
-    item.file ? (
-      <UploadPanel upload={item} />
+    isUnsentFile(item) ? (
+      <Panel>
+        <UploadRow file={item} />
+      </Panel>
     ) : (
       <DocumentPanel document={item} onOpen={open} onMenu={(menu) => setSheet({ menu })} />
     );
@@ -101,12 +117,12 @@ export function DocumentsView() {
       <PanelList
         key={filter}
         ref={list}
-        data={[...unsent, ...within(filter, documents)]}
+        data={[...all.filter(isUnsentFile), ...within(filter, documents)]}
         renderItem={renderItem}
         refetch={query.refetch}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <QueryState query={query}>
+          <QueryState query={query.isPlaceholderData ? { ...query, data: undefined } : query}>
             {() => <NoDocuments isFiltered={documents.length > 0} />}
           </QueryState>
         }
@@ -131,8 +147,8 @@ export function DocumentsView() {
           onClose={close}
         >
           <PickProblems problems={problems} />
-          {sheet.files.map(({ uri, name, size }) => (
-            <FileLabel key={uri} name={name} size={size} />
+          {sheet.files.map((file) => (
+            <FileLabel key={file.id} file={file} />
           ))}
         </SettingsSheet>
       )}
@@ -144,7 +160,11 @@ export function DocumentsView() {
         />
       )}
       {sheet.edited && <EditSheet document={sheet.edited} onClose={close} />}
-      {preview}
+      <Viewer
+        pictures={within(filter, documents).filter(isPicture)}
+        openedId={openedId}
+        onClose={() => setOpenedId(null)}
+      />
     </View>
   );
 }

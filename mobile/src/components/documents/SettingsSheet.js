@@ -5,10 +5,11 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { ChoiceField } from '@/kit/form/ChoiceField';
 import { SubmitButton } from '@/kit/form/SubmitButton';
 import { SwitchField } from '@/kit/form/SwitchField';
+import { TextField } from '@/kit/form/TextField';
 import { Sheet } from '@/kit/Sheet';
 import { useCategories } from './useCategories';
 
-/** The category and client visibility of a document, or of files about to be uploaded. */
+/** The category and client visibility of files about to be uploaded; of a document, its name too. */
 export function SettingsSheet({ title, action, initial, onSave, onClose, children }) {
   const { t } = useTranslation();
   const form = useSchemaForm(documentSettingsSchema, initial);
@@ -27,9 +28,18 @@ export function SettingsSheet({ title, action, initial, onSave, onClose, childre
     <Sheet
       title={title}
       onClose={onClose}
+      dirty={Boolean(initial.fileName) && form.isDirty}
       footer={<SubmitButton form={form} title={action} onPress={save} />}
     >
       {children}
+      {initial.fileName && (
+        <TextField
+          control={control}
+          name="fileName"
+          label={t('documents.name')}
+          onSubmitEditing={save}
+        />
+      )}
       <ChoiceField
         control={control}
         name="category"

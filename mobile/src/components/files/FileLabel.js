@@ -1,9 +1,12 @@
-import { extensionOf, kindOf } from '@turnkey/domain/documents/files';
+import { extensionOf, isPicture, kindOf } from '@turnkey/domain/documents/files';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsDownloading } from '@/hooks/useFiles';
 import { Icon } from '@/kit/Icon';
+import { IconButton } from '@/kit/IconButton';
 import { Text } from '@/kit/Text';
 import { radius, sizes, space, tones } from '@/theme';
+import { Picture } from './Picture';
 
 const ICONS = {
   image: 'image-outline',
@@ -19,30 +22,46 @@ function sizeWords(bytes, t, language) {
   return t('documents.megabytes', { size });
 }
 
-/** A file's icon, its name, and under it its size and a `note`. */
-export function FileLabel({ name, size, note, busy }) {
-  const { t, i18n } = useTranslation();
-  const details = [size && sizeWords(size, t, i18n.language), note].filter(Boolean).join(' · ');
+function Tile({ file }) {
+  const { t } = useTranslation();
+  const isDownloading = useIsDownloading(file);
+  if (isPicture(file)) return <Picture aria-hidden file={file} style={styles.tile} />;
   const color = tones.accent.text;
+  const icon = ICONS[kindOf(extensionOf(file.fileName))] ?? 'document-text-outline';
+  return (
+    <View style={styles.tile}>
+      {isDownloading ? (
+        <ActivityIndicator color={color} aria-label={t('common.loading')} />
+      ) : (
+        <Icon name={icon} color={color} />
+      )}
+    </View>
+  );
+}
+
+/** A file's thumbnail or icon, its name, and under it its size and a `note`. */
+export function FileLabel({ file, note, lines = 3 }) {
+  const { t, i18n } = useTranslation();
+  const size = file.sizeBytes && sizeWords(file.sizeBytes, t, i18n.language);
   return (
     <View style={styles.row}>
-      <View style={styles.tile}>
-        {busy ? (
-          <ActivityIndicator color={color} aria-label={t('common.loading')} />
-        ) : (
-          <Icon name={ICONS[kindOf(extensionOf(name))] ?? 'document-text-outline'} color={color} />
-        )}
-      </View>
+      <Tile file={file} />
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={3}>
-          {name}
+        <Text variant="strong" numberOfLines={lines}>
+          {file.fileName}
         </Text>
         <Text variant="small" tone="muted">
-          {details}
+          {[size, note].filter(Boolean).join(' · ')}
         </Text>
       </View>
     </View>
   );
+}
+
+export function RemoveFile({ file, onRemove }) {
+  const { t } = useTranslation();
+  const label = t('documents.detach', { name: file.fileName });
+  return <IconButton icon="close" variant="plain" label={label} onPress={() => onRemove(file)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,35 +1,42 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { usePictureLink } from '@/hooks/useFiles';
-import { InfoRow } from '@/kit/InfoRow';
-import { Spinner } from '@/kit/Spinner';
+import { usePicture } from '@/hooks/useFiles';
+import { Icon } from '@/kit/Icon';
 import { colors, radius } from '@/theme';
 
-/** A document that `isPicture`, in a box whose size `style` gives, so that nothing jumps as it loads. */
-export function Picture({ document, resizeMode, style }) {
-  const { t } = useTranslation();
-  const { data: uri, error, isPaused } = usePictureLink(document);
-  const [loaded, setLoaded] = useState({});
-  const outcome = uri && loaded.uri === uri ? loaded.outcome : undefined;
-  const hasFailed = uri ? outcome === 'failed' : Boolean(error) || isPaused;
-
+function Layer({ file, size, resizeMode, label, failure }) {
+  const { uri, error } = usePicture(file, size);
+  const [brokenUri, setBrokenUri] = useState(null);
+  if (!uri) return error ? failure : null;
+  if (uri === brokenUri) return failure;
   return (
-    <View style={[styles.box, style]}>
-      {hasFailed && <InfoRow icon="image-outline">{t('documents.noPicture')}</InfoRow>}
-      {!hasFailed && !outcome && <Spinner />}
-      {uri && !hasFailed && (
-        <Image
-          source={{ uri }}
-          aria-label={document.fileName}
-          resizeMode={resizeMode}
-          // Android would otherwise decode a camera's photo at its full size.
-          resizeMethod="resize"
-          onLoad={() => setLoaded({ uri, outcome: 'shown' })}
-          onError={() => setLoaded({ uri, outcome: 'failed' })}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+    <Image
+      source={{ uri }}
+      aria-label={label}
+      resizeMode={resizeMode}
+      // Android would otherwise decode a picked photo at its full size.
+      resizeMethod={file.uri ? 'resize' : 'auto'}
+      onError={() => setBrokenUri(uri)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/**
+ * A file that `isPicture`, in a box whose size `style` gives, so that nothing jumps as it loads. If
+ * `large`, a sharper copy is drawn over the thumbnail once it has come.
+ */
+export function Picture({ file, large, resizeMode = 'cover', failure, style, ...props }) {
+  const layer = { file, resizeMode };
+  return (
+    <View style={[styles.box, style]} {...props}>
+      <Layer
+        {...layer}
+        size="thumb"
+        label={file.fileName}
+        failure={failure ?? <Icon name="image-outline" size={22} tone="faint" />}
+      />
+      {large && !file.uri && <Layer {...layer} size="large" />}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { useHasLasted } from '@/kit/useHasLasted';
 import { outbox } from '@/sync';
 import { isPending } from '@/sync/queue/outbox';
 import { hasProblem } from '@/sync/queue/problems';
-import { hasFailed, uploads } from '@/sync/uploads/uploadList';
+import { failedUploads } from '@/sync/uploads/held';
 import { sizes, space, tones } from '@/theme';
 import { formatMoment } from '@/utils/dates';
 import { useStore } from '@/utils/useStore';
@@ -59,8 +59,7 @@ export function SyncBanner({ listsProblems }) {
   const isOnline = useIsOnline();
   const edits = useStore(outbox.edits);
   const pending = edits.filter(isPending);
-  const failedUploads = useStore(uploads).filter(hasFailed);
-  const problems = edits.filter(hasProblem).length + failedUploads.length;
+  const problems = edits.filter(hasProblem).length + failedUploads(edits).length;
   const isStuck = pending.some((edit) => edit.isStuck);
   const isSlow = useHasLasted(pending.length > 0, SLOW_MS);
   if (!isSignedIn) return null;

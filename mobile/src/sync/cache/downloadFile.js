@@ -1,10 +1,7 @@
-import { extensionOf } from '@turnkey/domain/documents/files';
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { onUserChange } from '@/config/onUserChange';
-
-// Short enough in Cyrillic for file systems that allow a name 255 bytes.
-const NAME_CHARACTERS = 110;
+import { localFile } from '@/utils/localFile';
+import { openFile } from '@/utils/openFile';
 
 const folder = () => new Directory(Paths.cache, 'documents');
 
@@ -14,19 +11,12 @@ function removeDownloads() {
 
 onUserChange(removeDownloads);
 
-function localName(name) {
-  const characters = [...name];
-  if (characters.length <= NAME_CHARACTERS) return name;
-  return `${characters.slice(0, NAME_CHARACTERS).join('')}.${extensionOf(name)}`;
-}
-
 /**
- * Hands the file at `url` to the user: the share sheet on a phone, a download on the web.
- * A phone keeps only the latest, so call it for one file at a time.
+ * Hands the file at `url` to the user: a viewer on Android, the share sheet on iOS, a download on
+ * the web. A phone keeps only the latest, so call it for one file at a time.
  */
-export async function downloadFile(url, { fileName, contentType }) {
+export async function downloadFile(url, { fileName: name, contentType: mimeType }) {
   removeDownloads();
   folder().create();
-  const file = await File.downloadFileAsync(url, new File(folder(), localName(fileName)));
-  await shareAsync(file.uri, { mimeType: contentType, dialogTitle: fileName });
+  await openFile(await File.downloadFileAsync(url, localFile(folder(), name)), { name, mimeType });
 }

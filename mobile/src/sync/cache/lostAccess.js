@@ -80,6 +80,14 @@ export function createAccessWatch({ queryClient, remove }) {
     );
   }
 
+  function onDocuments(listId, { documents }) {
+    const visible = new Set(documents.map(({ id }) => id));
+    remove(
+      ({ projectId, part, pictureId }) =>
+        projectId === listId && part === 'documents' && pictureId && !visible.has(pictureId),
+    );
+  }
+
   /** After a denial, the project's details say what else has been lost. */
   const recheck = (projectId) =>
     queryClient.invalidateQueries(
@@ -95,6 +103,7 @@ export function createAccessWatch({ queryClient, remove }) {
       if (isProjectList(queryKey)) onList(data, isFresh);
       else if (isProjectDetails(queryKey)) onDetails(data, isFresh);
       else if (resource === 'cards' && isFresh) onCards(projectId, data);
+      else if (resource === 'documents' && isFresh) onDocuments(projectId, data);
     },
 
     onDenied(deniedKey, { status }) {

@@ -1,5 +1,6 @@
 import { Refusal } from '@turnkey/domain/errors';
 import pLimit from 'p-limit';
+import { isHeld, sendable } from '../uploads/held.js';
 import { blamesEdit, isRefusal, refused, sent, setAside } from './answers.js';
 
 const FIRST_RETRY_MS = 500;
@@ -103,7 +104,7 @@ export function createOutbox({ stored, send, exclusively, onChange, onAnswered }
     try {
       while (isWanted && !isClosed) {
         isWanted = false;
-        const waiting = inOrder().filter(isPending);
+        const waiting = sendable(inOrder().filter(isPending));
         if (waiting.length === 0) continue;
         await exclusively(async () => {
           for (const edit of waiting) await deliver(edit);
@@ -167,6 +168,25 @@ export function createOutbox({ stored, send, exclusively, onChange, onAnswered }
         return edit;
       }),
 
+    /**
+     * Puts `change(edit)` in the place of an edit that is answered, or held for its files; null drops
+     * it. Resolves to whether that changed anything.
+     */
+    amend: (key, change) =>
+      inTurn(async () => {
+        if (isClosed || !edits.has(key)) return false;
+        const changed = change(edits.get(key));
+        if (changed === edits.get(key)) return false;
+        const edit = changed && { ...changed, amendments: (changed.amendments ?? 0) + 1 };
+        // If this cannot be stored, the next start uploads a file again, which changes nothing.
+        await (edit ? stored.write(edit) : stored.remove([key]));
+        if (edit) remember(edit);
+        else edits.delete(key);
+        publish();
+        flush();
+        return true;
+      }),
+
     /** Moves a stuck edit to the "Not sent" list, so that those behind it go on. */
     setAside: (key) =>
       inTurn(async () => {
@@ -189,22 +209,14 @@ export function createOutbox({ stored, send, exclusively, onChange, onAnswered }
       await forget(listed.filter(({ state }) => state === 'refused').map(({ key }) => key));
     },
 
-    /** Changes what is kept of an answered edit. */
-    amend: (key, changes) =>
-      inTurn(async () => {
-        if (isClosed || !edits.has(key)) return;
-        remember({ ...edits.get(key), ...changes });
-        publish();
-        await stored.write(edits.get(key));
-      }),
-
     /** Follows another tab's change to storage. */
     follow(storageKey, text) {
       const { key, edit } = stored.changeOf(storageKey, text) || {};
       if (!key) return;
+      const known = edits.get(key) ?? {};
       if (edit) adopt(edit);
       // A sent edit stays until this tab's own replies show it.
-      else if (edits.get(key)?.problem && edits.delete(key)) publishSoon();
+      else if ((known.problem || isHeld(known)) && edits.delete(key)) publishSoon();
       flushIn(TAKE_OVER_MS);
     },
 

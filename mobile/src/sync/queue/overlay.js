@@ -33,7 +33,7 @@ function applyIfStillValid(data, edit, resource) {
 
 // A new edit is applied to the last result for that reply, not to the reply all over again.
 const lastResults = new WeakMap();
-const effectOf = ({ key, superseded }) => (superseded ? `${key} superseded` : key);
+const effectOf = ({ key, superseded, amendments }) => `${key} ${superseded} ${amendments}`;
 
 export function withEdits(reply, allEdits, { resource, projectId }) {
   const edits = allEdits.filter(

@@ -1,110 +1,130 @@
-// Files on their way to the server. They are too large for the stored queue, so they have their
-// own, of which uploadList.js keeps a note on disk.
-import { onlineManager } from '@tanstack/react-query';
-import { LIMITS } from '@turnkey/domain/limits';
-import { api } from '@/config/api';
-import { ApiError } from '@/config/apiClient';
-import { fileFailure } from '@/config/errors';
-import { onUserChange } from '@/config/onUserChange';
-import { refreshParts } from '@/config/queryClient';
-import { i18n } from '@/locales';
-import { askBeforeUnload } from '@/utils/askBeforeUnload';
-import { formFile } from '@/utils/formFile';
-import { newId } from '@/utils/newId';
-import { submitEdit } from '../index';
-import { listUpload, unlistUpload, uploads } from './uploadList';
+import { withFiles } from '@turnkey/domain/documents/attachments';
+import { EDIT_KINDS } from '@turnkey/domain/edits/index';
+import { isPending } from '../queue/outbox.js';
+import { isHeld, uploadsOf } from './held.js';
+import { postFile } from './postFile.js';
 
-let sending;
+// Each try starts from the first byte, so few are made unasked.
+const TRIES = 3;
+const TRY_AGAIN_MS = 15_000;
 
-const update = (id, fields) =>
-  uploads.set(
-    uploads.get().map((upload) => (upload.id === id ? { ...upload, ...fields } : upload)),
-  );
-
-async function post({ id, path, file, fields }, controller) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries({ id, ...fields })) form.append(name, String(value));
-  form.append('file', formFile(file));
-
-  let stallTimer;
-  function noteProgress({ progress = 0 }) {
-    clearTimeout(stallTimer);
-    stallTimer = setTimeout(() => controller.abort(), LIMITS.uploadStallMs);
-    update(id, { progress });
-  }
-  noteProgress({});
-  try {
-    const { data } = await api.post(path, form, {
-      headers: { 'Idempotency-Key': id },
-      timeout: 0,
-      signal: controller.signal,
-      onUploadProgress: noteProgress,
-    });
-    return data;
-  } catch (error) {
-    if (!controller.signal.aborted) throw error;
-    throw new ApiError({ code: 'timeout', message: i18n.t('documents.stalled') });
-  } finally {
-    clearTimeout(stallTimer);
-  }
-}
-
-/** What follows the arrival of a file, by the part of the project that it is for. */
-const ON_STORED = {
-  documents: ({ projectId }) => refreshParts(projectId, ['documents']),
-  chat: ({ projectId, phaseKind }, document) =>
-    submitEdit('sendMessage', projectId, { id: projectId }, { document, phaseKind }),
-};
-
-export async function sendNext() {
-  const upload = uploads.get().find(({ state }) => state === 'waiting');
-  if (!upload || sending || !onlineManager.isOnline()) return;
-  const { id } = upload;
-  sending = { id, controller: new AbortController() };
-  update(id, { state: 'sending' });
-  try {
-    const document = await post(upload, sending.controller);
-    if (uploads.get().some((other) => other.id === id)) {
-      await ON_STORED[upload.part](upload, document);
-      unlistUpload(id);
-    }
-  } catch (error) {
-    const problem = fileFailure(error, 'documents.unreadable');
-    const state = error.isPassing && !onlineManager.isOnline() ? 'waiting' : 'failed';
-    update(id, { state, problem, isPassing: error.isPassing });
-  }
-  sending = undefined;
-  sendNext();
-}
+const ignore = () => {};
 
 /**
- * Queues a picked `file` for `path`, with the form's other `fields`. `part` says where in the
- * project it is shown meanwhile. All but the file must be plain data.
+ * Uploads the files of queued edits, one at a time, beside the queue. All that it knows of a file
+ * is kept in its edit: the `uri` until it is uploaded, and the `problem` of one that failed.
  */
-export function addUpload(upload) {
-  listUpload({ ...upload, id: newId(), state: 'waiting' });
-  sendNext();
-}
+export function createUploads(outbox, device) {
+  const { api, i18n, edits, appendFile, uploading, isOnline, exclusively } = device;
+  let isClosed = false;
+  let running, current, retryTimer;
 
-/** The id stays, so an upload that did arrive is not stored twice. */
-export function retryUpload(id) {
-  update(id, { state: 'waiting' });
-  sendNext();
-}
+  // A new card takes files only once the server has it.
+  const isReady = ({ edit, file }) =>
+    !file.problem &&
+    !edits.get().some((other) => isPending(other) && other.body.id === edit.targetId);
+  const nextUpload = () => !isClosed && isOnline() && uploadsOf(edits.get()).find(isReady);
 
-export function removeUpload(id) {
-  unlistUpload(id);
-  if (sending?.id === id) sending.controller.abort();
-}
-
-onlineManager.subscribe((isOnline) => {
-  if (!isOnline) return;
-  for (const { id, state, isPassing } of uploads.get()) {
-    if (state === 'failed' && isPassing) update(id, { state: 'waiting' });
+  /** Puts `change(file)` in the place of an unsent file. An edit left with nothing to say is dropped. */
+  async function replace(id, change) {
+    const isIt = ({ file }) => file.id === id;
+    const key = uploadsOf(edits.get()).find(isIt)?.edit.key;
+    return outbox.amend(key, (edit) => {
+      if (!uploadsOf([edit]).some(isIt)) return edit;
+      const files = edit.files.flatMap((file) => (file.id === id ? change(file) : file));
+      return files.length > 0 || edit.body.text ? withFiles(edit, files) : null;
+    });
   }
-  sendNext();
-});
 
-onUserChange(() => sending?.controller.abort());
+  const retry = (id) => replace(id, ({ problem: _problem, ...file }) => file);
 
-askBeforeUnload(() => uploads.get().some(({ state }) => state !== 'lost'));
+  /** Tries again what the connection or a busy server stopped, unless it has failed `tries` times. */
+  function resume(tries = Infinity) {
+    for (const { file } of uploadsOf(edits.get())) {
+      if (file.problem?.isPassing && file.tries < tries) retry(file.id);
+    }
+    run();
+  }
+
+  function problemOf(error, wasAborted) {
+    if (wasAborted)
+      return { message: i18n.t('documents.stalled'), isPassing: true, canRetry: true };
+    const { message, isPassing, code, status, proxyStatus } = error;
+    // A full disk and a proxy's limit on size look like passing failures, and last too long for that.
+    const lasts = status === 507 || proxyStatus === 413;
+    return { message, isPassing: isPassing && !lasts, canRetry: !code?.startsWith('file_') };
+  }
+
+  async function send({ edit, file }) {
+    const fail = (problem) =>
+      replace(file.id, (now) => ({ ...now, problem, tries: (now.tries ?? 0) + 1 }));
+    const controller = new AbortController();
+    current = { id: file.id, controller };
+    const form = new FormData();
+    form.append('id', file.id);
+    try {
+      await appendFile(form, file);
+    } catch {
+      return fail({ isLost: true });
+    }
+    try {
+      const onProgress = (progress) => uploading.set({ id: file.id, progress });
+      const stored = await postFile(api, { edit, file, form }, { controller, onProgress });
+      await replace(file.id, ({ uri: _uri, problem: _problem, ...now }) => ({ ...now, ...stored }));
+    } catch (error) {
+      const problem = problemOf(error, controller.signal.aborted);
+      if (!problem.isPassing || isOnline()) await fail(problem);
+      clearTimeout(retryTimer);
+      if (!isClosed) retryTimer = setTimeout(() => resume(TRIES), TRY_AGAIN_MS);
+    }
+    uploading.set({});
+  }
+
+  async function sendAll() {
+    while (nextUpload()) await send(nextUpload());
+  }
+
+  function run() {
+    if (running || !nextUpload()) return;
+    running = exclusively(sendAll, 'uploads').finally(() => {
+      running = undefined;
+      run();
+    });
+  }
+
+  const stopWatching = edits.listen((all) => {
+    if (!uploadsOf(all).some(({ file }) => file.id === current?.id)) current?.controller.abort();
+    run();
+  });
+
+  return {
+    resume,
+    retry,
+
+    /** Puts a file that was picked again in the place of a lost one. */
+    swap: (id, file) => replace(id, () => file),
+
+    /** What has arrived of it is seen by nobody. Deleting that only frees the room sooner. */
+    async cancel(id) {
+      if (await replace(id, () => [])) api.delete(`/documents/${id}`).catch(ignore);
+    },
+
+    /** An edit that deletes what is still held for its files drops that instead, so nobody sees it. */
+    async withdraw({ kind, targetId, params }) {
+      const held = edits.get().find((edit) => isHeld(edit) && edit.body.id === targetId);
+      const isDeletion = EDIT_KINDS[kind].request.startsWith('DELETE') && !params;
+      return (
+        Boolean(held) &&
+        isDeletion &&
+        outbox.amend(held.key, (edit) => (isHeld(edit) ? null : edit))
+      );
+    },
+
+    close() {
+      isClosed = true;
+      stopWatching();
+      clearTimeout(retryTimer);
+      current?.controller.abort();
+    },
+  };
+}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ClientScreen } from '@/components/client/ClientScreen';
-import { ChatView } from '@/components/files/lazySections';
+import { ChatView } from '@/components/files/lazyParts';
 
 export default function ClientChatScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ClientScreen } from '@/components/client/ClientScreen';
-import { DocumentsView } from '@/components/files/lazySections';
+import { DocumentsView } from '@/components/files/lazyParts';
 
 export default function ClientDocumentsScreen() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { Suspense } from 'react';
-import { ChatView } from '@/components/files/lazySections';
+import { ChatView } from '@/components/files/lazyParts';
 import { Spinner } from '@/kit/Spinner';
 
 export default function ChatScreen() {

@@ -1,5 +1,5 @@
 import { Suspense } from 'react';
-import { DocumentsView } from '@/components/files/lazySections';
+import { DocumentsView } from '@/components/files/lazyParts';
 import { Spinner } from '@/kit/Spinner';
 
 export default function DocumentsScreen() {

@@ -1,1 +1,0 @@
-export const formFile = (asset) => asset.file;
