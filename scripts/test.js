@@ -7,6 +7,7 @@ import { install } from './steps/install.js';
 import { fromRoot, listFiles } from './steps/paths.js';
 import { runNode, runNpm, runPlaywright, runTool } from './steps/run.js';
 import { forgetServerSettings, provideChromium, provideMongod } from './steps/sandbox.js';
+import { provideWebKit } from './steps/webkit.js';
 
 // Each API test file runs a mongod of its own.
 const FILES_AT_ONCE = Math.min(4, os.availableParallelism());
@@ -24,6 +25,8 @@ function runNodeTests(folder, nodeFlags = []) {
   ];
   return runNode([...nodeFlags, ...flags, ...files], { name: `A test in ${folder}` });
 }
+
+const SKIPPED = 'skipped';
 
 const STEPS = {
   lint: () => runTool('oxlint', []),
@@ -53,6 +56,12 @@ const STEPS = {
     await provideChromium();
     await runPlaywright(['test', '--config', 'e2e']);
   },
+  async webkit() {
+    if (!(await provideWebKit())) return SKIPPED;
+    await buildWeb();
+    await provideMongod();
+    await runNodeTests('e2e/webkit');
+  },
 };
 
 function chooseSteps(asked) {
@@ -68,12 +77,12 @@ function chooseSteps(asked) {
 async function attempt(name) {
   const start = Date.now();
   try {
-    await STEPS[name]();
-    return { name, passed: true, seconds: secondsSince(start) };
+    const outcome = (await STEPS[name]()) === SKIPPED ? SKIPPED : 'passed';
+    return { name, outcome, seconds: secondsSince(start) };
   } catch (error) {
     if (!(error instanceof StartupError)) throw error;
     console.error(error.message);
-    return { name, passed: false, seconds: secondsSince(start) };
+    return { name, outcome: 'FAILED', seconds: secondsSince(start) };
   }
 }
 
@@ -89,8 +98,8 @@ await command(async () => {
   }
 
   console.log();
-  for (const { name, passed, seconds } of results) {
-    console.log(`${passed ? 'passed' : 'FAILED'}  ${name.padEnd(8)} ${seconds} s`);
+  for (const { name, outcome, seconds } of results) {
+    console.log(`${outcome.padEnd(7)} ${name.padEnd(8)} ${seconds} s`);
   }
-  if (results.some(({ passed }) => !passed)) process.exitCode = 1;
+  if (results.some(({ outcome }) => outcome === 'FAILED')) process.exitCode = 1;
 });
