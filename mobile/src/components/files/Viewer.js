@@ -36,7 +36,7 @@ function OpenViewer({ pictures, start, onRemove, onClose }) {
   const layer = useLayer();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const pages = useRef(null);
-  const [frame, setFrame] = useState(null);
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [page, setPage] = useState(start);
   const last = pictures.length - 1;
   const index = Math.max(0, Math.min(page, last));
@@ -84,7 +84,7 @@ function OpenViewer({ pictures, start, onRemove, onClose }) {
           />
         </View>
         <View style={styles.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-          {frame && (
+          {frame.width > 0 && (
             <ScrollView
               ref={pages}
               horizontal
