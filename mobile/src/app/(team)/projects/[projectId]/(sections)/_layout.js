@@ -21,8 +21,6 @@ function Sections() {
   const { t } = useTranslation();
   const { project, can } = useProject();
   const open = useOpenSection();
-  // Without it around the Slot, a section is never told that it has the focus.
-  const { NavigationContent } = Navigator.useContext();
   const options = sectionsFor(project).map(({ name }) => ({
     value: name,
     label: t(`projects.section.${name}`),
@@ -71,12 +69,18 @@ function Sections() {
           }}
         />
       ) : (
-        <NavigationContent>
-          <Slot />
-        </NavigationContent>
+        <Slot />
       )}
     </Screen>
   );
+}
+
+/** Tells the open section that it has the focus, which a bare Navigator does not. */
+function Focus({ children }) {
+  // The router needs this drawn exactly when the Navigator is, so it may use no other state.
+  'use no memo';
+  const { NavigationContent } = Navigator.useContext();
+  return <NavigationContent>{children}</NavigationContent>;
 }
 
 // The navigator outlives a refused section. If it went with the Slot, the address would fall back
@@ -84,9 +88,11 @@ function Sections() {
 export default function SectionsLayout() {
   return (
     <Navigator>
-      <BoardPlaceProvider>
-        <Sections />
-      </BoardPlaceProvider>
+      <Focus>
+        <BoardPlaceProvider>
+          <Sections />
+        </BoardPlaceProvider>
+      </Focus>
     </Navigator>
   );
 }
