@@ -27,7 +27,11 @@ export function phonePhoto() {
   const grain = Buffer.alloc(400 * 300 * 3).map(
     (_, index) => 80 + ((Math.abs(Math.sin(index)) * 1e6) % 96),
   );
-  return sharp(grain, { raw }).resize(4000).jpeg({ quality: 94 }).toBuffer();
+  return sharp(grain, { raw })
+    .resize(4000)
+    .withExif({ IFD0: { Make: 'Phone' } })
+    .jpeg({ quality: 94 })
+    .toBuffer();
 }
 
 /** The whole response to posting a form with a file and these fields. */

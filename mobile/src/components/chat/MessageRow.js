@@ -7,7 +7,6 @@ import { deleteMessage } from '@/hooks/useChat';
 import { useIsPending } from '@/hooks/useResource';
 import { Badge } from '@/kit/Badge';
 import { IconButton } from '@/kit/IconButton';
-import { InfoRow } from '@/kit/InfoRow';
 import { LinkedText } from '@/kit/LinkedText';
 import { MenuSheet } from '@/kit/MenuSheet';
 import { PendingMark } from '@/kit/PendingMark';
@@ -80,10 +79,7 @@ export function MessageRow({ message, previous }) {
               {authorLabel(message.authorName)}
             </Text>
           )}
-          <Attachments files={attachments} />
-          {missingAttachments > 0 && (
-            <InfoRow icon="lock-closed-outline">{t('chat.fileUnavailable')}</InfoRow>
-          )}
+          <Attachments files={attachments} missing={missingAttachments} />
           {text ? <LinkedText selectable>{text}</LinkedText> : null}
           {isPending ? (
             <PendingMark style={styles.time} />

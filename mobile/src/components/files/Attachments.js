@@ -1,8 +1,10 @@
 import { isPicture } from '@turnkey/domain/documents/files';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { downloadDocument } from '@/hooks/useFiles';
+import { InfoRow } from '@/kit/InfoRow';
 import { Tappable } from '@/kit/Tappable';
 import { isUnsentFile } from '@/sync/uploads/held';
 import { radius, space, useIsWide } from '@/theme';
@@ -48,11 +50,12 @@ function Row({ pictures, large, onOpen }) {
 }
 
 /** The files of a message, comment or card: pictures, then other files, then those still going up. */
-export function Attachments({ files = [], large, onRemove }) {
+export function Attachments({ files = [], missing, large, onRemove }) {
+  const { t } = useTranslation();
   const projectId = useProject().project.id;
   const isWide = useIsWide();
   const [openedId, setOpenedId] = useState(null);
-  if (files.length === 0) return null;
+  if (files.length === 0 && !missing) return null;
   const sent = files.filter((file) => !isUnsentFile(file)).map((file) => ({ ...file, projectId }));
   const pictures = sent.filter(isPicture);
   const largePerRow = isWide || pictures.length > 3 ? 2 : 1;
@@ -80,6 +83,7 @@ export function Attachments({ files = [], large, onRemove }) {
       {files.filter(isUnsentFile).map((file) => (
         <UploadRow key={file.id} file={file} />
       ))}
+      {missing > 0 && <InfoRow icon="lock-closed-outline">{t('chat.fileUnavailable')}</InfoRow>}
       <Viewer
         pictures={pictures}
         openedId={openedId}

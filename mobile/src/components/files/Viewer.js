@@ -44,7 +44,7 @@ function OpenViewer({ pictures, start, onRemove, onClose }) {
   const isDownloading = useIsDownloading(picture);
   const step = (by) => pages.current?.scrollTo({ x: (index + by) * frame.width, animated: false });
   useArrowKeys(step);
-  useSystemBack(true, onClose);
+  useSystemBack(true, onClose, { losesNothing: true });
 
   function remove() {
     onClose();

@@ -42,4 +42,9 @@ export async function removePictures(matches) {
   }
 }
 
-onUserChange(() => removePictures(() => true));
+onUserChange(async () => {
+  await removePictures(() => true);
+  // Those that a tab now closed has added since this one looked.
+  listing = undefined;
+  await removePictures(() => true);
+});
