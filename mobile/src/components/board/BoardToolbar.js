@@ -80,7 +80,7 @@ export function BoardToolbar({ board: { columns, search }, onFind, children }) {
 const styles = StyleSheet.create({
   toolbar: {
     width: '100%',
-    maxWidth: sizes.wide,
+    maxWidth: sizes.content - 2 * (space.lg - GUTTER),
     alignSelf: 'center',
     gap: space.xs,
     paddingHorizontal: GUTTER,

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   fact: { gap: space.xs },
-  assignee: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  assignee: { flexGrow: 1, flexShrink: 1, flexBasis: 60 },
   unread: { alignSelf: 'center', paddingVertical: 1, paddingHorizontal: 6 },
   amount: { marginLeft: 'auto' },
 });
