@@ -61,7 +61,7 @@ for (const reloads of [false, true]) {
     if (reloads) await phone.reload();
     await expect(pendingMark(moved)).toHaveCount(1);
     await expect(banner(phone)).toContainText(
-      /Нет связи · данные на 11 янв, 10:0\d · в очереди: 1/,
+      /Нет связи · данные на 10 янв, 23:0\d · в очереди: 1/,
     );
     await expect(card(column(desk, 'todo'), 'Обмеры')).toBeVisible();
 
