@@ -9,7 +9,8 @@ import { User } from '../src/models/User.js';
 import { routes } from '../src/routes/index.js';
 import { phoneKeyOf } from '../src/services/smsCodes.js';
 import { LINE } from './support/budget.js';
-import { pdfOf, storedCounts, until } from './support/files.js';
+import { pdfOf, storedCounts } from './support/files.js';
+import { eventually } from './support/serverProcess.js';
 import { assertRefused, worldForFile } from './support/suite.js';
 
 const world = worldForFile();
@@ -117,7 +118,7 @@ test('a deleted project leaves no record and no file, and spares the next one', 
   assert.equal(replies[3].status, 200);
   assert.ok(replies.every(({ status }) => [200, 201, 404].includes(status)));
 
-  await until(async () => !(await Erasure.exists({})));
+  await eventually(async () => !(await Erasure.exists({})));
   assert.deepEqual(await storedCounts(), files);
   assert.deepEqual(await collectionsWith(project.id), []);
   assert.deepEqual(await collectionsWith(spared.project.id), sparedIn);

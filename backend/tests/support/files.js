@@ -65,5 +65,3 @@ export async function settledCounts() {
   await eventually(async () => !(await LooseFile.exists({})));
   return storedCounts();
 }
-
-export { eventually as until };

@@ -19,7 +19,8 @@ const inTurn = pLimit(3);
 const linkTo = async ({ id }, size) =>
   serverUrl + (await fetchJson(`/documents/${id}/download`, { params: { size } })).path;
 
-async function fetchPicture(file, size) {
+/** A document's bytes, or with a `size` those of its thumbnail. */
+export async function fetchFile(file, size) {
   const options = { responseType: 'arraybuffer', timeout: MINUTE_MS };
   return (await api.get(await linkTo(file, size), options)).data;
 }
@@ -28,7 +29,7 @@ async function fetchPicture(file, size) {
 export function usePicture(file, size) {
   const { data, error } = useQuery({
     queryKey: ['picture', file.id, size],
-    queryFn: () => keptPicture(file, size, () => inTurn(fetchPicture, file, size)),
+    queryFn: () => keptPicture(file, size, () => inTurn(fetchFile, file, size)),
     enabled: !file.uri,
     // It may be on the device.
     networkMode: 'always',

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
-  own: { backgroundColor: colors.line },
+  own: { backgroundColor: colors.sunken },
   withFiles: { width: 380, paddingTop: space.md },
   time: { alignSelf: 'flex-end' },
 });

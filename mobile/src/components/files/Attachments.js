@@ -14,7 +14,7 @@ import { UploadRow } from './UploadRow';
 import { Viewer } from './Viewer';
 
 // Width over height. A picture outside these is cropped until it is opened.
-const ASPECT = { tallest: 3 / 4, usual: 4 / 3, widest: 2.4 };
+const ASPECT = { tallest: 3 / 4, usual: 4 / 3, widest: 1.8 };
 const MOST_HEIGHT = 460;
 
 const aspectOf = ({ width, height }) =>
@@ -58,11 +58,11 @@ export function Attachments({ files = [], missing, large, onRemove }) {
   if (files.length === 0 && !missing) return null;
   const sent = files.filter((file) => !isUnsentFile(file)).map((file) => ({ ...file, projectId }));
   const pictures = sent.filter(isPicture);
-  const largePerRow = isWide || pictures.length > 3 ? 2 : 1;
+  const perRow = (large && !isWide ? 1 : 2) + Number(pictures.length > 4);
 
   return (
     <View style={styles.list}>
-      {inRows(pictures, large ? largePerRow : 3).map((row) => (
+      {inRows(pictures, perRow).map((row) => (
         <Row
           key={row[0].id}
           pictures={row}

@@ -71,7 +71,7 @@ export function UploadRow({ file, place }) {
 }
 
 const styles = StyleSheet.create({
-  upload: { gap: space.sm },
+  upload: { gap: space.sm, paddingVertical: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

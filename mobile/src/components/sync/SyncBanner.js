@@ -58,8 +58,11 @@ export function SyncBanner({ listsProblems }) {
   const isSignedIn = Boolean(useStore(session));
   const isOnline = useIsOnline();
   const edits = useStore(outbox.edits);
-  const pending = edits.filter(isPending);
-  const problems = edits.filter(hasProblem).length + failedUploads(edits).length;
+  const failed = failedUploads(edits);
+  const pending = edits.filter(
+    (edit) => isPending(edit) && !failed.some((one) => one.edit === edit),
+  );
+  const problems = edits.filter(hasProblem).length + failed.length;
   const isStuck = pending.some((edit) => edit.isStuck);
   const isSlow = useHasLasted(pending.length > 0, SLOW_MS);
   if (!isSignedIn) return null;
