@@ -6,9 +6,10 @@ const guards = [];
 
 /**
  * While `active`, the browser's Back calls `onBack` instead of leaving the screen, and a reload
- * asks first. A browser without the Navigation API leaves, as does a second Back in a row.
+ * asks first unless it `losesNothing`. A browser without the Navigation API leaves, as does a second
+ * Back in a row.
  */
-export function useSystemBack(active, onBack) {
+export function useSystemBack(active, onBack, { losesNothing } = {}) {
   const answer = useEffectEvent(onBack);
 
   useEffect(() => {
@@ -21,11 +22,11 @@ export function useSystemBack(active, onBack) {
     };
     guards.push(holdBack);
     window.navigation?.addEventListener('navigate', holdBack);
-    const stopAsking = askBeforeUnload(() => true);
+    const stopAsking = askBeforeUnload(() => !losesNothing);
     return () => {
       guards.splice(guards.indexOf(holdBack), 1);
       window.navigation?.removeEventListener('navigate', holdBack);
       stopAsking();
     };
-  }, [active]);
+  }, [active, losesNothing]);
 }
