@@ -36,7 +36,6 @@ test('an invited client signs in, and follows a shift and a pause', async ({ wor
   await field(page, 'Код из СМС').fill(world.lastCode(phone));
   await field(page, 'Имя и фамилия').fill('Ольга');
   await button(page, 'Продолжить').click();
-  await button(page, /Квартира/).click();
 
   const when = page.getByTestId('home-schedule');
   await expect(when).toContainText('неделя с 18 янв');

@@ -134,7 +134,7 @@ test('a client with one project opens on their home, above the tabs', async ({ w
     });
   }
   const page = await open(client);
-  await expect(shown(page, 'Бюро «Север» · Дизайн')).toBeVisible();
+  await expect(shown(page, 'Дизайн · Бюро «Север»')).toBeVisible();
   await expect(button(page, 'Назад')).toHaveCount(0);
   await page.goto(`/client/${project.id}/chat`);
   await button(page, 'Назад').click();

@@ -75,7 +75,7 @@ test('staff without the budget get no tab and no amount', async ({ world, open }
   await expect(page.getByText(/₽|48\s517/)).toHaveCount(0);
   expect(await replies()).toContain(INVOICE.title);
   await page.goto(`${path}/budget`);
-  await expect(page.getByText('Страница недоступна')).toBeVisible();
+  await expect(page.getByText('Этот раздел вам закрыт')).toBeVisible();
   expect(await replies()).not.toMatch(/48517\.35|7345\.61|Смеситель|Санузел|"amount"/);
 
   await owner.patch(`/members/${foreman.membershipId}`, {
@@ -91,10 +91,10 @@ test('staff without the budget get no tab and no amount', async ({ world, open }
   await owner.patch(`/members/${foreman.membershipId}`, {
     rights: { board: 'edit', budget: 'none' },
   });
-  await expect(page.getByText('Страница недоступна')).toBeVisible();
+  await expect(page.getByText('Этот раздел вам закрыт')).toBeVisible();
   await expect(page).toHaveURL(/budget$/);
-  await button(page, 'К проектам').click();
-  await button(page, /Квартира/).click();
+  await button(page, 'Открыть раздел «Доска»').click();
+  await expect(page).toHaveURL(/board$/);
   await expect(tabs(page)).toHaveText(['Доска', 'График']);
 });
 

@@ -18,7 +18,7 @@ test.describe.configure({ mode: 'parallel', timeout: 600_000 });
 
 test('the tour stops at every route', () => {
   const routes = readdirSync(new URL('../../mobile/src/app', import.meta.url), { recursive: true })
-    .filter((file) => file.endsWith('.js') && !file.endsWith('_layout.js'))
+    .filter((file) => file.endsWith('.js') && !/(_layout|\+native-intent)\.js$/.test(file))
     .map((file) => file.replaceAll('\\', '/').replace('.js', ''));
   const visited = Object.values(STOPS).flatMap((stops) => stops.map(({ route }) => route));
   expect([...new Set(visited)].sort()).toEqual(routes.sort());

@@ -25,7 +25,7 @@ test("a client's visit works in Safari's engine", { timeout: 300_000 }, async (t
   await page.type('Имя и фамилия', 'Вера');
   await page.press('Продолжить');
 
-  await page.expectText('Студия · Дизайн');
+  await page.expectText('Дизайн · Студия');
   await page.expectText('Планировка');
 
   await page.press('Фасады кухни');

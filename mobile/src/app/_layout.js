@@ -27,9 +27,7 @@ function Screens() {
       <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={isReady}>
           <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="(team)/projects" />
-          <Stack.Screen name="(team)/not-sent" />
-          <Stack.Screen name="(team)/delete-account" />
+          <Stack.Screen name="(team)" />
           <Stack.Screen name="(client)/client" />
         </Stack.Protected>
         <Stack.Protected guard={!isReady}>

@@ -24,7 +24,7 @@ export default {
     unavailableText: 'Запись удалили, или у вас нет к ней доступа.',
     sectionClosedTitle: 'Этот раздел вам закрыт',
     sectionClosedText: 'Доступ к разделам даёт владелец проекта.',
-    openSection: 'Открыть «{{name}}»',
+    openSection: 'Открыть раздел «{{name}}»',
     savedEarlier: 'Первая попытка всё же дошла, и сохранилась она, а не то, что вы выбрали потом.',
     toProjects: 'К проектам',
     pickDate: 'Выбрать дату',

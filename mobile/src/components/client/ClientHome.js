@@ -25,7 +25,7 @@ const renderPanel = ({ item: { Content } }) => <Content />;
 export function ClientHome({ isOnly }) {
   const { t } = useTranslation();
   const { project } = useProject();
-  const subtitle = [project.studioName, t(`projects.phase.${project.currentPhase}`)]
+  const subtitle = [t(`projects.phase.${project.currentPhase}`), project.studioName]
     .filter(Boolean)
     .join(' · ');
   const startOwn = (
