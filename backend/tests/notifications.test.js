@@ -7,8 +7,8 @@ const world = worldForFile();
 async function withClient() {
   const team = await world.ownerWithProject();
   const { owner, project } = team;
-  const addStage = (name, durationDays) =>
-    owner.post(`/projects/${project.id}/stages`, { name, durationDays });
+  const addStage = (name, durationDays, reason) =>
+    owner.post(`/projects/${project.id}/stages`, { name, durationDays, reason });
   const first = await addStage('Замер', 5);
   const second = await addStage('Планировка', 3);
   const client = await world.member(team, 'client', {}, 'Ольга');
@@ -33,7 +33,7 @@ const rowsOf = async (person) => (await person.get('/notifications')).notificati
 
 test('a shift within the same week is told, under the names as they are now', async () => {
   const { owner, project, client, first, change } = await withClient();
-  await change({ kind: 'shift', days: 2, reason: 'Задержка плитки' });
+  const shift = await change({ kind: 'shift', days: 2, reason: 'Задержка плитки' });
   await owner.patch('/me', { name: 'Анна Ветрова' });
   await owner.patch(`/projects/${project.id}`, { name: 'Пресня' });
 
@@ -48,6 +48,7 @@ test('a shift within the same week is told, under the names as they are now', as
     authorName: 'Анна Ветрова',
     details: {
       change: 'shift',
+      changeId: shift.id,
       edit: null,
       stageName: 'Замер',
       days: 2,
@@ -59,17 +60,17 @@ test('a shift within the same week is told, under the names as they are now', as
   assert.deepEqual(await rowsOf(owner), []);
 });
 
-test('a pause, its end and each edit that moves the week are told', async () => {
+test('a pause, its end and each edit that moves the end are told', async () => {
   const { owner, client, second, addStage, change } = await withClient();
-  await owner.patch(`/stages/${second.id}`, { durationDays: 4 });
+  await owner.patch(`/stages/${second.id}`, { name: 'Концепция' });
   assert.deepEqual(await rowsOf(client), []);
 
   world.setTime('2027-01-13T10:00:00+03:00');
   await change({ kind: 'pause', reason: 'Нет доступа' });
   world.setTime('2027-01-18T10:00:00+03:00');
   await change({ kind: 'resume' });
-  const added = await addStage('Чертежи', 10);
-  await owner.patch(`/stages/${added.id}`, { durationDays: 15 });
+  const added = await addStage('Чертежи', 10, 'Заказали чертежи');
+  await owner.patch(`/stages/${added.id}`, { durationDays: 15, reason: 'Добавили балкон' });
   await owner.delete(`/stages/${added.id}`);
 
   const told = (await rowsOf(client)).map(({ kind, details }) => [

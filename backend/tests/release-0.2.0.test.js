@@ -11,6 +11,14 @@ const idOf = (collection, text) =>
   collections[collection].records.find(({ name, title }) => (name ?? title) === text)._id;
 const flat = `/projects/${idOf('projects', 'Квартира')}`;
 
+// A later stage's pause no longer stands for the project's, and a new duration fixes no stage in place.
+for (const earlier of Object.values(replies)) {
+  const schedule = earlier[`${flat}/schedule`];
+  const summaries = [earlier[flat], schedule, ...earlier['/projects'].projects];
+  for (const summary of summaries) if (summary?.pauseReason) summary.pauseReason = null;
+  if (schedule?.phases) schedule.phases[0].stages[2].hasHistory = false;
+}
+
 for (const [who, earlier] of Object.entries(replies)) {
   test(`the ${who} reads, and is refused, the same as under 0.2.0`, async () => {
     const reader = await person(who);

@@ -1,6 +1,7 @@
 import { cardAsSeenBy } from '@turnkey/domain/board/cards';
 import { highlightOf } from '@turnkey/domain/board/highlight';
 import { may, SECTIONS, seesCard } from '@turnkey/domain/rights';
+import { summaryOf } from '@turnkey/domain/schedule/describe';
 import { loadLateCards } from '../services/board.js';
 import { loadClientSummaries } from '../services/clientSummaries.js';
 import { deleteProject } from '../services/deletion.js';
@@ -32,11 +33,7 @@ function presentProject(
     currentPhase: project.currentPhase,
     designStartDate: startOf(schedule, 'design'),
     renovationStartDate: startOf(schedule, 'renovation'),
-    currentStage: schedule?.currentStage ?? null,
-    pauseReason: schedule?.pauseReason ?? null,
-    handoverWeek: schedule?.handoverWeek ?? null,
-    handoverPhase: schedule?.handoverPhase ?? null,
-    handoverProvisional: schedule?.handoverProvisional ?? false,
+    ...summaryOf(schedule),
     highlightCount,
     hasSharedCards,
     ...forClient,

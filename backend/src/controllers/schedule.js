@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { findStage } from '@turnkey/domain/schedule/describe';
 import { nameOf } from '../services/members.js';
+import * as plan from '../services/plan.js';
 import * as schedules from '../services/schedule.js';
 
 const presentStage = ({ editedAt, editedBy, ...stage }) => stage;
@@ -19,7 +20,12 @@ const presentSchedule = (schedule) => ({
 const targetIn = ({ schedule }, write) => presentStage(findStage(schedule, write.target.id));
 
 const editTarget = (write, name) =>
-  schedules.applyEdit(write, name, { ...write.body, stageId: write.target.id });
+  schedules.applyEdit(
+    write,
+    name,
+    { ...write.body, stageId: write.target.id },
+    { changeId: write.body.id },
+  );
 
 export async function show({ project, now }) {
   const [loaded, changes] = await Promise.all([
@@ -34,17 +40,19 @@ export async function show({ project, now }) {
   };
 }
 
-export const addStage = async (write) => (await schedules.addStages(write, [write.body]))[0];
+export const editPlan = async (write) =>
+  presentSchedule((await plan.editPlan(write, write.body)).schedule);
 
-export const addStages = async (write) => ({
-  stages: await schedules.addStages(write, write.body.stages),
-});
+export async function addStage(write) {
+  const { reason, ...stage } = write.body;
+  return (await plan.addStages(write, { stages: [stage], reason }))[0];
+}
 
-export const editStage = async (write) =>
-  targetIn(await schedules.editStage(write, write.body), write);
+export const addStages = async (write) => ({ stages: await plan.addStages(write, write.body) });
 
-export const moveStage = async (write) =>
-  targetIn(await schedules.moveStage(write, write.body), write);
+export const editStage = async (write) => targetIn(await plan.editStage(write, write.body), write);
+
+export const moveStage = async (write) => targetIn(await plan.moveStage(write, write.body), write);
 
 export async function deleteStage(write) {
   await editTarget(write, 'deleteStage');

@@ -2,9 +2,10 @@ import mongoose from 'mongoose';
 import { StartupError } from '../config/startupError.js';
 import { defineModel } from '../models/define.js';
 import * as holidays from './migrations/001-holidays.js';
+import * as freeReplannedStages from './migrations/002-free-replanned-stages.js';
 
 // A migration's place in this list is its version, so the list only ever grows at the end.
-const MIGRATIONS = [holidays];
+const MIGRATIONS = [holidays, freeReplannedStages];
 
 const Migration = defineModel('Migration', { _id: Number });
 

@@ -13,11 +13,22 @@ const stage = embedded({
   resumedAt: String,
   pauseReason: String,
   hasHistory: Boolean,
+  // `{ changeId, days }` of the shift that it was completed with, which reopening takes back.
+  completionShift: Object,
   editedAt: Object,
   editedBy: Object,
 });
 
-const phase = embedded({ id: String, kind: String, startDate: String, stages: [stage] });
+const phase = embedded({
+  id: String,
+  kind: String,
+  startDate: String,
+  stages: [stage],
+  // How far edits of the plan have moved its end since it was promised. Absent until the first.
+  replannedDays: Number,
+});
 
 /** A project's phases and stages. `_id` is the project's. */
-export const Schedule = defineModel('Schedule', { phases: [phase] }, [[{ 'phases.stages.id': 1 }]]);
+export const Schedule = defineModel('Schedule', { phases: [phase], handoverDate: String }, [
+  [{ 'phases.stages.id': 1 }],
+]);

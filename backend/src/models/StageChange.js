@@ -6,6 +6,7 @@ export const StageChange = defineModel(
     projectId: String,
     stageId: String,
     stageName: String,
+    phaseKind: String,
     kind: { type: String, enum: ['shift', 'pause', 'resume', 'edit'] },
     edit: Object,
     days: Number,

@@ -4,6 +4,7 @@ import {
   transferSchema,
 } from '@turnkey/domain/schemas/project';
 import * as projects from '../controllers/projects.js';
+import * as today from '../controllers/today.js';
 import { projectTarget } from '../services/access.js';
 import { route } from './define.js';
 
@@ -11,6 +12,7 @@ const manage = { target: projectTarget, needs: 'manageProject', part: 'project' 
 
 export default [
   route('GET /projects', {}, projects.list),
+  route('GET /today', {}, today.show),
   route('POST /projects', { body: newProjectSchema, status: 201 }, projects.create),
   route('GET /projects/:id', { target: projectTarget, needs: 'viewProject' }, projects.show),
   route('PATCH /projects/:id', { ...manage, body: projectEditSchema }, projects.edit),

@@ -12,6 +12,7 @@ const phases = { target: projectTarget, needs: 'manageProject', part: 'schedule'
 export default [
   route('GET /projects/:id/schedule', view, schedule.show),
   route('POST /projects/:id/stages', { ...add, body: schemas.newStageSchema }, schedule.addStage),
+  editRoute('editPlan', { target: projectTarget, needs: 'editSchedule' }, schedule.editPlan),
   editRoute('addStages', add, schedule.addStages),
   editRoute('editStage', edit, schedule.editStage),
   editRoute('deleteStage', edit, schedule.deleteStage),

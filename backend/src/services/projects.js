@@ -3,6 +3,7 @@ import { insert } from '../models/define.js';
 import { Project } from '../models/Project.js';
 import { refuseIfBeingErased } from './erasure.js';
 import { holdNewOwner } from './ownership.js';
+import { copyInto } from './projectCopies.js';
 import { applyEdit, createSchedule, loadSchedule } from './schedule.js';
 import { lastWriteWins } from './writes/lastWriteWins.js';
 
@@ -12,7 +13,7 @@ export const projectsOf = (userId) =>
     .batchSize(1000)
     .lean();
 
-export async function createProject(write, { id, name, address, designStartDate }) {
+export async function createProject(write, { id, name, address, designStartDate, likeProjectId }) {
   const { _id: userId, phone, workspace } = write.user;
   await holdNewOwner({ userId, phone });
   if (id) await refuseIfBeingErased(id);
@@ -28,6 +29,7 @@ export async function createProject(write, { id, name, address, designStartDate 
   });
   await createSchedule(project, designStartDate);
   write.touch(['project'], project);
+  if (likeProjectId) await copyInto(write, project, likeProjectId);
   return project;
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createCalendar } from '@turnkey/domain/calendar';
 import { moscowDate } from '@turnkey/domain/dates';
-import { conflict, Refusal } from '@turnkey/domain/errors';
+import { seatedAs } from '@turnkey/domain/people';
 import { describeSchedule, findStage, stagesOf } from '@turnkey/domain/schedule/describe';
 import { editSchedule } from '@turnkey/domain/schedule/edits';
 import { insert, NEWEST_FIRST } from '../models/define.js';
@@ -10,17 +10,18 @@ import { StageChange } from '../models/StageChange.js';
 import { loadHolidays } from './holidays.js';
 import { activeClients } from './members.js';
 import { notify } from './notifications.js';
-import { claimFields, claimPlace } from './writes/claims.js';
 
 export async function stageTarget(id) {
   const schedule = await Schedule.findOne({ 'phases.stages.id': id }).lean();
   return schedule && { ...findStage(schedule, id), projectId: schedule._id };
 }
 
-const planOf = (project, { phases }) => ({
+const planOf = (project, { phases, handoverDate }) => ({
   currentPhase: project.currentPhase,
+  hasClient: seatedAs(project.members, 'client').length > 0,
   hasActiveClient: activeClients(project).length > 0,
   phases,
+  handoverDate,
 });
 
 /** The described schedule of each project, by project id, and the days off behind them. */
@@ -48,66 +49,45 @@ export const createSchedule = (project, startDate) =>
     phases: [{ id: randomUUID(), kind: 'design', startDate, stages: [] }],
   });
 
-async function recordChange(write, change, id) {
-  const { project, userId, now } = write;
-  const { kind, stageName, days, reason, handoverWeek, edit } = change;
-  await notify(write, activeClients(project), {
-    kind: kind === 'pause' ? 'stage_pause' : 'stage_shift',
-    targetId: change.stageId ?? project._id,
-    details: { change: kind, edit, stageName, days, reason, handoverWeek },
-  });
-  return insert(StageChange, {
-    ...change,
-    _id: id,
-    projectId: project._id,
-    authorId: userId,
-    at: now,
-  });
+/** The owner hears of all that staff do to the dates and the plan, and clients of what is logged. */
+function tell(write, { news, change }, changeId) {
+  const { project } = write;
+  const { kind, stageName, days, reason, handoverWeek, edit } = news;
+  const details = { change: kind, edit, stageName, days, reason, handoverWeek };
+  return notify(
+    write,
+    [...seatedAs(project.members, 'owner'), ...(change ? activeClients(project) : [])],
+    {
+      kind: kind === 'pause' ? 'stage_pause' : 'stage_shift',
+      targetId: news.stageId ?? project._id,
+      details: { ...details, changeId: change && changeId },
+      // Each logged change has its own days and reason to read.
+      run: change ? undefined : 'plan',
+    },
+  );
 }
 
-/** Applies one of the domain's schedule edits, and stores it with its history and notices. */
-export async function applyEdit(write, name, input, { stageFields } = {}) {
+const record = ({ project, userId, now }, change, id) =>
+  insert(StageChange, { ...change, _id: id, projectId: project._id, authorId: userId, at: now });
+
+/**
+ * Applies one of the domain's schedule edits, and stores it with its history and notices. `claims`
+ * are, by stage id, who set its fields and when.
+ */
+export async function applyEdit(write, name, input, { claims = {}, changeId = randomUUID() } = {}) {
   const { project } = write;
   const stored = await Schedule.findById(project._id).lean();
   const calendar = createCalendar(await loadHolidays());
   // A pause counts from the day it was tapped. All else is judged by what the client sees now.
   const today = moscowDate(name === 'changeStage' ? write.editedAt : write.now);
 
-  const edited = editSchedule(planOf(project, stored), name, input, { calendar, today });
-  const { phases, currentPhase } = edited.schedule;
-  if (stageFields) Object.assign(findStage(edited.schedule, input.stageId), stageFields);
-  await Schedule.updateOne({ _id: project._id }, { phases });
+  const edited = editSchedule(planOf(project, stored), name, input, { calendar, today, changeId });
+  const { schedule, news, change } = edited;
+  const { phases, currentPhase, handoverDate } = schedule;
+  for (const stage of stagesOf(schedule)) Object.assign(stage, claims[stage.id]);
+  await Schedule.updateOne({ _id: project._id }, { phases, handoverDate });
   if (currentPhase !== project.currentPhase) await write.updateProject({ currentPhase });
 
-  const changeId = name === 'changeStage' ? input.id : undefined;
-  const change = edited.change && (await recordChange(write, edited.change, changeId));
-  return { schedule: edited.schedule, change };
-}
-
-const holdsStage = (ids, write) =>
-  Schedule.exists({ 'phases.stages.id': { $in: ids }, _id: { $ne: write.project._id } });
-
-export async function addStages(write, given) {
-  const stages = given.map((stage) => ({ id: randomUUID(), ...stage }));
-  const ids = stages.map(({ id }) => id);
-  if (await holdsStage(ids, write)) throw conflict('id_taken');
-  const { schedule } = await applyEdit(write, 'addStages', { stages });
-  return stagesOf(schedule).slice(-stages.length);
-}
-
-export async function editStage(write, { reason, ...fields }) {
-  const { editedAt, editedBy, ...accepted } = claimFields(write, write.target, fields, { reason });
-  const input = { ...accepted, reason, stageId: write.target.id };
-  return applyEdit(write, 'editStage', input, { stageFields: { editedAt, editedBy } });
-}
-
-export async function moveStage(write, { afterId }) {
-  if (afterId && (await holdsStage([afterId], write))) {
-    throw new Refusal('other_project', { field: 'afterId' });
-  }
-  const { project, target, now } = write;
-  const { takesPlace, accepted } = claimPlace(write, target, afterId);
-  if (!takesPlace) return { schedule: await loadSchedule(project, now) };
-  const input = { stageId: target.id, afterId };
-  return applyEdit(write, 'moveStage', input, { stageFields: accepted });
+  if (news) await tell(write, edited, changeId);
+  return { schedule, change: change && (await record(write, change, changeId)) };
 }

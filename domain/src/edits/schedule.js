@@ -2,8 +2,11 @@ import { createCalendar } from '../calendar.js';
 import { moscowDate } from '../dates.js';
 import { findStage } from '../schedule/describe.js';
 import { editSchedule } from '../schedule/edits.js';
+import { countChanges, openPlanOf, stillPossible } from '../schedule/planChanges.js';
 import {
+  completionSchema,
   newStagesSchema,
+  planEditSchema,
   stageChangeSchema,
   stageDeletionSchema,
   stageEditSchema,
@@ -19,7 +22,11 @@ function applyEdit(schedule, edit) {
   if (schedule.changes.some((change) => change.id === id)) return schedule;
 
   const input = targetId === projectId ? body : { ...body, stageId: targetId };
-  const context = { calendar: createCalendar(schedule.holidays), today: moscowDate(editedAt) };
+  const context = {
+    calendar: createCalendar(schedule.holidays),
+    today: moscowDate(editedAt),
+    changeId: id,
+  };
   const edited = editSchedule(schedule, kind, input, context);
   if (!edited.change) return edited.schedule;
 
@@ -36,7 +43,30 @@ const define = (request, options) => ({
   ...options,
 });
 
+/** `typed` holds the lists of `planChanges`. */
+function buildPlan({ phase, stages }, typed, { newId }) {
+  const changes = stillPossible(typed, stages);
+  if (countChanges(changes) === 0) return null;
+  const seenAt = (id) => stages.find((stage) => stage.id === id);
+  const touched = new Map(
+    [...changes.moved, ...changes.changed, ...changes.added].map((stage) => [
+      stage.id,
+      { ...seenAt(stage.id), ...stage },
+    ]),
+  );
+  const label = [
+    ...[...touched.values()].map(({ name, durationDays }) => `${name} (${durationDays})`),
+    ...changes.removed.map((id) => `− ${seenAt(id).name}`),
+  ].join(', ');
+  return { body: { phase, ...typed, ...changes, id: newId() }, label };
+}
+
 export const scheduleEdits = {
+  editPlan: define('POST /projects/:id/plan', {
+    schema: () => planEditSchema,
+    find: openPlanOf,
+    build: buildPlan,
+  }),
   addStages: define('POST /projects/:id/stages/batch', {
     schema: () => newStagesSchema,
     build: (_project, typed, { newId }) => ({
@@ -58,6 +88,9 @@ export const scheduleEdits = {
     schema: () => stageChangeSchema,
     build: buildNew,
   }),
-  completeStage: define('POST /stages/:id/complete'),
+  completeStage: define('POST /stages/:id/complete', {
+    schema: () => completionSchema,
+    build: (stage, shift = {}, tools) => buildNew(stage, shift, tools),
+  }),
   reopenStage: define('POST /stages/:id/reopen'),
 };

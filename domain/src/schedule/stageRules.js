@@ -1,22 +1,30 @@
 // What may be done to a described schedule. Each `why…` returns a refusal code, or null when the
 // action is allowed: the edits enforce them and the screens offer only what passes.
+import { Refusal } from '../errors.js';
 import { LIMITS } from '../limits.js';
-import { latestPhase, lengthOf } from './describe.js';
+import { isPaused, latestPhase, lengthOf } from './describe.js';
+
+export function refuseIf(code, field) {
+  if (code) throw new Refusal(code, { field });
+}
+
+export const requireLength = (stage, field) =>
+  refuseIf(lengthOf(stage) < 1 && 'stage_too_short', field);
 
 const isDone = (stage) => stage.state === 'done';
 
 export const whyNotShift = (stage) => (isDone(stage) ? 'stage_done' : null);
 
-export function whyNotPause(stage, schedule) {
+export function whyNotPause(stage) {
   if (isDone(stage)) return 'stage_done';
-  return schedule.pauseReason === null ? null : 'already_paused';
+  return isPaused(stage) ? 'already_paused' : null;
 }
 
-export const whyNotResume = (stage) => (stage.state === 'paused' ? null : 'not_paused');
+export const whyNotResume = (stage) => (isPaused(stage) ? null : 'not_paused');
 
 export function whyNotComplete(stage, schedule) {
   if (isDone(stage)) return 'stage_done';
-  if (stage.state === 'paused') return 'stage_paused';
+  if (isPaused(stage)) return 'stage_paused';
   return stage.id === schedule.currentStageId ? null : 'complete_in_order';
 }
 
@@ -27,13 +35,7 @@ export function whyNotReopen(stage, schedule) {
 
 /** Covers reordering and deleting. */
 export const whyNotRearrange = (stage) =>
-  stage.state === 'planned' && !stage.hasHistory ? null : 'stage_has_history';
-
-/** The first place in the current phase that a planned stage can be moved to. */
-export function firstOpenPlace(schedule, today) {
-  const { stages, startDate } = latestPhase(schedule);
-  return stages.filter(isDone).length + (startDate <= today ? 1 : 0);
-}
+  isDone(stage) || stage.hasHistory ? 'stage_has_history' : null;
 
 export function whyNotStartRenovation(schedule) {
   if (schedule.currentPhase !== 'design') return 'already_renovation';
@@ -46,14 +48,9 @@ export function whyNotHandOver(schedule) {
   return isFinished ? null : 'renovation_unfinished';
 }
 
-export function durationNeedsReason(stage, schedule, today) {
-  const isUnderWay =
-    stage.id === schedule.currentStageId && latestPhase(schedule).startDate <= today;
-  return schedule.hasActiveClient && (isUnderWay || stage.startDate <= today);
-}
-
-export const startNeedsReason = (phase, schedule, today) =>
-  schedule.hasActiveClient && phase.startDate <= today;
+/** Whether a client has been given the phase's end. Deleting every stage does not take that back. */
+export const isPromised = (phase, schedule) =>
+  schedule.hasClient && (phase.stages.length > 0 || phase.replannedDays !== undefined);
 
 /** The shift that brings a stage's end as near to today as one entry can; 0 when it is on time. */
 export function shiftToEndToday(stage, calendar, today) {

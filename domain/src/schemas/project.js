@@ -10,6 +10,7 @@ export const newProjectSchema = z.strictObject({
   name,
   address: address.default(''),
   designStartDate: date,
+  likeProjectId: id.nullish(),
 });
 
 export const projectEditSchema = z

@@ -15,21 +15,38 @@ function readReason(value) {
 
 const isBlank = (value) => value == null || (typeof value === 'string' && !value.trim());
 
-const reason = readField(readReason);
+export const reason = readField(readReason);
 export const optionalReason = readField((value) =>
   isBlank(value) ? undefined : readReason(value),
 ).optional();
 
-const durationDays = wholeNumber(1, LIMITS.stageDays);
+export const durationDays = wholeNumber(1, LIMITS.stageDays);
 const shiftDays = wholeNumber(-LIMITS.shiftEarlierDays, LIMITS.shiftLaterDays).refine(
   (days) => days !== 0,
   refusedAs('zero_shift'),
 );
 
-export const newStageSchema = z.strictObject({ id: id.optional(), name, durationDays });
+const newStage = z.strictObject({ id: id.optional(), name, durationDays });
+
+export const newStageSchema = newStage.extend({ reason: optionalReason });
 
 export const newStagesSchema = z.strictObject({
-  stages: z.array(newStageSchema).min(1).max(LIMITS.stages),
+  stages: z.array(newStage).min(1).max(LIMITS.stages),
+  reason: optionalReason,
+});
+
+const listOf = (entry) => z.array(entry).max(LIMITS.stages).default([]);
+
+export const planEditSchema = z.strictObject({
+  id: id.optional(),
+  phase: z.enum(['design', 'renovation']),
+  removed: listOf(id),
+  changed: listOf(
+    z.strictObject({ id, name: name.optional(), durationDays: durationDays.optional() }),
+  ),
+  added: listOf(newStage),
+  moved: listOf(z.strictObject({ id, afterId })),
+  reason: optionalReason,
 });
 
 export const stageEditSchema = z
@@ -52,5 +69,9 @@ export const stageChangeSchema = z.discriminatedUnion('kind', [
   changeOf('pause', { reason }),
   changeOf('resume', { reason: optionalReason }),
 ]);
+
+export const completionSchema = z
+  .strictObject({ id, days: shiftDays, reason: optionalReason })
+  .partial();
 
 export const renovationSchema = z.strictObject({ id: id.optional(), startDate: date });

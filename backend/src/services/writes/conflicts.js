@@ -50,6 +50,35 @@ async function tellReplaced(write, { kind, part }, label) {
   }
 }
 
+/**
+ * Runs `claim(write)` for one of the records that a write sets together. Its reply cannot be taken
+ * apart by record, so its caller too learns in the feed what they lost, as of an `edit` of that
+ * record alone, which is sent with `edit.alongWith` to put the value back.
+ */
+export async function claimOneOfSeveral(call, edit, record, claim) {
+  const write = { ...call, params: { id: record.id }, conflicts: { superseded: [], replaced: [] } };
+  const claimed = claim(write);
+  await tellReplaced(write, edit, labelOf(record));
+  for (const loss of write.conflicts.superseded) {
+    const winner = record.editedBy?.[loss.field]?.authors.findLast(
+      ({ userId }) => userId !== call.userId,
+    );
+    if (!winner) continue;
+    const replaced = [{ ...loss, loserId: call.userId, alongWith: edit.alongWith }];
+    await tellReplaced(
+      { ...write, userId: winner.userId, conflicts: { replaced } },
+      edit,
+      labelOf(record),
+    );
+  }
+  if (write.conflicts.superseded.length > 0) {
+    // A write's own hints pass over the device that made it.
+    const hint = { project: call.project, parts: ['notifications'], userIds: [call.userId] };
+    call.afterCommit(() => call.changes.emit('changed', hint));
+  }
+  return claimed;
+}
+
 /** Wraps the handler of a queued edit, whose services decide by `claims.js`. */
 export const reportingConflicts = (edit, handle) => async (call) => {
   const { project } = call;

@@ -2,6 +2,7 @@ import { row } from './row.js';
 
 const heir = ({ people }) => ({ memberId: people.view.membershipId });
 const STAGE = { name: 'Планировка', durationDays: 3 };
+const reason = 'Добавили балкон';
 
 // prettier-ignore
 export const rows = [
@@ -9,14 +10,16 @@ export const rows = [
   //                                                         edit    noBudget cardOnly revoked noToken
   row('POST /projects',                                 '201 201 201 201 201 201 201 201 201 401', { body: { name: 'Дом', designStartDate: '2027-02-01' } }),
   row('GET /projects',                                  '200 200 200 200 200 200 200 200 200 401'),
+  row('GET /today',                                     '200 200 200 200 200 200 200 200 200 401'),
   row('GET /projects/:id',                              '200 200 200 200 200 200 200 404 404 401'),
   row('PATCH /projects/:id',                            '200 403 403 403 403 403 403 404 404 401', { body: { name: 'Лофт' } }),
   row('DELETE /projects/:id',                           '200 403 403 403 403 403 403 404 404 401', { fresh: true }),
   row('POST /projects/:id/transfer',                    '200 403 403 403 403 403 403 404 404 401', { body: heir, fresh: true }),
 
-  row('POST /projects/:id/stages',                      '201 201 403 201 403 403 403 404 404 401', { body: STAGE }),
-  row('POST /projects/:id/stages/batch',                '201 201 403 201 403 403 403 404 404 401', { body: { stages: [STAGE] } }),
-  row('PATCH /stages/:id',                              '200 200 403 200 403 403 403 404 404 401', { on: 'stage', body: STAGE }),
+  row('POST /projects/:id/stages',                      '201 201 403 201 403 403 403 404 404 401', { body: { ...STAGE, reason } }),
+  row('POST /projects/:id/stages/batch',                '201 201 403 201 403 403 403 404 404 401', { body: { stages: [STAGE], reason } }),
+  row('POST /projects/:id/plan',                        '200 200 403 200 403 403 403 404 404 401', { body: { phase: 'design', added: [STAGE], reason } }),
+  row('PATCH /stages/:id',                              '200 200 403 200 403 403 403 404 404 401', { on: 'stage', body: { ...STAGE, reason } }),
   row('DELETE /stages/:id',                             '200 200 403 200 403 403 403 404 404 401', { on: 'stage' }),
   row('POST /stages/:id/move',                          '200 200 403 200 403 403 403 404 404 401', { on: 'stage', body: {} }),
   row('POST /stages/:id/changes',                       '201 201 403 201 403 403 403 404 404 401', { on: 'stage', body: { kind: 'shift', days: 2, reason: 'Ждём плитку' } }),
@@ -36,7 +39,7 @@ export function makers({ owner, project, path, make, after }) {
     ),
     finished: after('renovation', () => make.doneStage()),
     handedOver: after('finished', () => owner.post(`${path}/handover`)),
-    stage: () => owner.post(`${path}/stages`, { name: 'Замер', durationDays: 5 }),
+    stage: () => owner.post(`${path}/stages`, { name: 'Замер', durationDays: 5, reason }),
     doneStage: after('stage', ({ id }) => owner.post(`/stages/${id}/complete`)),
   };
 }
