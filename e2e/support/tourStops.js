@@ -50,7 +50,8 @@ export const STOPS = {
     at('(tabs)/notifications', 'notifications.kind.approved'),
     at('(tabs)/profile', 'profile.signOut'),
     at('(team)/delete-account', 'account.ownedText'),
-    at('(team)/projects/new', 'projects.create'),
+    at('(team)/today', 'projects.dueToday'),
+    at('(team)/projects/new', 'projects.create', { sheets: { like: ['schedule.likeProject'] } }),
     at(`${SECTION}/board`, 'card.column.todo', {
       sheets: { new: ['board.add'], move: ['board.move'], voice: ['voice.dictate'] },
     }),
@@ -66,9 +67,9 @@ export const STOPS = {
       sheets: {
         menu: [/^Стяжка и плитка/],
         shift: [/^Стяжка и плитка/, 'schedule.shift'],
-        new: ['schedule.addStage'],
       },
     }),
+    at(`${TEAM}/plan`, 'schedule.plan.days'),
     at(`${SECTION}/budget`, 'budget.grandTotal', {
       sheets: {
         menu: ['budget.menu'],
@@ -113,6 +114,7 @@ export const STOPS = {
   ],
   beginner: [
     at(`${SECTION}/schedule`, 'schedule.emptyTitle'),
+    at(`${TEAM}/plan`, 'schedule.plan.emptyTitle'),
     at(`${SECTION}/board`, 'board.empty.todo'),
     at(`${SECTION}/budget`, 'budget.emptyTitle'),
     at(`${SECTION}/documents`, 'documents.none'),
@@ -125,6 +127,7 @@ export const STOPS = {
     at(`${SECTION}/board`, 'card.column.todo'),
     at(`${TEAM}/cards/[cardId]`, 'card.clientReads', { card: invoice }),
     at(`${SECTION}/schedule`, 'schedule.resume'),
+    at(`${TEAM}/plan`, 'schedule.plan.fixed'),
     at(`${SECTION}/budget`, 'budget.grandTotal', {
       sheets: { expenses: ['budget.itemMenu', 'budget.expenses'] },
     }),

@@ -9,6 +9,7 @@ import { partsOfKey } from '@/sync/cache/queryKinds';
 import { RESOURCES } from '@/sync/cache/resources';
 import { useIsOnline } from './useIsOnline';
 import { projectsQuery } from './useProjects';
+import { todayQuery } from './useStandings';
 
 // The open section comes first.
 const PREFETCH_AFTER_MS = 1500;
@@ -33,7 +34,11 @@ export function useKeptOnDevice(project) {
   useEffect(() => {
     if (!projectId || !isOnline) return;
     const resources = ['cards', seesSchedule && 'schedule', seesBudget && 'budget'].filter(Boolean);
-    const queries = [projectsQuery, ...resources.map((name) => resourceQuery(name, projectId))];
+    const queries = [
+      projectsQuery,
+      todayQuery,
+      ...resources.map((name) => resourceQuery(name, projectId)),
+    ];
     let timer = setTimeout(function prefetch() {
       queries.forEach(renewIfStale);
       timer = setTimeout(prefetch, CHECK_EVERY_MS);

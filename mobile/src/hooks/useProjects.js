@@ -20,10 +20,10 @@ export const projectQuery = (projectId) => ({
 
 export const useProjectQuery = (projectId) => useQuery(projectQuery(projectId));
 
-export async function createProject({ id, ...details }) {
+export async function createProject({ id, likeProjectId, ...details }) {
   const { data } = await sendOnce(
     id,
-    (options) => api.post('/projects', { id, ...details }, options),
+    (options) => api.post('/projects', { id, likeProjectId, ...details }, options),
     () => api.patch(`/projects/${id}`, details),
   );
   queryClient.setQueryData(projectKey(data.id, 'project'), data);

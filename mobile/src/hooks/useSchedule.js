@@ -1,7 +1,9 @@
 import { createCalendar } from '@turnkey/domain/calendar';
 import { describeSchedule } from '@turnkey/domain/schedule/describe';
 import { api } from '@/config/api';
-import { refreshParts } from '@/config/queryClient';
+import { queryClient } from '@/config/queryClient';
+import { sendOnce, thenRefresh } from '@/config/sendOnce';
+import { resourceQuery } from '@/sync';
 import { useToday } from './useNow';
 import { useResource } from './useResource';
 
@@ -17,14 +19,28 @@ export function useSchedule(projectId) {
   return { ...query, data: { ...describeSchedule(query.data, calendar, today), calendar, today } };
 }
 
-async function changePhase(projectId, request) {
-  await request;
-  await refreshParts(projectId, ['schedule', 'project']);
+/** The stages of another project's phase: from the server, or else as this device last saw them. */
+export async function loadStages(projectId, kind) {
+  const query = resourceQuery('schedule', projectId);
+  const { phases } = await queryClient
+    .fetchQuery({ ...query, networkMode: 'always' })
+    .catch((error) => {
+      const stored = queryClient.getQueryData(query.queryKey);
+      if (!stored) throw error;
+      return stored;
+    });
+  return phases.find((phase) => phase.kind === kind)?.stages ?? [];
 }
 
+const changePhase = (projectId, write) => thenRefresh(write, projectId, ['schedule', 'project']);
+
 export function startRenovation(projectId, phase) {
-  const headers = { 'Idempotency-Key': phase.id };
-  return changePhase(projectId, api.post(`/projects/${projectId}/renovation`, phase, { headers }));
+  const sent = sendOnce(
+    phase.id,
+    (options) => api.post(`/projects/${projectId}/renovation`, phase, options),
+    () => api.patch(`/projects/${projectId}`, { renovationStartDate: phase.startDate }),
+  );
+  return changePhase(projectId, sent);
 }
 
 export const handOver = (projectId) =>

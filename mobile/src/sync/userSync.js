@@ -69,10 +69,17 @@ export function openUserSync(userId, device) {
 
   function see(resource, projectId, record) {
     const reply = replyOf(resource, projectId);
+    // An edit that sets values in the project as a whole, as a plan does, overlaps any other.
+    const overlaps = ({ kind, targetId, projectId: editedIn }) =>
+      targetId === record.id ||
+      (editedIn === projectId &&
+        [targetId, record.id].includes(projectId) &&
+        EDIT_KINDS[kind].find &&
+        resource in EDIT_KINDS[kind].apply);
     // An unsent edit hides what others have set since it was made, though the reply holds that.
     const hiding = edits
       .get()
-      .filter((edit) => isPending(edit) && edit.targetId === record.id)
+      .filter((edit) => isPending(edit) && overlaps(edit))
       .map(({ seenRevision = Infinity }) => seenRevision);
     return { seenRevision: reply && Math.min(reply.revision, ...hiding), ...record };
   }

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { OnlyHome, onlyHomeAmong } from '@/components/client/OnlyHome';
-import { PanelList } from '@/components/page/PanelList';
 import { QueryState } from '@/components/page/QueryState';
 import { Screen } from '@/components/page/Screen';
-import { ProjectPanel } from '@/components/projects/ProjectPanel';
+import { ProjectList } from '@/components/projects/ProjectList';
 import { useUser } from '@/context/UserContext';
 import { useProjects } from '@/hooks/useProjects';
 import { EmptyState } from '@/kit/EmptyState';
@@ -43,14 +42,7 @@ export default function ProjectsScreen() {
       }
     >
       <QueryState query={query}>
-        {({ projects }) => (
-          <PanelList
-            data={projects}
-            renderItem={({ item }) => <ProjectPanel project={item} />}
-            ListEmptyComponent={empty}
-            refetch={query.refetch}
-          />
-        )}
+        {({ projects }) => <ProjectList listed={projects} empty={empty} refetch={query.refetch} />}
       </QueryState>
     </Screen>
   );

@@ -1,5 +1,4 @@
-import { moscowDate } from '@turnkey/domain/dates';
-import { latestPhase, lengthOf } from '@turnkey/domain/schedule/describe';
+import { latestPhase, latestReason, lengthOf } from '@turnkey/domain/schedule/describe';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
@@ -7,18 +6,20 @@ import { useSchedule } from '@/hooks/useSchedule';
 import { Badge } from '@/kit/Badge';
 import { Text } from '@/kit/Text';
 import { colors, radius, space, tones } from '@/theme';
-import { formatDate, formatDateRange } from '@/utils/dates';
-import { handoverTitle, weekWords } from '../projects/handoverWords';
-import { changeTitle } from '../schedule/scheduleWords';
+import { formatDateRange } from '@/utils/dates';
+import { BehindBadge } from '../projects/BehindBadge';
+import { handoverTitle, handoverWhen } from '../projects/handoverWords';
+import { ChangeNote } from '../schedule/ChangeNote';
+import { LaterPauses } from '../schedule/LaterPauses';
 import { HomePanel } from './HomePanel';
 
 function Headline({ schedule }) {
   const translation = useTranslation();
   const { t } = translation;
-  const { currentPhase, pauseReason, handoverWeek, handoverProvisional, today } = schedule;
+  const { currentPhase, pauseReason, handoverWeek, handoverProvisional } = schedule;
 
   if (currentPhase === 'handed_over') {
-    return <Text variant="headline">{t('projects.phase.handed_over')}</Text>;
+    return <Text variant="headline">{handoverWhen(schedule, translation)}</Text>;
   }
   if (pauseReason) {
     return (
@@ -30,7 +31,7 @@ function Headline({ schedule }) {
   if (!handoverWeek) return <Text tone="muted">{t('schedule.emptyForViewer')}</Text>;
   return (
     <View style={styles.row}>
-      <Text variant="display">{weekWords(handoverWeek, today, translation)}</Text>
+      <Text variant="display">{handoverWhen(schedule, translation)}</Text>
       {handoverProvisional && (
         <Badge tone="info" style={styles.badge}>
           {t('projects.provisional')}
@@ -69,29 +70,15 @@ function Stages({ schedule }) {
       ) : (
         <Text variant="heading">{t('client.allStagesDone')}</Text>
       )}
-      {current?.behindSchedule && !schedule.pauseReason && (
-        <Badge tone="danger" icon="alert-circle">
-          {t('schedule.behind')}
-        </Badge>
-      )}
     </>
   );
 }
 
-function LatestShift({ schedule }) {
-  const translation = useTranslation();
-  // A pause moves the dates only when it ends, and not even then if it lasted no working day.
-  const change = schedule.changes.find(({ kind, days }) => kind !== 'pause' && days !== 0);
+function LatestReason({ schedule }) {
+  // The reason for a pause is on show while it lasts, and afterwards its resume repeats it.
+  const change = latestReason(schedule.changes.filter(({ kind }) => kind !== 'pause'));
   if (!change || schedule.pauseReason || schedule.currentPhase === 'handed_over') return null;
-  const date = formatDate(moscowDate(change.at), translation.i18n.language);
-  return (
-    <View style={styles.shift}>
-      {change.reason ? <Text>{change.reason}</Text> : null}
-      <Text variant="small" tone="muted">
-        {changeTitle(change, schedule.today, translation)} · {date}
-      </Text>
-    </View>
-  );
+  return <ChangeNote change={change} />;
 }
 
 /** When: the handover week, the stage that is under way, and why the dates last moved. */
@@ -106,8 +93,10 @@ export function ProgressPanel() {
       {(schedule) => (
         <>
           <Headline schedule={schedule} />
+          <BehindBadge days={schedule.behindDays} />
           <Stages schedule={schedule} />
-          <LatestShift schedule={schedule} />
+          <LaterPauses schedule={schedule} />
+          <LatestReason schedule={schedule} />
         </>
       )}
     </HomePanel>
@@ -127,5 +116,4 @@ const styles = StyleSheet.create({
   done: { backgroundColor: tones.success.edge },
   active: { backgroundColor: colors.accent },
   paused: { backgroundColor: colors.fieldLine },
-  shift: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.sunken },
 });

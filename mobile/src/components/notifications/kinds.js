@@ -8,13 +8,14 @@ import { changeTitle } from '../schedule/scheduleWords';
 const aboutSchedule = (icon) => ({
   icon,
   part: 'schedule',
-  screen: () => 'schedule',
-  words({ details }, today, translation) {
+  screen: ({ targetId, details: { changeId = targetId } }) =>
+    changeId ? `schedule?change=${changeId}` : 'schedule',
+  words({ details }, _today, translation) {
     const { change, reason, handoverWeek } = details;
     // A paused project has no week that a client could rely on.
-    const week = change !== 'pause' && handoverWeek && weekWords(handoverWeek, today, translation);
+    const week = change !== 'pause' && handoverWeek && weekWords(handoverWeek, translation);
     return [
-      changeTitle({ ...details, kind: change }, today, translation),
+      changeTitle({ ...details, kind: change }, translation),
       reason,
       week && translation.t('notifications.handover', { week }),
     ];
@@ -48,6 +49,12 @@ const KINDS = {
     part: 'documents',
     screen: () => 'documents',
     words: ({ details }, _today, { t }) => [t('notifications.kind.new_document'), details.fileName],
+  },
+  budget_changed: {
+    icon: 'calculator-outline',
+    part: 'budget',
+    screen: () => 'budget?show=changes',
+    words: (_row, _today, { t }) => [t('notifications.kind.budget_changed')],
   },
   edit_replaced: {
     icon: 'swap-horizontal-outline',

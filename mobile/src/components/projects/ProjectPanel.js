@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '@/hooks/useNow';
-import { useProjectWithEdits } from '@/hooks/useProjectWithEdits';
 import { Badge } from '@/kit/Badge';
 import { InfoRow } from '@/kit/InfoRow';
 import { Panel } from '@/kit/Panel';
 import { Text } from '@/kit/Text';
 import { colors, space } from '@/theme';
 import { OfflineMarks } from '../sync/OfflineMarks';
-import { handoverTitle, weekWords } from './handoverWords';
+import { BehindBadge } from './BehindBadge';
+import { handoverTitle, handoverWhen } from './handoverWords';
 import { projectLink } from './projectLinks';
 
 const PHASE_TONES = { design: 'info', renovation: 'accent', handed_over: 'success' };
@@ -17,25 +16,26 @@ const PHASE_TONES = { design: 'info', renovation: 'accent', handed_over: 'succes
 function Handover({ project }) {
   const translation = useTranslation();
   const { t } = translation;
-  const today = useToday();
-  const week = weekWords(project.handoverWeek, today, translation);
+  const isProvisional = project.handoverProvisional && project.currentPhase !== 'handed_over';
   return (
     <View style={styles.handover}>
       <Text variant="caption" tone="muted">
         {handoverTitle(project, t)}
-        {project.handoverProvisional && ` · ${t('projects.provisional')}`}
+        {isProvisional && ` · ${t('projects.provisional')}`}
       </Text>
-      <Text variant="strong">{week}</Text>
+      <Text variant="strong">{handoverWhen(project, translation)}</Text>
     </View>
   );
 }
 
-export function ProjectPanel({ project: listed }) {
+export const attentionCountOf = ({ role, awaitingCount, highlightCount }) =>
+  role === 'client' ? awaitingCount : highlightCount;
+
+export function ProjectPanel({ project }) {
   const { t } = useTranslation();
-  const project = useProjectWithEdits(listed);
   const { name, address, currentPhase, currentStage, pauseReason, highlightCount } = project;
   const isClient = project.role === 'client';
-  const count = isClient ? project.awaitingCount : highlightCount;
+  const count = attentionCountOf(project);
   // A paused project has no week that a client could rely on.
   const showsWeek = Boolean(project.handoverWeek) && !(pauseReason && isClient);
 
@@ -58,6 +58,7 @@ export function ProjectPanel({ project: listed }) {
           {t('projects.paused', { reason: pauseReason })}
         </InfoRow>
       )}
+      <BehindBadge days={project.behindDays} />
       <OfflineMarks projectId={project.id} />
       {(showsWeek || count > 0) && (
         <View style={[styles.row, styles.foot]}>
@@ -78,13 +79,13 @@ export function ProjectPanel({ project: listed }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: space.sm },
+  panel: { flexGrow: 1, gap: space.sm },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   name: { flex: 1 },
   foot: {
     flexWrap: 'wrap',
     paddingTop: space.md,
-    marginTop: space.xs,
+    marginTop: 'auto',
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },

@@ -1,4 +1,3 @@
-import { moscowDate, yearOf } from '@turnkey/domain/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsPending } from '@/hooks/useResource';
@@ -12,21 +11,32 @@ import { formatMoment } from '@/utils/dates';
 import { weekWords } from '../projects/handoverWords';
 import { changeTitle } from './scheduleWords';
 
-export function ChangeRow({ change, today }) {
+function stageLine({ name, from, to }, t) {
+  if (from === null)
+    return `${t('schedule.change.added', { name })}, ${t('schedule.shortDays', { days: to })}`;
+  if (to === null) return t('schedule.change.deleted', { name });
+  return `${name}: ${t('schedule.shortDays', { days: `${from} → ${to}` })}`;
+}
+
+export function ChangeRow({ change }) {
   const translation = useTranslation();
   const isPending = useIsPending(change.id);
   const { reason, authorName, at, previousHandoverWeek, handoverWeek } = change;
-  const year = yearOf(moscowDate(at)) !== yearOf(today);
-  const when = formatMoment(at, translation.i18n.language, { year });
+  const when = formatMoment(at, translation.i18n.language);
   const weeks = [previousHandoverWeek, handoverWeek].filter(Boolean);
 
   return (
     <Panel testID="change" style={styles.panel}>
-      <Text variant="strong">{changeTitle(change, today, translation)}</Text>
+      <Text variant="strong">{changeTitle(change, translation)}</Text>
       {reason ? <Text>{reason}</Text> : null}
-      {previousHandoverWeek !== handoverWeek && (
+      {change.edit?.stages?.length > 0 && (
+        <InfoRow icon="list-outline">
+          {change.edit.stages.map((stage) => stageLine(stage, translation.t)).join('\n')}
+        </InfoRow>
+      )}
+      {handoverWeek && previousHandoverWeek !== handoverWeek && (
         <InfoRow icon="flag-outline">
-          {weeks.map((week) => weekWords(week, today, translation)).join(' → ')}
+          {weeks.map((week) => weekWords(week, translation)).join(' → ')}
         </InfoRow>
       )}
       <InfoRow icon="person-outline">{`${authorLabel(authorName)} · ${when}`}</InfoRow>

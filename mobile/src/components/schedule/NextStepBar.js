@@ -1,4 +1,4 @@
-import { findStage, stagesOf } from '@turnkey/domain/schedule/describe';
+import { findStage, isPaused } from '@turnkey/domain/schedule/describe';
 import * as rules from '@turnkey/domain/schedule/stageRules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,33 +6,23 @@ import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { useHasUnsentEdits } from '@/hooks/useResource';
 import { handOver, undoHandover } from '@/hooks/useSchedule';
-import { BottomBar } from '@/kit/BottomBar';
 import { Button } from '@/kit/Button';
 import { confirm } from '@/kit/Confirm';
 import { showFailure } from '@/kit/showFailure';
 import { Text } from '@/kit/Text';
 
-function PhaseStep({ schedule, actions }) {
+function PhaseStep({ schedule, actions, Bar }) {
   const { t } = useTranslation();
   const projectId = useProject().project.id;
   // A change of phase goes straight to the server, so it has to wait for the queue to empty.
   const isWaiting = useHasUnsentEdits(projectId);
   const [isBusy, setBusy] = useState(false);
 
-  const send = (change) => () => {
+  async function sendIfSure(change, question) {
+    if (!(await confirm(question))) return;
     setBusy(true);
-    change(projectId)
-      .catch(showFailure)
-      .finally(() => setBusy(false));
-  };
-
-  // Its button takes the place of the handover's, where a double tap would press both.
-  async function takeKeysBack() {
-    const question = {
-      title: t('schedule.undoHandoverTitle'),
-      confirmLabel: t('schedule.backToRenovation'),
-    };
-    if (await confirm(question)) send(undoHandover)();
+    await change(projectId).catch(showFailure);
+    setBusy(false);
   }
 
   const step = [
@@ -45,45 +35,54 @@ function PhaseStep({ schedule, actions }) {
     !rules.whyNotHandOver(schedule) && {
       title: t('schedule.handOver'),
       icon: 'key-outline',
-      onPress: send(handOver),
+      onPress: () =>
+        sendIfSure(handOver, {
+          title: t('schedule.handOverTitle'),
+          text: t('schedule.handOverText'),
+          confirmLabel: t('schedule.handOver'),
+        }),
     },
     schedule.currentPhase === 'handed_over' && {
       title: t('schedule.undoHandover'),
       variant: 'secondary',
-      onPress: takeKeysBack,
+      onPress: () =>
+        sendIfSure(undoHandover, {
+          title: t('schedule.undoHandoverTitle'),
+          confirmLabel: t('schedule.backToRenovation'),
+        }),
     },
   ].find(Boolean);
   if (!step) return null;
 
   return (
-    <BottomBar>
+    <Bar>
       {isWaiting && (
         <Text variant="small" tone="muted" style={styles.fill}>
           {t('schedule.waitsForEdits')}
         </Text>
       )}
       <Button {...step} busy={isBusy} disabled={isWaiting} style={!isWaiting && styles.fill} />
-    </BottomBar>
+    </Bar>
   );
 }
 
 /** The one thing that moves the project on: resume, complete, start the renovation, hand over. */
-export function NextStepBar({ schedule, actions }) {
+export function NextStepBar({ schedule, actions, Bar }) {
   const { t } = useTranslation();
   const { can } = useProject();
-  const paused = stagesOf(schedule).find((stage) => !rules.whyNotResume(stage));
-  const stage = paused ?? findStage(schedule, schedule.currentStageId);
+  const stage = findStage(schedule, schedule.currentStageId);
 
-  if (!stage) return can('manageProject') && <PhaseStep schedule={schedule} actions={actions} />;
+  if (!stage)
+    return can('manageProject') && <PhaseStep schedule={schedule} actions={actions} Bar={Bar} />;
   if (!can('editSchedule')) return null;
-  const step = paused ? 'resume' : 'complete';
+  const step = isPaused(stage) ? 'resume' : 'complete';
   return (
-    <BottomBar>
+    <Bar>
       <Text variant="strong" numberOfLines={2} style={styles.fill}>
         {stage.name}
       </Text>
       <Button title={t(`schedule.${step}`)} onPress={() => actions[step](stage)} />
-    </BottomBar>
+    </Bar>
   );
 }
 

@@ -4,17 +4,12 @@ import { TextField } from '@/kit/form/TextField';
 import { Sheet } from '@/kit/Sheet';
 
 /** A sheet around a `useSchemaForm`, which closes once `onSave` has succeeded. */
-export function ScheduleForm({ form, saveTitle, onSave, otherAction, onClose, ...props }) {
+export function ScheduleForm({ form, saveTitle, canSave = true, onSave, onClose, ...props }) {
   const save = form.submit(async (values) => {
     await onSave(values);
     onClose();
   });
-  const footer = (
-    <>
-      <SubmitButton form={form} title={saveTitle} onPress={save} />
-      {otherAction}
-    </>
-  );
+  const footer = <SubmitButton form={form} title={saveTitle} disabled={!canSave} onPress={save} />;
   return <Sheet dirty={form.isDirty} footer={footer} onClose={onClose} {...props} />;
 }
 

@@ -1,14 +1,10 @@
-import { latestPhase } from '@turnkey/domain/schedule/describe';
+import { isUnfinished } from '@turnkey/domain/schedule/describe';
 import * as rules from '@turnkey/domain/schedule/stageRules';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '@/kit/MenuSheet';
 
 export function StageMenu({ schedule, stage, actions, onClose }) {
   const { t } = useTranslation();
-  const { stages } = latestPhase(schedule);
-  const place = stages.indexOf(stage);
-  const isMovable = !rules.whyNotRearrange(stage);
-  const moveAfter = (other) => actions.run('moveStage', stage, { afterId: other?.id ?? null });
   const item = (name, icon, onPress) => ({ label: t(`schedule.${name}`), icon, onPress });
 
   const items = [
@@ -18,19 +14,11 @@ export function StageMenu({ schedule, stage, actions, onClose }) {
     !rules.whyNotReopen(stage, schedule) &&
       item('reopen', 'arrow-undo-outline', () => actions.run('reopenStage', stage)),
     !rules.whyNotShift(stage) &&
-      item('shift', 'swap-horizontal-outline', () => actions.open('shift', stage)),
-    !rules.whyNotPause(stage, schedule) &&
-      item('pause', 'pause-outline', () => actions.open('pause', stage)),
-    item(rules.whyNotShift(stage) ? 'rename' : 'edit', 'create-outline', () =>
-      actions.open('edit', stage),
-    ),
-    isMovable &&
-      place > rules.firstOpenPlace(schedule, schedule.today) &&
-      item('moveUp', 'arrow-up-outline', () => moveAfter(stages[place - 2])),
-    isMovable &&
-      place < stages.length - 1 &&
-      item('moveDown', 'arrow-down-outline', () => moveAfter(stages[place + 1])),
-    isMovable && { ...item('delete', 'trash-outline', () => actions.remove(stage)), danger: true },
+      item('shift', 'swap-horizontal-outline', () => actions.shift(stage)),
+    !rules.whyNotPause(stage) && item('pause', 'pause-outline', () => actions.open('pause', stage)),
+    isUnfinished(stage)
+      ? item('editPlan', 'create-outline', actions.editPlan)
+      : item('rename', 'create-outline', () => actions.open('rename', stage)),
   ];
 
   return <MenuSheet title={stage.name} actions={items} onClose={onClose} />;

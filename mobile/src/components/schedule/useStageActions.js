@@ -1,11 +1,12 @@
-import { editSchedule } from '@turnkey/domain/schedule/edits';
 import { shiftToEndToday } from '@turnkey/domain/schedule/stageRules';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
 import { confirm } from '@/kit/Confirm';
 import { showFailure } from '@/kit/showFailure';
 import { submitEdit } from '@/sync';
-import { outcomeWords } from './scheduleWords';
+import { sectionLink } from '../projects/projectLinks';
+import { outcomeOf, outcomeWords } from './outcome';
 
 /** What the screen's buttons, menu and sheets do. `open(name, stage?, props?)` shows a sheet. */
 export function useStageActions(schedule, open) {
@@ -17,37 +18,27 @@ export function useStageActions(schedule, open) {
   /** Rejects with a Refusal, for a form to show. */
   const submit = (kind, seen, typed) => submitEdit(kind, project.id, seen, typed);
   const run = (kind, stage, typed) => submit(kind, stage, typed).catch(showFailure);
-  const add = (stages) => submit('addStages', project, { stages });
+  const editPlan = () => router.push(sectionLink(project, 'plan'));
 
-  function complete(stage) {
-    const suggestedDays = shiftToEndToday(stage, calendar, today);
-    if (suggestedDays === 0) run('completeStage', stage);
-    else open('shift', stage, { suggestedDays });
+  const complete = (stage) =>
+    stage.endDate === today ? run('completeStage', stage) : open('complete', stage);
+
+  /** A stage that is past its end is offered the shift that catches up with today. */
+  function shift(stage) {
+    const days = shiftToEndToday(stage, calendar, today);
+    open('shift', stage, days > 0 ? { suggestedDays: days } : {});
   }
 
   async function resume(stage) {
-    const input = { kind: 'resume', stageId: stage.id };
-    const { change } = editSchedule(schedule, 'changeStage', input, { calendar, today });
-    const isConfirmed = await confirm({
+    const outcome = outcomeOf(schedule, 'changeStage', { kind: 'resume', stageId: stage.id });
+    const question = outcome && {
       title: t('schedule.resumeTitle', { name: stage.name }),
-      text: [
-        t('schedule.pauseLasted', { count: change.days }),
-        ...outcomeWords(change, schedule, translation),
-      ].join('\n'),
+      text: `${t('schedule.pauseLasted', { count: outcome.change.days })}\n${outcomeWords(outcome, translation)}`,
       confirmLabel: t('schedule.resume'),
-    });
-    if (isConfirmed) run('changeStage', stage, { kind: 'resume' });
+    };
+    // With no outcome it is refused, which `run` explains.
+    if (!question || (await confirm(question))) run('changeStage', stage, { kind: 'resume' });
   }
 
-  async function remove(stage) {
-    const isConfirmed = await confirm({
-      title: t('schedule.deleteTitle', { name: stage.name }),
-      text: t('schedule.deleteText'),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    if (isConfirmed) run('deleteStage', stage);
-  }
-
-  return { open, submit, run, add, complete, resume, remove };
+  return { open, submit, run, editPlan, complete, shift, resume };
 }

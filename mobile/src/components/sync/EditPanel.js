@@ -12,6 +12,7 @@ import { Text } from '@/kit/Text';
 import { radius, space, tones } from '@/theme';
 import { openLink } from '@/utils/openLink';
 import { sectionLink } from '../projects/projectLinks';
+import { ReasonSheet } from '../schedule/ReasonSheet';
 import { editValues } from './editValues';
 
 const joined = (words) => words.filter(Boolean).join(' · ');
@@ -72,16 +73,29 @@ export function EditPanel({ edit, context, cause, tone = 'danger', children, ...
 const confirmEdit = (kind, record, { column = record.column }) =>
   kind !== 'moveCard' || confirmMove(record, column);
 
-/** `redo(confirm)` makes the edit again. */
-export function RedoButton({ title, redo }) {
+/** `redo(edit, confirm)` makes the edit again. One that needs a reason by now is given it first. */
+export function RedoButton({ title, edit, redo }) {
   const [isBusy, setBusy] = useState(false);
+  const [asksReason, setAsksReason] = useState(false);
   function press() {
     setBusy(true);
-    redo(confirmEdit)
-      .catch(showFailure)
+    redo(edit, confirmEdit)
+      .catch((error) =>
+        error.code === 'reason_required' ? setAsksReason(true) : showFailure(error),
+      )
       .finally(() => setBusy(false));
   }
-  return <Button compact title={title} busy={isBusy} onPress={press} />;
+  return (
+    <>
+      <Button compact title={title} busy={isBusy} onPress={press} />
+      {asksReason && (
+        <ReasonSheet
+          onSave={({ reason }) => redo({ ...edit, body: { ...edit.body, reason } }, confirmEdit)}
+          onClose={() => setAsksReason(false)}
+        />
+      )}
+    </>
+  );
 }
 
 /** Leads to the card that an edit is about, or else to its section. */

@@ -30,7 +30,8 @@ export function NotSentEdit({ edit, project }) {
       {edit.problem && canRetry(edit) && (
         <RedoButton
           title={t(edit.superseded ? 'sync.useMine' : 'sync.sendAgain')}
-          redo={(confirm) => outbox.retry(edit, confirm)}
+          edit={edit}
+          redo={outbox.retry}
         />
       )}
       {project && canRetry(edit) && <OpenButton edit={edit} project={project} />}

@@ -13,8 +13,8 @@ export function ReplacedEdit({ row, when }) {
   // Without a connection the row stays unread.
   const read = () => row.readAt || markRead(row).catch(() => {});
 
-  async function putBack(confirm) {
-    if (!(await outbox.redo(edit, confirm))) return;
+  async function putBack(mine, confirm) {
+    if (!(await outbox.redo(mine, confirm))) return;
     showToast({ text: t('sync.putBack') });
     read();
   }
@@ -27,7 +27,7 @@ export function ReplacedEdit({ row, when }) {
       cause={t('sync.replacedBy', { name: authorLabel(row.authorName) })}
       tone={row.readAt ? 'muted' : 'danger'}
     >
-      <RedoButton title={t('sync.useMine')} redo={putBack} />
+      <RedoButton title={t('sync.useMine')} edit={edit} redo={putBack} />
       <OpenButton edit={edit} project={{ id: row.projectId, role: row.role }} onOpen={read} />
     </EditPanel>
   );

@@ -4,6 +4,11 @@ import { RESOURCES } from './resources.js';
 
 export const isProjectList = (key) => key.length === 1 && key[0] === PROJECTS_KEY[0];
 
+/** Under the list's key, so whatever refreshes the list refreshes this too. */
+export const TODAY_KEY = [...PROJECTS_KEY, 'today'];
+
+export const isToday = (key) => key.join() === TODAY_KEY.join();
+
 /** `{ projectId, part, resource, id }`, each undefined where the key has none. */
 export function partsOfKey([kind, projectId, part, resource, id]) {
   return kind === 'project' ? { projectId, part, resource, id } : {};
@@ -13,7 +18,10 @@ export const isProjectDetails = (key) => key.length === 3 && partsOfKey(key).par
 
 /** Whether the query's reply is kept on the device. */
 export const isStored = (key) =>
-  isProjectList(key) || isProjectDetails(key) || partsOfKey(key).resource in RESOURCES;
+  isProjectList(key) ||
+  isToday(key) ||
+  isProjectDetails(key) ||
+  partsOfKey(key).resource in RESOURCES;
 
 /** Whether the server said that what was asked for is gone, or not for this person. */
 export const isDenial = (error) => error?.status === 403 || error?.status === 404;

@@ -59,5 +59,5 @@ export function withEdits(reply, allEdits, { resource, projectId }) {
 export const idsTouchedBy = ({ targetId, body }) => [
   targetId,
   body.id,
-  ...(body.stages ?? []).map(({ id }) => id),
+  ...[body.stages, body.changed, body.moved].flatMap((list = []) => list.map(({ id }) => id)),
 ];

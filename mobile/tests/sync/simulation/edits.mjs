@@ -1,7 +1,9 @@
 // The edits that a person might make on what their screen shows. Every typed text is unique.
+import { randomUUID } from 'node:crypto';
 import { COLUMNS } from '@turnkey/domain/board/cards';
 import { findSection } from '@turnkey/domain/budget/lookup';
 import { stagesOf } from '@turnkey/domain/schedule/describe';
+import { openPlanOf, planChanges } from '@turnkey/domain/schedule/planChanges';
 
 // Most edits go to a list's first few records, so that people do collide.
 const BUSY_RECORDS = 4;
@@ -9,6 +11,7 @@ const BUSY_RECORDS = 4;
 const WEIGHTS = {
   cards: { createCard: 4, editCard: 8, moveCard: 8, addComment: 5, deleteCard: 1 },
   schedule: {
+    editPlan: 6,
     addStages: 2,
     editStage: 5,
     moveStage: 2,
@@ -73,7 +76,17 @@ function makersFor({ dice, number, deleted, project }) {
     addComment: ({ cards }) => on(oneOf(cards), () => ({ text })),
     deleteCard: ({ cards }) => on(dice.pick(cards)),
 
-    addStages: () => on(project, () => ({ stages: [{ name: text, durationDays: '5' }] })),
+    addStages: () =>
+      on(project, () => ({ stages: [{ name: text, durationDays: '5' }], reason: text })),
+    editPlan: (schedule) =>
+      on(openPlanOf(schedule, project.id), ({ stages }) => {
+        const fields = { name: text, durationDays: dice.between(1, 30) };
+        const rows = stages.filter(() => dice.chance(0.95)).map((stage) => ({ ...stage }));
+        for (const row of [oneOf(rows), oneOf(rows)]) if (row) Object.assign(row, someOf(fields));
+        if (rows.length > 1 && dice.chance(0.3)) rows.unshift({ ...rows.pop(), wasMoved: true });
+        if (dice.chance(0.4)) rows.splice(1, 0, { id: randomUUID(), ...fields });
+        return { ...planChanges(stages, rows), reason: text };
+      }),
     editStage: (schedule) =>
       on(oneOf(unfinished(schedule)), () => ({
         ...someOf({ name: text, durationDays: dice.between(1, 30) }),

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/page/Screen';
 import { StudioNameField } from '@/components/profile/ProfileForm';
+import { LikeProjectField } from '@/components/projects/LikeProjectField';
 import { ProjectFields } from '@/components/projects/ProjectFields';
 import { projectLink } from '@/components/projects/projectLinks';
 import { useUser } from '@/context/UserContext';
@@ -28,6 +29,7 @@ export default function NewProjectScreen() {
     name: '',
     address: '',
     designStartDate: useToday(),
+    likeProjectId: null,
     ...(asksStudio && { studioName: '' }),
   });
 
@@ -45,6 +47,7 @@ export default function NewProjectScreen() {
         label={t('projects.designStartDate')}
         hint={t('projects.startHint')}
       />
+      <LikeProjectField control={form.control} />
       {asksStudio && <StudioNameField control={form.control} />}
       <SubmitButton form={form} title={t('projects.create')} onPress={create} />
     </Screen>
