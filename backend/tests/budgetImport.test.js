@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { LIMITS } from '@turnkey/domain/limits';
 import { BYTES, itemsOf, LINE, newBudget, planOf } from './support/budget.js';
+import { estimateFixture as fixture } from './support/estimates.js';
 import { assertRefused, worldForFile } from './support/suite.js';
 
 const world = worldForFile();
-const fixture = (name) => readFileSync(new URL(`fixtures/estimates/${name}`, import.meta.url));
 const lines = (...names) => names.map((name) => ({ ...LINE, name }));
 const ESTIMATE = [
   { name: 'Кухня', items: lines('a', 'b', 'c') },
@@ -99,6 +98,9 @@ test('an import adds all or nothing, and computes its own totals', async () => {
   for (const sections of [[], undefined, 'a', [null], [{ name: 'a' }]]) {
     assert.equal((await owner.try.post(`${path}/import`, { sections })).status, 422);
   }
+  const flood = Buffer.from(`{"sections":[{"name":"a","items":[${'{},'.repeat(6_500_000)}`);
+  // It is not even whole JSON, so only a count made before parsing can name this limit.
+  await assertRefused(owner.try.post(`${path}/import`, flood, BYTES), 422, 'too_many_budget_items');
   assert.deepEqual([(await read()).sections, await history()], [[], []]);
 
   await confirm([{ name: 'Зал', total: '1.00', items: [{ ...LINE, total: '1.00', spent: '9' }] }]);

@@ -1,34 +1,27 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import test from 'node:test';
-import { messages } from '@turnkey/domain/messages/index';
+import messages from '@turnkey/domain/messages/estimate';
 import { lineTotal, sumMoney } from '@turnkey/domain/money';
 import fc from 'fast-check';
-import { exportEstimate, previewEstimate } from '../src/services/estimateFile.js';
+import { exportEstimate } from '../src/services/estimates/text.js';
+import { estimateFixture as fixture, previewOf } from './support/estimates.js';
 
-const fixture = (name) => readFileSync(new URL(`fixtures/estimates/${name}`, import.meta.url));
-const preview = (content, options) =>
-  previewEstimate(Buffer.from(content), { defaultSectionName: 'Смета', ...options });
 const HEADER = 'Наименование;Ед.;Кол-во;Цена\n';
 
 for (const [name, expected] of Object.entries(JSON.parse(fixture('expected.json')).files)) {
-  test(`${name}: ${expected.shape}`, () => {
-    const { total, sections, problems } = preview(fixture(name));
+  test(`${name}: ${expected.shape}`, async () => {
+    const { total, sections, problems } = await previewOf(fixture(name));
     assert.equal(total, expected.total);
     assert.deepEqual(
       Object.fromEntries(sections.map((s) => [s.name, { items: s.items.length, total: s.total }])),
       expected.sections,
     );
-    // «К оплате» is a total too, and differs from ours by the discount.
-    const flagged = name === 'disagrees.csv' ? [...expected.problemRows, 8] : expected.problemRows;
-    assert.deepEqual(
-      problems.map(({ row }) => row),
-      flagged,
-    );
+    assert.deepEqual(problems.map(({ row }) => row).sort(), expected.problemRows);
   });
 }
 
-test('the same cells give the same sum however they were saved', () => {
+test('the same cells give the same sum however they were saved', async () => {
   const files = [
     'Плитка;м2;12,5;1234,57',
     'Плитка\tм2\t12,5\t1 234,57\r',
@@ -37,49 +30,48 @@ test('the same cells give the same sum however they were saved', () => {
     `Смета, этап 1, редакция 2\n\n${HEADER}"Плитка\nбелая";м2;12,5;1234,57`,
     Buffer.from('\ufeffПлитка\tм2\t12,5\t1234,57', 'utf16le').swap16(),
   ];
-  for (const file of files) assert.equal(preview(file).total, '15432.13');
+  for (const file of files) assert.equal((await previewOf(file)).total, '15432.13');
 });
 
-test('rows are numbered as a spreadsheet shows them', () => {
-  const { problems } = preview(`\n${HEADER}"Бра\nбелое";шт;1;5\n\nПуф;шт;по факту;5`);
+test('rows are numbered as a spreadsheet shows them', async () => {
+  const { problems } = await previewOf(`\n${HEADER}"Бра\nбелое";шт;1;5\n\nПуф;шт;по факту;5`);
   assert.equal(problems[0].row, 5);
 });
 
-test('a stray quote never hides the rows after it', () => {
+test('a stray quote never hides the rows after it', async () => {
   const rows = '"Кама плитка;м2;1;100\nКлей;кг;1;20\nТруба 1/2";м;1;3';
-  assert.equal(preview(`${HEADER}${rows}`.replaceAll(';', '\t')).total, '123.00');
+  assert.equal((await previewOf(`${HEADER}${rows}`.replaceAll(';', '\t'))).total, '123.00');
   const refusal = { code: 'estimate_open_quote', params: { row: 2 } };
-  assert.throws(() => preview(HEADER + rows), refusal);
-  assert.throws(() => preview(`${HEADER}"Кама;м2;1;100\nКлей;кг;1;20`), refusal);
+  await assert.rejects(previewOf(HEADER + rows), refusal);
+  await assert.rejects(previewOf(`${HEADER}"Кама;м2;1;100\nКлей;кг;1;20`), refusal);
 });
 
-test('a file that is no estimate, or past a limit, is refused with its cause', () => {
+test('a file that is no estimate, or past a limit, is refused with its cause', async () => {
   const binary = (hex) => Buffer.concat([Buffer.from(hex, 'hex'), Buffer.alloc(600)]);
   const cases = [
     ['', 'empty'],
     ['\ufeff \r\n;;;\r\n', 'empty'],
-    [binary('504b030414000600'), 'spreadsheet'],
-    [binary('d0cf11e0a1b11ae1'), 'spreadsheet'],
+    [binary('504b030414000600'), 'damaged'],
+    [binary('d0cf11e0a1b11ae1'), 'damaged'],
     ['%PDF-1.7\n1 0 obj\n', 'pdf'],
     [binary('89504e470d0a1a0a'), 'not_text'],
     ['Добрый день, смету пришлю завтра, после 15', 'not_found'],
     ['Имя;Возраст\nАнна;31\nОлег;40', 'not_found'],
     ['{"a": 1, "b": [1, 2, 3]}', 'not_found'],
     [HEADER, 'no_lines'],
-    [Buffer.alloc(5 * 1024 * 1024 + 1, 'a'), 'file_too_large'],
     [HEADER + 'а;шт;1;1\n'.repeat(400_000), 'too_many_rows'],
     [`${HEADER}${';'.repeat(5_000_000)}1`, 'too_wide'],
     [HEADER + 'a'.repeat(5_000_000), 'too_wide'],
   ];
   for (const [file, cause] of cases) {
-    assert.throws(() => preview(file), { name: 'Refusal', code: `estimate_${cause}` });
+    await assert.rejects(previewOf(file), { name: 'Refusal', code: `estimate_${cause}` });
   }
 });
 
 test('every code is worded in both languages', () => {
-  const folder = new URL('../../domain/src/estimate/', import.meta.url);
-  const sources = readdirSync(folder).map((name) => new URL(name, folder));
-  sources.push(new URL('../src/services/estimateFile.js', import.meta.url));
+  const sources = ['../../domain/src/estimate/', '../src/services/estimates/']
+    .map((path) => new URL(path, import.meta.url))
+    .flatMap((folder) => readdirSync(folder).map((name) => new URL(name, folder)));
   const codes = sources.flatMap((url) => readFileSync(url, 'utf8').match(/estimate_\w+/g) ?? []);
   assert.ok(codes.length > 30);
   for (const code of codes) assert.ok(messages.ru[code] && messages.en[code], code);
@@ -106,7 +98,7 @@ test('the export opens in Russian Excel, and a formula stays text', () => {
   ]);
 });
 
-test('export then import changes nothing, whatever the names are', () => {
+test('export then import changes nothing, whatever the names are', async () => {
   const awkward = ['Итого', 'Скидка', '=1+1', "'=1", "''-", "'", '1/2', '-', 'x', '5', '"', ';'];
   const piece = fc.constantFrom(...awkward, '\n', '\r\n', '\t', '  ', ',', '\0', '\u200b', ';1;');
   const text = fc
@@ -126,15 +118,15 @@ test('export then import changes nothing, whatever the names are', () => {
   const section = fc.record({ name, items: fc.array(item, { maxLength: 4 }) });
   const essence = ({ sections }) =>
     sections.map((s) => [s.name, s.items.map((i) => [i.name, i.qty, i.unit, i.unitPrice])]);
-  const roundTrip = fc.property(
+  const roundTrip = fc.asyncProperty(
     fc.array(section, { minLength: 1, maxLength: 4 }),
     fc.constantFrom('ru', 'en'),
-    (sections, language) => {
+    async (sections, language) => {
       const budget = budgetOf(sections);
-      const result = preview(exportEstimate(budget, language));
+      const result = await previewOf(exportEstimate(budget, language));
       assert.deepEqual(essence(result), essence(budget));
       assert.deepEqual([result.total, result.problems], [budget.total, []]);
     },
   );
-  fc.assert(roundTrip, { seed: 21, numRuns: 300 });
+  await fc.assert(roundTrip, { seed: 21, numRuns: 300 });
 });

@@ -3,7 +3,7 @@ import test from 'node:test';
 import * as budgetEdits from '../src/budget/edits.js';
 import { describeBudget, describeItem, describeSection } from '../src/budget/figures.js';
 import { keepForRestore } from '../src/budget/lookup.js';
-import { markOverlap } from '../src/budget/overlap.js';
+import { markOverlap } from '../src/import/overlap.js';
 import { foundFigures, searchBudget } from '../src/budget/search.js';
 import { foldName } from '../src/search.js';
 import { LIMITS } from '../src/limits.js';
@@ -44,7 +44,7 @@ test('a delete and its restore give the budget back', () => {
     const kept = JSON.parse(JSON.stringify(keepForRestore(budget, targetId)));
     const deleted = edits[`delete${kind}`](budget, { targetId });
     assert.notEqual(deleted.total, budget.total);
-    assert.deepEqual(edits[`restore${kind}`](deleted, { targetId }, kept), budget);
+    assert.deepEqual(edits[`restore${kind}`](deleted, { targetId, local: kept }), budget);
   }
 });
 

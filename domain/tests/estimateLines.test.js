@@ -14,6 +14,7 @@ test('a sum that is not quantity × price is shown beside ours', () => {
   assert.deepEqual(problems, [
     {
       row: 2,
+      index: 1,
       kind: 'differs',
       leftOut: false,
       code: 'estimate_line_differs',
@@ -46,13 +47,13 @@ const ROWS = {
   'Сезонная скидка;;;;500': ['2 discount'],
   'Резерв 10%;компл.;1;500;500': ['2 reserve'],
   'Непредвиденные расходы;;;;500': ['2 reserve'],
-  ';;;В т.ч. НДС 20%;500': ['2 tax'],
+  ';;;В т.ч. НДС 20%;500': ['2 included'],
   'в том числе материалы;;;;500': ['2 included'],
   'НДС 20%;;;;500': ['2 tax'],
   'Аванс;;;;500': ['2 payment'],
   'Подъём;;по факту;;': ['2 words_for_figure'],
   'Люстра;шт;1;от 5000;': ['2 words_for_figure'],
-  'Люстра;шт;1;$500;': ['2 words_for_figure'],
+  'Накладные;%;10;20000;': ['Накладные: 1 × 2000.00'],
   'Возврат;шт;1;−3;': ['2 negative'],
   'Возврат;;;;(300,00)': ['2 negative'],
   'Штроба;м;;300;0': ['2 no_quantity'],

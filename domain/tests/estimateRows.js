@@ -1,4 +1,5 @@
 import { previewRows } from '../src/estimate/preview.js';
+import texts from '../src/messages/estimate.js';
 
 export const HEADER = 'Наименование;Ед.;Кол-во;Цена;Сумма';
 
@@ -6,7 +7,7 @@ export const HEADER = 'Наименование;Ед.;Кол-во;Цена;Су�
 export const preview = (rows, options) =>
   previewRows(
     rows.map((row) => row.split(';')),
-    { defaultSectionName: 'Смета', ...options },
+    { names: { ...texts.ru.estimate_names, section: 'Смета' }, ...options },
   );
 
 export const linesOf = ({ sections }) =>

@@ -1,56 +1,45 @@
-import { markOverlap } from '@turnkey/domain/budget/overlap';
-import { problemParams } from '@turnkey/domain/estimate/problems';
-import { formatMoney, sumMoney } from '@turnkey/domain/money';
 import { translate } from '../config/translate.js';
+import { loadPlan } from '../services/budget/importedLines.js';
+import {
+  listImports,
+  requireImport,
+  undoUpdate,
+  updateImport,
+} from '../services/budget/importVersions.js';
 import { importEstimate, undoImport } from '../services/budget/imports.js';
 import { loadBudget } from '../services/budget/store.js';
-import { exportEstimate, previewEstimate } from '../services/estimateFile.js';
+import { inWorker } from '../services/estimates/pool.js';
+import { exportEstimate } from '../services/estimates/text.js';
 import { presentBudget, presentChange } from './presentBudget.js';
 
 // Short enough in Cyrillic for file systems that allow a name 255 bytes.
 const FILE_NAME_CHARACTERS = 60;
 
-const currentBudget = async (call) => presentBudget(call, await loadBudget(call.project));
-
-/** One note for all the lines that the budget already has, at the first of them. */
-function duplicatesNote(duplicates, language) {
-  const [{ row, name }] = duplicates;
-  const total = formatMoney(sumMoney(duplicates.map((line) => line.total)), language);
-  const params = { lines: duplicates.length, total };
-  return {
-    row,
-    kind: 'note',
-    leftOut: false,
-    code: 'estimate_already_in_budget',
-    params,
-    text: name,
-  };
-}
-
-export async function preview(call) {
-  const { language, query, rawBody } = call;
-  const estimate = previewEstimate(Buffer.isBuffer(rawBody) ? rawBody : Buffer.alloc(0), {
-    mapping: Object.keys(query).length > 0 ? query : undefined,
-    defaultSectionName: translate(language, 'budget_default_section'),
+export async function preview({ project, userId, language, query, rawBody }) {
+  const { sheet, updates, ...mapping } = query;
+  const json = await inWorker(userId, 'preview', {
+    bytes: Buffer.isBuffer(rawBody) ? rawBody : Buffer.alloc(0),
+    sheet,
+    mapping: Object.keys(mapping).length > 0 ? mapping : undefined,
+    language,
+    updates: updates && (await requireImport(project, updates)),
+    imports: await listImports(project),
+    budget: { sections: await loadPlan(project) },
   });
-  const sections = markOverlap(estimate.sections, await currentBudget(call));
-  const duplicates = sections.flatMap(({ items }) => items.filter((item) => item.duplicate));
-  const notes = duplicates.length > 0 ? [duplicatesNote(duplicates, language)] : [];
-  return {
-    ...estimate,
-    sections,
-    duplicateCount: duplicates.length,
-    problems: [...notes, ...estimate.problems].map((problem) => ({
-      ...problem,
-      message: translate(language, problem.code, problemParams(problem, language)),
-    })),
-  };
+  return (_request, response) => response.type('json').send(json);
 }
 
-export const confirm = async (write) =>
-  presentChange(write, await importEstimate(write, write.body));
+export async function confirm(write) {
+  // Checked already, in a worker.
+  const estimate = write.rawBody;
+  return presentChange(
+    write,
+    await (estimate.updates ? updateImport : importEstimate)(write, estimate),
+  );
+}
 
-export const undo = async (write) => presentChange(write, await undoImport(write));
+export const undo = async (write) =>
+  presentChange(write, await (write.target.kind === 'import' ? undoImport : undoUpdate)(write));
 
 function fileNameOf({ project, language }) {
   const name = project.name.replace(/[\p{C}\s\\/:*?"<>|%]+/gu, ' ');
@@ -59,6 +48,6 @@ function fileNameOf({ project, language }) {
 }
 
 export async function download(call) {
-  const csv = exportEstimate(await currentBudget(call), call.language);
+  const csv = exportEstimate(presentBudget(call, await loadBudget(call.project)), call.language);
   return (_request, response) => response.attachment(fileNameOf(call)).send(csv);
 }

@@ -9,6 +9,8 @@ export const BudgetChange = defineModel(
     // What it did to the grand total.
     effect: String,
     details: Object,
+    // What a new version of an import replaced. It may be large, so only its undo reads it.
+    replaced: { type: Object, select: false },
     authorId: String,
     ...timeline,
   },

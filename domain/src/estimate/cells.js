@@ -1,5 +1,6 @@
 // What one cell of an estimate holds.
 import Big from 'big.js';
+import { shorten } from '../import/shorten.js';
 import { numberReadings } from '../numbers.js';
 
 const FORMULA = /^'*[-=+@\t\r＝＋－＠]/;
@@ -30,12 +31,7 @@ export const fold = (text) =>
     .replace(/[^a-zа-я0-9%№#]+/g, ' ')
     .trim();
 
-export const hasLetters = (text) => /\p{L}/u.test(text);
 export const isEmptyMark = (text) => !text || EMPTY_MARK.test(text);
-
-/** Cuts a text to a length, with an ellipsis and without splitting a character. */
-export const shorten = (text, length) =>
-  text.length > length ? `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '')}…` : text;
 
 /**
  * The readings of a number as `numberReadings` gives them, or null. Beyond what people type, it
@@ -52,12 +48,32 @@ export function readFigure(cell) {
   return measured ? { ...measured, unit } : null;
 }
 
-/** A row of the file: its 1-based `number`, its tidy `cells` and the `figures` in them. */
-export function readRow(raw, index) {
-  const cells = raw.map((cell) => cell && tidyText(cell));
-  return { number: index + 1, raw, cells, figures: cells.map(readFigure) };
+// A double is exact to 15 digits, and a few operations on it spoil the last two.
+export const withoutNoise = (value) => Big(value).prec(13).round(8);
+
+/** The share that a text names: 0.15 for «Скидка 15%». */
+export function rateIn(text) {
+  const [, percent] = /(\d{1,3}(?:[.,]\d{1,8})?) ?%/.exec(text.slice(0, 200)) ?? [];
+  return percent && Number(percent.replace(',', '.')) / 100;
 }
 
+/**
+ * A row of the file: its 1-based `number`, its tidy `cells` and the `figures` in them. A workbook's
+ * numbers come as numbers, and so have one reading.
+ */
+export function readRow(values, index) {
+  const raw = values.map((cell) =>
+    typeof cell === 'number' ? withoutNoise(cell).toFixed() : cell,
+  );
+  const cells = raw.map((cell) => cell && tidyText(cell));
+  const figures = cells.map((cell, at) =>
+    typeof values[at] === 'number' ? { value: cell } : readFigure(cell),
+  );
+  return { number: index + 1, raw, cells, figures };
+}
+
+export const holdsText = (row, at) =>
+  !row.figures[at] && !isEmptyMark(row.cells[at]) && /\p{L}/u.test(row.cells[at]);
 export const isBlank = (row) => row.cells.every(isEmptyMark);
 export const hasFigures = (row) => row.figures.some(Boolean);
 export const rowText = (row) => shorten(row.cells.filter(Boolean).join(' · '), 200);

@@ -1,40 +1,30 @@
-// Says what each row is. An entry has its `row` and a `type`:
-//   item     a budget line, as `readLine` gives it; `lump` if the row has a sum alone
-//   heading  a section's `label`
-//   total    stated `amounts` and their `scope`
-//   leftOut  a row that is not imported, with its `problem`
-//   other    a title, header or remark, by `kind`
+// What each row is by its shape alone. An entry has its `row` and a `type`:
+//   priced   it holds money, as `readLine` gives it; the sums will tell what it is
+//   heading  text alone, its `label`
+//   other    a title, header or remark, by `kind`, or a row that is left out for a `problem`
+import { FIGURE_ROLES } from '../import/roles.js';
 import { LIMITS } from '../limits.js';
-import { fold, hasFigures, hasLetters, isEmptyMark, readFigure, unguardText } from './cells.js';
-import { FIGURE_ROLES } from './columns.js';
-import { headerKind, headerPart } from './headerWords.js';
-import { adjustmentCode, isRemark, saysSection, totalScope } from './labels.js';
-import { readLine, statedAmounts } from './line.js';
+import { fold, hasFigures, holdsText, isEmptyMark, rateIn, readRow, unguardText } from './cells.js';
+import { headerKind } from './headerWords.js';
+import { readLine, roundingOf } from './line.js';
+import { isRemark, isTitle, rowSays, saysSection } from './rowWords.js';
 
-const AMOUNT_AFTER_LABEL = /^(\D+?)[\s:=—–]+(\d[\d\s.,]*\D{0,8})$/;
+const AMOUNT_AFTER_LABEL = /^(\D+?(?:\d+ ?%)?)[\s:=—–]+(\d[\d\s.,]*[^\d%]{0,8})$/;
 const MONEY_IN_TEXT = /\d ?(₽|руб|р\.|rub)/i;
 
 export const other = (row, kind) => ({ type: 'other', row, kind });
-export const leftOut = (row, code, params) => ({ type: 'leftOut', row, problem: [code, params] });
-const heading = (row, label, column, position) => ({
-  type: 'heading',
-  row,
-  label,
-  column,
-  position,
-});
+export const leftOut = (row, code) => ({ type: 'other', row, problem: [code] });
+export const remark = (row) =>
+  row.cells.some((cell) => /\d/.test(cell))
+    ? leftOut(row, 'estimate_remark')
+    : other(row, 'remark');
+const heading = (row, label, rest) => ({ type: 'heading', row, label, ...rest });
 
-export function lineEntry(row, table, text, decimalMark) {
-  const line = readLine(row, table, text, decimalMark);
-  return line.leftOut ? leftOut(row, ...line.leftOut) : { type: 'item', row, ...line };
-}
-
-export function totalEntry(row, roles, scope, decimalMark, inLabel) {
-  const sums = [row.figures[roles.sum], row.figures[roles.materialSum]].filter(Boolean);
-  const last = row.figures.findLast((figure, at) => figure && at !== roles.position) ?? inLabel;
-  if (!sums.length && !last) return other(row, 'total');
-  const amounts = statedAmounts(sums.length ? sums : [last], decimalMark);
-  return { type: 'total', row, scope, amounts };
+/** A row that may be a line. `facts` are its `label` and `unit`, and whatever else is known. */
+export function pricedEntry(row, table, { unit = '', ...facts }, { decimalMark, names }) {
+  const read = readLine(row, table, { name: facts.label || names.unnamed, unit }, decimalMark);
+  if (!facts.label) read.doubt = ['estimate_no_name'];
+  return { type: read.line || read.amount ? 'priced' : 'other', row, ...facts, ...read };
 }
 
 /** The `1 2 3 4 5` row. Right under the header it may have gaps, where columns were removed. */
@@ -48,94 +38,124 @@ function isColumnNumbers(row, { header, roles, rows }) {
   return numbers.every(isSmall) && new Set(numbers).size === numbers.length;
 }
 
-export const remark = (row) =>
-  row.cells.some((cell) => /\d/.test(cell))
-    ? leftOut(row, 'estimate_remark')
-    : other(row, 'remark');
-
 /** A merged cell is saved in its first column, so a label may stand outside the name's column. */
-function labelColumn(row, roles) {
-  if (!isEmptyMark(row.cells[roles.name])) return roles.name;
-  const isLabel = (cell, at) => !row.figures[at] && hasLetters(cell) && !isEmptyMark(cell);
-  const total = row.cells.findIndex((cell, at) => isLabel(cell, at) && totalScope(cell));
-  return total >= 0 ? total : row.cells.findIndex(isLabel);
+function labelColumn(row, roles, measured) {
+  const named = !isEmptyMark(row.cells[roles.name]);
+  const texts = [...row.cells.keys()].filter(
+    (at) => (!named || at < roles.name) && holdsText(row, at),
+  );
+  const total = texts.find((at) => rowSays(row.cells[at], measured) === 'total');
+  return total ?? (named ? roles.name : texts.find((at) => !measured || at !== roles.unit));
 }
 
-function readEntry(row, table, decimalMark) {
-  if (isColumnNumbers(row, table)) return other(row, 'header');
+/** A total or an adjustment may have its sum in any column, or after its words: «Итого: 35 руб.». */
+function strayAmount(row, label, file) {
+  const [, words = label, amount] =
+    (!hasFigures(row) &&
+      /:|[.,]\d\d|\d{3}/.test(label) &&
+      AMOUNT_AFTER_LABEL.exec(label.slice(0, 200))) ||
+    [];
+  const source = amount ? readRow([amount]) : row;
+  const sum = source.figures.findLastIndex(Boolean);
+  const says = rowSays(words);
+  if (!says || sum < 0 || (!amount && sum < row.cells.indexOf(label))) return undefined;
+  return { ...pricedEntry(source, { roles: { sum } }, { label: words, says }, file), row };
+}
+
+function textEntry(row, roles, { label, column, position }) {
+  if (rowSays(label) === 'total') return other(row, 'total');
+  const isAside = column > Math.max(roles.name, roles.section ?? 0, roles.subsection ?? 0);
+  const isName = label && !isAside && label.length <= LIMITS.nameLength && !isRemark(label);
+  return isName && !MONEY_IN_TEXT.test(label)
+    ? heading(row, label, { column, position })
+    : remark(row);
+}
+
+function readEntry(row, table, file) {
   const { roles } = table;
+  if (isColumnNumbers(row, table)) return other(row, 'header');
+  const isFigure = (at) => Boolean(Number(row.figures[at]?.value));
   const textOf = (role) => (isEmptyMark(row.cells[roles[role]]) ? '' : row.cells[roles[role]]);
-  const has = (...some) => some.some((role) => row.figures[roles[role]]);
-  const column = labelColumn(row, roles);
+  const hasPrice = isFigure(roles.price) || isFigure(roles.materialPrice);
+  const measured =
+    isFigure(roles.qty) && textOf('unit') !== '%' && (hasPrice || textOf('unit') !== '');
+  const column = labelColumn(row, roles, measured);
   const label = unguardText(row.cells[column] ?? '');
   const unit = column === roles.unit ? '' : unguardText(textOf('unit'));
-  const position = row.cells[roles.position] ?? '';
-  const figures = row.figures.filter((figure, at) => figure && at !== roles.position);
-  const priced = has('price', 'materialPrice');
-  const measured = has('qty') && (priced || unit !== '');
+  const position = column === roles.position ? '' : textOf('position');
 
-  const adjustment = adjustmentCode(label, { measured, goods: measured && /^[^%]+$/.test(unit) });
-  if (adjustment && (figures.length || /\d/.test(label))) return leftOut(row, adjustment);
-  const [, words, amount = ''] =
-    (!figures.length && AMOUNT_AFTER_LABEL.exec(label.slice(0, 200))) || [];
-  const inLabel = /:|[.,]\d\d|\d{3}/.test(label) ? readFigure(amount) : null;
-  const scope = totalScope(inLabel ? words : label, measured);
-  // Work and materials side by side make one line, so a total of either has no twin of ours.
-  const addsMaterials = (roles.materialPrice ?? roles.materialSum) !== undefined;
-  if (scope === 'part' && addsMaterials && headerPart(label)) return other(row, 'total');
-  if (scope) return totalEntry(row, roles, scope, decimalMark, inLabel);
-
-  const filled = FIGURE_ROLES.filter((role) => textOf(role) && roles[role] !== column);
-  if (!filled.length && !unit) {
-    if (figures.length) return leftOut(row, 'estimate_unread');
-    if (!label) return other(row, 'remark');
-    const isAside = column > Math.max(roles.name, roles.section ?? 0, roles.subsection ?? 0);
-    const isName = !isAside && label.length <= LIMITS.nameLength && !isRemark(label);
-    if (!isName || MONEY_IN_TEXT.test(label)) return remark(row);
-    return heading(row, label, column, column === roles.position ? '' : position);
+  const cells = FIGURE_ROLES.map((role) => roles[role]).filter((at) => at !== column);
+  if (
+    !cells.some((at) => at !== roles.qty && isFigure(at)) ||
+    (!textOf('qty') && !isFigure(roles.sum))
+  ) {
+    const stray = strayAmount(row, label, file);
+    if (stray?.amount) return stray;
+  }
+  if (!cells.some(isFigure)) {
+    const words = cells.filter((at) => holdsText(row, at));
+    if (!table.header && words.length > 1 && row === table.rows[0]) return other(row, 'header');
+    if (!label && !words.length && !hasFigures(row)) return remark(row);
+    if (!label || (!unit && !words.length)) {
+      const hasOthers = row.cells.some((_, at) => isFigure(at) && at !== roles.position);
+      return hasOthers
+        ? leftOut(row, 'estimate_unread')
+        : textEntry(row, roles, { label, column, position });
+    }
   }
 
-  const lump = !priced && !has('qty') && !unit;
-  if (column !== roles.name && !(lump && label)) {
-    if (figures.every(({ value }) => Number(value) === 0)) return remark(row);
-    if (lump) return totalEntry(row, roles, 'unlabelled', decimalMark);
-    return leftOut(row, 'estimate_no_name');
+  // «Резерв плитки, 3 м²» is a purchase.
+  const isGoods = measured && unit && !label.includes('%') && label.includes(' ');
+  const said = rowSays(label, measured);
+  const says = isGoods && (said === 'reserve' || said === 'payment') ? undefined : said;
+  return pricedEntry(row, table, { label, unit, column, position, says, measured, hasPrice }, file);
+}
+
+/** Materials that stand beside a job with a quantity of their own are a second line. */
+function readRowEntries(row, table, file) {
+  const { roles, beside } = table;
+  if (!roles) return [hasFigures(row) ? leftOut(row, 'estimate_unread') : remark(row)];
+  if (!row.figures[beside?.qty] || !row.figures[beside.price] || isColumnNumbers(row, table)) {
+    return [readEntry(row, table, file)];
   }
-  const entry = lineEntry(row, table, { name: label, unit }, decimalMark);
-  return Object.assign(entry, { lump, label, column, position });
+  const hasJob = holdsText(row, roles.name) || row.figures[roles.price];
+  const sides = hasJob ? [{ ...roles, materialSum: undefined }, beside] : [beside];
+  return sides.map((side) => readEntry(row, { ...table, roles: side }, file));
 }
 
 /** A section column names the section on its first row at least; a change starts the next. */
 function withColumnSections(entries, roles) {
-  if (roles.section === undefined) return entries;
+  if (roles?.section === undefined) return entries;
   let path = [];
   return entries.flatMap((entry) => {
-    const isLine = entry.type === 'item' || entry.type === 'heading' || entry.label;
-    if (!isLine) return [entry];
+    if (!entry.label || entry.says === 'total') return [entry];
     const [outer, inner] = [roles.section, roles.subsection].map((at) =>
       isEmptyMark(entry.row.cells[at]) ? '' : unguardText(entry.row.cells[at]),
     );
     const next = outer && outer !== path[0] ? [outer, inner] : [path[0], inner || path[1]];
     const changed = (outer || inner) && next.some((name, level) => name !== path[level]);
     path = next;
-    const start = { ...heading(entry.row, outer || inner), path: next.filter(Boolean) };
-    const fromColumn = entry.type === 'heading' && (outer || inner);
-    if (!fromColumn) return changed ? [start, entry] : [entry];
+    const start = heading(entry.row, next.filter(Boolean).join(' / '), { gathers: true });
+    if (entry.type !== 'heading' || !(outer || inner)) return changed ? [start, entry] : [entry];
     const own = entry.column === roles.name ? [leftOut(entry.row, 'estimate_no_price')] : [];
     return changed || !own.length ? [start, ...own] : own;
   });
 }
 
-/** Rows above the first header are titles, but for the last, which may name the first section. */
-function entriesAbove(rows, opensSection) {
+/** Rows above the first header are titles. One may state the total, and the last name a section. */
+function entriesAbove(rows, opensSection, file) {
   return rows.map((row, index) => {
     const label = row.cells.find(Boolean);
+    const [total] = row.cells
+      .map((cell, at) => holdsText(row, at) && strayAmount(row, cell, file))
+      .filter((entry) => entry?.says === 'total' || entry?.says === 'cost');
+    if (total) return { ...other(row, 'total'), announced: total.amount };
     if (hasFigures(row) || row.cells.some((cell) => MONEY_IN_TEXT.test(cell))) {
       return leftOut(row, 'estimate_above_table');
     }
-    const isName = index === rows.length - 1 && !isRemark(label);
+    const isName = index === rows.length - 1 && !isRemark(label) && !isTitle(label);
     return isName && (opensSection || saysSection(label))
-      ? heading(row, label, row.cells.indexOf(label), '')
+      ? heading(row, label, { column: row.cells.indexOf(label) })
       : other(row, 'title');
   });
 }
@@ -144,24 +164,46 @@ function entriesAbove(rows, opensSection) {
 function headerEntries({ header, roles }, namesVary) {
   if (!header) return [];
   const entries = header.rows.map((row) => other(row, 'header'));
-  const label = header.cells[roles.name];
+  const label = header.cells[roles?.name];
   if (!namesVary || !label || ['name', 'section'].includes(headerKind(label))) return entries;
-  return [heading(header.rows[0], label, -1, ''), ...entries.slice(1)];
+  return [heading(header.rows[0], label, { column: -1 }), ...entries.slice(1)];
 }
 
-export function readEntries({ above, tables }, decimalMark) {
+/** What only a row's neighbours tell. */
+function amongNeighbours(entry, index, entries) {
+  const [before, after] = [entries[index - 1], entries[index + 1]];
+  if (entry.type === 'priced' && !entry.measured) {
+    // «Скидка 10%» may have no sum, and leave it to the total below.
+    const rows = before && before.type !== 'priced' ? [entry.row, before.row] : [entry.row];
+    entry.rate = rows.flatMap(({ cells }) => cells.map(rateIn)).find(Boolean);
+    // A share of other rows is rounded apart from them.
+    if (entry.rate) entry.slack = roundingOf(entry.amount);
+  }
+  if (entry.type !== 'heading' || entry.gathers) return entry;
+  if (isTitle(entry.label) && after?.type === 'heading') return remark(entry.row);
+  const isNumbered = (next, step) =>
+    next?.type === 'priced' && Number(next.position) === Number(entry.position) + step;
+  const isUnpricedLine = entry.position && isNumbered(before, -1) && isNumbered(after, 1);
+  return isUnpricedLine ? leftOut(entry.row, 'estimate_no_price') : entry;
+}
+
+/** `file` has its `decimalMark`, and the `names` for what it leaves unnamed. */
+export function readEntries({ above, tables }, file) {
   const nameHeaders = new Set(
-    tables.map(({ header, roles }) => fold(header?.cells[roles.name] ?? '')),
+    tables.map(({ header, roles }) => fold(header?.cells[roles?.name] ?? '')),
   );
-  const perTable = tables.map((table) => [
-    ...headerEntries(table, nameHeaders.size > 1),
-    ...withColumnSections(
-      table.rows.map((row) => readEntry(row, table, decimalMark)),
-      table.roles,
-    ),
-  ]);
-  const entries = perTable.flat();
-  const flow = entries.filter(({ type }) => type === 'item' || type === 'heading');
-  const lacksFirstHeading = flow[0]?.type === 'item' && flow.some(({ type }) => type === 'heading');
-  return [...entriesAbove(above, lacksFirstHeading), ...entries];
+  const entries = tables
+    .flatMap((table) => [
+      ...headerEntries(table, nameHeaders.size > 1),
+      ...withColumnSections(
+        table.rows.flatMap((row) => readRowEntries(row, table, file)),
+        table.roles,
+      ),
+    ])
+    .map(amongNeighbours);
+  const flow = entries.filter(({ type }) => type !== 'other');
+  const lacksFirstHeading =
+    flow[0]?.type === 'priced' &&
+    flow.some(({ type }, at) => type === 'heading' && flow[at + 1]?.measured);
+  return [...entriesAbove(above, lacksFirstHeading, file), ...entries];
 }

@@ -5,7 +5,7 @@ import { fold } from './cells.js';
 const KINDS = [
   [
     'aside',
-    /^(сумма |ставка )?(ндс|скидк[аи]|наценк[аи]|vat|tax|discount)( |$)|^(примеч|коммент|артикул|код |ссылк|фото|дата|срок|поставщик|notes?$|comment|sku|link|date)|оплачено|потрачено|остаток|аванс|(^| )(paid|spent)|договорная|по запросу/,
+    /^(сумма |ставка )?(ндс|скидк[аи]|наценк[аи]|vat|tax|discount)( |$)|^(примеч|коммент|артикул|код |ссылк|фото|дата|срок|поставщик|notes?$|comment|sku|link|date)|^(общ\S+ )?(вес|масса|трудо\S+|weight)( |$)|оплачено|потрачено|остаток|аванс|прибыль|маржа|разница|экономия|(^| )(paid|spent)|договорная|по запросу/,
   ],
   ['position', /^(№|#|n$|no$|nr$|п п$|пп$|n п п|номер|поз$|pos$|item (no|#))/],
   [
@@ -16,7 +16,7 @@ const KINDS = [
     'price',
     /(цена|стоимость|стоим|ст ть|сумма|руб)( \S+){0,3} (за (1|ед|шт|м|кв)|(ед|шт|м|м2)( |$)|единиц|1 ?(ед|шт|м))|^за (1 )?ед|расценк|тариф|^ставка|unit (price|cost|rate)|(price|cost) (per|each|unit)|(^| )rate( |$)|^per unit|^each$/,
   ],
-  ['sum', /(^| )(сумма|итого|итог|всего|общая|total|subtotal|sum|extended)( |$)/],
+  ['sum', /(^| )(сумма|итого|итог|всего|общая|к оплате|total|subtotal|sum|extended)( |$)/],
   ['price', /(^| )(цена|цены|price)( |$)/],
   ['amount', /^amount( |$)/],
   ['cost', /(^| )(стоимость|стоим|ст ть|затраты|бюджет|cost)( |$)/],
@@ -35,6 +35,8 @@ const KINDS = [
   ['currency', /^(руб|р|rub)$/],
 ];
 
+export const isMoneyKind = (kind) => ['price', 'sum', 'cost', 'amount'].includes(kind);
+
 export function headerKind(header) {
   if (!header) return undefined;
   const words = fold(header.replace(/(?<=\p{L})- (?=\p{Ll})/gu, ''));
@@ -50,7 +52,12 @@ export function headerPart(header) {
 }
 
 export const saysFinalSum = (header) =>
-  /с ндс|со скидк|с учетом|итог|всего|общая|total|incl/.test(fold(header));
+  /с ндс|со скидк|с учетом|итог|всего|общая|к оплате|total|incl/.test(fold(header));
 
-export const saysOtherMoney = (header) =>
-  /[$€£¥₸]|usd|eur|евро|долл|у\. ?е\.|тыс|млн/i.test(header);
+export const saysDiscount = (header) => /скидк|discount/i.test(header);
+export const saysThousands = (header) => /тыс|млн/i.test(header);
+
+export const saysOtherCurrency = (text) =>
+  /[$€£¥₸₴₹]|(^|[^a-zа-я])(usd|euro?|gbp|byn|kzt|uah|евро|долл[а-я]*|грн|тенге|тг|у\. ?е|бел\. ?руб)($|[^a-zа-я])/i.test(
+    text,
+  );

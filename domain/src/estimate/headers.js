@@ -1,16 +1,16 @@
 // Finds the header rows of a file.
 import { hasFigures } from './cells.js';
-import { headerKind } from './headerWords.js';
-
-const MONEY_KINDS = ['price', 'sum', 'cost', 'amount'];
-export const isMoneyKind = (kind) => MONEY_KINDS.includes(kind);
+import { headerKind, isMoneyKind } from './headerWords.js';
 
 const countKnown = (cells) => cells.filter(headerKind).length;
-const mayBeHeader = (row) =>
-  row !== undefined &&
-  !hasFigures(row) &&
-  row.cells.filter(Boolean).length >= 2 &&
-  countKnown(row.cells) >= 2;
+
+function mayBeHeader(row) {
+  if (!row) return false;
+  // A rate or a year may stand beside a header, but then its words must leave no doubt.
+  const needed = hasFigures(row) ? 4 : 2;
+  const texts = row.cells.filter((cell, at) => cell && !row.figures[at]);
+  return texts.length >= needed && countKnown(texts) >= needed;
+}
 
 /** A merged upper cell is saved in its first column only, and covers those that follow. */
 function joinRows(upper, lower) {
@@ -24,7 +24,7 @@ function joinRows(upper, lower) {
 function isHeader(cells) {
   const kinds = cells.map(headerKind);
   const has = (...wanted) => kinds.some((kind) => wanted.includes(kind));
-  return kinds.some(isMoneyKind) && has('name', 'subject', 'section', 'qty', 'unit');
+  return kinds.some(isMoneyKind) && has('name', 'subject', 'section', 'qty', 'unit', 'position');
 }
 
 function headerAt(rows, index) {

@@ -1,70 +1,21 @@
 // Turns a priced row into a budget line, or says why it cannot be one.
 import Big from 'big.js';
+import { toKopecks } from '../import/kopecks.js';
+import { FIGURE_ROLES } from '../import/roles.js';
+import { shorten } from '../import/shorten.js';
 import { LIMITS } from '../limits.js';
 import { compareMoney, divideMoney, lineTotal, roundMoney } from '../money.js';
-import { isEmptyMark, shorten } from './cells.js';
-import { FIGURE_ROLES } from './columns.js';
+import { isEmptyMark, rateIn, withoutNoise } from './cells.js';
+import { isExplained } from './products.js';
+import { multipliesOut, readNumbers } from './rowNumbers.js';
 
 // A formula that was saved as text, or a column too narrow for its number, states no sum.
 const NO_SUM = /^[=#]/;
+const ONE = Big(1);
 
-// A double is exact to 15 digits, and a few operations on it spoil the last two.
-const withoutNoise = (value) => Big(value).prec(13).round(8);
-const add = (a, b) => (a && b ? a.plus(b) : (a ?? b));
-const leftOut = (code, params) => ({ leftOut: [code, params] });
-
-/** What a figure may be, given the file's decimal mark: one value, or two if it is unsettled. */
-export function valuesOf({ value, thousands, doubtfulMark }, decimalMark) {
-  if (!thousands || doubtfulMark === decimalMark) return [value];
-  return decimalMark ? [thousands] : [value, thousands];
-}
-
-function quantityValues(figure, decimalMark, row) {
-  // Three decimals are usual in a quantity, so «1.125» is never thousands on the file's word alone.
-  if (figure.doubtfulMark === '.') return valuesOf(figure, decimalMark === ',' ? undefined : '.');
-  const isRussian = figure.doubtfulMark && row.cells.some((cell) => /[а-я]/i.test(cell));
-  return valuesOf(figure, decimalMark ?? (isRussian ? ',' : undefined));
-}
-
-function combinations(options) {
-  return options.reduce(
-    (all, [role, values]) =>
-      all.flatMap((chosen) => values.map((value) => ({ ...chosen, [role]: withoutNoise(value) }))),
-    [{}],
-  );
-}
-
-const toNumbers = (chosen) => ({
-  qty: chosen.qty,
-  price: add(chosen.price, chosen.materialPrice),
-  sum: add(chosen.sum, chosen.materialSum),
-});
-const addsUp = ({ qty, price, sum }) =>
-  Boolean(qty && price && sum) && lineTotal(qty, price) === roundMoney(sum);
-
-/** The row's `qty`, `price` and `sum`. Its own arithmetic settles «1,500» first, then the file. */
-function settleNumbers(row, roles, decimalMark) {
-  const present = FIGURE_ROLES.map((role) => [role, row.figures[roles[role]]]).filter(
-    ([, figure]) => figure,
-  );
-  if (present.some(([, figure]) => figure.thousands)) {
-    const everyReading = present.map(([role, figure]) => [role, valuesOf(figure)]);
-    const agreeing = combinations(everyReading).map(toNumbers).filter(addsUp);
-    if (agreeing.length === 1) return agreeing[0];
-  }
-  const options = present.map(([role, figure]) => [
-    role,
-    role === 'qty' ? quantityValues(figure, decimalMark, row) : valuesOf(figure, decimalMark),
-  ]);
-  const unsettled = options.find(([, values]) => values.length > 1);
-  if (!unsettled) return toNumbers(combinations(options)[0]);
-  const [role, [fraction, thousands]] = unsettled;
-  return leftOut('estimate_ambiguous', {
-    typed: row.cells[roles[role]],
-    thousands,
-    fraction: Big(fraction).toFixed().replace('.', row.figures[roles[role]].doubtfulMark),
-  });
-}
+const refuse = (code, params) => ({ problem: [code, params] });
+const roundQuantity = (qty) => qty.round(3, Big.roundHalfUp);
+const storedTotal = (qty, price) => Big(lineTotal(roundQuantity(qty), roundMoney(price)));
 
 function wordsForFigure(row, roles) {
   const role = FIGURE_ROLES.find((name) => {
@@ -75,55 +26,59 @@ function wordsForFigure(row, roles) {
   return role && shorten(row.cells[roles[role]], 60);
 }
 
-const roundQuantity = (qty) => qty.round(3, Big.roundHalfUp);
+/** «Накладные | 10 | % | 20 000» is a tenth of 20 000, and no ten of anything. */
+function asShare(numbers, measure) {
+  const rate = measure.endsWith('%') && rateIn(measure);
+  if (!rate || !(numbers.sum ?? numbers.price)) return numbers;
+  return { sum: numbers.sum ?? withoutNoise(numbers.price.times(rate)), doubt: numbers.doubt };
+}
 
-function fromSum({ qty = Big(1), sum }) {
+function fromSum({ qty = ONE, sum }) {
   const unitPrice = divideMoney(sum, qty);
-  return lineTotal(roundQuantity(qty), unitPrice) === roundMoney(sum)
+  return storedTotal(qty, unitPrice).eq(roundMoney(sum))
     ? { qty, unitPrice }
-    : { qty: Big(1), unitPrice: sum, lumped: true };
+    : { qty: ONE, unitPrice: sum, lumped: true };
 }
 
 function withoutQuantity({ price, sum }, roles, unit) {
   if (sum?.gt(0)) {
-    const qty = price.gt(0) ? roundQuantity(sum.div(price)) : Big(0);
-    if (qty.gt(0) && addsUp({ qty, price, sum })) return { qty, unitPrice: price };
-    return { qty: Big(1), unitPrice: sum, note: ['estimate_taken_whole'] };
+    const qty = roundQuantity(sum.div(price));
+    if (qty.gt(0) && multipliesOut({ qty, price, sum })) return { qty, unitPrice: price };
+    return { qty: ONE, unitPrice: sum, note: ['estimate_taken_whole'] };
   }
-  if (roles.qty === undefined) return { qty: Big(1), unitPrice: price };
+  if (roles.qty === undefined) return { qty: ONE, unitPrice: price };
   // A price list leaves the quantity empty for work that was not ordered.
-  if (unit || roles.sum !== undefined) return leftOut('estimate_no_quantity');
-  return { qty: Big(1), unitPrice: price, note: ['estimate_quantity_assumed'] };
+  if (unit || roles.sum !== undefined) return refuse('estimate_no_quantity');
+  return { qty: ONE, unitPrice: price, note: ['estimate_quantity_assumed'] };
 }
 
-function chooseFigures(numbers, roles, unit) {
+/** Whether the row's sum is what will be paid, though the quantity × price that we store is not. */
+function isSumRight({ qty, price, sum }, row, { columns, roles }) {
+  if (!sum || storedTotal(qty, price).minus(sum).abs().lt(1)) return false;
+  if (qty.times(price).minus(sum).abs().lt(0.01)) return true;
+  const others = columns.filter(({ index }) => !Object.values(roles).includes(index));
+  return isExplained(row, others, [qty, price, sum].map(Number));
+}
+
+function chooseFigures(numbers, row, table, unit) {
   const { qty, price, sum } = numbers;
-  if ([qty, price, sum].some((number) => number?.lt(0))) return leftOut('estimate_negative');
-  if (!price && !sum) return leftOut('estimate_no_price');
-  if (qty && roundQuantity(qty).eq(0)) return leftOut('estimate_no_quantity');
-  if (!price) return fromSum(numbers);
-  return qty ? { qty, unitPrice: price } : withoutQuantity(numbers, roles, unit);
+  const words = !sum?.gt(0) && wordsForFigure(row, table.roles);
+  if ([qty, price, sum].some((number) => number?.lt(0))) return refuse('estimate_negative');
+  if (words) return refuse('estimate_words_for_figure', { words });
+  if (!price && !sum) return refuse('estimate_no_price');
+  if (qty && roundQuantity(qty).eq(0)) return refuse('estimate_no_quantity');
+  if (!price || (price.eq(0) && sum?.gt(0))) return fromSum(numbers);
+  if (!qty) return withoutQuantity(numbers, table.roles, unit);
+  return isSumRight(numbers, row, table) ? fromSum(numbers) : { qty, unitPrice: price };
 }
 
-/** `{item, stated, notes}`, where `stated` is the file's sum for the row, or `{leftOut}`. */
-export function readLine(row, table, text, decimalMark) {
-  const { roles, header } = table;
-  const words = wordsForFigure(row, roles);
-  if (words) return leftOut('estimate_words_for_figure', { words });
-  const numbers = settleNumbers(row, roles, decimalMark);
-  if (numbers.leftOut) return numbers;
-  // An unquoted «12,5» in a comma-separated file pushes every later figure one column on.
-  const overflows = header && row.figures.slice(header.cells.length).some(Boolean);
-  if (overflows && !addsUp(numbers)) return leftOut('estimate_extra_cells');
-
-  const chosen = chooseFigures(numbers, roles, text.unit);
-  if (chosen.leftOut) return chosen;
+function lineOf(chosen, row, roles, text) {
   const qty = roundQuantity(chosen.qty).toFixed();
   const unitPrice = roundMoney(chosen.unitPrice);
   const total = lineTotal(qty, unitPrice);
-  if (chosen.qty.gt(LIMITS.quantity)) return leftOut('estimate_quantity_too_large');
+  if (chosen.qty.gt(LIMITS.quantity)) return refuse('estimate_quantity_too_large');
   if ([unitPrice, total].some((amount) => compareMoney(amount, LIMITS.money) > 0)) {
-    return leftOut('estimate_amount_too_large');
+    return refuse('estimate_amount_too_large');
   }
 
   const notes = chosen.note ? [chosen.note] : [];
@@ -139,15 +94,38 @@ export function readLine(row, table, text, decimalMark) {
     unit = '';
   }
   const name = fit(text.name, LIMITS.itemNameLength - measure.length) + measure;
-  return {
-    item: { name, qty, unit, unitPrice, total, row: row.number },
-    stated: numbers.sum ? roundMoney(numbers.sum) : lineTotal(chosen.qty, chosen.unitPrice),
-    notes,
-  };
+  return { line: { name, qty, unit, unitPrice, total }, notes };
 }
 
-/** What the figures of a total row add up to: one amount, or more if a figure is unsettled. */
-export function statedAmounts(figures, decimalMark) {
-  const options = figures.map((figure, index) => [index, valuesOf(figure, decimalMark)]);
-  return combinations(options).map((chosen) => roundMoney(Object.values(chosen).reduce(add)));
+/** Half of an amount's last digit, down to roubles: what rounding it may have hidden. */
+export const roundingOf = (kopecks) => [100, 10, 1].find((unit) => kopecks % unit === 0) / 2;
+
+/** How far rounding alone, the file's or ours, may put this row from its part in a total. */
+function slackOf(amount, line) {
+  const ours = line ? Math.abs(toKopecks(line.total) - amount) : 0;
+  if (ours === 0) return amount % 100 === 0 ? 0 : 0.5;
+  return Math.max(roundingOf(amount), ours < 100 ? ours + 0.5 : 0);
+}
+
+/**
+ * The row's `amount` in the file and its `slack`, both in kopecks, with either a `line` and `notes`
+ * or the `problem` that allows none. A line with a `doubt` needs a total to bear it out.
+ */
+export function readLine(row, table, text, decimalMark) {
+  const { roles, header } = table;
+  const numbers = asShare(
+    readNumbers(row, roles, decimalMark),
+    `${row.cells[roles.qty]}${text.unit}`,
+  );
+  const chosen = chooseFigures(numbers, row, table, text.unit);
+  const read = chosen.problem ? chosen : lineOf(chosen, row, roles, text);
+
+  const { qty = ONE, price = 0, sum } = numbers;
+  const product = qty.times(price);
+  const stated = sum ?? (chosen.problem && product.gt(0) ? 0 : product);
+  const amount = toKopecks(stated);
+  // An unquoted «12,5» in a comma-separated file pushes every later figure one column on.
+  const overflows = header && row.figures.slice(header.cells.length).some(Boolean);
+  const doubt = overflows && !multipliesOut(numbers) ? ['estimate_extra_cells'] : numbers.doubt;
+  return { ...read, doubt, amount, slack: slackOf(amount, read.line) };
 }

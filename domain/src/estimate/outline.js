@@ -1,45 +1,59 @@
-// Gives each heading its `path`: the budget has one level, so «Кухня» over «Стены» is one name.
+// Gives each heading its `parents`: the budget has one level, so «Кухня» over «Стены» is one name.
+import { bestOf } from '../import/lists.js';
 import { fold } from './cells.js';
-import { numberingOf } from './lumps.js';
 
-const depthOf = (heading) => numberingOf(heading)?.split('.').length ?? 0;
+const MAX_PARENTS = 3;
+
+/** "2.1" from the row's number column, or from the start of its label. */
+export const numberingOf = ({ position, label = '' }) =>
+  /^\d+(?:\.\d+)*(?=[.)]?(?: |$))/.exec(position || label)?.[0];
+
+const depthOf = (entry) => numberingOf(entry)?.split('.').length ?? 0;
 
 /** Headings of one level look alike. */
-const lookOf = (heading) =>
+const lookOf = (entry) =>
   [
-    heading.column,
-    depthOf(heading),
-    depthOf(heading) === 0 && heading.label.length > 3 && !/\p{Ll}/u.test(heading.label),
-    /^(раздел|section) /i.test(heading.label),
+    entry.column,
+    entry.reading.depth,
+    depthOf(entry),
+    depthOf(entry) === 0 && entry.label.length > 2 && !/\p{Ll}/u.test(entry.label),
+    /^(раздел|section) /i.test(entry.label),
   ].join();
 
+/** The headings that stand together above each group of lines. */
+function runsOf(entries) {
+  const runs = [[]];
+  for (const entry of entries) {
+    if (entry.use === 'heading' && !entry.gathers && !entry.literal) runs.at(-1).push(entry);
+    else if ((entry.use === 'line' || entry.hasPrice) && runs.at(-1).length) runs.push([]);
+  }
+  return runs.slice(0, -1);
+}
+
 export function nestHeadings(entries) {
-  const flow = entries.filter((entry) => entry.type === 'item' || entry.type === 'heading');
-  const isOpen = (entry) => entry?.type === 'heading' && !entry.path;
-  const headings = flow.flatMap((entry, at) =>
-    isOpen(entry) ? [{ entry, look: lookOf(entry), leads: isOpen(flow[at + 1]) }] : [],
-  );
+  const runs = runsOf(entries);
   // Two alike headings in a row are an empty section and the next one, unless the names of
   // sections repeat: then only the outer heading tells them apart.
-  const inner = headings.filter(({ leads }) => !leads).map(({ entry }) => fold(entry.label));
-  const namesRepeat = new Set(inner).size < inner.length;
-  const innerLooks = new Set();
-  headings.forEach((heading, at) => {
-    if (!heading.leads) return;
-    const next = headings[at + 1];
-    if (namesRepeat && heading.look === next.look) heading.look += ',outer';
-    if (heading.look !== next.look) innerLooks.add(next.look);
-  });
-
-  let stack = [];
-  for (const heading of headings) {
-    const sibling = stack.findIndex(({ look }) => look === heading.look);
-    const isDeeper = depthOf(heading.entry) > Math.max(1, depthOf(stack.at(-1)?.entry ?? {}));
-    if (sibling >= 0) stack = stack.slice(0, sibling);
-    else if (!isDeeper && !(innerLooks.has(heading.look) && stack.at(-1)?.leads)) stack.pop();
-    stack = [...stack.slice(0, 3), heading];
-    heading.entry.parents = stack.slice(0, -1).map(({ entry }) => entry);
-    heading.entry.path = stack.map(({ entry }) => entry.label.replace(/ ?:$/, '') || entry.label);
+  const namesRepeat = new Set(runs.map((run) => fold(run.at(-1).label))).size < runs.length;
+  let open = [];
+  for (const run of runs) {
+    for (const [at, entry] of run.entries()) {
+      const [look, height, above] = [lookOf(entry), run.length - at, open.at(-1)];
+      // A room may look like the trades two levels under it, but has more headings below it.
+      const sibling = bestOf(
+        open.filter((each) => each.look === look && each.height <= height + (at === 0 ? 1 : 0)),
+        (each) => -Math.abs(each.height - height),
+      );
+      const isDeeper =
+        above &&
+        (depthOf(entry) > Math.max(1, depthOf(above.entry)) ||
+          entry.reading.depth > above.entry.reading.depth);
+      if (sibling) open = open.slice(0, open.indexOf(sibling));
+      else if (at === 0 && !isDeeper) open = open.slice(0, -height);
+      else if (above.look === look && !namesRepeat) open.pop();
+      open = open.slice(-MAX_PARENTS);
+      entry.parents = open.map((each) => each.entry);
+      open.push({ entry, look, height });
+    }
   }
-  return entries;
 }

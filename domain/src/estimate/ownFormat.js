@@ -1,8 +1,9 @@
 // Our own export. A row's place in the columns says what it is, so no name can be misread.
+import { ZERO } from '../budget/figures.js';
+import { COLUMN_ROLES } from '../import/roles.js';
 import { editableQuantity, plainMoney } from '../money.js';
-import { guardText, hasFigures, unguardText } from './cells.js';
-import { COLUMN_ROLES } from './columns.js';
-import { leftOut, lineEntry, other, totalEntry } from './entries.js';
+import { guardText, hasFigures, isEmptyMark, unguardText } from './cells.js';
+import { other, pricedEntry } from './entries.js';
 
 const WORDS = {
   ru: {
@@ -17,6 +18,7 @@ const WORDS = {
   },
 };
 const ROLES = { section: 0, name: 1, unit: 2, qty: 3, price: 4, sum: 5 };
+const SPENT = 6;
 
 /** A budget as rows of cells, with text guarded against being run as a formula. */
 export function budgetToRows(budget, language) {
@@ -48,28 +50,37 @@ export const isOwnMapping = (mapping) =>
 
 export const ownTable = ([header, ...rows]) => ({
   header: { cells: header.cells, rows: [header] },
+  columns: Object.values(ROLES).map((index) => ({ index, header: header.cells[index] })),
   rows,
   roles: ROLES,
 });
 
-export function readOwnEntries(table, decimalMark) {
+function lineEntry(row, table, text, file) {
+  const entry = pricedEntry(row, table, { ...text, measured: true, literal: true }, file);
+  if (!entry.line || isEmptyMark(row.cells[SPENT])) return entry;
+  const { line, doubt } = pricedEntry(row, { roles: { sum: SPENT } }, { label: 'spent' }, file);
+  if (!line || doubt) entry.notes.push(['estimate_spent_unread', { words: row.cells[SPENT] }]);
+  else if (line.total !== ZERO) entry.line.importedSpent = line.total;
+  return entry;
+}
+
+export function readOwnEntries(table, file) {
   let current;
   const entries = table.rows.flatMap((row) => {
-    const [section, name, unit] = [ROLES.section, ROLES.name, ROLES.unit].map((index) =>
+    const [section, label, unit] = [ROLES.section, ROLES.name, ROLES.unit].map((index) =>
       unguardText(row.raw[index] ?? '').trim(),
     );
     // After an edit in a spreadsheet, a line may repeat its section's name.
-    const opens = section && (!name || section !== current);
-    const start = opens ? [{ type: 'heading', row, path: [section], literal: true }] : [];
+    const opens = section && (!label || section !== current);
+    const start = opens ? [{ type: 'heading', row, label: section, literal: true }] : [];
     current = section || current;
-    if (name) return [...start, lineEntry(row, table, { name, unit }, decimalMark)];
-    if (row.figures[ROLES.qty] || row.figures[ROLES.price]) {
-      return [...start, leftOut(row, 'estimate_no_name')];
+    if (label || row.figures[ROLES.qty] || row.figures[ROLES.price]) {
+      return [...start, lineEntry(row, table, { label, unit }, file)];
     }
     if (section) return start;
-    if (!hasFigures(row)) return [other(row, 'remark')];
-    const isGrand = Object.values(WORDS).some(({ total }) => total === row.cells[ROLES.price]);
-    return [totalEntry(row, ROLES, isGrand ? 'grand' : 'part', decimalMark)];
+    const facts = { label: row.cells[ROLES.price] ?? '', says: 'total' };
+    const total = pricedEntry(row, { roles: { sum: ROLES.sum } }, facts, file);
+    return [total.amount ? total : other(row, hasFigures(row) ? 'total' : 'remark')];
   });
   return [other(table.header.rows[0], 'header'), ...entries];
 }

@@ -1,133 +1,128 @@
-// From rows of cell strings to what an import would add, with every row accounted for.
+// From rows of cells to what an import would add, with every row accounted for.
 import { Refusal, requireRoom } from '../errors.js';
+import { settleDraft } from '../import/draft.js';
+import { fromKopecks } from '../import/kopecks.js';
+import { addUp, count } from '../import/lists.js';
 import { LIMITS } from '../limits.js';
-import { sumMoney } from '../money.js';
-import { rowText, shorten } from './cells.js';
-import { describeColumns, headerDoubts } from './columns.js';
+import { holdsText, rowText } from './cells.js';
+import { describeColumns } from './columns.js';
 import { readEntries, remark } from './entries.js';
-import { settleLumps } from './lumps.js';
+import { roundingOf } from './line.js';
+import { refuseOtherCurrency, refuseStateNorms } from './otherForms.js';
 import { nestHeadings } from './outline.js';
 import { isOwnHeader, isOwnMapping, ownTable, readOwnEntries } from './ownFormat.js';
-import { differenceAt, problemAt } from './problems.js';
+import { layoutProblems, rowProblems } from './problems.js';
+import { readSums } from './search.js';
 import { decimalMarkOf, findTables, mainTable, readRows } from './tables.js';
-import { checkTotals } from './totals.js';
+import { findTotal } from './totals.js';
+import { decideUses, effectOf, offeredDifference } from './uses.js';
 
-function understand(rows, mapping) {
-  if (isOwnHeader(rows[0].cells) && (!mapping || isOwnMapping(mapping))) {
-    const table = ownTable(rows);
-    const entries = readOwnEntries(table, decimalMarkOf([table]));
-    return { tables: [table], ...checkTotals(entries, { openEnded: true }) };
-  }
-  const found = findTables(rows, mapping);
-  if (!found.tables.length) throw new Refusal('estimate_not_found');
-  const entries = readEntries(found, decimalMarkOf(found.tables));
-  return { tables: found.tables, ...checkTotals(nestHeadings(settleLumps(entries))) };
-}
-
-/** Groups the lines, and marks each heading that names a section as `used`. */
-function gatherSections(entries, defaultSectionName) {
-  const sections = [];
-  const byColumnValue = new Map();
-  let heading = { path: [defaultSectionName] };
-  let section;
-  const open = () => {
-    const name = heading.path.join(' / ');
-    for (const entry of [heading, ...(heading.parents ?? [])]) entry.used = true;
-    heading.shortened = name.length > LIMITS.nameLength;
-    // Lines that name one section in a column belong together, wherever they stand.
-    const fromColumn = !heading.parents && !heading.literal;
-    if (fromColumn && byColumnValue.has(name)) return byColumnValue.get(name);
-    sections.push({ name: shorten(name, LIMITS.nameLength), items: [] });
-    if (fromColumn) byColumnValue.set(name, sections.at(-1));
-    return sections.at(-1);
+function readShapes(rows, mapping, names) {
+  const isOwn = isOwnHeader(rows[0].cells) && (!mapping || isOwnMapping(mapping));
+  const found = isOwn ? { tables: [ownTable(rows)] } : findTables(rows, mapping);
+  const tables = found.tables.filter(({ roles }) => roles);
+  refuseOtherCurrency(mainTable(tables) ?? mainTable(found.tables));
+  if (!tables.length) refuseStateNorms(rows, false);
+  if (!tables.length) throw new Refusal('estimate_not_found');
+  const file = { decimalMark: decimalMarkOf(tables), names };
+  return {
+    isOwn,
+    tables,
+    entries: isOwn ? readOwnEntries(tables[0], file) : readEntries(found, file),
   };
+}
+
+/** Text that heads nothing priced was a remark after all. */
+function dropIdleHeadings(entries) {
+  const used = new Set();
+  let heading;
   for (const entry of entries) {
-    if (entry.type === 'heading') {
-      heading = entry;
-      section = entry.literal ? open() : undefined;
-    } else if (entry.type === 'item') {
-      section ??= open();
-      section.items.push(entry.item);
+    if (entry.use === 'heading') heading = entry;
+    else if (heading && entry.line && entry.kind !== 'total') {
+      for (const each of [heading, ...(heading.parents ?? [])]) used.add(each);
     }
   }
-  return sections.map(({ name, items }) => ({
-    name,
-    total: sumMoney(items.map((item) => item.total)),
-    items,
-  }));
-}
-
-function problemsOf(entry) {
-  const { type, row, stated } = entry;
-  if (type === 'leftOut') return [problemAt(row, 'left_out', ...entry.problem)];
-  if (type === 'item') {
-    const { total } = entry.item;
-    return [
-      ...(stated === total ? [] : [differenceAt(row, 'estimate_line_differs', stated, total)]),
-      ...entry.notes.map((note) => problemAt(row, 'note', ...note)),
-    ];
+  for (const entry of entries) {
+    if (entry.type !== 'heading' || entry.literal || entry.gathers || used.has(entry)) continue;
+    Object.assign(entry, remark(entry.row), { use: 'out' });
   }
-  return [
-    stated !== entry.ours && differenceAt(row, 'estimate_total_differs', stated, entry.ours),
-    entry.inferred && problemAt(row, 'note', 'estimate_read_as_heading'),
-    entry.shortened &&
-      problemAt(row, 'note', 'estimate_text_shortened', { limit: LIMITS.nameLength }),
-  ].filter(Boolean);
 }
 
-function layoutProblems(tables, firstLine) {
-  const seen = new Set();
-  return tables.flatMap(({ header, roles }) => {
-    if (!header) {
-      const isUsual = roles.qty === roles.name + 2 && roles.section === undefined;
-      return isUsual || !firstLine ? [] : [problemAt(firstLine, 'note', 'estimate_no_header')];
-    }
-    const key = header.cells.join();
-    if (seen.has(key)) return [];
-    seen.add(key);
-    const doubts = headerDoubts(header.cells, roles);
-    return doubts.map((doubt) => problemAt(header.rows[0], 'note', ...doubt));
+/** The entries as `settleDraft` takes them, here and on the device. */
+function draftRows(entries) {
+  const indexes = new Map(entries.map((entry, index) => [entry, index]));
+  return entries.map(({ row, use, line, label, amount, adjustment, ...entry }) => {
+    const title = label || row.cells.find((_, at) => holdsText(row, at));
+    return {
+      row: row.number,
+      use,
+      line,
+      label:
+        entry.literal || !title
+          ? title
+          : title.slice(0, LIMITS.itemNameLength).replace(/(.) ?:$/, '$1'),
+      text: line || use === 'heading' ? undefined : rowText(row),
+      owed: (entry.owed && amount !== 0) || undefined,
+      adjustment,
+      discount: entry.covers && { amount: fromKopecks(Math.abs(amount)), covers: entry.covers },
+      section: entry.section,
+      parents: entry.parents?.map((parent) => indexes.get(parent)),
+      gathers: entry.gathers,
+      keptEmpty: use === 'heading' ? entry.literal : undefined,
+    };
   });
 }
 
+function otherRows(entries, problems) {
+  const listed = new Set(problems.map(({ row }) => row));
+  for (const { use, row } of entries) if (use === 'line') listed.add(row.number);
+  return entries
+    .filter(({ row }) => !listed.has(row.number) && listed.add(row.number))
+    .map(({ row, use, kind }) => ({ row: row.number, kind: kind ?? use, text: rowText(row) }));
+}
+
 /**
- * `mapping` (role -> column index) replaces the columns that we would choose. Lines before any
- * section go into one named `defaultSectionName`.
+ * `mapping` (role -> column index) replaces the columns that we would choose. `names` are the words
+ * for what the file leaves unnamed: the keys of `estimate_names` among the messages.
  */
-export function previewRows(rawRows, { mapping, defaultSectionName }) {
+export function previewRows(rawRows, { mapping, names }) {
   const rows = readRows(rawRows);
   if (!rows.length) throw new Refusal('estimate_empty');
-  const { tables, statedTotal, entries: read } = understand(rows, mapping);
-  const lineRows = read.filter((entry) => entry.type === 'item').map((entry) => entry.row);
-  requireRoom(0, LIMITS.budgetItems, 'estimate_too_many_lines', lineRows.length);
-  const sections = gatherSections(read, defaultSectionName);
-  requireRoom(0, LIMITS.budgetSections, 'estimate_too_many_sections', sections.length);
+  const { isOwn, tables, entries: shapes } = readShapes(rows, mapping, names);
+  const rounding = readSums(shapes);
+  const { end, stated } = findTotal(shapes, { openEnded: isOwn });
+  const entries = decideUses(shapes, end, names);
+  const lineCount = count(entries, ({ use }) => use === 'line');
+  requireRoom(0, LIMITS.budgetItems, 'estimate_too_many_lines', lineCount);
+  nestHeadings(entries);
+  dropIdleHeadings(entries);
 
-  // Text that heads no lines was a remark after all.
-  const isIdle = (entry) => entry.type === 'heading' && entry.parents && !entry.used;
-  const entries = read.map((entry) =>
-    isIdle(entry) && !entry.amounts ? remark(entry.row) : entry,
-  );
-  const problems = entries.flatMap(problemsOf);
-  if (!sections.length && !mapping && !problems.some((problem) => problem.leftOut)) {
+  const slack = Math.floor(rounding + roundingOf(stated ?? 0));
+  const difference = stated === null ? 0 : addUp(entries, effectOf) - stated;
+  // A larger one means a misreading, which a switch would only hide.
+  if (Math.abs(difference) > slack && Math.abs(difference) <= stated / 4) {
+    entries.push(offeredDifference(shapes[end], -difference, names));
+  }
+  const draft = {
+    rows: draftRows(entries),
+    statedTotal: stated === null ? null : fromKopecks(stated),
+    tolerance: fromKopecks(slack),
+    names: { section: names.section, rounding: names.rounding },
+  };
+  const settled = settleDraft(draft);
+  if (!isOwn) refuseStateNorms(rows, settled.reconciles);
+  requireRoom(0, LIMITS.budgetSections, 'estimate_too_many_sections', settled.sections.length);
+
+  const problems = rowProblems(entries, difference, slack);
+  if (!settled.sections.length && !mapping && !problems.some(({ leftOut }) => leftOut)) {
     throw new Refusal('estimate_no_lines');
   }
-  if (!mapping) problems.push(...layoutProblems(tables, lineRows[0]));
-
-  const listed = new Set([...problems.map(({ row }) => row), ...lineRows.map((row) => row.number)]);
-  const main = mainTable(tables);
-  const mainRows = new Set(main.rows);
+  if (!mapping && !isOwn) problems.push(...layoutProblems(tables));
   return {
-    total: sumMoney(sections.map((section) => section.total)),
-    statedTotal,
-    sections,
-    problems: problems.sort((a, b) => a.row - b.row),
-    otherRows: entries
-      .filter(({ row }) => !listed.has(row.number))
-      .map(({ row, type, kind }) => ({ row: row.number, kind: kind ?? type, text: rowText(row) })),
-    columns: describeColumns(
-      main,
-      lineRows.filter((row) => mainRows.has(row)),
-    ),
+    ...settled,
+    problems,
+    otherRows: otherRows(entries, problems),
+    columns: describeColumns(mainTable(tables)),
+    draft,
   };
 }

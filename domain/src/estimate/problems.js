@@ -1,11 +1,19 @@
-import { formatMoney, subtractMoney } from '../money.js';
+// What the user should know of a reading. A problem's `kind` is 'left_out' for a row that is not
+// imported, 'differs' where our sum is not the file's, and 'note' for a reading worth a look.
+import { fromKopecks, toKopecks } from '../import/kopecks.js';
+import { addUp, groupBy } from '../import/lists.js';
+import { shorten } from '../import/shorten.js';
+import { LIMITS } from '../limits.js';
+import { formatMoney } from '../money.js';
 import { rowText } from './cells.js';
+import { isMoneyKind, saysThousands } from './headerWords.js';
+import { roundingOf } from './line.js';
+import { effectOf } from './uses.js';
 
-/**
- * `kind` is 'left_out' for a row that is not imported, 'differs' where our sum is not the file's,
- * and 'note' for a reading worth a look.
- */
-export const problemAt = (row, kind, code, params = {}) => ({
+// More lines than this with the very sum of the difference point at nothing.
+const MAX_SUSPECTS = 3;
+
+const problemAt = (row, kind, code, params = {}) => ({
   row: row.number,
   kind,
   leftOut: kind === 'left_out',
@@ -14,8 +22,12 @@ export const problemAt = (row, kind, code, params = {}) => ({
   text: rowText(row),
 });
 
-export const differenceAt = (row, code, stated, ours) =>
-  problemAt(row, 'differs', code, { stated, ours, difference: subtractMoney(ours, stated) });
+const differenceAt = (row, code, stated, ours) =>
+  problemAt(row, 'differs', code, {
+    stated: fromKopecks(stated),
+    ours: fromKopecks(ours),
+    difference: fromKopecks(ours - stated),
+  });
 
 /** A problem's params ready for its message, with the amounts written in a language. */
 export function problemParams({ kind, params }, language) {
@@ -25,4 +37,123 @@ export function problemParams({ kind, params }, language) {
     ours: formatMoney(params.ours, language),
     difference: formatMoney(params.difference, language, { sign: true }),
   };
+}
+
+/** Sets `ours` on each total, and each heading with a sum, that our lines do not come to. */
+function compareTotals(entries) {
+  const before = new Map();
+  const running = { sum: 0, slack: 0 };
+  const compare = (entry, start) => {
+    const ours = running.sum - start.sum;
+    const allowed = running.slack - start.slack + roundingOf(entry.amount);
+    entry.ours = Math.abs(ours - entry.amount) > allowed ? ours : undefined;
+  };
+  let headings = [];
+  for (const entry of entries) {
+    before.set(entry, { ...running });
+    running.sum += entry.reading?.as === 'advance' ? -Math.abs(entry.amount) : effectOf(entry);
+    running.slack += entry.slack ?? 0;
+    if (entry.use === 'heading') {
+      headings = [entry, ...(entry.parents ?? [])].filter(
+        ({ amount, reading }) => amount && !reading.adds,
+      );
+    }
+    for (const heading of headings) compare(heading, before.get(heading));
+    if (entry.first && entry.kind === 'total') compare(entry, before.get(entry.first));
+  }
+}
+
+function problemsOf(entry) {
+  const { use, row, amount, ours, problem, notes = [] } = entry;
+  if (use === 'out' && problem) return [problemAt(row, 'left_out', ...problem)];
+  const name =
+    use === 'heading' && [...(entry.parents ?? []), entry].map(({ label }) => label).join(' / ');
+  return [
+    use === 'line' &&
+      effectOf(entry) !== amount &&
+      differenceAt(row, 'estimate_line_differs', amount, effectOf(entry)),
+    ours !== undefined && differenceAt(row, 'estimate_total_differs', amount, ours),
+    name.length > LIMITS.nameLength &&
+      problemAt(row, 'note', 'estimate_text_shortened', { limit: LIMITS.nameLength }),
+    ...notes.map((note) => problemAt(row, 'note', ...note)),
+  ].filter(Boolean);
+}
+
+/** A sum that is about what all other lines come to, and that no total covers, may be a wrong one. */
+function noteLikelyTotals(entries) {
+  const lines = entries.filter(({ use }) => use === 'line');
+  const whole = addUp(lines, ({ amount }) => amount);
+  for (const { measured, coveredBy, amount, notes } of lines.length > 2 ? lines : []) {
+    if (!measured && !coveredBy && Math.abs(amount / whole - 0.5) < 0.07)
+      notes.push(['estimate_may_be_total']);
+  }
+}
+
+/**
+ * The problems of the rows, each with the `index` of its entry. Where our total is off by
+ * `difference`, those that come nearest to explaining it are first.
+ */
+export function rowProblems(entries, difference, slack) {
+  compareTotals(entries);
+  noteLikelyTotals(entries);
+  const problems = entries.flatMap((entry, index) =>
+    problemsOf(entry).map((problem) => ({ ...problem, index })),
+  );
+  if (Math.abs(difference) <= slack) return problems;
+
+  const suspects = entries.flatMap((entry, index) =>
+    entry.use === 'line' && Math.abs(effectOf(entry) - difference) <= slack
+      ? [{ ...problemAt(entry.row, 'note', 'estimate_equals_difference'), index }]
+      : [],
+  );
+  const unexplained = ({ kind, code, params, index }) => {
+    const { amount = 0, adjustment } = entries[index];
+    if (code === 'estimate_equals_difference') return slack;
+    const share =
+      kind === 'differs'
+        ? toKopecks(params.difference)
+        : kind === 'left_out' && (adjustment === 'discount' ? Math.abs(amount) : -amount);
+    if (!share) return Number.MAX_VALUE;
+    // A total only shows the difference, so a row that explains as much goes before it.
+    return (
+      Math.abs(difference - share) +
+      (code === 'estimate_total_differs' ? Math.abs(difference) - 0.5 : 0)
+    );
+  };
+  return [...(suspects.length <= MAX_SUSPECTS ? suspects : []), ...problems]
+    .map((problem) => [unexplained(problem), problem])
+    .sort(([a], [b]) => a - b)
+    .map(([, problem]) => problem);
+}
+
+function columnDoubts({ columns, roles, rival, beside }) {
+  const titleOf = (index) => shorten(columns[index].header, 60) || String(index + 1);
+  const used = [roles, rival, beside].flatMap((set) => Object.values(set ?? {}));
+  const hasWholeSum = 'sum' in roles && !('materialSum' in roles) && !columns[roles.sum].part;
+  const doubts = columns.flatMap(({ index, header, kind, part }) => {
+    if (!isMoneyKind(kind) && kind !== 'qty') return [];
+    const params = { header: titleOf(index) };
+    if (!used.includes(index))
+      return part && hasWholeSum ? [] : [['estimate_column_unused', params]];
+    if (kind !== 'qty' && saysThousands(header)) return [['estimate_not_roubles', params]];
+    const mayBePrice = kind === 'cost' && index === roles.sum && !('price' in roles);
+    return mayBePrice && 'qty' in roles ? [['estimate_cost_as_sum', params]] : [];
+  });
+  if (!rival) return doubts;
+  const { section, subsection, name, unit } = roles;
+  const mapping = { section, subsection, name, unit, ...rival };
+  return [
+    ['estimate_rival_prices', { taken: titleOf(roles.sum), header: titleOf(rival.sum), mapping }],
+    ...doubts,
+  ];
+}
+
+/** Doubts about the columns that we chose, once for each kind of table. */
+export function layoutProblems(tables) {
+  return [...groupBy(tables, ({ columns }) => columns).values()].flatMap(([table]) => {
+    const { header, roles, rows } = table;
+    const isUsual = header || (roles.qty === roles.name + 2 && roles.section === undefined);
+    const doubts = [...(isUsual ? [] : [['estimate_no_header']]), ...columnDoubts(table)];
+    return doubts.map((doubt) => problemAt(header?.rows[0] ?? rows[0], 'note', ...doubt));
+  });
 }

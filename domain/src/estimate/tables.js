@@ -1,47 +1,52 @@
-// Splits a file into tables: a header, the roles of its columns, and the rows under it.
+// Splits a file into tables: a `header`, the `rows` under it, and their layout.
+import { bestOf, groupBy } from '../import/lists.js';
+import { FIGURE_ROLES } from '../import/roles.js';
 import { isBlank, readRow } from './cells.js';
-import { FIGURE_ROLES, rolesFromContent, rolesFromHeader, rolesFromMapping } from './columns.js';
+import { findLayout, layoutFromMapping } from './columns.js';
 import { findHeaders } from './headers.js';
 
 export const readRows = (rawRows) => rawRows.map(readRow).filter((row) => row.raw.some(Boolean));
 
-const sameRoles = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+/** The table whose columns the user sees and corrects: the longest. */
+export const mainTable = (tables) => bestOf(tables, ({ rows }) => rows.length);
 
-/** `{above, tables}`, where `above` are the rows before the first header. */
-export function findTables(allRows, mapping) {
-  const rows = allRows.filter((row) => !isBlank(row));
+function splitAtHeaders(rows) {
   const headers = findHeaders(rows);
-  const tables = headers.map((header, at) => {
-    const start = header.index + header.height;
-    const body = rows.slice(start, headers[at + 1]?.index);
-    return {
-      header: { cells: header.cells, rows: rows.slice(header.index, start) },
-      rows: body,
-      roles: rolesFromHeader(header.cells, body),
-    };
-  });
-  if (!tables.length) tables.push({ header: null, rows, roles: rolesFromContent(rows) });
-
-  if (mapping) {
-    const detected = mainTable(tables).roles;
-    const roles = rolesFromMapping(mapping, rows, detected);
-    for (const table of tables) if (sameRoles(table.roles, detected)) table.roles = roles;
-  }
-  return {
-    above: rows.slice(0, headers[0]?.index ?? 0),
-    tables: tables.filter((table) => table.roles),
-  };
+  if (!headers.length) return [{ header: null, rows }];
+  return headers.map(({ index, height, cells }, at) => ({
+    header: { cells, rows: rows.slice(index, index + height) },
+    rows: rows.slice(index + height, headers[at + 1]?.index),
+  }));
 }
 
-/** The table whose columns the user sees and corrects: the longest. */
-export const mainTable = (tables) =>
-  tables.reduce((main, table) => (table.rows.length > main.rows.length ? table : main));
+/** `{above, tables}`: the rows before the first header, and tables, with `roles` if readable. */
+export function findTables(allRows, mapping) {
+  const rows = allRows.filter((row) => !isBlank(row));
+  let tables = splitAtHeaders(rows);
+  // A repeated header continues its table, so all of those rows choose the columns together.
+  for (const alike of groupBy(tables, ({ header }) => header?.cells.join()).values()) {
+    const layout = findLayout(
+      alike[0].header?.cells ?? [],
+      alike.flatMap((table) => table.rows),
+    );
+    for (const table of alike) Object.assign(table, layout);
+  }
+  if (mapping) {
+    const main = mainTable(tables);
+    const layout = layoutFromMapping(mapping, main);
+    const isLikeMain = ({ roles }) => JSON.stringify(roles) === JSON.stringify(main.roles);
+    tables = tables.map((table) =>
+      isLikeMain(table) ? { header: table.header, rows: table.rows, ...layout } : table,
+    );
+  }
+  const { header } = tables[0];
+  return { above: header ? rows.slice(0, rows.indexOf(header.rows[0])) : [], tables };
+}
 
 /** How well rows of cells read as an estimate; 0 if not at all. It tells the right delimiter. */
 export function estimateScore(rawRows) {
-  const { tables } = findTables(readRows(rawRows));
-  if (!tables.length) return 0;
-  const { header, rows, roles } = mainTable(tables);
+  const { header, rows, roles } = mainTable(findTables(readRows(rawRows)).tables);
+  if (!roles) return 0;
   const figures = rows.flatMap((row) => FIGURE_ROLES.filter((role) => row.figures[roles[role]]));
   // Any header outweighs any number of figures.
   return (header ? Object.keys(roles).length * 1e6 : 0) + figures.length;
@@ -52,7 +57,7 @@ export function decimalMarkOf(tables) {
   const marks = new Set();
   for (const { rows, roles } of tables) {
     for (const row of rows) {
-      for (const role of FIGURE_ROLES) marks.add(row.figures[roles[role]]?.decimalMark);
+      for (const role of FIGURE_ROLES) marks.add(row.figures[roles?.[role]]?.decimalMark);
     }
   }
   marks.delete(undefined);

@@ -1,91 +1,91 @@
-// Compares the totals that a file states with ours, and finds where the estimate ends.
-import Big from 'big.js';
-import { subtractMoney, sumMoney } from '../money.js';
-import { bestOf } from './columns.js';
-import { leftOut } from './entries.js';
+// Where an estimate ends, and what it says that the work costs.
+import { addUp, count } from '../import/lists.js';
+import { headerPart } from './headerWords.js';
+import { saysExtra, saysOptional, totalScope } from './rowWords.js';
 
-/** Sets `ours` and `stated` on each total, and `whole` if it covers every line above it. */
-function compareTotals(entries) {
-  let sum = '0.00';
-  let sections = 0;
-  let heading = null;
-  let counted;
-  let sinceTotal = sum;
-  // Our running sum at each heading and total: a subtotal of any level starts at one of them.
-  const starts = new Set([sum]);
-  for (const entry of entries) {
-    if (entry.type === 'item') {
-      sum = sumMoney([sum, entry.item.total]);
-      if (counted !== heading) sections += 1;
-      counted = heading;
-    } else if (entry.type === 'heading') {
-      heading = Object.assign(entry, { start: sum });
-      starts.add(sum);
-    } else if (entry.type === 'total') {
-      const open = heading ? [heading, ...(heading.parents ?? [])] : [];
-      const matching = entry.amounts.map((x) => subtractMoney(sum, x)).filter((x) => starts.has(x));
-      const from = entry.scope === 'grand' ? [] : open.map(({ start }) => start);
-      // A bare «Итого» that skips the first sections is a wrong formula, not a subtotal.
-      if (entry.scope === 'part') from.push(...matching);
-      if (entry.scope !== 'grand' && sinceTotal !== sum) from.push(sinceTotal);
-      const pairs = ['0.00', ...from].flatMap((start) =>
-        entry.amounts.map((stated) => ({ stated, ours: subtractMoney(sum, start) })),
-      );
-      const nearest = bestOf(pairs, ({ stated, ours }) => -Big(stated).minus(ours).abs());
-      Object.assign(entry, nearest, { whole: nearest.ours === sum, sections });
-      sinceTotal = sum;
-      starts.add(sum);
-    }
+export const isReadAs = (as) => (entry) => entry.reading?.as === as;
+const isLine = isReadAs('line');
+const isHeading = ({ type }) => type === 'heading';
+
+/** The totals that no other includes, as `{from, to, scope, levels}`, in order. */
+function outermostTotals(entries) {
+  const blocks = [];
+  for (const [to, { reading, label }] of entries.entries()) {
+    if (reading?.as !== 'total') continue;
+    let levels = 1;
+    while (blocks.at(-1)?.to >= reading.from) levels = Math.max(levels, blocks.pop().levels + 1);
+    blocks.push({ from: reading.from, to, scope: totalScope(label), levels });
+  }
+  return blocks;
+}
+
+/** Whether the priced rows below a total are options, and not the next part of the estimate. */
+function endsEstimate(entries, { from, to, scope }, next) {
+  const below = entries.slice(to + 1, next?.to);
+  const firstLine = below.findIndex(isLine);
+  if (firstLine < 0) return !next;
+  const title = below
+    .slice(0, firstLine)
+    .filter(isHeading)
+    .map(({ label }) => label)
+    .join(' ');
+  if (saysOptional(title)) return true;
+  if (headerPart(title) === 'material') return false;
+  if (scope === 'grand') return next?.scope !== 'grand';
+  if (next || below[firstLine].reading.depth > 0) return false;
+  const spansSections = count(entries.slice(from, to), isHeading) > 1;
+  if (scope === 'bare') return !title || spansSections || saysExtra(title);
+  // Words that we do not know may name the whole; «Итого по работам» does not.
+  const { says, reading } = entries[to];
+  return (
+    says !== 'total' && reading.isWhole && (spansSections || !below.some((entry) => entry.measured))
+  );
+}
+
+/** Whether the last total is meant for everything, though its formula skips the first rows. */
+function claimsWhole(blocks, hasLooseLines) {
+  const [before, last] = [blocks.at(-2), blocks.at(-1)];
+  if (last?.scope === 'grand') return before?.scope !== 'grand';
+  return last?.scope === 'bare' && (hasLooseLines || last.levels > before?.levels);
+}
+
+/** Gives a total its `first` entry, and an entry the total that it is `coveredBy` and `proven` by. */
+function markProven(entries) {
+  const open = [];
+  for (const [index, entry] of [...entries.entries()].reverse()) {
+    while (open.at(-1)?.reading.from > index) open.pop();
+    entry.coveredBy = open.at(-1);
+    entry.proven = entry.coveredBy?.reading.adds ?? entry.reading?.depth > 0;
+    if (isReadAs('total')(entry))
+      open.push(Object.assign(entry, { first: entries[entry.reading.from] }));
   }
 }
 
-/** The index of the total that ends the estimate, or -1. */
-function findFinalTotal(entries) {
-  let final = -1;
-  let sure = false;
-  let linesSince = false;
-  for (const [index, entry] of entries.entries()) {
-    if (entry.type === 'item') linesSince = true;
-    if (entry.type === 'total') {
-      const closes = entry.whole && entry.scope !== 'part' && entry.sections > 0;
-      if (closes && (final < 0 || linesSince)) [final, sure, linesSince] = [index, false, false];
-      if (closes) sure ||= entry.scope === 'grand' || entry.sections > 1;
-      else if (linesSince && !sure) final = -1;
-    }
-  }
-  if (final < 0 || sure) return final;
-  // A bare «Итого» under the first section is that section's, if another section follows.
-  const rest = entries.slice(final);
-  const nextLine = rest.findIndex((entry) => entry.type === 'item');
-  const opensSection = nextLine > 0 && rest.slice(0, nextLine).some((e) => e.type === 'heading');
-  return opensSection || (nextLine > 0 && entries[final].scope === 'unlabelled') ? -1 : final;
-}
+/**
+ * `end` is the index of the estimate's last entry, and `stated` its cost in kopecks before any
+ * advance, or null. Parts that each have a total, and none in common, are added.
+ */
+export function findTotal(entries, { openEnded }) {
+  markProven(entries);
+  const all = outermostTotals(entries);
+  const closing = openEnded
+    ? -1
+    : all.findIndex((block, at) => endsEstimate(entries, block, all[at + 1]));
+  const blocks = closing < 0 ? all : all.slice(0, closing + 1);
+  const end = closing < 0 ? entries.length - 1 : all[closing].to;
 
-/** Sets `ours` and `stated` on the headings that carry their section's total. */
-function compareHeadingTotals(entries) {
-  let open = [];
-  for (const entry of entries) {
-    if (entry.type === 'heading') {
-      open = [entry, ...(entry.parents ?? [])].filter((heading) => heading.amounts);
-      if (entry.amounts) Object.assign(entry, { stated: entry.amounts[0], ours: '0.00' });
-    } else if (entry.type === 'item') {
-      for (const heading of open) heading.ours = sumMoney([heading.ours, entry.item.total]);
-    }
+  const within = entries.slice(0, end + 1);
+  const isCovered = ({ coveredBy, reading }) => coveredBy || reading?.depth > 0;
+  const hasLooseLines = within.some((entry) => isLine(entry) && entry.amount && !isCovered(entry));
+  const advances = addUp(within.filter(isReadAs('advance')).filter(isCovered), ({ amount }) =>
+    Math.abs(amount),
+  );
+  const last = entries[blocks.at(-1)?.to];
+  if ((closing >= 0 || openEnded) && claimsWhole(blocks, hasLooseLines)) {
+    last.first = entries[0];
+    return { end, stated: last.amount + advances };
   }
-}
-
-/** `{entries, statedTotal}`. Lines after the final total are left out, unless it is `openEnded`. */
-export function checkTotals(entries, { openEnded = false } = {}) {
-  compareTotals(entries);
-  compareHeadingTotals(entries);
-  const final = findFinalTotal(entries);
-  if (final < 0) return { entries, statedTotal: null };
-  let pastEnd = false;
-  const checked = entries.map((entry, index) => {
-    if (index <= final || openEnded) return entry;
-    pastEnd ||= entry.type === 'item';
-    const isPriced = entry.type === 'item' || (pastEnd && entry.type === 'total');
-    return isPriced ? leftOut(entry.row, 'estimate_after_total') : entry;
-  });
-  return { entries: checked, statedTotal: entries[final].stated };
+  const counted = within.findLast((entry) => entry === last || (entry.reading && isCovered(entry)));
+  if (counted && !hasLooseLines) return { end, stated: counted.reading.sum + advances };
+  return { end, stated: entries.findLast(({ announced }) => announced)?.announced ?? null };
 }

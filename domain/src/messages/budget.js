@@ -7,12 +7,8 @@ export default {
     zero_expense: 'Введите сумму, отличную от нуля',
     refund_over_spent: 'Возврат не может быть больше, чем потрачено по позиции',
     expense_has_refund: 'Без этого расхода возвраты превысят потраченное. Сначала удалите возврат',
-    import_already_undone: 'Этот импорт уже отменён',
-    import_adds_nothing: 'Добавлять нечего: позиций нет, а такие разделы уже есть',
-    estimate_already_in_budget:
-      'Позиций, которые уже есть в бюджете: {{lines}}, на {{total}}. Импорт добавит их ещё раз',
-    budget_default_section: 'Без раздела',
-    budget_file_name: 'Смета — {{project}}',
+    estimate_file_too_large:
+      'Файл больше {{limit}} МБ. Уберите из него картинки или разделите смету',
   },
   en: {
     too_many_budget_sections: 'A budget can have at most {{limit}} sections',
@@ -23,11 +19,6 @@ export default {
     refund_over_spent: 'A refund cannot be more than was spent on the line',
     expense_has_refund:
       'Without this expense, refunds would exceed what was spent. Remove the refund first',
-    import_already_undone: 'This import was already undone',
-    import_adds_nothing: 'Nothing to add: there are no lines, and these sections already exist',
-    estimate_already_in_budget:
-      'Lines that the budget already has: {{lines}}, worth {{total}}. Importing adds them again',
-    budget_default_section: 'General',
-    budget_file_name: 'Estimate — {{project}}',
+    estimate_file_too_large: 'The file is over {{limit}} MB. Remove its pictures, or split it',
   },
 };

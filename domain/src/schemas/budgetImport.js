@@ -18,9 +18,16 @@ const withinCounts = readField((sections) => {
 
 /** Takes a preview's sections as they came: their totals and marks are dropped, never trusted. */
 export const importSchema = perLanguage((language) => {
-  const items = z.array(withinLineLimit(z.object(lineFields(language))));
+  const fields = lineFields(language);
+  const line = z.object({
+    ...fields,
+    unit: fields.unit.default(''),
+    importedSpent: fields.unitPrice.optional(),
+  });
+  const items = z.array(withinLineLimit(line));
   return z.object({
     id: id.optional(),
+    updates: id.nullish(),
     fileName: optionalText(LIMITS.itemNameLength).optional(),
     sections: withinCounts.pipe(z.array(z.object({ name, items })).min(1)),
   });

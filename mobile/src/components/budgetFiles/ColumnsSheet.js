@@ -1,4 +1,4 @@
-import { COLUMN_ROLES } from '@turnkey/domain/estimate/columns';
+import { COLUMN_ROLES } from '@turnkey/domain/import/roles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,10 +11,10 @@ import { ReadFailure } from './ReadFailure';
 
 const UNUSED = 'unused';
 
-/** Corrects which column holds what, and reads the draft's source again that way. */
-export function ColumnsSheet({ draft, read, onClose }) {
+/** Corrects which column holds what, and reads the source again that way. */
+export function ColumnsSheet({ reading: { preview, source }, read, onClose }) {
   const { t } = useTranslation();
-  const { columns } = draft.preview;
+  const { columns, sheet } = preview;
   const [mapping, setMapping] = useState(() =>
     Object.fromEntries(columns.filter(({ role }) => role).map(({ role, index }) => [role, index])),
   );
@@ -36,7 +36,7 @@ export function ColumnsSheet({ draft, read, onClose }) {
         title={t('budgetFiles.applyColumns')}
         busy={read.isPending}
         disabled={Object.keys(mapping).length === 0}
-        onPress={() => read.mutate({ load: () => draft.source, mapping }, { onSuccess: onClose })}
+        onPress={() => read.mutate({ load: () => source, params: { sheet, ...mapping } })}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { pastedEstimate, pickEstimate } from '@/hooks/useBudgetFiles';
+import { pastedEstimate, pickEstimate } from '@/hooks/estimateSources';
 import { Button } from '@/kit/Button';
 import { TextField } from '@/kit/form/TextField';
 import { Header } from '@/kit/Header';
@@ -14,7 +14,7 @@ export function ImportSource({ control, read, back }) {
   const { t } = useTranslation();
   const cells = useWatch({ control, name: 'cells' });
   const hasCells = /\S/.test(cells);
-  const isFile = read.variables?.load === pickEstimate;
+  const isFile = Boolean(read.variables?.isFile);
 
   return (
     <Screen
@@ -33,7 +33,7 @@ export function ImportSource({ control, read, back }) {
           icon="document-attach-outline"
           title={t('budgetFiles.pick')}
           busy={read.isPending && isFile}
-          onPress={() => read.mutate({ load: pickEstimate })}
+          onPress={() => read.mutate({ load: pickEstimate, isFile: true })}
         />
       </Panel>
       <Panel>

@@ -1,56 +1,52 @@
-import { compareMoney, subtractMoney } from '@turnkey/domain/money';
+import { addUp } from '@turnkey/domain/import/lists';
+import { formatMoney, sumMoney } from '@turnkey/domain/money';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/kit/Badge';
 import { Button } from '@/kit/Button';
+import { Toggle } from '@/kit/form/Toggle';
 import { Notice } from '@/kit/Notice';
 import { Panel } from '@/kit/Panel';
-import { Text } from '@/kit/Text';
 import { SumRow } from '../budget/SumRow';
 
-function Agreement({ total, statedTotal }) {
-  const { t } = useTranslation();
-  if (statedTotal === null) return <Badge>{t('budgetFiles.noStatedTotal')}</Badge>;
-  return (
-    <>
-      <SumRow label={t('budgetFiles.statedTotal')} amount={statedTotal} />
-      {compareMoney(total, statedTotal) === 0 ? (
-        <Badge tone="success" icon="checkmark-circle">
-          {t('budgetFiles.totalsAgree')}
-        </Badge>
-      ) : (
-        <SumRow
-          sign
-          variant="strong"
-          tone="danger"
-          label={t('budgetFiles.difference')}
-          amount={subtractMoney(total, statedTotal)}
-        />
-      )}
-    </>
-  );
-}
-
-/** Our total beside the file's, and how the columns were understood. */
-export function PreviewSummary({ preview, onEditColumns }) {
-  const { t } = useTranslation();
-  const { sections, columns, total, statedTotal } = preview;
-  const lineCount = sections.reduce((count, { items }) => count + items.length, 0);
-  const roles = columns
-    .filter(({ role }) => role)
-    .map(({ role }) => t(`budgetFiles.roles.${role}`));
+/** The way from the lines, through each adjustment, to our total and the file's. */
+export function PreviewSummary({ choices, onEditColumns }) {
+  const { t, i18n } = useTranslation();
+  const { sections, linesTotal, adjustments, total, statedTotal } = choices.settled;
+  const counts = [
+    t('budgetFiles.sections', { count: sections.length }),
+    t('budgetFiles.lines', { count: addUp(sections, ({ items }) => items.length) }),
+  ];
+  const newLines = choices.changes?.added ?? sections.flatMap(({ items }) => items);
+  const spent = newLines.flatMap(({ importedSpent }) => importedSpent ?? []);
 
   return (
     <Panel testID="import-summary">
-      <Text variant="label" tone="muted">
-        {t('budgetFiles.sections', { count: sections.length })} ·{' '}
-        {t('budgetFiles.lines', { count: lineCount })}
-      </Text>
+      <SumRow label={counts.join(' · ')} amount={linesTotal} />
+      {adjustments.map(({ index, row, name, amount, applied }) => {
+        const isDiscount = amount.startsWith('-');
+        const sum = formatMoney(amount, i18n.language, { sign: true });
+        return (
+          <Toggle
+            key={index}
+            label={name || t('budgetFiles.row', { row })}
+            hint={t(isDiscount ? 'budgetFiles.lowersPrices' : 'budgetFiles.asLine', { sum })}
+            value={applied}
+            onChange={(on) =>
+              choices.choose(index, on ? (isDiscount ? 'discount' : 'line') : 'out')
+            }
+          />
+        );
+      })}
       <SumRow variant="heading" label={t('budgetFiles.ourTotal')} amount={total} />
-      <Agreement total={total} statedTotal={statedTotal} />
+      {statedTotal && <SumRow label={t('budgetFiles.statedTotal')} amount={statedTotal} />}
+      {spent.length > 0 && (
+        <Toggle
+          label={t('budgetFiles.takeSpent')}
+          hint={formatMoney(sumMoney(spent), i18n.language)}
+          value={choices.takesSpent}
+          onChange={choices.setTakesSpent}
+        />
+      )}
       {sections.length === 0 && <Notice tone="warning">{t('budgetFiles.nothingToAdd')}</Notice>}
-      <Text variant="small" tone="muted">
-        {t('budgetFiles.columns')}: {roles.join(' · ')}
-      </Text>
       <Button
         compact
         variant="secondary"

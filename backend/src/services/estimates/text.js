@@ -1,34 +1,22 @@
-// Estimates as files: bytes to rows of cells and back. Their meaning is in domain/src/estimate.
+// Estimates as CSV or pasted text: bytes to rows of cells, and a budget back to text.
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { Refusal } from '@turnkey/domain/errors';
-import { bestOf } from '@turnkey/domain/estimate/columns';
 import { budgetToRows, isOwnHeader } from '@turnkey/domain/estimate/ownFormat';
-import { previewRows } from '@turnkey/domain/estimate/preview';
 import { estimateScore } from '@turnkey/domain/estimate/tables';
-import { LIMITS } from '@turnkey/domain/limits';
+import { bestOf } from '@turnkey/domain/import/lists';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { detect } from 'jschardet';
+import { MAX_CELLS, MAX_COLUMNS, MAX_ROWS, tooManyRows, tooWide } from './sizes.js';
 
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16le', 'utf-16be', 'windows-1251'];
-const XLS_SIGNATURE = Buffer.from('d0cf11e0', 'hex');
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE = { characters: 32_000, rows: 120 };
-// Room for a heading, a note or a blank row beside every line of the largest budget.
-const MAX_ROWS = 3 * LIMITS.budgetItems;
-const MAX_COLUMNS = 256;
-const MAX_CELLS = 20 * MAX_ROWS;
 const MAX_ROW_BYTES = 64_000;
 
-function refuseBinary(bytes, mimeType) {
-  if (mimeType === 'application/pdf') return new Refusal('estimate_pdf');
-  const isSpreadsheet = /zip|spreadsheet/.test(mimeType) || bytes.indexOf(XLS_SIGNATURE) === 0;
-  return new Refusal(isSpreadsheet ? 'estimate_spreadsheet' : 'estimate_not_text');
-}
-
-function decode(bytes) {
-  const { encoding, mimeType } = detect(bytes, { detectEncodings: ENCODINGS });
-  if (!encoding) throw refuseBinary(bytes, mimeType);
+export function decode(bytes) {
+  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  if (!encoding) throw new Refusal('estimate_not_text');
   return legacyHookDecode(bytes, encoding.replace(/-sig$/i, ''));
 }
 
@@ -63,7 +51,6 @@ function chooseDelimiter(text) {
   return bestOf(scored, (candidate) => candidate.score) ?? { score: 0 };
 }
 
-const tooWide = () => new Refusal('estimate_too_wide', { params: { limit: MAX_COLUMNS } });
 const openQuote = (row) => new Refusal('estimate_open_quote', { params: { row } });
 
 /** Refuses by counting alone, since parsing millions of cells would take seconds. */
@@ -73,9 +60,6 @@ function requireSaneSize(text, delimiter) {
   if (cells <= MAX_CELLS) return;
   throw text.split('\n', MAX_ROWS + 1).length > MAX_ROWS ? tooManyRows() : tooWide();
 }
-
-const tooManyRows = () =>
-  new Refusal('estimate_too_many_rows', { params: { limit: MAX_ROWS, lines: LIMITS.budgetItems } });
 
 /** A stray quote that a later one closes hides the rows between them in one cell. */
 function findSwallowedRow(rows, delimiter) {
@@ -113,27 +97,20 @@ function readCells(text, delimiter) {
   }
 }
 
-/**
- * What importing a file or a paste would add. Throws a Refusal that names the cause. Word each
- * problem from its `code` and `problemParams(problem, language)` of estimate/problems.js.
- */
-export function previewEstimate(bytes, { mapping, defaultSectionName }) {
-  if (bytes.length > LIMITS.estimateBytes) {
-    const params = { limit: LIMITS.estimateBytes / 1024 ** 2 };
-    throw new Refusal('estimate_file_too_large', { status: 413, params });
-  }
-  const text = bytes.length ? withoutPadding(decode(bytes)) : '';
+/** Rows of cells. With `hasMapping`, the user has said that it is an estimate. */
+export function textToRows(padded, hasMapping) {
+  const text = withoutPadding(padded);
   if (!text) throw new Refusal('estimate_empty');
   const { delimiter, score } = chooseDelimiter(text);
-  if (!delimiter || (!score && !mapping)) throw new Refusal('estimate_not_found');
-  return previewRows(readCells(text, delimiter), { mapping, defaultSectionName });
+  if (!delimiter || (!score && !hasMapping)) throw new Refusal('estimate_not_found');
+  return readCells(text, delimiter);
 }
 
-/** The budget as CSV that Russian Excel opens right. The rows come with formulas guarded. */
+/** The budget as CSV that Excel in that language opens right. Formulas come guarded. */
 export const exportEstimate = (budget, language) =>
   stringify(budgetToRows(budget, language), {
     bom: true,
-    delimiter: ';',
+    delimiter: language === 'en' ? ',' : ';',
     record_delimiter: 'windows',
-    quoted_match: /[\r\n\t]/,
+    quoted_match: /[\r\n\t;]/,
   });

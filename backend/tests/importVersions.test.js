@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { BYTES, itemsOf, newBudget, planOf } from './support/budget.js';
+import { HEADER } from './support/estimates.js';
+import { assertRefused, worldForFile } from './support/suite.js';
+
+const world = worldForFile();
+const file = (...rows) => [HEADER, ...rows].join('\n');
+const FIRST = file(
+  'Кухня',
+  'Плитка;м2;10;100',
+  'Клей;кг;5;20',
+  'Ёрш;шт;1;7',
+  'Холл',
+  'Клей;кг;1;20',
+  'Лоджия',
+  'Рейка;м;2;30',
+);
+const SECOND = file(
+  'КУХНЯ',
+  'плитка;м2;12;110',
+  'Клей;кг;5;20',
+  'Зал',
+  'Ерш;шт;2;7',
+  'Бра;шт;2;500',
+);
+
+async function imported() {
+  const budget = await newBudget(world);
+  const { owner, path, preview, confirm, read } = budget;
+  const first = await confirm((await preview(FIRST)).sections);
+  return {
+    ...budget,
+    first,
+    before: await read(),
+    update: async (text, updates = first.id) =>
+      owner.post(`${path}/import`, {
+        updates,
+        sections: (await preview(text, `?updates=${updates}`)).sections,
+      }),
+    undo: ({ id }) => owner.try.post(`/budget/imports/${id}/undo`),
+  };
+}
+
+test('a new version changes, adds and deletes lines, keeps expenses, and is undone as one', async () => {
+  const { preview, confirm, read, outline, spend, addItem, ...budget } = await imported();
+  const [tile, , , hallGlue] = itemsOf(budget.before);
+  await spend(tile, '300');
+  await spend(hallGlue, '15');
+  await addItem(budget.before.sections[0], { name: 'Бра' });
+  await confirm([{ name: 'Кухня', items: [{ name: 'Мойка', qty: '1', unitPrice: '9' }] }]);
+  const before = await read();
+
+  const { update } = await preview(SECOND);
+  const names = (lines) => lines.map((line) => (line.to ?? line).name).join();
+  assert.deepEqual(
+    [
+      update.id,
+      update.effect,
+      ...[update.changed, update.added, update.removed, update.kept].map(names),
+    ],
+    [budget.first.id, '1267.00', 'плитка,Ерш', 'Бра', 'Рейка', 'Клей'],
+  );
+
+  const entry = await budget.update(SECOND);
+  const after = await read();
+  assert.deepEqual(
+    [entry.kind, entry.effect, after.spent],
+    ['import_updated', '1267.00', '315.00'],
+  );
+  assert.deepEqual(await outline(), [
+    'Кухня: Плитка, Клей, Ёрш, Бра, Мойка',
+    'Холл: Клей',
+    'Зал: Бра',
+  ]);
+  assert.deepEqual([itemsOf(after)[0].id, itemsOf(after)[0].total], [tile.id, '1320.00']);
+
+  assert.equal((await budget.undo(entry)).body.effect, '-1267.00');
+  assert.deepEqual((await read()).sections, before.sections);
+  await assertRefused(budget.undo(entry), 409, 'import_already_undone');
+  await budget.assertHistoryAddsUp();
+});
+
+test('versions are undone from the latest, or all at once with their import', async () => {
+  const { first, update, undo, read, owner, path, ...budget } = await imported();
+  const second = await update(SECOND);
+  const third = await update(FIRST, second.id);
+  assert.equal((await read()).total, budget.before.total);
+  await assertRefused(undo(second), 409, 'import_has_newer');
+
+  await undo(first);
+  assert.deepEqual((await read()).sections, []);
+  await assertRefused(undo(third), 409, 'import_already_undone');
+  await budget.assertHistoryAddsUp();
+
+  const { first: foreign } = await imported();
+  for (const { id } of [third, foreign]) {
+    const body = { updates: id, sections: budget.before.sections };
+    await assertRefused(owner.try.post(`${path}/import`, body), 422, 'import_not_found');
+    const previewing = owner.try.post(
+      `${path}/import/preview?updates=${id}`,
+      Buffer.from(FIRST),
+      BYTES,
+    );
+    await assertRefused(previewing, 422, 'import_not_found');
+  }
+});
+
+test('undoing a version leaves a price typed since, and an added line with an expense', async () => {
+  const { update, undo, read, owner, spend, ...budget } = await imported();
+  const entry = await update(SECOND);
+  const lines = itemsOf(await read());
+  await owner.patch(`/budget/items/${lines[0].id}`, { unitPrice: '150' });
+  await spend(lines.at(-1), '40');
+  assert.equal((await undo(entry)).body.keptCount, 1);
+  const after = itemsOf(await read());
+  assert.deepEqual([after[0].qty, after[0].unitPrice, after.at(-1).name], ['10', '150.00', 'Бра']);
+  await budget.assertHistoryAddsUp();
+});
+
+test('a few rows are not offered as a version of a longer estimate', async () => {
+  const { preview, first } = await imported();
+  assert.equal((await preview(file('Плитка;м2;3;100'))).update, null);
+  assert.equal(
+    (await preview(file('Плитка;м2;3;100'), `?updates=${first.id}`)).update.removed.length,
+    4,
+  );
+});
+
+for (const language of ['ru', 'en']) {
+  test(`an export in ${language} comes back with its spending, which an undo takes out`, async () => {
+    const { owner, path, before, spend } = await imported();
+    await spend(itemsOf(before)[0], '1200.50');
+    await spend(itemsOf(before)[0], '-0.25');
+    const { text } = await owner.try.get(`${path}/export`, { 'Accept-Language': language });
+    assert.match(text, language === 'en' ? /^\ufeffSection,Item,/ : /^\ufeffРаздел;/);
+
+    const copy = await newBudget(world);
+    const { id } = await copy.confirm((await copy.preview(text)).sections);
+    const copied = await copy.read();
+    assert.deepEqual(planOf(copied), planOf(before));
+    assert.deepEqual(
+      itemsOf(copied).flatMap(({ expenses }) => expenses.map(({ amount }) => amount)),
+      ['1200.25'],
+    );
+    await copy.owner.post(`/budget/imports/${id}/undo`);
+    assert.deepEqual((await copy.read()).sections, []);
+  });
+}

@@ -1,0 +1,112 @@
+// How an estimate that is being imported meets the budget that is already there.
+import { foldName } from '../search.js';
+import { lineTotal, subtractMoney, sumMoney } from '../money.js';
+import { bestOf, count, groupBy } from './lists.js';
+
+/** What a new version changes in a line that it matches. */
+export const VERSION_FIELDS = ['qty', 'unit', 'unitPrice'];
+
+/** A function from an imported section's name to the existing section that it joins, if any. */
+export function sectionsToJoin(existing) {
+  const byName = new Map([...existing].reverse().map((each) => [foldName(each.name), each]));
+  return (name) => byName.get(foldName(name));
+}
+
+export const linesOf = (sections) =>
+  sections.flatMap(({ name, items }) => items.map((item) => ({ ...item, section: name })));
+
+const LIKENESSES = {
+  same: ({ section, name, figures }) => `${section}\n${name}\n${figures}`,
+  changed: ({ section, name }) => `${section}\n${name}`,
+  elsewhere: ({ name, figures }) => `${name}\n${figures}`,
+  onlyOfName: ({ name }) => name,
+};
+
+function withKeys(lines) {
+  const sections = new Map();
+  return lines.map((line, index) => {
+    if (!sections.has(line.section)) sections.set(line.section, foldName(line.section));
+    const figures = `${line.qty} ${line.unitPrice}`;
+    return { line, index, section: sections.get(line.section), name: foldName(line.name), figures };
+  });
+}
+
+/** For each incoming line, `{likeness, line}` if an existing one answers for it, and for no other. */
+function pairOff(incoming, existing, likenesses) {
+  const pairs = [];
+  let [seekers, free] = [withKeys(incoming), withKeys(existing)];
+  for (const likeness of likenesses) {
+    const offered = groupBy(free, LIKENESSES[likeness]);
+    for (const [key, alike] of groupBy(seekers, LIKENESSES[likeness])) {
+      const matches = offered.get(key) ?? [];
+      if (likeness === 'onlyOfName' && (alike.length > 1 || matches.length > 1)) continue;
+      for (const [at, match] of matches.slice(0, alike.length).entries()) {
+        pairs[alike[at].index] = { likeness, line: match.line };
+        match.isTaken = true;
+      }
+    }
+    seekers = seekers.filter(({ index }) => !pairs[index]);
+    free = free.filter(({ isTaken }) => !isTaken);
+  }
+  return pairs;
+}
+
+/**
+ * A preview's sections with `existingSectionId` on each, and `duplicate` on each line: 'same' when
+ * that section has the line, 'changed' when it has the name with other figures, 'elsewhere' when
+ * another section has the line, or null.
+ */
+export function markOverlap(sections, budget) {
+  const pairs = pairOff(linesOf(sections), linesOf(budget.sections), [
+    'same',
+    'changed',
+    'elsewhere',
+  ]);
+  const sectionToJoin = sectionsToJoin(budget.sections);
+  let index = 0;
+  return sections.map((section) => ({
+    ...section,
+    existingSectionId: sectionToJoin(section.name)?.id ?? null,
+    items: section.items.map((item) => ({ ...item, duplicate: pairs[index++]?.likeness ?? null })),
+  }));
+}
+
+const worth = (lines) => sumMoney(lines.map(({ qty, unitPrice }) => lineTotal(qty, unitPrice)));
+
+/**
+ * What a new version does to the `earlier` lines of an import: `changed` as `{from, to}`, `added`,
+ * `removed`, and those `kept` though missing, because they have expenses.
+ */
+export function compareVersions(earlier, sections) {
+  const incoming = linesOf(sections);
+  const pairs = pairOff(incoming, earlier, ['same', 'changed', 'onlyOfName']);
+  const matched = new Set(pairs.map(({ line }) => line));
+  const missing = earlier.filter((line) => !matched.has(line));
+  const changed = pairs
+    .map(({ line }, index) => ({ from: line, to: incoming[index] }))
+    .filter(({ from, to }) => VERSION_FIELDS.some((field) => from[field] !== to[field]));
+  const added = incoming.filter((_, index) => !pairs[index]);
+  const removed = missing.filter(({ hasExpenses }) => !hasExpenses);
+  const kept = missing.filter(({ hasExpenses }) => hasExpenses);
+  return { changed, added, removed, kept };
+}
+
+export const effectOfVersion = ({ changed, added, removed }) =>
+  subtractMoney(
+    worth([...added, ...changed.map(({ to }) => to)]),
+    worth([...removed, ...changed.map(({ from }) => from)]),
+  );
+
+/**
+ * The one of `imports`, each with its `lines`, that an estimate looks like a new version of. A few
+ * pasted rows are no version of a long estimate: updating would delete the rest.
+ */
+export function likeliestEarlier(imports, sections) {
+  const names = new Set(sections.flatMap(({ items }) => items.map(({ name }) => foldName(name))));
+  const alike = imports
+    .map((each) => ({ each, shared: count(each.lines, ({ name }) => names.has(foldName(name))) }))
+    .filter(
+      ({ each, shared }) => shared > 0 && shared >= Math.max(each.lines.length / 2, names.size / 4),
+    );
+  return bestOf(alike, ({ shared }) => shared)?.each;
+}

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from '@/config/api';
+import { sendOnce, thenRefresh } from '@/config/sendOnce';
+import { newId } from '@/utils/newId';
+import { FILE_CALL } from './useBudgetFiles';
+
+function sendImport(path, body, id) {
+  // An earlier try with other choices did arrive, so this one takes its place.
+  async function amend(nextId) {
+    if (body.updates !== id) {
+      await api.post(`/budget/imports/${id}/undo`).catch((error) => {
+        if (error.code !== 'import_already_undone') throw error;
+      });
+    }
+    return sendImport(path, body, nextId);
+  }
+  return sendOnce(
+    id,
+    (options) => api.post(path, { ...body, id }, { ...options, ...FILE_CALL }),
+    amend,
+  );
+}
+
+/**
+ * An import in two steps. `read.mutate({ load, params? })` makes a `reading` of the source that
+ * `load` gives, and `save.mutate({ sections, updates? })` confirms it. A failed read keeps the
+ * reading that there was.
+ */
+export function useEstimateImport(projectId) {
+  const path = `/projects/${projectId}/budget/import`;
+  const [importId] = useState(newId);
+  const [reading, setReading] = useState(null);
+
+  const save = useMutation({
+    async mutationFn(estimate) {
+      const sent = sendImport(path, { ...estimate, fileName: reading.source.fileName }, importId);
+      return (await thenRefresh(sent, projectId, ['budget'])).data;
+    },
+  });
+
+  const read = useMutation({
+    async mutationFn({ load, params }) {
+      const source = await load();
+      if (!source) return;
+      const { data: preview } = await api.post(`${path}/preview`, source.bytes, {
+        ...FILE_CALL,
+        params,
+        headers: { 'Content-Type': 'application/octet-stream' },
+      });
+      save.reset();
+      setReading({ id: newId(), source, preview });
+    },
+  });
+
+  function discard() {
+    read.reset();
+    setReading(null);
+  }
+
+  return { reading, read, save, discard };
+}
