@@ -132,7 +132,9 @@ for (const language of ['ru', 'en']) {
     const { owner, path, before, spend } = await imported();
     await spend(itemsOf(before)[0], '1200.50');
     await spend(itemsOf(before)[0], '-0.25');
-    const { text } = await owner.try.get(`${path}/export`, { 'Accept-Language': language });
+    const { text } = await owner.try.get(`${path}/export`, undefined, {
+      'Accept-Language': language,
+    });
     assert.match(text, language === 'en' ? /^\ufeffSection,Item,/ : /^\ufeffРаздел;/);
 
     const copy = await newBudget(world);
