@@ -3,12 +3,12 @@ WORKDIR /src
 COPY . .
 ARG EXPO_PUBLIC_SENTRY_DSN
 # Packing installs the locked packages and builds the web app first.
-RUN npm pack && mkdir /turnkey && tar -xzf turnkey-*.tgz --strip-components=1 -C /turnkey
+RUN npm pack && npm install --global --prefix /installed ./turnkey-*.tgz
 
 # MongoDB's image has the programs that `turnkey backup` and `turnkey restore` run.
 FROM mongo:8.0
 COPY --from=build /usr/local/bin/node /usr/local/bin/node
-COPY --from=build /turnkey /opt/turnkey
+COPY --from=build /installed/lib/node_modules/turnkey /opt/turnkey
 RUN ln -s /opt/turnkey/bin/turnkey.js /usr/local/bin/turnkey \
   && install -d -o mongodb -g mongodb /var/lib/turnkey /backups
 ARG EXPO_PUBLIC_SENTRY_DSN
