@@ -1,19 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { serverUrl } from '@/config/serverUrl';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fill, openApp, ownerWithProject, press } from './support/app';
-
-const setReachable = (isInternetReachable) =>
-  act(async () =>
-    NetInfo.addEventListener.mock.lastCall[0]({ isConnected: true, isInternetReachable }),
-  );
-
-test('reachability is asked of our own server', () => {
-  expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({ reachabilityUrl: `${serverUrl}/api/health` }),
-  );
-});
+import { setReachable } from './support/network';
 
 test('a comment written offline is stored, and its text is kept when the card is gone', async () => {
   const { owner, project } = await ownerWithProject();

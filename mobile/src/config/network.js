@@ -1,49 +1,52 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { LIMITS } from '@turnkey/domain/limits';
+import axios from 'axios';
 import { AppState } from 'react-native';
 import { serverUrl } from './serverUrl';
 
-const HEALTH_URL = `${serverUrl}/api/health`;
-const PROBE_MS = 5000;
+const ONLINE_CHECK_MS = 60_000;
+const OFFLINE_CHECK_MS = 5000;
 
-// "Online" means that our server answers. Left to itself, netinfo would ask Google.
-NetInfo.configure({
-  reachabilityUrl: HEALTH_URL,
-  reachabilityTest: async (response) => response.ok,
-  useNativeReachability: false,
-});
-
+/** "Online" means that our server answers. */
 export const isOnline = () => onlineManager.isOnline();
 
-const checkConnection = () => void NetInfo.refresh();
+const serverAnswers = () =>
+  axios.head(`${serverUrl}/api/health`, { timeout: LIMITS.requestMs, withXSRFToken: false }).then(
+    // A captive portal answers too, but not with our header.
+    ({ headers }) => Boolean(headers['server-time']),
+    () => false,
+  );
+
+let lastStarted = 0;
+let lastHeeded = 0;
+let nextCheck;
+
+async function checkConnection() {
+  const check = (lastStarted += 1);
+  const isAnswered = await serverAnswers();
+  // One that hung on a network since left must not overrule a later one.
+  if (check < lastHeeded) return;
+  lastHeeded = check;
+  onlineManager.setOnline(isAnswered);
+  clearTimeout(nextCheck);
+  nextCheck = setTimeout(checkConnection, isAnswered ? ONLINE_CHECK_MS : OFFLINE_CHECK_MS);
+}
 
 /** For when a call got no answer. While offline, checks are being made already. */
 export const doubtConnection = () => isOnline() && checkConnection();
 
-onlineManager.setEventListener((setOnline) => {
-  let probeTimer;
-  // With no network netinfo stops asking, though a server on this same computer still answers.
-  const probe = () =>
-    fetch(HEALTH_URL, { method: 'HEAD' }).then(
-      ({ ok }) => ok && setOnline(true),
-      () => {},
-    );
-
-  const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    clearInterval(probeTimer);
-    if (isConnected === false) {
-      setOnline(false);
-      probe();
-      probeTimer = setInterval(() => isOnline() || probe(), PROBE_MS);
-    } else if (typeof isInternetReachable === 'boolean') {
-      // It is null during a check: the last verdict stands, so that the banner does not flicker.
-      setOnline(isInternetReachable);
-    }
+// NetInfo only tells when to check. Its verdicts are about reaching Google: Android's own, which it
+// passes on however it is configured, and elsewhere that of a poll, which is switched off here.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+onlineManager.setEventListener(() => {
+  let lastNetwork;
+  return NetInfo.addEventListener(({ type, isConnected }) => {
+    // It repeats itself at the start, and on each change of a network's details.
+    const network = `${type} ${isConnected}`;
+    if (network !== lastNetwork) checkConnection();
+    lastNetwork = network;
   });
-  return () => {
-    clearInterval(probeTimer);
-    unsubscribe();
-  };
 });
 
 focusManager.setEventListener((setFocused) => {

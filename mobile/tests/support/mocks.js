@@ -6,12 +6,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// NetInfo's own JavaScript runs. The phone says nothing of its network until a test does: network.js.
+require('react-native').NativeModules.RNCNetInfo.getCurrentState = () => new Promise(() => {});
 
 // The library's mock leaves out the handle, where a Sheet has its title and close button.
 jest.mock('@gorhom/bottom-sheet', () => ({
