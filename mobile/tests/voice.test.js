@@ -102,3 +102,33 @@ test('voice is off on Android 12, and in an iOS build whose library is not patch
     Object.assign(ExpoSpeechRecognitionModule, { supportsLocaleOnDevice });
   }
 });
+
+if (Platform.OS === 'android') {
+  const nativeCall = (name) =>
+    jest.spyOn(require('expo-speech-recognition').ExpoSpeechRecognitionModule, name);
+
+  test('a language that Android can download is offered, through a failure and a wait', async () => {
+    Object.assign(phone, { locales: [], downloadable: ['ru-RU'] });
+    nativeCall('androidTriggerOfflineModelDownload')
+      .mockRejectedValueOnce(new Error('error_2'))
+      .mockResolvedValueOnce({ status: 'opened_dialog' });
+    await pressMic();
+    await press('Скачать');
+    await screen.findByText('Язык не скачался');
+    await press('Скачать');
+    await press('Проверить');
+    await screen.findByText('Нужно скачать русский язык');
+    await press('Скачать');
+    await screen.findByText('Язык скачан');
+    expect(phone.listening).toBeNull();
+    await press('Начать диктовку');
+    await screen.findByText('Говорите');
+    expect(phone.listening).toMatchObject({ lang: 'ru-RU', requiresOnDeviceRecognition: true });
+  });
+
+  test('a recogniser that cannot list its languages is not called a busy microphone', async () => {
+    nativeCall('getSupportedLocales').mockRejectedValueOnce(new Error('error_14'));
+    await pressMic();
+    expect(await screen.findByText('Голосовой ввод недоступен')).toBeOnTheScreen();
+  });
+}

@@ -11,6 +11,22 @@ export default {
     again: 'Сказать ещё раз',
     type: 'Ввести текстом',
     openSettings: 'Открыть настройки',
+    download: 'Скачать',
+    check: 'Проверить',
+    start: 'Начать диктовку',
+    notDownloaded: {
+      title: 'Нужно скачать русский язык',
+      text: 'Один раз: после этого телефон будет распознавать речь сам, без интернета.',
+    },
+    downloading: {
+      title: 'Ждём загрузки языка',
+      text: 'Подтвердите её, если телефон спросит. Он может ждать Wi-Fi.',
+    },
+    downloaded: { title: 'Язык скачан', text: 'Теперь карточки можно диктовать.' },
+    downloadFailed: {
+      title: 'Язык не скачался',
+      text: 'Проверьте связь. На некоторых телефонах русского для работы без интернета нет.',
+    },
     silence: { title: 'Ничего не слышно', text: 'Карточка не создана. Говорите ближе к телефону.' },
     failed: {
       title: 'Не удалось распознать речь',
@@ -18,7 +34,7 @@ export default {
     },
     denied: {
       title: 'Нет доступа к микрофону',
-      text: 'Чтобы диктовать карточки, разрешите приложению микрофон и распознавание речи в настройках телефона.',
+      text: 'Чтобы диктовать карточки, разрешите приложению микрофон в настройках телефона.',
     },
     missing: {
       title: 'Голосовой ввод недоступен',
@@ -30,7 +46,7 @@ export default {
     },
     android: {
       title: 'Голосовой ввод недоступен',
-      text: 'Звук мы никуда не отправляем, поэтому нужны Android 13 или новее и русский язык, скачанный для распознавания речи на устройстве.',
+      text: 'Звук мы никуда не отправляем, поэтому нужны Android 13 или новее и распознавание русской речи на самом телефоне.',
     },
     web: {
       title: 'Голосовой ввод есть только в приложении',
@@ -49,6 +65,22 @@ export default {
     again: 'Say it again',
     type: 'Type instead',
     openSettings: 'Open settings',
+    download: 'Download',
+    check: 'Check',
+    start: 'Start dictating',
+    notDownloaded: {
+      title: 'English has to be downloaded',
+      text: 'Just once: the phone will then recognise speech by itself, offline.',
+    },
+    downloading: {
+      title: 'Waiting for the download',
+      text: 'Confirm it if the phone asks. It may wait for Wi-Fi.',
+    },
+    downloaded: { title: 'The language is downloaded', text: 'You can dictate cards now.' },
+    downloadFailed: {
+      title: 'The download failed',
+      text: 'Check the connection. Some phones have no English for offline use.',
+    },
     silence: { title: 'Nothing was heard', text: 'No card was made. Speak closer to the phone.' },
     failed: {
       title: 'Speech could not be recognised',
@@ -56,7 +88,7 @@ export default {
     },
     denied: {
       title: 'No access to the microphone',
-      text: 'To dictate cards, allow the microphone and speech recognition for this app in the phone’s settings.',
+      text: 'To dictate cards, allow the microphone for this app in the phone’s settings.',
     },
     missing: {
       title: 'Voice is unavailable',
@@ -68,7 +100,7 @@ export default {
     },
     android: {
       title: 'Voice is unavailable',
-      text: 'We never send audio anywhere, so voice needs Android 13 or later, with English downloaded for on-device speech recognition.',
+      text: 'We never send audio anywhere, so voice needs Android 13 or later, and a phone that recognises English by itself.',
     },
     web: {
       title: 'Voice is in the phone app only',

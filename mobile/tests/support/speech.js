@@ -5,7 +5,12 @@ const { Platform } = require('react-native');
 const events = new EventEmitter();
 const phone = {};
 const resetPhone = () =>
-  Object.assign(phone, { locales: ['ru-RU', 'en-US'], grants: true, listening: null });
+  Object.assign(phone, {
+    locales: ['ru-RU', 'en-US'],
+    downloadable: [],
+    grants: true,
+    listening: null,
+  });
 resetPhone();
 
 function finish() {
@@ -18,9 +23,14 @@ const ExpoSpeechRecognitionModule = {
     events.on(name, listener);
     return { remove: () => events.off(name, listener) };
   },
-  requestPermissionsAsync: async () => ({ granted: phone.grants }),
+  // The call that also asks for iOS's speech permission is left out: the app must not make it.
+  requestMicrophonePermissionsAsync: async () => ({ granted: phone.grants }),
+  async androidTriggerOfflineModelDownload({ locale }) {
+    phone.locales.push(locale);
+    return { status: 'download_success' };
+  },
   getSupportedLocales: async () => ({
-    locales: ['ru-RU', 'en-US'],
+    locales: [...phone.locales, ...phone.downloadable],
     installedLocales: Platform.OS === 'ios' ? ['ru-RU', 'en-US'] : phone.locales,
   }),
   ...(Platform.OS === 'ios' && { supportsLocaleOnDevice: (lang) => phone.locales.includes(lang) }),

@@ -9,6 +9,7 @@ import { InfoRow } from '@/kit/InfoRow';
 import { Notice } from '@/kit/Notice';
 import { Sheet } from '@/kit/Sheet';
 import { Text } from '@/kit/Text';
+import { LanguageDownload } from './LanguageDownload';
 import { useDictation } from './useDictation';
 import { VoiceProblem } from './VoiceProblem';
 
@@ -47,7 +48,9 @@ function Attempt({ onDraft, onRetry, onType, onClose }) {
 
   return (
     <Sheet title={t('voice.title')} dirty={Boolean(text)} footer={footer} onClose={onClose}>
-      {problem ? (
+      {problem === 'notDownloaded' ? (
+        <LanguageDownload onRetry={onRetry} onType={onType} />
+      ) : problem ? (
         <VoiceProblem
           problem={problem === 'unavailable' ? Platform.OS : problem}
           action={actions[problem]}

@@ -19,19 +19,32 @@ const PROBLEMS = {
   'language-not-supported': 'unavailable',
 };
 
-/** The locale in which this phone recognises `language` with no server, if there is one. */
+/** `{ lang }`, in which this phone recognises `language` with no server, or else `{ problem }`. */
 async function localeOnDevice(speech, language) {
   const usual = LOCALES[language];
+  const unavailable = { problem: 'unavailable' };
   if (Platform.OS === 'ios') {
     // plugins/onDeviceSpeech.js adds this function, so a build that lacks its patch has no voice.
-    return speech.supportsLocaleOnDevice?.(usual) ? usual : undefined;
+    return speech.supportsLocaleOnDevice?.(usual) ? { lang: usual } : unavailable;
   }
   // Before Android 13, recognition on the device is only a preference.
-  if (Platform.Version < ANDROID_13) return undefined;
-  const { installedLocales } = await speech.getSupportedLocales({});
-  return [usual, ...installedLocales].find(
+  if (Platform.Version < ANDROID_13) return unavailable;
+  // Some makers' recognisers refuse the question.
+  const supported = await speech.getSupportedLocales({}).catch(() => null);
+  if (!supported) return unavailable;
+  const { locales, installedLocales } = supported;
+  const lang = [usual, ...installedLocales].find(
     (locale) => installedLocales.includes(locale) && locale.startsWith(`${language}-`),
   );
+  if (lang) return { lang };
+  return locales.includes(usual) ? { problem: 'notDownloaded' } : unavailable;
+}
+
+/** Resolves to whether the language is ready: Android may only open a dialog, or wait for Wi-Fi. */
+export async function downloadLanguage(language) {
+  const locale = LOCALES[language];
+  const { status } = await findRecogniser().androidTriggerOfflineModelDownload({ locale });
+  return status === 'download_success';
 }
 
 /**
@@ -70,9 +83,10 @@ export function dictate(language, { onHear, onEnd }) {
 
   async function begin() {
     if (!speech) return end('missing');
-    const lang = await localeOnDevice(speech, language);
-    if (isOver || !lang) return end('unavailable');
-    const { granted } = await speech.requestPermissionsAsync();
+    const { lang, problem } = await localeOnDevice(speech, language);
+    if (isOver || problem) return end(problem);
+    // iOS's speech permission is for sending audio to Apple, so it is never asked for.
+    const { granted } = await speech.requestMicrophonePermissionsAsync();
     if (isOver || !granted) return end('denied');
 
     subscriptions = [
