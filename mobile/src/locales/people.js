@@ -22,6 +22,16 @@ export default {
     unnamed: 'Без имени',
     send: 'Пригласить',
     phoneHint: 'На этот номер придёт СМС с приглашением',
+    smsProblem: {
+      sms_failed: 'СМС с приглашением не ушло.',
+      too_many_invite_texts: 'СМС не ушло: на один номер — до {{limit}} приглашений в сутки.',
+      sms_daily_limit: 'СМС не ушло: суточный лимит для новых номеров исчерпан.',
+    },
+    link: {
+      hint: 'Приглашённые входят по своему номеру: {{url}}',
+      share: 'Поделиться ссылкой',
+      message: 'Приглашаю вас в проект «{{project}}». Войдите по своему номеру: {{url}}',
+    },
     budgetHint: 'Без бюджета скрыты и суммы счетов, и сметы',
     cardsOnly: 'Только отдельные карточки',
     cardsOnlyHint: 'Без разделов сотрудник увидит только карточки, которыми вы с ним поделитесь.',
@@ -82,6 +92,16 @@ export default {
     unnamed: 'No name yet',
     send: 'Invite',
     phoneHint: 'This number gets an SMS with the invite',
+    smsProblem: {
+      sms_failed: 'The SMS with the invite was not sent.',
+      too_many_invite_texts: 'No SMS was sent: a number gets up to {{limit}} invites a day.',
+      sms_daily_limit: 'No SMS was sent: the daily limit for new numbers is used up.',
+    },
+    link: {
+      hint: 'Those you invite sign in with their number at {{url}}',
+      share: 'Share the link',
+      message: 'I invite you to the project "{{project}}". Sign in with your number: {{url}}',
+    },
     budgetHint: 'Without the budget, invoice amounts and estimates are hidden too',
     cardsOnly: 'Shared cards only',
     cardsOnlyHint: 'With no sections, they see only the cards that you share with them.',

@@ -6,6 +6,7 @@ import { PhoneForm } from '@/components/signIn/PhoneForm';
 import { Welcome } from '@/components/signIn/Welcome';
 import { WaitingEdits } from '@/components/sync/WaitingEdits';
 import { useUser } from '@/context/UserContext';
+import { signOut } from '@/hooks/useAccount';
 
 export default function SignInScreen() {
   const user = useUser();
@@ -17,11 +18,16 @@ export default function SignInScreen() {
     setEnteringCode(true);
   }
 
+  function startOver() {
+    setEnteringCode(false);
+    signOut();
+  }
+
   return (
     <Screen scroll edges={['top', 'left', 'right', 'bottom']}>
       <Welcome>
         {!user && <WaitingEdits />}
-        {user && <NameForm />}
+        {user && <NameForm phone={user.phone} onChangePhone={startOver} />}
         {!user && !isEnteringCode && <PhoneForm phone={sent?.phone} onSent={askForCode} />}
         {!user && isEnteringCode && (
           <CodeForm {...sent} onSent={askForCode} onChangePhone={() => setEnteringCode(false)} />

@@ -6,6 +6,7 @@ import { LanguageChips } from '@/components/profile/LanguageChips';
 import { ProfileForm } from '@/components/profile/ProfileForm';
 import { useUser } from '@/context/UserContext';
 import { signOut, useFreshProfile } from '@/hooks/useAccount';
+import { useProjects } from '@/hooks/useProjects';
 import { Button } from '@/kit/Button';
 import { Field } from '@/kit/form/Field';
 import { Header } from '@/kit/Header';
@@ -19,15 +20,18 @@ export default function ProfileScreen() {
   const { t } = useTranslation();
   const user = useUser();
   useFreshProfile();
+  const ownsProject = useProjects().data?.projects.some(({ role }) => role === 'owner');
   if (!user) return null;
+  // Someone who was handed a project has never been asked for their studio's name.
+  const withStudio = Boolean(user.studioName || ownsProject);
 
   return (
     <Screen scroll header={<Header title={t('profile.title')} />}>
       <Panel style={styles.panel}>
         <InfoRow icon="call-outline">{formatPhone(user.phone)}</InfoRow>
         <ProfileForm
-          key={`${user.name}/${user.studioName}`}
-          withStudio={Boolean(user.studioName)}
+          key={`${user.name}/${user.studioName}/${withStudio}`}
+          withStudio={withStudio}
           onSaved={() => showToast({ text: t('profile.saved') })}
         />
       </Panel>

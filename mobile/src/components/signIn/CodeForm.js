@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { requestCode, verifyCode } from '@/hooks/useAccount';
+import { usePrivacyUrl } from '@/hooks/usePrivacyUrl';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { Button } from '@/kit/Button';
 import { SubmitButton } from '@/kit/form/SubmitButton';
@@ -11,6 +12,7 @@ import { showFailure } from '@/kit/showFailure';
 import { Text } from '@/kit/Text';
 import { sizes } from '@/theme';
 import { formatPhone } from '@/utils/formatPhone';
+import { PrivacyNote } from './PrivacyNote';
 
 function ResendButton({ resendAt, onPress }) {
   const { t } = useTranslation();
@@ -33,8 +35,14 @@ function ResendButton({ resendAt, onPress }) {
 export function CodeForm({ phone, resendAt, onSent, onChangePhone }) {
   const { t } = useTranslation();
   const form = useSchemaForm(codeEntrySchema, { phone, code: '' });
-  const verify = form.submit(verifyCode);
-  const resend = () => requestCode(phone).then((next) => onSent(phone, next), showFailure);
+  // Nobody has agreed to a policy that they were not shown.
+  const consent = Boolean(usePrivacyUrl());
+  const verify = form.submit((entry) => verifyCode({ ...entry, consent }));
+  const resend = () =>
+    requestCode(phone).then((next) => {
+      form.reset();
+      onSent(phone, next);
+    }, showFailure);
 
   return (
     <>
@@ -50,6 +58,7 @@ export function CodeForm({ phone, resendAt, onSent, onChangePhone }) {
         onChangeText={(code) => codeEntrySchema.shape.code.safeParse(code).success && verify()}
         onSubmitEditing={verify}
       />
+      <PrivacyNote />
       <SubmitButton form={form} title={t('signIn.enter')} onPress={verify} />
       <ResendButton resendAt={resendAt} onPress={resend} />
       <Button variant="plain" compact title={t('signIn.changePhone')} onPress={onChangePhone} />

@@ -4,6 +4,7 @@ import { requestCode } from '@/hooks/useAccount';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { PhoneField } from '@/kit/form/PhoneField';
 import { SubmitButton } from '@/kit/form/SubmitButton';
+import { PrivacyNote } from './PrivacyNote';
 
 export function PhoneForm({ phone: lastPhone = '', onSent }) {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function PhoneForm({ phone: lastPhone = '', onSent }) {
         autoComplete="tel"
         onSubmitEditing={send}
       />
+      <PrivacyNote />
       <SubmitButton form={form} title={t('signIn.getCode')} onPress={send} />
     </>
   );

@@ -5,5 +5,9 @@ import { useMembers } from '@/hooks/usePeople';
 
 export default function PeopleScreen() {
   const query = useMembers(useProject().project.id);
-  return <QueryState query={query}>{({ members }) => <People members={members} />}</QueryState>;
+  return (
+    <QueryState query={query}>
+      {({ members, appUrl }) => <People members={members} appUrl={appUrl} />}
+    </QueryState>
+  );
 }
