@@ -25,17 +25,26 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ),
 }));
 
-// On Android the picker looks for its native module as soon as it is imported.
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+// On Android the picker looks for its native modules as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  open: jest.fn(),
+  dismiss: async () => true,
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
 
-jest.mock('expo-secure-store', () => {
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
   const items = new Map();
   return {
-    getItem: (key) => items.get(key) ?? null,
-    setItem: (key, value) => void items.set(key, value),
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, value) => void items.set(key, value),
-    deleteItemAsync: async (key) => void items.delete(key),
+    getValueWithKeySync: (key) => items.get(key) ?? null,
+    setValueWithKeySync: (value, key) => void items.set(key, value),
   };
 });
 
