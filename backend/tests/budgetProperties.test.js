@@ -52,6 +52,7 @@ const step = fc.record({
   kind: fc.constantFrom(
     ...Object.keys(edits),
     ...['addItem', 'addItem', 'addItem', 'addExpense', 'addExpense', 'editItem', 'import', 'undo'],
+    ...['agree', 'addExpense'],
   ),
   picks: fc.array(fc.nat(1000), { minLength: 3, maxLength: 3 }),
   name: fc.constantFrom('Кухня', 'Холл', 'Ванная'),
@@ -65,7 +66,7 @@ const step = fc.record({
 });
 
 /** `[method, path, edit]` for a step, or nothing when the budget has nothing for it to act on. */
-function writeFor({ kind, picks, name, line, fields, amount }, { budget, path, bin }) {
+function writeFor({ kind, picks, name, line, fields, amount }, { budget, path, bin, cardId }) {
   const pick = (list, turn = 0) => list[picks[turn] % list.length];
   const placeAmong = (list) => pick([null, undefined, ...list.map(({ id }) => id)], 1);
   const [id, section, item] = [randomUUID(), pick(budget.sections, 2), pick(itemsOf(budget))];
@@ -94,7 +95,10 @@ function writeFor({ kind, picks, name, line, fields, amount }, { budget, path, b
     moveItem: onItem('post', '/move', { sectionId: section?.id, afterId }),
     deleteItem: onItem('delete', ''),
     restoreItem: restore('items'),
-    addExpense: onItem('post', '/expenses', { id, amount }),
+    addExpense: onItem('post', '/expenses', { id, amount, ...(picks[1] % 2 && { cardId }) }),
+    editExpense:
+      expenseId && onItem('patch', `/expenses/${expenseId}`, { amount }, { params: { expenseId } }),
+    keepExpenses: expenseId && onItem('post', '/expenses/keep', { expenseIds: [expenseId] }),
     deleteExpense:
       expenseId && onItem('delete', `/expenses/${expenseId}`, undefined, { params: { expenseId } }),
   }[kind];
@@ -115,16 +119,49 @@ function applyOnDevice(kind, ...args) {
   }
 }
 
+const INVOICE = '12000.00';
+const kopecksOf = (amounts) => sum(amounts.map((each) => scaled(each, 2)));
+
+async function assertChangesAddUp({ owner, path }, { total, agreed }, agreedTotal) {
+  const { changes } = await owner.get(`${path}/changes`);
+  const difference = scaled(total, 2) - scaled(agreedTotal, 2);
+  assert.equal(kopecksOf(changes.map(({ effect }) => effect)), difference);
+  assert.deepEqual([agreed.total, scaled(agreed.difference, 2)], [agreedTotal, difference]);
+}
+
+async function assertRecorded({ owner, project }, budget) {
+  const [card] = (await owner.get(`/projects/${project.id}/cards`)).cards;
+  const expenses = itemsOf(budget).flatMap((item) => item.expenses.filter(({ cardId }) => cardId));
+  const recorded = kopecksOf(expenses.map((expense) => expense.amount));
+  assert.equal(scaled(card.recordedAmount, 2), recorded);
+  assert.ok(recorded <= scaled(INVOICE, 2));
+}
+
 async function play(steps) {
-  const { owner, path, read, confirm, addSection, assertHistoryAddsUp } = await newBudget(world);
+  const scene = await newBudget(world);
+  const { owner, path, read, confirm, addSection, agree, assertHistoryAddsUp } = scene;
+  const { id: cardId } = await scene.paidInvoice(await world.member(scene, 'client'), INVOICE);
   const fetch = async () => ({ ...(await read()), revision: 0 });
   const imports = [];
   const bin = { sections: [], items: [] };
   await addSection();
+  await agree();
   let budget = await fetch();
+  let agreedTotal = budget.total;
+
+  async function refetch() {
+    budget = await fetch();
+    assertFigures(budget);
+    await assertChangesAddUp(scene, budget, agreedTotal);
+    await assertRecorded(scene, budget);
+  }
 
   for (const each of steps) {
     const { kind } = each;
+    if (kind === 'agree') {
+      await agree();
+      agreedTotal = budget.total;
+    }
     if (kind === 'import') imports.push(await confirm([{ name: each.name, items: each.items }]));
     if (kind === 'undo' && imports.length > 0) {
       await owner.post(`/budget/imports/${imports.shift().id}/undo`);
@@ -132,9 +169,9 @@ async function play(steps) {
       assert.equal((await read()).spent, spent);
       Object.assign(bin, { sections: [], items: [] });
     }
-    const [method, url, given] = writeFor(each, { budget, path, bin }) || [];
+    const [method, url, given] = writeFor(each, { budget, path, bin, cardId }) || [];
     if (!method) {
-      budget = await fetch();
+      await refetch();
       continue;
     }
 
@@ -145,16 +182,16 @@ async function play(steps) {
       list.push(keepForRestore(budget, edit.targetId));
     const device = applyOnDevice(kind, budget, edit);
     const reply = await owner.try[method](url, edit.body);
+    await refetch();
+    // The budget that a device holds says nothing of an invoice's amount.
+    if (reply.body.code?.includes('invoice')) continue;
     assert.equal(reply.body.code, device.code, kind);
 
-    budget = await fetch();
     // Only the server knows where a record belongs among those added since it was deleted.
     const comparable = kind.startsWith('restore') ? inAnyOrder : (same) => same;
     assert.deepEqual(comparable(device.budget), comparable(budget), kind);
     if (!device.code) assert.equal(edits[kind](budget, edit), budget, `${kind} twice`);
-    assertFigures(budget);
   }
-  assertFigures(budget);
   await assertHistoryAddsUp();
 }
 

@@ -10,7 +10,9 @@ async function seeded(size) {
   const { owner, project, read, assertHistoryAddsUp } = await newBudget(world);
   await seedBudget(owner, project.id, { size });
   await assertHistoryAddsUp();
-  return itemsOf(await read());
+  const budget = await read();
+  assert.ok(Number(budget.agreed.difference) > 0, 'it has grown since it was agreed');
+  return itemsOf(budget);
 }
 
 test('the renovation demo has 150 lines, a few of them overspent, and a refund', async () => {

@@ -6,6 +6,7 @@ export const LIMITS = {
   budgetSections: 200,
   budgetItems: 10_000,
   expensesPerItem: 500,
+  budgetAgreements: 200,
   staff: 50,
   clients: 3,
   projectsPerOwner: 1000,

@@ -1,23 +1,58 @@
 import { spentOf } from '@turnkey/domain/budget/figures';
 import { BudgetChange } from '../models/BudgetChange.js';
+import { agreeBudget, loadChanges } from '../services/budget/agreements.js';
 import * as expenses from '../services/budget/expenses.js';
+import { loadPaidInvoices } from '../services/budget/invoices.js';
 import * as items from '../services/budget/items.js';
+import { restorableAmong } from '../services/budget/restorable.js';
 import * as sections from '../services/budget/sections.js';
-import { loadBudget } from '../services/budget/store.js';
+import { inOneSnapshot, loadAgreements, loadBudget } from '../services/budget/store.js';
 import { pageOf } from '../services/paging.js';
 import { cachedReply } from './cachedReply.js';
-import { presentBudget, presentChange, presentExpense, presentItem } from './presentBudget.js';
+import {
+  presentAgreed,
+  presentBudget,
+  presentChange,
+  presentExpense,
+  presentInvoice,
+  presentItem,
+} from './presentBudget.js';
 
 export const show = (call) =>
   cachedReply(call, 'budget', async (revision) => {
-    const budget = presentBudget(call, await loadBudget(call.project));
-    return { json: Buffer.from(JSON.stringify({ ...budget, revision })) };
+    const [stored, agreements] = await inOneSnapshot(async () => [
+      await loadBudget(call.project),
+      await loadAgreements(call.project, 2),
+    ]);
+    const budget = presentBudget(call, stored);
+    const agreed = presentAgreed(agreements, budget.total);
+    return { json: Buffer.from(JSON.stringify({ ...budget, agreed, revision })) };
   });
+
+export async function agree(write) {
+  const agreements = await agreeBudget(write, write.body);
+  const [{ total }] = agreements;
+  return { total, agreed: presentAgreed(agreements, total) };
+}
+
+export async function changes({ project }) {
+  const { agreements, ...now } = await inOneSnapshot(() => loadChanges(project));
+  return { ...now, agreed: presentAgreed(agreements, now.total), earlier: agreements.slice(1) };
+}
+
+export const invoices = async (call) => ({
+  invoices: (await loadPaidInvoices(call.project)).map((card) => presentInvoice(call, card)),
+});
 
 export async function history(call) {
   const filter = { projectId: call.project._id };
   const { records, hasMore } = await pageOf(BudgetChange, filter, call.query.before);
-  return { entries: records.map((change) => presentChange(call, change)), hasMore };
+  const ways = await restorableAmong(call.project, records);
+  const present = (change) => ({
+    ...presentChange(call, change),
+    restorable: ways.get(change._id),
+  });
+  return { entries: records.map(present), hasMore };
 }
 
 // Without its figures, which would cost a reading of all its lines.
@@ -56,6 +91,11 @@ export async function addExpense(write) {
   const { item, expense } = await expenses.addExpense(write, write.body);
   return { ...presentExpense(write, expense), ...lineAfterExpense(item) };
 }
+
+export const editExpense = async (write) =>
+  itemReply(write, await expenses.editExpense(write, write.params.expenseId, write.body));
+export const keepExpenses = async (write) =>
+  itemReply(write, await expenses.keepExpenses(write, write.body));
 
 export async function deleteExpense(write) {
   const id = write.params.expenseId;

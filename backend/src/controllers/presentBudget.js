@@ -1,15 +1,30 @@
 // The only ways in which a budget leaves the server.
-import { describeBudget, describeItem, describeSection } from '@turnkey/domain/budget/figures';
-import { may } from '@turnkey/domain/rights';
+import { againstTotal } from '@turnkey/domain/budget/agreed';
+import {
+  describeBudget,
+  describeItem,
+  describeSection,
+  ZERO,
+} from '@turnkey/domain/budget/figures';
+import { paidAmountOf } from '@turnkey/domain/budget/invoices';
+import { may, seesCard } from '@turnkey/domain/rights';
 import { nameOf } from '../services/members.js';
 
-export const presentExpense = ({ project }, { id, amount, date, note, authorId }) => ({
-  id,
-  amount,
-  date,
-  note,
-  authorId,
-  authorName: nameOf(project, authorId),
+export function presentExpense({ project }, expense) {
+  const { id, amount, date, note, cardId, kept, possibleRepeat, authorId } = expense;
+  const authorName = nameOf(project, authorId);
+  return { id, amount, date, note, cardId, kept, possibleRepeat, authorId, authorName };
+}
+
+/** `agreements` come the latest first. */
+export const presentAgreed = ([latest, previous], total) =>
+  againstTotal(latest && { ...latest, previous }, total);
+
+export const presentInvoice = ({ viewer }, card) => ({
+  id: card._id,
+  title: seesCard(viewer, card) ? card.title : null,
+  amount: paidAmountOf(card),
+  recordedAmount: card.recordedAmount ?? ZERO,
 });
 
 export function presentItem(call, stored) {

@@ -1,3 +1,4 @@
+import { agreementSchema } from '@turnkey/domain/schemas/budget';
 import { pageQuery } from '@turnkey/domain/schemas/fields';
 import * as budget from '../controllers/budget.js';
 import { BudgetItem } from '../models/BudgetItem.js';
@@ -23,6 +24,13 @@ export default [
     reading('viewBudgetRecords', { query: pageQuery }),
     budget.history,
   ),
+  route('GET /projects/:id/budget/changes', reading('viewBudget'), budget.changes),
+  route('GET /projects/:id/budget/invoices', reading('viewBudgetRecords'), budget.invoices),
+  route(
+    'POST /projects/:id/budget/agree',
+    onBudget({ needs: 'manageProject', body: agreementSchema }),
+    budget.agree,
+  ),
 
   editRoute('addSection', onBudget({ status: 201 }), budget.createSection),
   editRoute('editSection', onSection(), budget.editSection),
@@ -37,5 +45,7 @@ export default [
   editRoute('restoreItem', onItem(), budget.restoreItem),
 
   editRoute('addExpense', onItem({ status: 201 }), budget.addExpense),
+  editRoute('editExpense', onItem(), budget.editExpense),
+  editRoute('keepExpenses', onItem(), budget.keepExpenses),
   editRoute('deleteExpense', onItem(), budget.deleteExpense),
 ];

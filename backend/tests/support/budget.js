@@ -4,7 +4,7 @@ import { sumMoney } from '@turnkey/domain/money';
 export const LINE = { name: 'Плитка', qty: '1', unit: 'м²', unitPrice: '100' };
 export const BYTES = { 'Content-Type': 'application/octet-stream' };
 
-export const itemsOf = ({ sections }) => sections.flatMap(({ items }) => items);
+export { itemsOf } from '@turnkey/domain/budget/lookup';
 
 /** What an export carries: a budget without its ids and expenses. */
 export const planOf = ({ total, sections }) => ({
@@ -42,6 +42,13 @@ export async function newBudget(world, projectFields) {
       owner.post(`/budget/sections/${section.id}/items`, { ...LINE, ...fields }),
     spend: (item, amount, fields) =>
       owner.post(`/budget/items/${item.id}/expenses`, { amount, ...fields }),
+    agree: () => owner.post(`${path}/agree`),
+    /** An invoice that `client` has marked as paid. */
+    async paidInvoice(client, amount, title = 'Счёт за плитку') {
+      const fields = { type: 'invoice', column: 'waiting_client', title, amount };
+      const { id } = await owner.post(`/projects/${project.id}/cards`, fields);
+      return client.post(`/cards/${id}/decision`, { decision: 'paid' });
+    },
     preview: (content, query = '', headers = {}) =>
       owner.post(`${path}/import/preview${query}`, Buffer.from(content), { ...BYTES, ...headers }),
     confirm: (sections) => owner.post(`${path}/import`, { sections }),

@@ -6,6 +6,7 @@
 import { moscowDate } from '../dates.js';
 import { notFound } from '../errors.js';
 import { placeAfter } from '../order.js';
+import { againstTotal } from './agreed.js';
 import { describeBudget, describeItem, describeSection, exchangeFigures } from './figures.js';
 import { countItems, findItem, findSection, idBefore } from './lookup.js';
 import * as rules from './rules.js';
@@ -17,7 +18,11 @@ function found(record) {
 
 const replace = (list, before, after) => list.map((each) => (each === before ? after : each));
 const without = (list, entry) => list.filter((each) => each !== entry);
-const withSections = (budget, sections) => ({ ...budget, ...describeBudget(sections) });
+
+function withSections(budget, sections) {
+  const described = describeBudget(sections);
+  return { ...budget, ...described, agreed: againstTotal(budget.agreed, described.total) };
+}
 
 /** The budget in which `section` has `items`, the line `before` having become `after`. */
 function withItems(budget, section, items, { before, after }) {
@@ -46,6 +51,7 @@ const expenseOf = ({ editedAt, author }, fields) => ({
   amount: fields.amount,
   date: fields.date ?? moscowDate(editedAt),
   note: fields.note ?? '',
+  ...(fields.cardId && { cardId: fields.cardId }),
   authorId: author.id,
   authorName: author.name,
 });
@@ -137,7 +143,26 @@ const holdsExpense = ({ item }, expenseId) => item.expenses.some(({ id }) => id 
 export function addExpense(budget, edit) {
   const place = found(findItem(budget, edit.targetId));
   if (holdsExpense(place, edit.body.id)) return budget;
+  rules.requireNotFuture(edit.body, edit.editedAt);
   return replaceItem(budget, place, rules.withExpense(place.item, expenseOf(edit, edit.body)));
+}
+
+export function editExpense(budget, { targetId, params, body, editedAt }) {
+  const place = found(findItem(budget, targetId));
+  const expense = rules.expenseIn(place.item, params.expenseId);
+  if (rules.expenseChanges(expense, { ...expense, ...body }).length === 0) return budget;
+  rules.requireNotFuture(body, editedAt);
+  return replaceItem(budget, place, rules.withExpenseFields(place.item, [expense.id], body));
+}
+
+export function keepExpenses(budget, { targetId, body: { expenseIds } }) {
+  const place = found(findItem(budget, targetId));
+  if (place.item.expenses.every(({ id, kept }) => kept || !expenseIds.includes(id))) return budget;
+  return replaceItem(
+    budget,
+    place,
+    rules.withExpenseFields(place.item, expenseIds, { kept: true }),
+  );
 }
 
 export function deleteExpense(budget, { targetId, params }) {

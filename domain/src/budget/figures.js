@@ -1,5 +1,6 @@
 // Every figure of a budget. None is stored: lines give sections, and sections give the whole.
 import { compareMoney, lineTotal, subtractMoney, sumMoney } from '../money.js';
+import { markRepeats } from './repeats.js';
 
 export const ZERO = '0.00';
 const FIGURES = ['total', 'spent', 'leftToPay', 'overrun'];
@@ -8,6 +9,8 @@ const eachFigure = (compute) =>
   Object.fromEntries(FIGURES.map((figure) => [figure, compute(figure)]));
 
 export const NO_FIGURES = eachFigure(() => ZERO);
+
+export const isRefund = ({ amount }) => compareMoney(amount, 0) < 0;
 
 export const spentOf = (expenses) => sumMoney(expenses.map(({ amount }) => amount));
 
@@ -37,7 +40,7 @@ export const describeItem = ({ id, name, qty, unit, unitPrice, expenses }) => ({
   unit,
   unitPrice,
   ...lineFigures({ qty, unitPrice, expenses }),
-  expenses,
+  expenses: markRepeats(expenses),
 });
 
 export const describeSection = ({ id, name }, items) => ({ id, name, ...sumFigures(items), items });

@@ -1,6 +1,8 @@
 export const countItems = ({ sections }) =>
   sections.reduce((count, { items }) => count + items.length, 0);
 
+export const itemsOf = ({ sections }) => sections.flatMap(({ items }) => items);
+
 export const findSection = ({ sections }, id) => sections.find((section) => section.id === id);
 
 /** `{section, item}`, or undefined. */

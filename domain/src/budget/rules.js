@@ -1,4 +1,5 @@
 // What a budget refuses. The server and the device both change a line through these.
+import { moscowDate } from '../dates.js';
 import { notFound, Refusal, requireRoom } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { compareMoney, formatMoney, lineTotal, subtractMoney } from '../money.js';
@@ -32,9 +33,28 @@ export function withExpense(line, expense) {
   return { ...line, expenses };
 }
 
+export function requireNotFuture({ date }, now) {
+  if (date > moscowDate(now)) throw new Refusal('expense_in_future', { field: 'date' });
+}
+
+export function expenseIn({ expenses }, expenseId) {
+  const expense = expenses.find(({ id }) => id === expenseId);
+  if (!expense) throw notFound();
+  return expense;
+}
+
+/** `line` with `fields` set on those of these expenses that it has. */
+export function withExpenseFields(line, ids, fields) {
+  const expenses = line.expenses.map((each) =>
+    ids.includes(each.id) ? { ...each, ...fields } : each,
+  );
+  requireSpentNotNegative(expenses, 'refund_over_spent', 'amount');
+  return { ...line, expenses };
+}
+
 export function withoutExpense(line, expenseId) {
-  const expenses = line.expenses.filter(({ id }) => id !== expenseId);
-  if (expenses.length === line.expenses.length) throw notFound();
+  const removed = expenseIn(line, expenseId);
+  const expenses = line.expenses.filter((expense) => expense !== removed);
   requireSpentNotNegative(expenses, 'expense_has_refund');
   return { ...line, expenses };
 }
@@ -58,10 +78,11 @@ export function withFields(line, fields, expenseOf) {
 export const newLine = (fields, expenseOf) =>
   withFields({ unit: '', expenses: [] }, fields, expenseOf);
 
+const changesIn = (fields) => (before, after) =>
+  fields
+    .filter((field) => before[field] !== after[field])
+    .map((field) => ({ field, from: before[field], to: after[field] }));
+
 /** `[{field, from, to}]` for the typed fields that differ. */
-export const lineChanges = (before, after) =>
-  LINE_FIELDS.filter((field) => before[field] !== after[field]).map((field) => ({
-    field,
-    from: before[field],
-    to: after[field],
-  }));
+export const lineChanges = changesIn(LINE_FIELDS);
+export const expenseChanges = changesIn(['amount', 'date', 'note']);

@@ -1,8 +1,11 @@
 import * as reducers from '../budget/edits.js';
 import { findItem, findSection, keepForRestore } from '../budget/lookup.js';
+import { expenseIn } from '../budget/rules.js';
 import {
+  expenseEditSchema,
   itemEditSchema,
   itemMoveSchema,
+  keptExpensesSchema,
   newExpenseSchema,
   newItemSchema,
   newSectionSchema,
@@ -27,6 +30,11 @@ const withExpenseId = (build) => (seen, typed, tools) => {
   if (built?.body.spent === undefined) return built;
   return { ...built, body: { expenseId: tools.newId(), ...built.body } };
 };
+
+function buildCorrection(item, { expenseId, ...typed }, tools) {
+  const built = buildChanges(expenseIn(item, expenseId), typed, tools);
+  return built && { ...built, params: { expenseId } };
+}
 
 const restoring = {
   // `budget` is as it was before the record was deleted.
@@ -71,6 +79,14 @@ export const budgetEdits = {
   addExpense: define('POST /budget/items/:id/expenses', reducers.addExpense, {
     schema: () => newExpenseSchema,
     build: buildNew,
+  }),
+  editExpense: define('PATCH /budget/items/:id/expenses/:expenseId', reducers.editExpense, {
+    schema: () => expenseEditSchema,
+    find: findLine,
+    build: buildCorrection,
+  }),
+  keepExpenses: define('POST /budget/items/:id/expenses/keep', reducers.keepExpenses, {
+    schema: () => keptExpensesSchema,
   }),
   deleteExpense: define('DELETE /budget/items/:id/expenses/:expenseId', reducers.deleteExpense, {
     build: (_item, expense) => ({ params: { expenseId: expense.id } }),

@@ -50,9 +50,8 @@ export const newItemSchema = perLanguage((language) =>
 export const itemEditSchema = perLanguage((language) => itemFields(language).partial());
 export const itemMoveSchema = z.strictObject({ sectionId: id.optional(), afterId });
 
-export const newExpenseSchema = perLanguage((language) =>
+const expenseFields = (language) =>
   z.strictObject({
-    id: id.optional(),
     amount: readField((value) => {
       const amount = readMoney(value, language, { signed: true });
       if (amount === ZERO) throw new Refusal('zero_expense');
@@ -60,5 +59,20 @@ export const newExpenseSchema = perLanguage((language) =>
     }),
     date: date.optional(),
     note: optionalText(LIMITS.noteLength).optional(),
-  }),
+  });
+
+export const newExpenseSchema = perLanguage((language) =>
+  expenseFields(language).extend({ id: id.optional(), cardId: id.optional() }),
 );
+export const expenseEditSchema = perLanguage((language) => expenseFields(language).partial());
+export const keptExpensesSchema = z.strictObject({
+  expenseIds: z.array(id).min(1).max(LIMITS.expensesPerItem),
+});
+
+// The grand total as a reply gave it, which may be past the limit of a typed sum.
+export const agreementSchema = z.strictObject({
+  total: z
+    .string()
+    .regex(/^\d{1,15}\.\d\d$/)
+    .optional(),
+});

@@ -89,6 +89,7 @@ export async function restoreItem(write) {
   const section = await loadSection(write, item.sectionId);
   if (!item.deleted) return item;
   await countItems(write, 1);
+  await saveItem(write, { deleted: false });
   await logChange(write, 'item_restored', { ...aboutItem(section, item), added: [item] });
-  return saveItem(write, { deleted: false });
+  return item;
 }

@@ -64,6 +64,7 @@ export async function restoreSection(write) {
   const added = await loadItems(write.project, { sectionId: section._id });
   await countItems(write, added.length);
   const details = { ...aboutSection(section), itemCount: added.length, added };
+  await saveSection(write, { deleted: false });
   await logChange(write, 'section_restored', details);
-  return saveSection(write, { deleted: false });
+  return section;
 }

@@ -18,18 +18,23 @@ export const loadItems = (project, filter) =>
     .batchSize(20_000)
     .lean();
 
-/** The sections in sight, each with its `items`. For reads: it opens a transaction of its own. */
-export const loadBudget = (project) =>
-  // One snapshot, or a write between the two queries could show a total that never was.
-  mongoose.connection.transaction(
-    async () => {
-      const sections = await loadSections(project);
-      const byId = new Map(sections.map((section) => [section._id, { ...section, items: [] }]));
-      for (const item of await loadItems(project)) byId.get(item.sectionId)?.items.push(item);
-      return [...byId.values()];
-    },
-    { writeConcern: { w: 1 } },
-  );
+/** The sections in sight, each with its `items`. */
+export async function loadBudget(project) {
+  const sections = await loadSections(project);
+  const byId = new Map(sections.map((section) => [section._id, { ...section, items: [] }]));
+  for (const item of await loadItems(project)) byId.get(item.sectionId)?.items.push(item);
+  return [...byId.values()];
+}
+
+/** For a read of several queries: a write between them could show a total that never was. */
+export const inOneSnapshot = (read) =>
+  mongoose.connection.transaction(read, { writeConcern: { w: 1 } });
+
+/** `[{total, at}]`, the latest first. */
+export async function loadAgreements(project, count) {
+  const budget = await Budget.findById(project._id, { agreements: { $slice: -count } }).lean();
+  return budget?.agreements?.reverse() ?? [];
+}
 
 /** Deleting beats editing: to every write but a restore, a deleted record is not there. */
 export function inSight(record) {

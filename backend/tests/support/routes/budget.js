@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { SECRET, SECRET_LINE } from '../callers.js';
 import { row } from './row.js';
 
@@ -18,8 +19,13 @@ export const rows = [
   row('DELETE /budget/items/:id',                       '200 200 403 403 403 403 403 404 404 401', { on: 'item' }),
   row('POST /budget/items/:id/restore',                 '200 200 403 403 403 403 403 404 404 401', { on: 'deletedItem' }),
   row('POST /budget/items/:id/expenses',                '201 201 403 403 403 403 403 404 404 401', { on: 'item', body: { amount: '100' } }),
+  row('POST /budget/items/:id/expenses/keep',           '200 200 403 403 403 403 403 404 404 401', { on: 'item', body: { expenseIds: [randomUUID()] } }),
+  row('PATCH /budget/items/:id/expenses/:expenseId',    '200 200 403 403 403 403 403 404 404 401', { on: 'item', params: itsExpense, body: { amount: '100' } }),
   row('DELETE /budget/items/:id/expenses/:expenseId',   '200 200 403 403 403 403 403 404 404 401', { on: 'item', params: itsExpense }),
   row('GET /projects/:id/budget',                       '200 200 200 403 403 403 200 404 404 401'),
+  row('POST /projects/:id/budget/agree',                '200 403 403 403 403 403 403 404 404 401'),
+  row('GET /projects/:id/budget/changes',               '200 200 200 403 403 403 200 404 404 401'),
+  row('GET /projects/:id/budget/invoices',              '200 200 200 403 403 403 403 404 404 401'),
   row('GET /projects/:id/budget/history',               '200 200 200 403 403 403 403 404 404 401'),
 ];
 

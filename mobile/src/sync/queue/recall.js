@@ -32,5 +32,8 @@ export async function recall(edit, { api, queryClient, edits }) {
 
   const assignee = conflicts.find(({ field }) => field === 'assigneeId');
   const assigneeName = assignee?.lostName ?? local?.assigneeName;
-  return { seen, typed: { ...unsavedOf(edit), ...(assigneeName && { assigneeName }) } };
+  return {
+    seen,
+    typed: { ...edit.params, ...unsavedOf(edit), ...(assigneeName && { assigneeName }) },
+  };
 }
