@@ -25,10 +25,10 @@ test('every budget route turns away those without its right', async () => {
   const people = [
     { caller: await world.person(), status: 404, reads: [] },
     { caller: await world.member(budget, 'staff', { board: 'edit' }), reads: [] },
-    { caller: await world.member(budget, 'client'), reads: ['budget', 'export'] },
+    { caller: await world.member(budget, 'client'), reads: ['budget', 'export', 'changes'] },
     {
       caller: await world.member(budget, 'staff', { budget: 'view' }),
-      reads: ['budget', 'export', 'history'],
+      reads: ['budget', 'export', 'changes', 'history', 'invoices'],
     },
   ];
   const before = await budget.read();

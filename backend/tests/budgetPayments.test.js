@@ -128,7 +128,8 @@ test('what is recorded is for the team with the budget, and a title for who sees
     assert.equal((await cardFor(person)).recordedAmount, undefined);
   assert.doesNotMatch(JSON.stringify(await read(client)), /Тайная|cardId/);
 
-  const invoice = { id: cardId, amount: '186400.00', recordedAmount: '400.00' };
+  const paidAt = (await cardFor(owner)).decisions[0].at;
+  const invoice = { id: cardId, paidAt, amount: '186400.00', recordedAmount: '400.00' };
   assert.deepEqual((await owner.get(`${path}/invoices`)).invoices, [
     { ...invoice, title: 'Счёт за плитку' },
   ]);

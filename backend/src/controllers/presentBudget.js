@@ -6,7 +6,7 @@ import {
   describeSection,
   ZERO,
 } from '@turnkey/domain/budget/figures';
-import { paidAmountOf } from '@turnkey/domain/budget/invoices';
+import { paidInvoiceOf } from '@turnkey/domain/budget/invoices';
 import { may, seesCard } from '@turnkey/domain/rights';
 import { nameOf } from '../services/members.js';
 
@@ -20,12 +20,8 @@ export function presentExpense({ project }, expense) {
 export const presentAgreed = ([latest, previous], total) =>
   againstTotal(latest && { ...latest, previous }, total);
 
-export const presentInvoice = ({ viewer }, card) => ({
-  id: card._id,
-  title: seesCard(viewer, card) ? card.title : null,
-  amount: paidAmountOf(card),
-  recordedAmount: card.recordedAmount ?? ZERO,
-});
+export const presentInvoice = ({ viewer }, card) =>
+  paidInvoiceOf({ ...card, id: card._id, title: seesCard(viewer, card) ? card.title : null });
 
 export function presentItem(call, stored) {
   const item = describeItem({ ...stored, id: stored._id });

@@ -1,17 +1,22 @@
 // An invoice is recorded by expenses that carry its `cardId`, and never past its amount.
 import { Refusal } from '../errors.js';
 import { compareMoney, formatMoney, subtractMoney } from '../money.js';
-import { isRefund, ZERO } from './figures.js';
+import { isRefund, spentOf, ZERO } from './figures.js';
+import { itemsOf } from './lookup.js';
 
-/** What the client has marked as paid on a card, as far as it can be recorded; otherwise null. */
-export function paidAmountOf({ type, amount, clientDecision, decisions }) {
-  if (type !== 'invoice' || clientDecision !== 'paid' || !amount) return null;
-  const paid = decisions.at(-1).amount ?? amount;
-  return compareMoney(paid, amount) < 0 ? paid : amount;
+/** The invoice that a client has marked as paid, with as much as can be recorded of it, or null. */
+export function paidInvoiceOf({ id, title, type, amount, recordedAmount = ZERO, ...card }) {
+  if (type !== 'invoice' || card.clientDecision !== 'paid' || !amount) return null;
+  const paid = card.decisions.at(-1);
+  const wasRaisedSince = paid.amount && compareMoney(paid.amount, amount) < 0;
+  return {
+    id,
+    title,
+    amount: wasRaisedSince ? paid.amount : amount,
+    recordedAmount,
+    paidAt: paid.at,
+  };
 }
-
-export const leftToRecord = (amount, recorded) =>
-  compareMoney(amount, recorded) > 0 ? subtractMoney(amount, recorded) : ZERO;
 
 /** The expenses of these lines that record an invoice, each with its `item`, by the card's id. */
 export function expensesByInvoice(items) {
@@ -23,6 +28,19 @@ export function expensesByInvoice(items) {
     }
   }
   return byCard;
+}
+
+/** An invoice with its `expenses`, their sum, and what is `left` to record. */
+export function withRecords(invoice, expenses) {
+  const recordedAmount = expenses ? spentOf(expenses) : invoice.recordedAmount;
+  const left = subtractMoney(invoice.amount, recordedAmount);
+  return { ...invoice, expenses, recordedAmount, left: compareMoney(left, 0) > 0 ? left : ZERO };
+}
+
+/** These invoices as `budget` records them. On a device, it has unsent edits that they have not. */
+export function recordedIn(budget, invoices) {
+  const byCard = expensesByInvoice(itemsOf(budget));
+  return invoices.map((invoice) => withRecords(invoice, byCard.get(invoice.id) ?? []));
 }
 
 /** `left` is what the invoice's other expenses leave of it. */

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, fetchJson } from '@/config/api';
 import { projectKey, refreshParts } from '@/config/queryClient';
+import { thenRefresh } from '@/config/sendOnce';
 import { newId } from '@/utils/newId';
 
 const entriesOf = ({ pages }) => pages.flatMap(({ entries }) => entries);
@@ -29,3 +30,13 @@ export function useUndoImport(projectId, importId) {
     onSettled: () => void refreshParts(projectId, ['budget']),
   });
 }
+
+// Only the server has what was deleted, so this waits for it. A second restore changes nothing.
+async function restore({ restorable, sectionId, itemId }) {
+  if (!itemId || restorable === 'with_section')
+    await api.post(`/budget/sections/${sectionId}/restore`);
+  if (itemId) await api.post(`/budget/items/${itemId}/restore`);
+}
+
+export const useRestore = (projectId, entry) =>
+  useMutation({ mutationFn: () => thenRefresh(restore(entry), projectId, ['budget']) });

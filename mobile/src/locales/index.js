@@ -3,6 +3,7 @@ import { LANGUAGES, messages } from '@turnkey/domain/messages/index';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './account';
+import agreed from './agreed';
 import board from './board';
 import budget from './budget';
 import budgetTable from './budgetTable';
@@ -14,6 +15,7 @@ import client from './client';
 import common from './common';
 import { deviceLanguage } from './deviceLanguage';
 import documents from './documents';
+import invoices from './invoices';
 import notifications from './notifications';
 import people from './people';
 import profile from './profile';
@@ -25,6 +27,7 @@ import voice from './voice';
 
 const areas = {
   account,
+  agreed,
   board,
   budget,
   budgetTable,
@@ -36,6 +39,7 @@ const areas = {
   common,
   documents,
   errors: messages,
+  invoices,
   notifications,
   people,
   profile,

@@ -3,7 +3,7 @@
 import { spentOf, ZERO } from '@turnkey/domain/budget/figures';
 import {
   expensesByInvoice,
-  paidAmountOf,
+  paidInvoiceOf,
   requireWithinInvoice,
 } from '@turnkey/domain/budget/invoices';
 import { Refusal } from '@turnkey/domain/errors';
@@ -68,8 +68,10 @@ function refuseRestore({ target }, expenses) {
 
 export async function loadPaidInvoices(project) {
   const cards = await Card.find({ projectId: project._id, clientDecision: 'paid' })
-    .select(`${INVOICE} title status createdBy sharedWith clientDecision decisions.amount`)
+    .select(
+      `${INVOICE} title status createdBy sharedWith clientDecision decisions.amount decisions.at`,
+    )
     .sort({ createdAt: 1 })
     .lean();
-  return cards.filter(paidAmountOf);
+  return cards.filter(paidInvoiceOf);
 }

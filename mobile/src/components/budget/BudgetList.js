@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
@@ -10,10 +11,24 @@ import { PlanFact } from './PlanFact';
 
 const isSection = (row) => 'items' in row;
 
-/** Sections and lines as one flat list. `whole` is the figures to show above it, if any. */
-export function BudgetList({ sections, whole, collapsedIds, onToggleSection, openSheet, refetch }) {
+/** Sections and lines as one flat list. `whole` is the figures to show above it, if any, with `status`. */
+export function BudgetList({
+  sections,
+  whole,
+  status,
+  collapsedIds,
+  newSectionId,
+  onToggleSection,
+  openSheet,
+  refetch,
+}) {
   const { t } = useTranslation();
   const canEdit = useProject().can('editBudget');
+  const list = useRef(null);
+  // A new section is the last.
+  useEffect(() => {
+    if (newSectionId) list.current.scrollToEnd();
+  }, [newSectionId]);
   const rows = sections.flatMap((section) =>
     collapsedIds.has(section.id) ? section : [section, ...section.items],
   );
@@ -28,6 +43,7 @@ export function BudgetList({ sections, whole, collapsedIds, onToggleSection, ope
 
   return (
     <PanelList
+      ref={list}
       testID="budget-list"
       data={rows}
       renderItem={renderRow}
@@ -37,9 +53,12 @@ export function BudgetList({ sections, whole, collapsedIds, onToggleSection, ope
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         whole && (
-          <Panel testID="budget-summary">
-            <PlanFact figures={whole} />
-          </Panel>
+          <>
+            <Panel testID="budget-summary">
+              <PlanFact figures={whole} />
+            </Panel>
+            {status}
+          </>
         )
       }
       ListFooterComponent={

@@ -1,3 +1,5 @@
+import { ZERO } from '@turnkey/domain/budget/figures';
+import { formatMoney } from '@turnkey/domain/money';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { sectionLink } from '@/components/projects/projectLinks';
@@ -25,7 +27,7 @@ function reorderEntries(t, list, record, move) {
 const sectionEntries = (sections, choose) =>
   sections.map((section) => entry('folder', section.name, () => choose(section)));
 
-export function BudgetMenu({ budget, collapsedIds, setCollapsedIds, openSheet, onClose }) {
+export function BudgetMenu({ budget, actions, collapsedIds, setCollapsedIds, openSheet, onClose }) {
   const { t } = useTranslation();
   const { project, can } = useProject();
   const go = (screen) => () => router.push(sectionLink(project, screen));
@@ -35,6 +37,10 @@ export function BudgetMenu({ budget, collapsedIds, setCollapsedIds, openSheet, o
     budget.sections.every(({ id }) => collapsedIds.has(id))
       ? entry('chevron-expand', t('budget.expandAll'), collapse([]))
       : entry('chevron-collapse', t('budget.collapseAll'), collapse(budget.sections)),
+    can('manageProject') &&
+      entry('checkmark-done', t(budget.agreed ? 'agreed.again' : 'agreed.mark'), () =>
+        actions.agree(budget).catch(showFailure),
+      ),
     can('viewBudgetRecords') && entry('time', t('budget.history'), go('budget-history')),
     can('editBudget') && entry('download', t('budget.import'), go('budget-import')),
     entry('share', t('budget.export'), () => exportBudget(project)),
@@ -48,24 +54,30 @@ export function SectionMenu({ budget, section, actions, openSheet, onClose }) {
     entry('add', t('budget.addItem'), () => openSheet({ kind: 'item', section })),
     entry('create', t('budget.rename'), () => openSheet({ kind: 'section', section })),
     ...reorderEntries(t, budget.sections, section, actions.moveSection),
-    deleteEntry(t, () => actions.deleteSection(section, budget)),
+    deleteEntry(t, () => actions.deleteSection(section)),
   ];
   return <MenuSheet title={section.name} actions={entries} onClose={onClose} />;
 }
 
 export function ItemMenu({ budget, item, section, actions, openSheet, onClose }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const canEdit = useProject().can('editBudget') && Boolean(section);
   const open = (kind) => () => openSheet({ kind, item });
   const entries = [entry('wallet', t('budget.expenses'), open('expenses'))];
   const writes = () => [
+    item.leftToPay !== ZERO &&
+      entry(
+        'checkmark-circle',
+        t('budget.payRest', { sum: formatMoney(item.leftToPay, i18n.language) }),
+        () => actions.pay(item, item.leftToPay).catch(showFailure),
+      ),
     entry('create', t('common.edit'), open('item')),
     entry('copy', t('budget.duplicate'), () =>
       actions.duplicateItem(item, section).catch(showFailure),
     ),
     ...reorderEntries(t, section.items, item, actions.moveItem),
     budget.sections.length > 1 && entry('folder', t('budget.moveTo'), open('moveTo')),
-    deleteEntry(t, () => actions.deleteItem(item, budget)),
+    deleteEntry(t, () => actions.deleteItem(item)),
   ];
   const all = canEdit ? [...entries, ...writes()] : entries;
   return <MenuSheet title={item.name} actions={all} onClose={onClose} />;

@@ -1,4 +1,5 @@
-import { formatMoney, formatQuantity } from '@turnkey/domain/money';
+import { ZERO } from '@turnkey/domain/budget/figures';
+import { hasRepeat } from '@turnkey/domain/budget/repeats';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,9 @@ import { PendingMark } from '@/kit/PendingMark';
 import { Tappable } from '@/kit/Tappable';
 import { Text } from '@/kit/Text';
 import { colors, radius, sizes, space } from '@/theme';
+import { lineFigures } from '@/utils/lineFigures';
 import { FactLine } from './PlanFact';
+import { RepeatMark } from './RepeatMark';
 
 const MenuButton = (props) => (
   <IconButton icon="ellipsis-vertical" variant="plain" tone="muted" {...props} />
@@ -71,7 +74,6 @@ export const SectionRow = memo(function SectionRow({
 export const ItemRow = memo(function ItemRow({ item, isLast, canEdit, openSheet }) {
   const { t, i18n } = useTranslation();
   const isPending = useIsPending(item.id);
-  const quantity = `${formatQuantity(item.qty, i18n.language)} ${item.unit}`.trim();
 
   return (
     <View testID="budget-item" style={[styles.card, styles.item, isLast && styles.last]}>
@@ -82,11 +84,12 @@ export const ItemRow = memo(function ItemRow({ item, isLast, canEdit, openSheet 
         <Text>{item.name}</Text>
         <View style={styles.sums}>
           <Text variant="small" tone="muted" tabular style={styles.shrink}>
-            {quantity} × {formatMoney(item.unitPrice, i18n.language)}
+            {lineFigures(item, i18n.language)}
           </Text>
           <Money amount={item.total} variant="strong" style={styles.total} />
         </View>
-        {item.expenses?.length > 0 && <FactLine figures={item} />}
+        {item.spent !== ZERO && <FactLine figures={item} />}
+        {hasRepeat(item) && <RepeatMark />}
         {isPending && <PendingMark />}
       </Tappable>
       {canEdit && (

@@ -1,6 +1,4 @@
 import { findItem, findSection } from '@turnkey/domain/budget/lookup';
-import { useProject } from '@/context/ProjectContext';
-import { budgetActions } from '@/hooks/useBudget';
 import { AddToMenu, BudgetMenu, ItemMenu, MoveToMenu, SectionMenu } from './BudgetMenus';
 import { ExpensesSheet } from './ExpensesSheet';
 import { ItemSheet } from './ItemSheet';
@@ -23,10 +21,9 @@ const SHEETS = {
  */
 export function BudgetSheets({ kind, item, section, ...props }) {
   const { budget, openSheet } = props;
-  const actions = budgetActions(useProject().project.id);
   const current = item
     ? (findItem(budget, item.id) ?? { item, section })
     : { section: section && (findSection(budget, section.id) ?? section) };
   const Open = SHEETS[kind];
-  return <Open {...props} {...current} actions={actions} onClose={() => openSheet(null)} />;
+  return <Open {...props} {...current} onClose={() => openSheet(null)} />;
 }

@@ -40,12 +40,13 @@ function SearchField({ query, onQuery }) {
   );
 }
 
-function Found({ sections }) {
+function Found({ sections, filter }) {
   const { t, i18n } = useTranslation();
-  const sum = formatMoney(foundFigures(sections).total, i18n.language);
+  const sum = formatMoney(foundFigures(sections)[FILTERS[filter]], i18n.language);
   return (
     <Text role="status" variant="small" tone="muted">
-      {t('budget.found', { count: countItems({ sections }), sum })}
+      {t('budget.found', { count: countItems({ sections }) })}
+      {t(`budget.foundSum.${filter}`, { sum })}
     </Text>
   );
 }
@@ -75,7 +76,7 @@ export function BudgetToolbar({ query, onQuery, filter, onFilter, found, openShe
         />
       </View>
       {!isWide && filters}
-      {found?.length > 0 && <Found sections={found} />}
+      {found && <Found sections={found} filter={filter} />}
     </View>
   );
 }

@@ -1,11 +1,16 @@
 import { searchBudget } from '@turnkey/domain/budget/search';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProject } from '@/context/ProjectContext';
+import { budgetActions } from '@/hooks/useBudget';
 import { EmptyState } from '@/kit/EmptyState';
 import { useIsWide } from '@/theme';
 import { BudgetList } from './BudgetList';
 import { BudgetSheets } from './BudgetSheets';
+import { BudgetStatus } from './BudgetStatus';
 import { BudgetToolbar } from './BudgetToolbar';
+import { ChangesSheet } from './ChangesSheet';
 import { EmptyBudget } from './EmptyBudget';
 import { BudgetTable } from './table/BudgetTable';
 import { TotalBar } from './TotalBar';
@@ -22,15 +27,23 @@ export function BudgetView({ budget, refetch }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [sheet, openSheet] = useState(null);
-  const openSectionMenu = (section) => openSheet({ kind: 'sectionMenu', section });
-  const openItemMenu = (item) => openSheet({ kind: 'itemMenu', item });
-  const openExpenses = (item) => openSheet({ kind: 'expenses', item });
+  const { show } = useLocalSearchParams();
+  const [newSectionId, goToSection] = useState(null);
+
+  // What one has worked on since the search was set stays in view, whether or not it matches.
+  const [keptIds, setKeptIds] = useState(NONE);
+  const { project } = useProject();
+  const [actions] = useState(() =>
+    budgetActions(project.id, (id) => setKeptIds((ids) => (ids.has(id) ? ids : toggled(ids, id)))),
+  );
 
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('all');
   const settledQuery = useDeferredValue(query);
   const isNarrowed = settledQuery.trim() !== '' || filter !== 'all';
-  const sections = searchBudget(budget, { query: settledQuery, filter });
+  const found = searchBudget(budget, { query: settledQuery, filter });
+  const sections =
+    keptIds === NONE ? found : searchBudget(budget, { query: settledQuery, filter, keptIds });
 
   // A search starts with every section open, and leaves the usual view as it was.
   const [collapsed, setCollapsed] = useState(NONE);
@@ -41,25 +54,22 @@ export function BudgetView({ budget, refetch }) {
   const narrowWith = (set) => (value) => {
     set(value);
     setCollapsedInSearch(NONE);
+    setKeptIds(NONE);
+    goToSection(null);
   };
 
-  const shown = { sections, collapsedIds, onToggleSection: toggleSection };
+  const shown = { sections, collapsedIds, onToggleSection: toggleSection, openSheet, newSectionId };
+  const status = <BudgetStatus {...{ budget, actions, openSheet, isWide }} />;
   // Each search starts at the top of its results.
   const searchKey = `${filter} ${settledQuery}`;
   const lines = isWide ? (
-    <BudgetTable
-      key={searchKey}
-      {...shown}
-      onSectionMenu={openSectionMenu}
-      onItemMenu={openItemMenu}
-      onOpenExpenses={openExpenses}
-    />
+    <BudgetTable key={searchKey} {...shown} actions={actions} />
   ) : (
     <BudgetList
       key={searchKey}
       {...shown}
       whole={isNarrowed ? null : budget}
-      openSheet={openSheet}
+      status={status}
       refetch={refetch}
     />
   );
@@ -70,12 +80,13 @@ export function BudgetView({ budget, refetch }) {
         <EmptyBudget openSheet={openSheet} />
       ) : (
         <>
+          {isWide && status}
           <BudgetToolbar
             query={query}
             onQuery={narrowWith(setQuery)}
             filter={filter}
             onFilter={narrowWith(setFilter)}
-            found={isNarrowed ? sections : null}
+            found={isNarrowed && sections.length > 0 ? found : null}
             openSheet={openSheet}
           />
           {sections.length > 0 ? (
@@ -90,11 +101,16 @@ export function BudgetView({ budget, refetch }) {
         </>
       )}
       <TotalBar budget={budget} openSheet={openSheet} />
+      {show === 'changes' && budget.agreed && (
+        <ChangesSheet onClose={() => router.setParams({ show: undefined })} />
+      )}
       {sheet && (
         <BudgetSheets
           key={sheet.kind}
           {...sheet}
           budget={budget}
+          actions={actions}
+          goToSection={goToSection}
           collapsedIds={collapsedIds}
           setCollapsedIds={setCollapsedIds}
           openSheet={openSheet}

@@ -1,136 +1,169 @@
-import { compareMoney, formatMoney, subtractMoney } from '@turnkey/domain/money';
+import { isRefund, ZERO } from '@turnkey/domain/budget/figures';
+import { editableMoney, formatMoney, subtractMoney } from '@turnkey/domain/money';
 import { newExpenseSchema } from '@turnkey/domain/schemas/budget';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { useToday } from '@/hooks/useNow';
-import { useIsPending } from '@/hooks/useResource';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { confirm } from '@/kit/Confirm';
+import { Button } from '@/kit/Button';
+import { confirmDiscard } from '@/kit/Confirm';
 import { Chips } from '@/kit/form/Chips';
 import { DateField } from '@/kit/form/DateField';
 import { SubmitButton } from '@/kit/form/SubmitButton';
 import { TextField } from '@/kit/form/TextField';
-import { IconButton } from '@/kit/IconButton';
-import { Money } from '@/kit/Money';
-import { PendingMark } from '@/kit/PendingMark';
+import { Notice } from '@/kit/Notice';
 import { Sheet } from '@/kit/Sheet';
 import { showFailure } from '@/kit/showFailure';
 import { Text } from '@/kit/Text';
-import { colors, space } from '@/theme';
-import { authorLabel } from '@/utils/authorName';
-import { formatDate } from '@/utils/dates';
+import { outbox } from '@/sync';
+import { space, useIsWide } from '@/theme';
+import { ExpenseRow } from './ExpenseRow';
 import { PlanFact } from './PlanFact';
 
-const isRefund = (amount) => compareMoney(amount, 0) < 0;
+// A sheet's title is cut after three lines.
+const TITLE_LENGTH = 80;
 
-function ExpenseRow({ expense, onDelete }) {
-  const { t, i18n } = useTranslation();
-  const { id, amount, date, note, authorName } = expense;
-  const isPending = useIsPending(id);
-  const sum = formatMoney(amount, i18n.language);
-
-  async function remove() {
-    const title = t('budget.deleteExpenseQuestion', { sum });
-    if (await confirm({ title, confirmLabel: t('common.delete'), danger: true })) {
-      onDelete(expense).catch(showFailure);
-    }
-  }
-
+function Repeats({ item, actions }) {
+  const { t } = useTranslation();
+  const expenseIds = item.expenses.filter((each) => each.possibleRepeat).map(({ id }) => id);
+  if (expenseIds.length === 0) return null;
+  const label = t(expenseIds.length > 2 ? 'budget.keepAll' : 'budget.keepBoth');
+  const onPress = () => actions.keepExpenses(item, { expenseIds }).catch(showFailure);
   return (
-    <View testID="expense" style={styles.expense}>
-      <View style={styles.grow}>
-        <View style={styles.heading}>
-          <Text style={styles.note}>
-            {note || (isRefund(amount) ? t('budget.refund') : t('budget.expense'))}
-          </Text>
-          <Money amount={amount} variant="strong" />
-        </View>
-        <Text variant="small" tone="muted">
-          {formatDate(date, i18n.language, { year: true })} · {authorLabel(authorName)}
-        </Text>
-        {isPending && <PendingMark />}
-      </View>
-      {onDelete && (
-        <IconButton
-          icon="trash-outline"
-          variant="plain"
-          label={t('budget.deleteExpense', { sum })}
-          onPress={remove}
-        />
-      )}
-    </View>
+    <Notice tone="warning" action={{ label, onPress }}>
+      {t('budget.repeatAdvice')}
+    </Notice>
   );
 }
 
+/** A line's expenses, and one form that records a new one or corrects a listed one. */
 export function ExpensesSheet({ item, actions, onClose }) {
-  const { t } = useTranslation();
-  const canEdit = useProject().can('editBudget');
+  const { t, i18n } = useTranslation();
+  const { project, can } = useProject();
+  const canEdit = can('editBudget');
+  const isWide = useIsWide();
   const blank = { amount: '', date: useToday(), note: '' };
   const form = useSchemaForm(newExpenseSchema, blank);
+  const amountInput = useRef(null);
   // A decimal keypad has no minus, so a refund is chosen. A typed minus means a refund too.
   const [kind, setKind] = useState('expense');
+  const [correcting, setCorrecting] = useState(null);
 
-  const add = form.submit(async ({ amount, ...details }) => {
-    const signed = kind === 'refund' && !isRefund(amount) ? subtractMoney(0, amount) : amount;
-    await actions.addExpense(item, { ...details, amount: signed });
+  function startAfresh() {
     form.reset(blank, { keepFieldsRef: true });
     setKind('expense');
-  });
-  const field = { control: form.control, onSubmitEditing: add };
-  const title = kind === 'refund' ? t('budget.addRefund') : t('budget.addExpense');
+    setCorrecting(null);
+    // On a phone this would raise a keyboard over what was just recorded.
+    if (isWide) amountInput.current?.focus();
+  }
+
+  async function correct(expense) {
+    if (form.isDirty && !(await confirmDiscard())) return;
+    const amount = editableMoney(expense.amount.replace('-', ''), i18n.language);
+    form.reset({ amount, date: expense.date, note: expense.note }, { keepFieldsRef: true });
+    setKind(isRefund(expense) ? 'refund' : 'expense');
+    setCorrecting({ seen: outbox.see('budget', project.id, item), expenseId: expense.id });
+    amountInput.current?.focus();
+  }
+
+  const save = () =>
+    form.submit(async (typed) => {
+      const amount =
+        kind === 'refund' && !isRefund(typed) ? subtractMoney(0, typed.amount) : typed.amount;
+      const { seen, expenseId } = correcting ?? {};
+      if (seen) await actions.editExpense(seen, { ...typed, amount, expenseId });
+      else await actions.addExpense(item, { ...typed, amount });
+      startAfresh();
+    })();
+
+  function payRest() {
+    form.setValue('amount', editableMoney(item.leftToPay, i18n.language));
+    return save();
+  }
+
+  const field = {
+    control: form.control,
+    submitBehavior: 'submit',
+    blurOnSubmit: false,
+    onSubmitEditing: save,
+  };
+  const isOwed = !correcting && kind === 'expense' && item.leftToPay !== ZERO;
+  const title = t(correcting ? 'budget.saveCorrection' : `budget.record.${kind}`);
+  const footer = (
+    <>
+      <SubmitButton form={form} title={title} onPress={save} />
+      {correcting && (
+        <Button compact variant="plain" title={t('common.cancel')} onPress={startAfresh} />
+      )}
+    </>
+  );
 
   return (
     <Sheet
       title={item.name}
       dirty={form.isDirty}
       onClose={onClose}
-      footer={canEdit && <SubmitButton form={form} title={title} onPress={add} />}
+      footer={canEdit && footer}
       contentStyle={styles.content}
     >
+      {item.name.length > TITLE_LENGTH && <Text tone="muted">{item.name}</Text>}
       <PlanFact figures={item} />
       {canEdit && (
         <>
-          <Chips
-            label={t('budget.expenses')}
-            options={['expense', 'refund'].map((value) => ({ value, label: t(`budget.${value}`) }))}
-            value={kind}
-            onChange={setKind}
+          <Repeats item={item} actions={actions} />
+          <View style={styles.row}>
+            <Chips
+              label={t('budget.expenses')}
+              options={['expense', 'refund'].map((value) => ({
+                value,
+                label: t(`budget.${value}`),
+              }))}
+              value={kind}
+              onChange={setKind}
+            />
+            {isOwed && (
+              <Button
+                compact
+                variant="secondary"
+                title={t('budget.payRest', { sum: formatMoney(item.leftToPay, i18n.language) })}
+                onPress={payRest}
+                style={styles.rest}
+              />
+            )}
+          </View>
+          <TextField
+            {...field}
+            ref={amountInput}
+            name="amount"
+            label={t('budget.amount')}
+            keyboard="decimal"
+            autoFocus={isWide}
           />
-          <TextField {...field} name="amount" label={t('budget.amount')} keyboard="decimal" />
           <DateField control={form.control} name="date" label={t('budget.date')} />
           <TextField {...field} name="note" label={t('budget.note')} />
         </>
       )}
       {item.expenses?.length === 0 && <Text tone="muted">{t('budget.noExpenses')}</Text>}
-      {[...(item.expenses ?? [])].reverse().map((expense) => (
-        <ExpenseRow
-          key={expense.id}
-          expense={expense}
-          onDelete={canEdit && ((chosen) => actions.deleteExpense(item, chosen))}
-        />
-      ))}
+      {(item.expenses ?? [])
+        .filter(({ id }) => !correcting || id === correcting.expenseId)
+        .reverse()
+        .map((expense) => (
+          <ExpenseRow
+            key={expense.id}
+            expense={expense}
+            canEdit={canEdit && !correcting}
+            onCorrect={correct}
+            onDelete={(chosen) => actions.deleteExpense(item, chosen)}
+          />
+        ))}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: space.md },
-  grow: { flex: 1 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
-  note: { flexShrink: 1 },
-  expense: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
-  },
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', gap: space.sm },
+  rest: { flexGrow: 1 },
 });

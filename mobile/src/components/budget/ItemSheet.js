@@ -1,5 +1,5 @@
 import { ZERO } from '@turnkey/domain/budget/figures';
-import { editableMoney, editableQuantity, lineTotal } from '@turnkey/domain/money';
+import { editableMoney, editableQuantity, formatMoney, lineTotal } from '@turnkey/domain/money';
 import { itemEditSchema, newItemSchema } from '@turnkey/domain/schemas/budget';
 import { perLanguage } from '@turnkey/domain/schemas/fields';
 import { schemaIn } from '@turnkey/domain/schemas/validate';
@@ -23,7 +23,7 @@ import { space } from '@/theme';
 
 const UNITS = ['piece', 'area', 'length', 'set'];
 
-// A blank "spent" means that nothing has been spent.
+// `spent` is one payment, and never a new total. Left blank, there is none.
 const formSchema = perLanguage((language) =>
   z.preprocess(
     (typed) => ({ ...typed, spent: typed.spent.trim() || ZERO }),
@@ -33,12 +33,12 @@ const formSchema = perLanguage((language) =>
 
 const blankLine = (unit) => ({ name: '', qty: '1', unit, unitPrice: '', spent: '' });
 
-const typedLine = ({ name, qty, unit, unitPrice, spent }, language) => ({
+const typedLine = ({ name, qty, unit, unitPrice }, language) => ({
   name,
   unit,
   qty: editableQuantity(qty, language),
   unitPrice: editableMoney(unitPrice, language),
-  spent: spent === ZERO ? '' : editableMoney(spent, language),
+  spent: '',
 });
 
 function LiveTotal({ control }) {
@@ -72,8 +72,13 @@ export function ItemSheet({ item, section, actions, openSheet, onClose }) {
   const qtyInput = useRef(null);
   const priceInput = useRef(null);
 
+  async function saveChanges({ spent, ...fields }) {
+    await actions.editItem(opened, fields);
+    if (spent !== ZERO) await actions.pay(item, spent);
+  }
+
   const save = form.submit(async (line) => {
-    await (opened ? actions.editItem(opened, line) : actions.addItem(section, line));
+    await (opened ? saveChanges(line) : actions.addItem(section, line));
     onClose();
   });
   // After a run of lines, the blank form that is left has nothing to save.
@@ -148,7 +153,17 @@ export function ItemSheet({ item, section, actions, openSheet, onClose }) {
           autoCapitalize="none"
           label={t('budget.unit')}
         />
-        <TextField {...last} name="spent" label={t('budget.spent')} placeholder="0" />
+        <TextField
+          {...last}
+          name="spent"
+          label={t('budget.payment')}
+          placeholder="0"
+          hint={
+            item &&
+            item.spent !== ZERO &&
+            t('budget.onTopOf', { sum: formatMoney(item.spent, i18n.language) })
+          }
+        />
       </View>
       <Controller
         control={control}

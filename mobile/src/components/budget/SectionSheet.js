@@ -8,12 +8,13 @@ import { TextField } from '@/kit/form/TextField';
 import { Sheet } from '@/kit/Sheet';
 
 /** Names a new section, or renames `section`. */
-export function SectionSheet({ section, actions, onClose }) {
+export function SectionSheet({ section, actions, goToSection, onClose }) {
   const { t } = useTranslation();
   const opened = useOpened('budget', useProject().project.id, section);
   const form = useSchemaForm(newSectionSchema, { name: section?.name ?? '' });
   const save = form.submit(async (typed) => {
-    await (opened ? actions.editSection(opened, typed) : actions.addSection(typed));
+    if (opened) await actions.editSection(opened, typed);
+    else goToSection((await actions.addSection(typed)).body.id);
     onClose();
   });
 

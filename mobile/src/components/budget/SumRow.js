@@ -17,5 +17,5 @@ export function SumRow({ label, amount, variant, tone, sign }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -16,6 +16,7 @@ import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
 import { SumRow } from '../budget/SumRow';
 import { changeWords } from './changeWords';
+import { Restore } from './Restore';
 
 function UndoImport({ projectId, importId }) {
   const { t } = useTranslation();
@@ -54,13 +55,13 @@ export function HistoryEntry({ entry }) {
   const { project, can } = useProject();
   const year = yearOf(entry.at) !== yearOf(useToday());
   const when = formatMoment(entry.at, i18n.language, { year });
-  const { subject, details } = changeWords(entry, t, i18n.language);
+  const { title, subject, details } = changeWords(entry, t, i18n.language);
   const direction = compareMoney(entry.effect, 0);
 
   return (
     <Panel testID="budget-change">
       <Text variant="label" tone="muted">
-        {t(`budgetHistory.kinds.${entry.kind}`)}
+        {title}
       </Text>
       <SumRow
         sign
@@ -79,6 +80,7 @@ export function HistoryEntry({ entry }) {
       {entry.kind === 'import' && !entry.undone && can('editBudget') && (
         <UndoImport projectId={project.id} importId={entry.id} />
       )}
+      {entry.restorable && can('editBudget') && <Restore projectId={project.id} entry={entry} />}
     </Panel>
   );
 }

@@ -1,5 +1,6 @@
 import { ZERO } from '@turnkey/domain/budget/figures';
 import { formatMoney } from '@turnkey/domain/money';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
@@ -7,7 +8,9 @@ import { useResource } from '@/hooks/useResource';
 import { Money } from '@/kit/Money';
 import { Text } from '@/kit/Text';
 import { space } from '@/theme';
+import { AgreedPanel } from '../budget/AgreedPanel';
 import { PaidBar } from '../budget/PlanFact';
+import { sectionLink } from '../projects/projectLinks';
 import { HomePanel } from './HomePanel';
 
 function Spending({ budget }) {
@@ -27,7 +30,7 @@ function Spending({ budget }) {
       <PaidBar figures={budget} />
       <View style={styles.row}>
         <Text variant="small" tone="muted" tabular>
-          {t('budget.figure.leftToPay')} {sum('leftToPay')}
+          {t('budget.leftInBudget')} {sum('leftToPay')}
         </Text>
         {budget.overrun !== ZERO && (
           <Text variant="small" tone="danger" tabular>
@@ -39,17 +42,23 @@ function Spending({ budget }) {
   );
 }
 
-/** How much: what is spent, against the total. */
+/** How much: what is spent, against the total, and that against what was agreed. */
 export function SpendingPanel() {
   const { t } = useTranslation();
-  const query = useResource('budget', useProject().project.id);
+  const { project } = useProject();
+  const query = useResource('budget', project.id);
+  const showChanges = () => router.push(sectionLink(project, 'budget?show=changes'));
   return (
-    <HomePanel section="budget" title={t('budget.figure.spent')} query={query}>
-      {(budget) => <Spending budget={budget} />}
-    </HomePanel>
+    <View style={styles.panels}>
+      <HomePanel section="budget" title={t('budget.figure.spent')} query={query}>
+        {(budget) => <Spending budget={budget} />}
+      </HomePanel>
+      {query.data?.agreed && <AgreedPanel budget={query.data} onPress={showChanges} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panels: { gap: space.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });

@@ -1,6 +1,7 @@
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
+import { showFailure } from '@/kit/showFailure';
 import { colors, radius, space } from '@/theme';
 import { createEditor } from './createEditor';
 import { tableRows } from './rows';
@@ -11,44 +12,44 @@ import { BlankRow, HeadRow, ItemRow, SectionRow } from './TableRows';
 export function BudgetTable({
   sections,
   collapsedIds,
+  newSectionId,
+  actions,
   onToggleSection,
-  onSectionMenu,
-  onItemMenu,
-  onOpenExpenses,
+  openSheet,
 }) {
-  const { project, viewer, can } = useProject();
+  const { project, can } = useProject();
   const isEditable = can('editBudget');
-  const [editor] = useState(() => createEditor(project.id, viewer.userId));
+  const table = useRef(null);
+  const [editor] = useState(() => createEditor(project.id, actions));
   const rows = useMemo(
     () => tableRows(sections, collapsedIds, isEditable),
     [sections, collapsedIds, isEditable],
   );
   useLayoutEffect(() => editor.setRows(rows), [editor, rows]);
+  // Not a layout effect: the sheet that named the section first gives the focus back to its button.
+  useEffect(() => {
+    if (newSectionId) editor.goTo(blankRowId(newSectionId), 'name');
+  }, [editor, newSectionId]);
+  useTableKeys(table, {
+    onUndo: isEditable && (() => editor.undo().catch(showFailure)),
+  });
 
   function renderRow(row) {
     if (row.type === 'blank') return <BlankRow row={row} editor={editor} />;
-    if (row.type === 'item') {
-      return (
-        <ItemRow
-          row={row}
-          editor={isEditable ? editor : null}
-          onMenu={isEditable ? onItemMenu : null}
-          onOpenExpenses={onOpenExpenses}
-        />
-      );
-    }
+    if (row.type === 'item')
+      return <ItemRow row={row} editor={isEditable ? editor : null} openSheet={openSheet} />;
     return (
       <SectionRow
         section={row.section}
         isCollapsed={collapsedIds.has(row.id)}
         onToggle={onToggleSection}
-        onMenu={isEditable ? onSectionMenu : null}
+        openSheet={isEditable ? openSheet : null}
       />
     );
   }
 
   return (
-    <View style={styles.table}>
+    <View ref={table} style={styles.table}>
       <RowWindow
         rows={rows}
         activeRowId={editor.activeRowId}

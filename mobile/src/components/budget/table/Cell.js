@@ -1,37 +1,67 @@
+import { ZERO } from '@turnkey/domain/budget/figures';
+import { formatMoney } from '@turnkey/domain/money';
 import { useId, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { Tappable } from '@/kit/Tappable';
 import { Text } from '@/kit/Text';
 import { colors, radius, sizes, space, tones, typography } from '@/theme';
 import { cellText } from './cellValues';
 import { columns, isNumeric, shared } from './layout';
 
-/** A value of a line: typed in place when there is an `editor`, and plain text otherwise. */
-export function Cell({ editor, row, field, placeholder }) {
-  const { i18n } = useTranslation();
-  const align = isNumeric(field) ? shared.figure : shared.text;
+// A longer name may not fit in the two lines of its cell.
+const SHORT_NAME = 40;
+
+/**
+ * A value of a line: typed in place when there is an `editor`. Otherwise it is plain text, and
+ * `onOpen` shows it whole.
+ */
+export function Cell({ editor, row, field, placeholder, onOpen }) {
+  if (editor) return <CellInput {...{ editor, row, field, placeholder }} />;
+  const Box = onOpen ? Tappable : View;
   return (
-    <View style={columns[field]}>
-      {editor ? (
-        <CellInput {...{ editor, row, field, placeholder, align }} />
-      ) : (
-        <Text variant="small" tabular={isNumeric(field)} numberOfLines={2} style={align}>
-          {cellText({ row, field }, i18n.language)}
-        </Text>
-      )}
-    </View>
+    <Box onPress={onOpen} style={columns[field]}>
+      <CellText row={row} field={field} />
+    </Box>
   );
 }
 
-function CellInput({ editor, row, field, placeholder, align }) {
+const alignOf = (field) => (isNumeric(field) ? shared.figure : shared.text);
+
+function CellText({ row, field, style, ...props }) {
+  const { i18n } = useTranslation();
+  return (
+    <Text
+      variant="small"
+      tabular={isNumeric(field)}
+      numberOfLines={2}
+      style={[alignOf(field), style]}
+      {...props}
+    >
+      {cellText({ row, field }, i18n.language)}
+    </Text>
+  );
+}
+
+/** What the cell with the cursor cannot show by itself. */
+function hintOf({ row: { item }, field }, value, i18n) {
+  if (field === 'name' && value.length > SHORT_NAME) return value;
+  if (field !== 'spent' || item.spent === ZERO) return null;
+  return i18n.t('budgetTable.oneMorePayment', { sum: formatMoney(item.spent, i18n.language) });
+}
+
+function CellInput({ editor, row, field, placeholder }) {
   const { t, i18n } = useTranslation();
   const cell = { row, field };
   const input = useRef(null);
-  const errorId = useId();
+  const noteId = useId();
   const [isFocused, setFocused] = useState(false);
   const draft = useSyncExternalStore(editor.subscribe, () => editor.draftOf(cell));
   const isUntouched = isFocused && !draft;
   const value = draft?.text ?? cellText(cell, i18n.language, isFocused);
+  const note = draft?.error ?? (isFocused && hintOf(cell, value, i18n));
+  // An input has one line, so at rest a name is drawn over it in two.
+  const isWrapped = field === 'name' && row.item && !isFocused && !draft;
 
   useLayoutEffect(() => editor.attach({ row, field }, input.current), [editor, row, field]);
   // Typing replaces the value. On the web `selectTextOnFocus` acts late, and would eat a quick key.
@@ -59,7 +89,7 @@ function CellInput({ editor, row, field, placeholder, align }) {
   }
 
   return (
-    <>
+    <View style={columns[field]}>
       <TextInput
         ref={input}
         aria-label={t(row.item ? 'budgetTable.cell' : 'budgetTable.newCell', {
@@ -67,9 +97,9 @@ function CellInput({ editor, row, field, placeholder, align }) {
           name: (row.item ?? row.section).name,
         })}
         aria-invalid={Boolean(draft?.error)}
-        aria-describedby={draft?.error ? errorId : undefined}
+        aria-describedby={note ? noteId : undefined}
         value={value}
-        placeholder={placeholder}
+        placeholder={isFocused && field === 'spent' ? t('budgetTable.paymentHint') : placeholder}
         placeholderTextColor={colors.faint}
         inputMode={isNumeric(field) ? 'decimal' : 'text'}
         autoComplete="off"
@@ -86,25 +116,35 @@ function CellInput({ editor, row, field, placeholder, align }) {
           editor.arrive(cell);
         }}
         onBlur={() => {
+          // A look at another window leaves the cursor here, and saves nothing half typed.
+          if (globalThis.document?.activeElement === input.current) return;
           setFocused(false);
           editor.leave(cell);
         }}
         style={[
           styles.input,
-          align,
+          alignOf(field),
+          isWrapped && styles.unseen,
           isNumeric(field) && styles.digits,
           isFocused && styles.focused,
           draft?.error && styles.invalid,
         ]}
       />
-      {draft?.error && (
+      {isWrapped && <CellText aria-hidden row={row} field={field} style={styles.wrapped} />}
+      {note && (
         <View style={[styles.note, isNumeric(field) ? styles.noteRight : styles.noteLeft]}>
-          <Text id={errorId} role="alert" variant="small" tone="inverse" style={styles.error}>
-            {draft.error}
+          <Text
+            id={noteId}
+            role={draft?.error && 'alert'}
+            variant="small"
+            tone="inverse"
+            style={[styles.words, draft?.error && styles.error]}
+          >
+            {note}
           </Text>
         </View>
       )}
-    </>
+    </View>
   );
 }
 
@@ -123,10 +163,13 @@ const styles = StyleSheet.create({
   note: { position: 'absolute', top: sizes.touch + 2, width: 300, pointerEvents: 'none' },
   noteLeft: { left: 0, alignItems: 'flex-start' },
   noteRight: { right: 0, alignItems: 'flex-end' },
-  error: {
+  unseen: { color: 'transparent' },
+  wrapped: { position: 'absolute', pointerEvents: 'none' },
+  error: { backgroundColor: colors.danger },
+  words: {
     paddingVertical: space.xs,
     paddingHorizontal: space.sm,
     borderRadius: radius.sm,
-    backgroundColor: colors.danger,
+    backgroundColor: colors.text,
   },
 });

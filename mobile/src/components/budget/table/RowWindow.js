@@ -36,6 +36,7 @@ export function RowWindow({ rows, activeRowId, header, renderRow }) {
   return (
     <ScrollView
       ref={scroller}
+      testID="budget-table"
       stickyHeaderIndices={[0]}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}

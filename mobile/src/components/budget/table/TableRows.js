@@ -69,7 +69,7 @@ export function HeadRow() {
   );
 }
 
-export function SectionRow({ section, isCollapsed, onToggle, onMenu }) {
+export function SectionRow({ section, isCollapsed, onToggle, openSheet }) {
   return (
     <View style={[shared.row, styles.section]}>
       <Tappable aria-expanded={!isCollapsed} onPress={() => onToggle(section)} style={styles.title}>
@@ -83,17 +83,21 @@ export function SectionRow({ section, isCollapsed, onToggle, onMenu }) {
       <View style={columns.balance}>
         <Balance figures={section} />
       </View>
-      <RowEnd record={section} onMenu={onMenu && (() => onMenu(section))} />
+      <RowEnd
+        record={section}
+        onMenu={openSheet && (() => openSheet({ kind: 'sectionMenu', section }))}
+      />
     </View>
   );
 }
 
-export function ItemRow({ row, editor, onMenu, onOpenExpenses }) {
+export function ItemRow({ row, editor, openSheet }) {
   const { t } = useTranslation();
-  const { item, section } = row;
+  const { item } = row;
+  const openExpenses = () => openSheet({ kind: 'expenses', item });
   return (
     <View style={shared.row}>
-      <Cell editor={editor} row={row} field="name" />
+      <Cell editor={editor} row={row} field="name" onOpen={openExpenses} />
       <Cell editor={editor} row={row} field="unit" />
       <Cell editor={editor} row={row} field="qty" />
       <Cell editor={editor} row={row} field="unitPrice" />
@@ -101,12 +105,12 @@ export function ItemRow({ row, editor, onMenu, onOpenExpenses }) {
       <Cell editor={editor} row={row} field="spent" placeholder="—" />
       <Tappable
         aria-label={t('budgetTable.expenses', { name: item.name })}
-        onPress={() => onOpenExpenses(item, section)}
+        onPress={openExpenses}
         style={columns.balance}
       >
         <Balance figures={item} />
       </Tappable>
-      <RowEnd record={item} onMenu={onMenu && (() => onMenu(item, section))} />
+      <RowEnd record={item} onMenu={editor && (() => openSheet({ kind: 'itemMenu', item }))} />
     </View>
   );
 }
@@ -135,6 +139,8 @@ export function BlankRow({ row, editor }) {
             variant="plain"
             icon="return-down-back"
             title={t('common.add')}
+            // The cursor stays in the row, which would otherwise be saved as one that was left.
+            onMouseDown={(event) => event.preventDefault()}
             onPress={() => editor.addLine(row)}
           />
         )}

@@ -5,7 +5,7 @@ import {
   formatMoney,
   formatQuantity,
 } from '@turnkey/domain/money';
-import { itemEditSchema, newItemSchema } from '@turnkey/domain/schemas/budget';
+import { itemEditSchema, newExpenseSchema, newItemSchema } from '@turnkey/domain/schemas/budget';
 import { validate } from '@turnkey/domain/schemas/validate';
 
 export const DEFAULT_QUANTITY = '1';
@@ -16,14 +16,17 @@ export function cellText({ row: { item }, field }, language, isEditing) {
   const value = item[field];
   if (field === 'name' || field === 'unit') return value;
   if (field === 'qty') return (isEditing ? editableQuantity : formatQuantity)(value, language);
-  if (field === 'spent' && value === ZERO) return '';
+  // What is typed over spent is one more payment, so it starts from nothing.
+  if (field === 'spent' && (isEditing || value === ZERO)) return '';
   if (isEditing) return editableMoney(value, language);
   return formatMoney(value, language, { currency: false });
 }
 
-/** The field that is typed in a line's cell, in its canonical form. Throws a Refusal. */
+/** The field, or the payment, that is typed in a line's cell. Throws a Refusal. */
 export const readCell = ({ field }, text, language) =>
-  validate(itemEditSchema, { [field]: field === 'spent' ? text.trim() || '0' : text }, language);
+  field === 'spent'
+    ? validate(newExpenseSchema, { amount: text }, language)
+    : validate(itemEditSchema, { [field]: text }, language);
 
 /** The line that is typed in a section's blank row. Throws a Refusal. */
 export const readBlankRow = (texts, language) =>

@@ -1,37 +1,24 @@
 import { atom } from 'nanostores';
 import { messageOf } from '@/config/errors';
-import { budgetActions } from '@/hooks/useBudget';
+import { draftOf as keptDraft } from '@/hooks/drafts';
 import { i18n } from '@/locales';
 import { outbox } from '@/sync';
-import { askBeforeUnload } from '@/utils/askBeforeUnload';
 import { readBlankRow, readCell } from './cellValues';
 import { blankCells, cellAcross, cellDown } from './rows';
 
 const keyOf = ({ row, field }) => `${row.id}/${field}`;
 
-// A search or another tab remounts the table, and must not cost anyone a half-typed line.
-const draftsByUser = new Map();
-
-const holdsText = (drafts) => Object.values(drafts.get()).some(({ text }) => text.trim());
-askBeforeUnload(() => [...draftsByUser.values()].some(holdsText));
-
-function draftsOf(userId) {
-  if (!draftsByUser.has(userId)) draftsByUser.set(userId, atom({}));
-  return draftsByUser.get(userId);
-}
-
 /**
  * What is typed in the table and where the cursor is. A cell is `{row, field}`. Drafts,
- * `{text, seen?, error?}`, are held here so that they outlive a row that scrolls away; each cell
+ * `{text, seen?, error?}`, outlive a row that scrolls away, and the table itself; each cell
  * watches only its own, so a keystroke draws one cell. `seen` is the line when typing began.
  */
-export function createEditor(projectId, userId) {
-  const drafts = draftsOf(userId);
-  const actions = budgetActions(projectId);
+export function createEditor(projectId, actions) {
+  const drafts = keptDraft(projectId, 'table', 'editBudget');
   const activeRowId = atom(null);
   const inputs = new Map();
   let rows = [];
-  let awaitedKey;
+  let awaitedKey, activeCell;
 
   const draftOf = (cell) => drafts.get()[keyOf(cell)];
   const textOf = (cell) => draftOf(cell)?.text ?? '';
@@ -79,14 +66,37 @@ export function createEditor(projectId, userId) {
     if (cell.row.type === 'blank' || !draftOf(cell)) return true;
     const { text, seen } = draftOf(cell);
     const read = () => readCell(cell, text, i18n.language);
-    return !send([cell], read, (typed) => actions.editItem(seen, typed));
+    if (cell.field !== 'spent')
+      return !send([cell], read, (typed) => actions.editItem(seen, typed));
+    if (text.trim()) return !send([cell], read, ({ amount }) => actions.pay(seen, amount));
+    setDraft(cell, null);
+    return true;
   }
 
-  function addLine(row) {
+  function sendLine(row) {
     const cells = blankCells(row);
     const texts = Object.fromEntries(cells.map((cell) => [cell.field, textOf(cell)]));
     const read = () => readBlankRow(texts, i18n.language);
-    focus(send(cells, read, (line) => actions.addItem(row.section, line)) ?? cells[0]);
+    return send(cells, read, (line) => actions.addItem(row.section, line));
+  }
+
+  const addLine = (row) => focus(sendLine(row) ?? { row, field: 'name' });
+
+  /** A row with a name and a price is saved once the cursor has gone elsewhere. */
+  function saveIfLeft(row) {
+    const isComplete = ['name', 'unitPrice'].every((field) => textOf({ row, field }).trim());
+    if (isComplete && activeRowId.get() !== row.id) sendLine(row);
+  }
+
+  /** Drops the cell's draft; in an empty cell of a blank row, the whole row's. */
+  function restore(cell) {
+    const isWholeRow = cell.row.type === 'blank' && !textOf(cell);
+    (isWholeRow ? blankCells(cell.row) : [cell]).forEach((each) => setDraft(each, null));
+  }
+
+  function goTo(rowId, field) {
+    const row = rows.find(({ id, type }) => id === rowId && type !== 'section');
+    if (row) focus({ row, field });
   }
 
   function down(cell, step) {
@@ -103,6 +113,15 @@ export function createEditor(projectId, userId) {
     isBegun,
     addLine,
     down,
+    restore,
+    goTo,
+    /** Takes back what is being typed, or else the last edit, and shows where that was. */
+    async undo() {
+      if (activeCell && (draftOf(activeCell) || isNewLine(activeCell))) return restore(activeCell);
+      const { kind, targetId, body } = (await actions.undo()) ?? {};
+      if (kind === 'editItem') goTo(targetId, Object.keys(body)[0]);
+      if (kind === 'addExpense') goTo(targetId, 'spent');
+    },
     setRows(next) {
       rows = next;
     },
@@ -119,19 +138,21 @@ export function createEditor(projectId, userId) {
     type(cell, text) {
       const { item } = cell.row;
       const seen = draftOf(cell)?.seen ?? (item && outbox.see('budget', projectId, item));
+      if (!draftOf(cell)) actions.touch((item ?? cell.row.section).id);
       setDraft(cell, { text, seen });
     },
-    arrive: (cell) => activeRowId.set(cell.row.id),
+    arrive(cell) {
+      activeCell = cell;
+      activeRowId.set(cell.row.id);
+    },
     leave(cell) {
+      activeCell = undefined;
       save(cell);
+      // The next cell has the cursor only after this one has lost it.
+      if (cell.row.type === 'blank') setTimeout(() => saveIfLeft(cell.row));
       if (activeRowId.get() === cell.row.id) activeRowId.set(null);
     },
     enter: (cell) => (isNewLine(cell) ? addLine(cell.row) : down(cell, 1)),
-    /** Drops the cell's draft; in an empty cell of a blank row, the whole row's. */
-    restore(cell) {
-      const isWholeRow = cell.row.type === 'blank' && !textOf(cell);
-      (isWholeRow ? blankCells(cell.row) : [cell]).forEach((each) => setDraft(each, null));
-    },
     /** Whether the step was handled: past a row's cells the browser moves on, to the buttons. */
     across(cell, step) {
       if (!save(cell)) return true;

@@ -7,13 +7,13 @@ export const isNumeric = (column) => column !== 'name' && column !== 'unit';
 
 // Each column's least width, and its share of the room that is left.
 const COLUMNS = {
-  name: [120, 8],
-  unit: [60, 0.5],
+  name: [120, 10],
+  unit: [64, 0.5],
   qty: [88, 0.5],
-  unitPrice: [108, 0.5],
-  total: [112, 1],
-  spent: [112, 1],
-  balance: [176, 1],
+  unitPrice: [116, 0.5],
+  total: [128, 0.5],
+  spent: [128, 0.5],
+  balance: [148, 1],
   menu: [sizes.touch, 0],
 };
 

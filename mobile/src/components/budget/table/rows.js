@@ -5,6 +5,8 @@ const FIELDS = {
   blank: ['name', 'unit', 'qty', 'unitPrice'],
 };
 
+export const blankRowId = (sectionId) => `${sectionId}:blank`;
+
 /** Sections as one flat list of `{type, id, section, item?}`. */
 export function tableRows(sections, collapsedIds, isEditable) {
   const rows = [];
@@ -12,16 +14,9 @@ export function tableRows(sections, collapsedIds, isEditable) {
     rows.push({ type: 'section', id: section.id, section });
     if (collapsedIds.has(section.id)) continue;
     for (const item of section.items) rows.push({ type: 'item', id: item.id, section, item });
-    if (isEditable) rows.push({ type: 'blank', id: `${section.id}:blank`, section });
+    if (isEditable) rows.push({ type: 'blank', id: blankRowId(section.id), section });
   }
   return rows;
-}
-
-/** The nearest row with cells below (`step` 1) or above (-1). */
-function rowBeside(rows, row, step) {
-  let index = rows.findIndex(({ id }) => id === row.id) + step;
-  while (rows[index]?.type === 'section') index += step;
-  return rows[index];
 }
 
 /** The next (`step` 1) or previous (-1) cell of the same row, as `{row, field}`. */
@@ -31,10 +26,15 @@ export function cellAcross({ row, field }, step) {
   return neighbour && { row, field: neighbour };
 }
 
-/** The cell below (`step` 1) or above (-1). A new line is begun at its name. */
+/**
+ * The cell below (`step` 1) or above (-1), in the same column. A new line is begun at its name, so
+ * the other columns pass over blank rows.
+ */
 export function cellDown(rows, { row, field }, step) {
-  const next = rowBeside(rows, row, step);
-  return next && { row: next, field: next.type === 'blank' ? 'name' : field };
+  const isPassed = ({ type }) => type === 'section' || (type === 'blank' && field !== 'name');
+  let index = rows.findIndex(({ id }) => id === row.id) + step;
+  while (rows[index] && isPassed(rows[index])) index += step;
+  return rows[index] && { row: rows[index], field };
 }
 
 export const blankCells = (row) => FIELDS.blank.map((field) => ({ row, field }));

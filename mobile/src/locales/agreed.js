@@ -1,0 +1,48 @@
+export default {
+  ru: {
+    notYet: 'Бюджет ещё не согласован с клиентом',
+    mark: 'Отметить согласованным',
+    again: 'Согласовать заново',
+    confirm: 'Согласовать',
+    question: 'Согласовать бюджет на {{sum}}?',
+    firstText:
+      'С этого момента вы и клиент будете видеть, на сколько и из-за каких позиций итог отличается от этой суммы.',
+    againText:
+      'Изменения будут считаться от этой суммы. Прежние суммы и их даты останутся видны вам и клиенту.',
+    on: 'Согласовано {{date}}',
+    previous: 'Ранее, {{date}}: {{sum}}',
+    earlier: 'Прежние согласования',
+    today: 'Сегодня',
+    same: 'Итог не изменился',
+    dearer: 'Стало дороже',
+    cheaper: 'Стало дешевле',
+    whatChanged: 'Что изменилось',
+    noChanges: 'После согласования позиции не менялись.',
+    kind: { added: 'добавлено', removed: 'убрано', changed: 'изменено' },
+    wasNamed: 'Было: {{name}}',
+    more: 'Показать ещё ({{left}})',
+  },
+  en: {
+    notYet: 'The budget is not yet agreed with the client',
+    mark: 'Mark as agreed',
+    again: 'Agree again',
+    confirm: 'Agree',
+    question: 'Agree the budget at {{sum}}?',
+    firstText:
+      'From now on you and the client will see how far the total is from this sum, and which lines make the difference.',
+    againText:
+      'Changes will count from this sum. Earlier totals and their dates stay on show for you and the client.',
+    on: 'Agreed on {{date}}',
+    previous: 'Earlier, {{date}}: {{sum}}',
+    earlier: 'Earlier agreements',
+    today: 'Today',
+    same: 'The total is unchanged',
+    dearer: 'More than agreed',
+    cheaper: 'Less than agreed',
+    whatChanged: 'What changed',
+    noChanges: 'No line has changed since the budget was agreed.',
+    kind: { added: 'added', removed: 'removed', changed: 'changed' },
+    wasNamed: 'Was: {{name}}',
+    more: 'Show more ({{left}})',
+  },
+};
