@@ -1,11 +1,6 @@
 // The only ways in which a budget leaves the server.
 import { againstTotal } from '@turnkey/domain/budget/agreed';
-import {
-  describeBudget,
-  describeItem,
-  describeSection,
-  ZERO,
-} from '@turnkey/domain/budget/figures';
+import { describeBudget, describeItem, describeSection } from '@turnkey/domain/budget/figures';
 import { paidInvoiceOf } from '@turnkey/domain/budget/invoices';
 import { may, seesCard } from '@turnkey/domain/rights';
 import { nameOf } from '../services/members.js';

@@ -40,11 +40,18 @@ export default {
     withSectionText: 'Он тоже удалён и вернётся с позициями, которые в нём оставались.',
     updated:
       'Позиций изменено: {{changedCount}}, добавлено: {{addedCount}}, убрано: {{removedCount}}',
-    undo: 'Отменить импорт',
-    undoTitle: 'Отменить импорт?',
-    undoText:
-      'Его позиции уйдут из бюджета, даже изменённые. Останутся только те, по которым есть расходы.',
-    undoConfirm: 'Убрать позиции',
+    undo: {
+      import: {
+        action: 'Отменить импорт',
+        text: 'Его позиции уйдут из бюджета, даже изменённые. Останутся только те, по которым есть расходы.',
+        confirm: 'Убрать позиции',
+      },
+      import_updated: {
+        action: 'Отменить обновление',
+        text: 'Вернётся прежняя версия сметы. Цены, изменённые после обновления, и позиции с расходами останутся.',
+        confirm: 'Вернуть прежнюю',
+      },
+    },
     undoCancel: 'Оставить',
     undone: 'Отменён',
     kept_one: 'Осталась {{count}} позиция: по ней есть расходы',
@@ -92,10 +99,18 @@ export default {
     withSection: 'Restore it with the section “{{name}}”?',
     withSectionText: 'That was deleted too, and comes back with the lines that it still had.',
     updated: 'Lines changed: {{changedCount}}, added: {{addedCount}}, removed: {{removedCount}}',
-    undo: 'Undo the import',
-    undoTitle: 'Undo the import?',
-    undoText: 'Its lines will leave the budget, edited or not. Only those with expenses will stay.',
-    undoConfirm: 'Remove the lines',
+    undo: {
+      import: {
+        action: 'Undo the import',
+        text: 'Its lines will leave the budget, edited or not. Only those with expenses will stay.',
+        confirm: 'Remove the lines',
+      },
+      import_updated: {
+        action: 'Undo the update',
+        text: 'The earlier version comes back. Prices changed since the update, and lines with expenses, will stay.',
+        confirm: 'Bring it back',
+      },
+    },
     undoCancel: 'Keep them',
     undone: 'Undone',
     kept_one: '{{count}} line stays: it has expenses',

@@ -3,9 +3,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '@/context/ProjectContext';
-import { budgetActions } from '@/hooks/useBudget';
+import { budgetActions, useBudget } from '@/hooks/useBudget';
 import { EmptyState } from '@/kit/EmptyState';
 import { useIsWide } from '@/theme';
+import { QueryState } from '../page/QueryState';
 import { BudgetList } from './BudgetList';
 import { BudgetSheets } from './BudgetSheets';
 import { BudgetStatus } from './BudgetStatus';
@@ -23,7 +24,16 @@ function toggled(ids, id) {
   return next;
 }
 
-export function BudgetView({ budget, refetch }) {
+export function BudgetSection() {
+  const query = useBudget(useProject().project.id);
+  return (
+    <QueryState query={query}>
+      {(budget) => <BudgetView budget={budget} refetch={query.refetch} />}
+    </QueryState>
+  );
+}
+
+function BudgetView({ budget, refetch }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [sheet, openSheet] = useState(null);

@@ -2,17 +2,12 @@ import { lazy, Suspense } from 'react';
 import { useProject } from '@/context/ProjectContext';
 
 // A plain import would move the budget into the script that every first visit loads.
-const loadSection = () => import('@/app/(team)/projects/[projectId]/(sections)/budget');
+const load = (name) => import('./parts').then((parts) => ({ default: parts[name] }));
 
-export const BudgetSection = lazy(loadSection);
+export const BudgetSection = lazy(() => load('BudgetSection'));
 
 // The card's page works without this part, so a script that cannot be fetched is no error.
-const PaidInvoice = lazy(() =>
-  loadSection().then(
-    (section) => ({ default: section.PaidInvoice }),
-    () => ({ default: () => null }),
-  ),
-);
+const PaidInvoice = lazy(() => load('PaidInvoice').catch(() => ({ default: () => null })));
 
 /** For any card's page. It draws nothing but on a paid invoice, for the team with the budget. */
 export function InvoiceRecord({ card }) {

@@ -18,9 +18,10 @@ import { SumRow } from '../budget/SumRow';
 import { changeWords } from './changeWords';
 import { Restore } from './Restore';
 
-function UndoImport({ projectId, importId }) {
+function UndoImport({ projectId, entry: { id, kind } }) {
   const { t } = useTranslation();
-  const undo = useUndoImport(projectId, importId);
+  const undo = useUndoImport(projectId, id);
+  const words = (name) => t(`budgetHistory.undo.${kind}.${name}`);
 
   function report({ keptCount }) {
     const kept = keptCount > 0 ? `. ${t('budgetHistory.kept', { count: keptCount })}` : '';
@@ -29,9 +30,9 @@ function UndoImport({ projectId, importId }) {
 
   async function ask() {
     const agreed = await confirm({
-      title: t('budgetHistory.undoTitle'),
-      text: t('budgetHistory.undoText'),
-      confirmLabel: t('budgetHistory.undoConfirm'),
+      title: `${words('action')}?`,
+      text: words('text'),
+      confirmLabel: words('confirm'),
       cancelLabel: t('budgetHistory.undoCancel'),
       danger: true,
     });
@@ -43,7 +44,7 @@ function UndoImport({ projectId, importId }) {
       compact
       variant="secondary"
       icon="arrow-undo-outline"
-      title={t('budgetHistory.undo')}
+      title={words('action')}
       busy={undo.isPending}
       onPress={ask}
     />
@@ -77,8 +78,8 @@ export function HistoryEntry({ entry }) {
       )}
       <InfoRow icon="time-outline">{`${authorLabel(entry.authorName)} · ${when}`}</InfoRow>
       {entry.undone && <Badge>{t('budgetHistory.undone')}</Badge>}
-      {entry.kind === 'import' && !entry.undone && can('editBudget') && (
-        <UndoImport projectId={project.id} importId={entry.id} />
+      {entry.undone === false && can('editBudget') && (
+        <UndoImport projectId={project.id} entry={entry} />
       )}
       {entry.restorable && can('editBudget') && <Restore projectId={project.id} entry={entry} />}
     </Panel>

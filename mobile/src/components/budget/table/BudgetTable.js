@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { showFailure } from '@/kit/showFailure';
 import { colors, radius, space } from '@/theme';
+import { openImport } from '../../budgetFiles/openImport';
 import { createEditor } from './createEditor';
-import { tableRows } from './rows';
+import { blankRowId, tableRows } from './rows';
 import { RowWindow } from './RowWindow';
 import { BlankRow, HeadRow, ItemRow, SectionRow } from './TableRows';
+import { useTableKeys } from './useTableKeys';
 
 /** The budget for a wide screen, edited in place. It fills its parent and scrolls by itself. */
 export function BudgetTable({
@@ -32,6 +34,7 @@ export function BudgetTable({
   }, [editor, newSectionId]);
   useTableKeys(table, {
     onUndo: isEditable && (() => editor.undo().catch(showFailure)),
+    onPasteRows: isEditable && ((cells) => openImport(project, { cells })),
   });
 
   function renderRow(row) {

@@ -1,0 +1,3 @@
+// The budget's script: see lazyParts.js.
+export { BudgetSection } from './BudgetView';
+export { PaidInvoice } from './PaidInvoice';
