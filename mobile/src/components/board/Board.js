@@ -1,13 +1,15 @@
 import { COLUMNS } from '@turnkey/domain/board/cards';
 import { isSearching, NO_SEARCH } from '@turnkey/domain/board/search';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardSheet } from '@/components/card/CardSheet';
 import { MoveMenu } from '@/components/card/MoveMenu';
+import { prefetchFileParts } from '@/components/files/lazyParts';
 import { useVoiceCapture } from '@/components/voice/useVoiceCapture';
+import { afterFirstScreen } from '@/config/afterFirstScreen';
 import { minute } from '@/config/clock';
 import { useProject } from '@/context/ProjectContext';
 import { EmptyState } from '@/kit/EmptyState';
@@ -58,6 +60,8 @@ export function Board({ columns }) {
   const [dictate, voiceSheet] = useVoiceCapture(columns.todo);
   const layout = boardLayout({ ...size, isWide });
   const onAdd = can('editBoard') ? setAddingTo : undefined;
+  // So that a photo can be attached after the signal has gone.
+  useEffect(() => afterFirstScreen(prefetchFileParts), []);
 
   function measure({ nativeEvent: { layout: box } }) {
     // On the web a screen that lies under another measures zero.

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { Chip } from '@/kit/Chip';
 import { IconButton } from '@/kit/IconButton';
+import { SearchBox } from '@/kit/SearchBox';
 import { sizes, space, useIsWide } from '@/theme';
 import { GUTTER } from './geometry';
-import { SearchBox } from './SearchBox';
+import { useFoldingAhead } from './useFoundCards';
 
 function Filters({ search: { mine, attention, phase }, onFind }) {
   const { t } = useTranslation();
@@ -42,6 +43,8 @@ export function BoardToolbar({ board: { columns, search }, onFind, children }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [isOpen, setOpen] = useState(false);
+  const [isTyping, setTyping] = useState(false);
+  useFoldingAhead(columns, isTyping);
   if (isFiltering(search) && !isOpen) setOpen(true);
   const filters = <Filters search={search} onFind={onFind} />;
 
@@ -54,7 +57,10 @@ export function BoardToolbar({ board: { columns, search }, onFind, children }) {
     <View style={styles.toolbar}>
       <View style={styles.row}>
         <SearchBox
-          columns={columns}
+          label={t('board.searchLabel')}
+          placeholder={t('board.search')}
+          clearLabel={t('board.clearSearch')}
+          onFocusChange={setTyping}
           query={search.query}
           onQuery={(query) => onFind({ query })}
           style={styles.search}

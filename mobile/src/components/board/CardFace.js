@@ -2,6 +2,7 @@ import { highlightOf } from '@turnkey/domain/board/highlight';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARD_ICONS, HighlightNote } from '@/components/card/cardLook';
+import { CardCover } from '@/components/files/lazyParts';
 import { useNow } from '@/hooks/useNow';
 import { useIsPending } from '@/hooks/useResource';
 import { Icon } from '@/kit/Icon';
@@ -29,6 +30,7 @@ export function CardFace({ card, style, ...props }) {
           {card.title}
         </Text>
       </View>
+      <CardCover card={card} style={styles.cover} />
       <CardFacts card={card} />
       {highlight && <HighlightNote card={card} style={styles.note} />}
     </Panel>
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
   },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, paddingRight: space.xxl },
   title: { flex: 1 },
+  cover: { height: 120, marginTop: 2 },
   note: { gap: space.xs },
 });
