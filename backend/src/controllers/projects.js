@@ -1,5 +1,6 @@
 import { cardAsSeenBy } from '@turnkey/domain/board/cards';
 import { highlightOf } from '@turnkey/domain/board/highlight';
+import { seatedAs } from '@turnkey/domain/people';
 import { may, SECTIONS, seesCard } from '@turnkey/domain/rights';
 import { summaryOf } from '@turnkey/domain/schedule/describe';
 import { loadLateCards } from '../services/board.js';
@@ -14,6 +15,13 @@ import { withSuperseded } from '../services/writes/lastWriteWins.js';
 
 const startOf = (schedule, kind) =>
   schedule?.phases.find((phase) => phase.kind === kind)?.startDate ?? null;
+
+const presentTeammate = (member) => ({
+  id: member.userId,
+  name: member.name,
+  role: member.role,
+  seesBoard: may(member, 'viewBoard'),
+});
 
 function presentProject(
   project,
@@ -37,9 +45,8 @@ function presentProject(
     highlightCount,
     hasSharedCards,
     ...forClient,
-    team: may(viewer, 'viewBoard')
-      ? activeTeam(project).map(({ userId, name, role }) => ({ id: userId, name, role }))
-      : [],
+    hasClient: seatedAs(project.members, 'client').length > 0,
+    team: may(viewer, 'viewBoard') ? activeTeam(project).map(presentTeammate) : [],
     createdAt: project.createdAt,
   };
 }

@@ -21,9 +21,9 @@ export function queryOf(api, resource, projectId, id = projectId) {
 }
 
 /** `[resource, projectId, id]` of each resource that shows an edit. */
-export const resourcesOf = ({ kind, projectId, targetId }) =>
+export const resourcesOf = ({ kind, projectId, targetId, params }) =>
   Object.keys(EDIT_KINDS[kind].apply).map((resource) => [
     resource,
     projectId,
-    resource === 'comments' ? targetId : projectId,
+    resource === 'comments' ? (params?.cardId ?? targetId) : projectId,
   ]);
