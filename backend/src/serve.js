@@ -8,7 +8,7 @@ export async function serve(prepare) {
   let settings;
   let server;
   function report(failure) {
-    const error = explainNoSpace(settings, failure);
+    const error = settings ? explainNoSpace(settings, failure) : failure;
     console.error(error instanceof StartupError ? error.message : error);
     process.exitCode = 1;
   }
