@@ -59,3 +59,19 @@ test('a project like the last one takes four taps', async ({ world, open }) => {
     currentStage: 'Замер',
   });
 });
+
+test('a project that is taken away leaves «Сегодня» and the device', async ({ world, open }) => {
+  const { owner, project } = await world.ownerWithProject();
+  const foreman = await world.member({ project }, 'staff', { board: 'view' });
+  await owner.post(`/projects/${project.id}/cards`, {
+    title: 'Розетки',
+    dueDate: '2027-01-09',
+    assigneeId: foreman.id,
+  });
+  const page = await open(foreman);
+  const stored = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  await expect.poll(stored).toContain('Розетки');
+  await owner.delete(`/members/${foreman.membershipId}`);
+  await expect(page.getByTestId('today')).toHaveCount(0);
+  await expect.poll(stored).not.toContain('Розетки');
+});

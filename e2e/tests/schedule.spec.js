@@ -1,3 +1,4 @@
+import { DESKTOP } from '../support/devices.js';
 import { button, expect, field, test } from '../support/fixtures.js';
 import { handover, pathOf, save, sheet, stage, withTwoStages } from '../support/schedule.js';
 
@@ -178,6 +179,7 @@ test('a double tap on the last stage hands no keys over, and the list then shows
   await owner.post(`/projects/${project.id}/stages`, { name: 'Уборка', durationDays: 1 });
   const page = await open(owner, pathOf(project));
   await button(page, 'Завершить').dblclick();
+  await expect(button(page, 'Передать ключи')).toBeEnabled();
   await button(page, 'Передать ключи').press('Enter');
   await expect(page.getByText('Передать ключи сегодня?')).toBeVisible();
   expect((await owner.get(pathOf(project))).currentPhase).toBe('renovation');
@@ -204,12 +206,17 @@ test('a later start shows its week and asks for a reason, whose error is never h
   await expect(page.getByRole('alert')).toContainText('от 3 до 500');
 });
 
-test('twelve stages fit a desk, with slipped days drawn apart', async ({ world, open }) => {
+test('twelve stages of two phases fit a desk, with slipped days drawn apart', async ({
+  world,
+  open,
+}) => {
   const { owner, project, stages } = await withTwoStages(world);
   const more = Array.from({ length: 10 }, (_, at) => ({ name: `Этап ${at}`, durationDays: 12 }));
-  await owner.post(`/projects/${project.id}/stages/batch`, { stages: more });
   await owner.post(`/stages/${stages[1].id}/changes`, { kind: 'shift', days: 6, reason: 'Плитка' });
-  const page = await open(owner, pathOf(project), { viewport: { width: 1280, height: 800 } });
+  for (const { id } of stages) await owner.post(`/stages/${id}/complete`);
+  await owner.post(`/projects/${project.id}/renovation`, { startDate: '2027-01-11' });
+  await owner.post(`/projects/${project.id}/stages/batch`, { stages: more });
+  const page = await open(owner, pathOf(project), DESKTOP);
   await expect(page.getByTestId('stage').nth(11)).toBeInViewport({ ratio: 1 });
   await expect(stage(page, 'Планировка').getByTestId('slipped')).toBeVisible();
   await expect(page.getByText('Сегодня, 11 янв')).toBeInViewport();

@@ -36,6 +36,7 @@ export default function ProjectsScreen() {
     <Screen
       header={
         <Header
+          fullWidth
           title={t('projects.title')}
           action={{ ...create, icon: 'add', variant: 'primary' }}
         />

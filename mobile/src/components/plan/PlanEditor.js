@@ -46,7 +46,6 @@ function PlanOutcome({ control, schedule, opened }) {
             {handoverTitle(outcome.schedule, t)}
           </Text>
           <Text variant="heading">{weekWords(week, translation)}</Text>
-          <BehindBadge days={outcome.schedule.behindDays} />
         </>
       )}
       {days ? (
@@ -54,6 +53,7 @@ function PlanOutcome({ control, schedule, opened }) {
           {signedDays(days, t)}
         </Text>
       ) : null}
+      <BehindBadge days={outcome?.schedule.behindDays} />
       {isOutdated && (
         <InfoRow icon="warning-outline" tone="warning">
           {t('schedule.plan.outdated')}

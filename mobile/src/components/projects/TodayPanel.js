@@ -31,6 +31,7 @@ export function TodayPanel({ standings: { projects, items, query }, columns }) {
           <Button
             compact
             variant="plain"
+            testID="all-today"
             title={t('projects.allToday', { count: items.length })}
             onPress={() => router.push('/today')}
           />

@@ -7,7 +7,7 @@ import { colors, radius, space } from '@/theme';
 import { SLIPPED, share, TodayLabel, todayOffset } from './TimeScale';
 
 /** The room that a desk's row keeps on either side of its bar, and that the scale takes above. */
-export const CHART = { left: 300, right: 28, head: 40 };
+export const CHART = { left: 320, right: 28, head: 48 };
 
 const LABEL_WIDTH = 60;
 
@@ -72,10 +72,10 @@ export function SlipLegend() {
 }
 
 const styles = StyleSheet.create({
-  scale: { position: 'absolute', top: 0, bottom: 0, left: CHART.left, right: CHART.right },
+  scale: { position: 'absolute', top: space.sm, bottom: 0, left: CHART.left, right: CHART.right },
   month: {
     position: 'absolute',
-    top: CHART.head / 2,
+    top: CHART.head - space.xl,
     bottom: 0,
     paddingLeft: space.xs,
     borderLeftWidth: 1,

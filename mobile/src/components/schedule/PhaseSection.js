@@ -1,4 +1,3 @@
-import { slipOf } from '@turnkey/domain/schedule/describe';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,7 @@ import { Panel } from '@/kit/Panel';
 import { Text } from '@/kit/Text';
 import { space } from '@/theme';
 import { formatDateRange } from '@/utils/dates';
-import { CHART, inMonths, MonthScale, SlipLegend } from './MonthScale';
+import { CHART, inMonths, MonthScale } from './MonthScale';
 import { dayWords } from './scheduleWords';
 import { StageRow } from './StageRow';
 import { scaleOf, TodayPointer } from './TimeScale';
@@ -35,7 +34,7 @@ function Stages({ phase, schedule, actions, isWide }) {
   const days = scaleOf(phase, schedule.today);
   const scale = isWide ? inMonths(days) : days;
   return (
-    <View style={{ paddingTop: isWide ? CHART.head : space.sm }}>
+    <View style={isWide ? styles.chart : styles.stack}>
       {isWide ? <MonthScale scale={scale} /> : scale.today && <TodayPointer scale={scale} />}
       {phase.stages.slice(0, drawn).map((stage) => (
         <StageRow
@@ -61,8 +60,8 @@ export function PhaseSection(props) {
   if (!hasStages && !isOpen) return null;
 
   return (
-    <Panel style={styles.panel}>
-      <View style={styles.head}>
+    <Panel style={[styles.panel, isWide && styles.tight]}>
+      <View style={[styles.head, isWide && styles.corner]}>
         <View style={styles.titles}>
           <Text role="heading" aria-level={2} variant="heading">
             {t(`projects.phase.${phase.kind}`)}
@@ -75,7 +74,6 @@ export function PhaseSection(props) {
             </Text>
           )}
         </View>
-        {isWide && stages.some((stage) => slipOf(stage) > 0) && <SlipLegend />}
         {actions && isOpen && hasStages && (
           <Button
             compact
@@ -93,5 +91,16 @@ export function PhaseSection(props) {
 const styles = StyleSheet.create({
   panel: { gap: 0, paddingBottom: space.sm },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stack: { paddingTop: space.sm },
+  // At a desk the head takes the corner beside the scale, so that two phases fit one screen.
+  tight: { paddingTop: space.sm, paddingBottom: 2 },
+  corner: {
+    zIndex: 1,
+    width: CHART.left,
+    minHeight: CHART.head,
+    paddingRight: space.md,
+    paddingBottom: space.xs,
+  },
+  chart: { marginTop: -CHART.head, paddingTop: CHART.head },
   titles: { flex: 1 },
 });

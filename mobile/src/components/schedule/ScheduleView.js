@@ -1,4 +1,4 @@
-import { findStage } from '@turnkey/domain/schedule/describe';
+import { findStage, slipOf, stagesOf } from '@turnkey/domain/schedule/describe';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { PanelList } from '../page/PanelList';
 import { ChangeRow } from './ChangeRow';
 import { CompleteSheet } from './CompleteSheet';
 import { HandoverPanel } from './HandoverPanel';
+import { SlipLegend } from './MonthScale';
 import { NextStepBar } from './NextStepBar';
 import { PauseSheet } from './PauseSheet';
 import { PhaseSection } from './PhaseSection';
@@ -92,6 +93,7 @@ export function ScheduleView({ schedule, refetch }) {
             contentContainerStyle={styles.chart}
           >
             {phases}
+            {stagesOf(schedule).some((each) => slipOf(each) > 0) && <SlipLegend />}
           </ScrollView>
           <View style={styles.aside}>{list}</View>
         </View>
@@ -119,7 +121,7 @@ const styles = StyleSheet.create({
   summary: { gap: space.lg },
   desk: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  chart: { gap: space.lg, padding: space.lg, paddingRight: 0 },
+  chart: { gap: space.md, padding: space.lg, paddingRight: 0 },
   aside: { width: 360 },
   step: { flexDirection: 'row', alignItems: 'center' },
 });
