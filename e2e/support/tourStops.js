@@ -85,7 +85,9 @@ export const STOPS = {
       sheets: { columns: ['budgetFiles.editColumns'] },
     }),
     at(`${SECTION}/documents`, 'documents.teamOnly', { sheets: { menu: ['documents.actions'] } }),
-    at(`${SECTION}/chat`, 'projects.phase.renovation'),
+    at(`${SECTION}/chat`, 'projects.phase.renovation', {
+      sheets: { viewer: [/^Выкрасы/], documents: ['documents.attach', 'documents.from.project'] },
+    }),
     at(`${SECTION}/people`, 'people.staff.title', {
       sheets: { invite: ['people.staff.invite'], member: [/^Борис/] },
     }),

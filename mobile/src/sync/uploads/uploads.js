@@ -25,12 +25,11 @@ export function createUploads(outbox, device) {
     !edits.get().some((other) => isPending(other) && other.body.id === edit.targetId);
   const nextUpload = () => !isClosed && isOnline() && uploadsOf(edits.get()).find(isReady);
 
-  /** Puts `change(file)` in the place of an unsent file. An edit left with nothing to say is dropped. */
+  /** Puts `change(file)` in the place of a held edit's file. An edit with nothing left is dropped. */
   async function replace(id, change) {
-    const isIt = ({ file }) => file.id === id;
-    const key = uploadsOf(edits.get()).find(isIt)?.edit.key;
-    return outbox.amend(key, (edit) => {
-      if (!uploadsOf([edit]).some(isIt)) return edit;
+    const holdsIt = (edit) => isHeld(edit) && edit.files.some((file) => file.id === id);
+    return outbox.amend(edits.get().find(holdsIt)?.key, (edit) => {
+      if (!holdsIt(edit)) return edit;
       const files = edit.files.flatMap((file) => (file.id === id ? change(file) : file));
       return files.length > 0 || edit.body.text ? withFiles(edit, files) : null;
     });
@@ -52,7 +51,11 @@ export function createUploads(outbox, device) {
     const { message, isPassing, code, status, proxyStatus } = error;
     // A full disk and a proxy's limit on size look like passing failures, and last too long for that.
     const lasts = status === 507 || proxyStatus === 413;
-    return { message, isPassing: isPassing && !lasts, canRetry: !code?.startsWith('file_') };
+    return {
+      message,
+      isPassing: isPassing && !lasts,
+      canRetry: status !== 403 && !code?.startsWith('file_'),
+    };
   }
 
   async function send({ edit, file }) {
@@ -109,15 +112,20 @@ export function createUploads(outbox, device) {
       if (await replace(id, () => [])) api.delete(`/documents/${id}`).catch(ignore);
     },
 
-    /** An edit that deletes what is still held for its files drops that instead, so nobody sees it. */
+    /**
+     * Drops what is still held for the thing that an edit deletes, so that nobody sees it. Resolves
+     * to whether that leaves the server nothing to delete.
+     */
     async withdraw({ kind, targetId, params }) {
-      const held = edits.get().find((edit) => isHeld(edit) && edit.body.id === targetId);
-      const isDeletion = EDIT_KINDS[kind].request.startsWith('DELETE') && !params;
-      return (
-        Boolean(held) &&
-        isDeletion &&
-        outbox.amend(held.key, (edit) => (isHeld(edit) ? null : edit))
-      );
+      if (!EDIT_KINDS[kind].request.startsWith('DELETE')) return false;
+      const held = edits.get().filter(isHeld);
+      const onTarget = held.filter((edit) => edit.targetId === targetId);
+      if (params) return onTarget.length > 0 && replace(params.documentId, () => []);
+
+      const drop = ({ key }) => outbox.amend(key, (edit) => (isHeld(edit) ? null : edit));
+      await Promise.all(onTarget.map(drop));
+      const making = held.find(({ body }) => body.id === targetId);
+      return Boolean(making) && drop(making);
     },
 
     close() {
