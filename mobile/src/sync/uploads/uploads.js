@@ -120,7 +120,7 @@ export function createUploads(outbox, device) {
       if (!EDIT_KINDS[kind].request.startsWith('DELETE')) return false;
       const held = edits.get().filter(isHeld);
       const onTarget = held.filter((edit) => edit.targetId === targetId);
-      if (params) return onTarget.length > 0 && replace(params.documentId, () => []);
+      if (params?.documentId) return onTarget.length > 0 && replace(params.documentId, () => []);
 
       const drop = ({ key }) => outbox.amend(key, (edit) => (isHeld(edit) ? null : edit));
       await Promise.all(onTarget.map(drop));
