@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { feedOf } from './support/cards.js';
 import { assertRefused, worldForFile } from './support/suite.js';
 
 const world = worldForFile();
@@ -15,8 +16,6 @@ async function withRequest(fields) {
     who.try.post(`${path}/decision`, { decision, ...more });
   return { ...team, cards, client, card, path, decide };
 }
-
-const feedOf = async (person) => (await person.get('/notifications')).notifications;
 
 test('a decision moves the card to the top of Done, on record', async () => {
   const { owner, cards, card, client, decide } = await withRequest({ description: 'Серая' });
@@ -36,6 +35,7 @@ test('a decision moves the card to the top of Done, on record', async () => {
     title: 'Плитка',
     description: 'Серая',
     amount: null,
+    attachments: [],
   });
 });
 
@@ -67,7 +67,7 @@ test('a change to the title, text or amount asks again, and other changes do not
 });
 
 test('each type takes only its own decisions, and only from a client who was asked', async () => {
-  const invoice = await withRequest({ type: 'invoice' });
+  const invoice = await withRequest({ type: 'invoice', amount: '1' });
   await assertRefused(invoice.decide('approved'), 422, 'wrong_decision', 'decision');
   const question = await withRequest({ type: 'question' });
   await assertRefused(question.decide('paid'), 422, 'wrong_decision');

@@ -1,6 +1,6 @@
 // Who may do what in a project. The server enforces this table; the app reads it to hide what
 // would be refused. A viewer is `{ userId, role, rights }`.
-import { cardAsSeenBy, isRequest, wasAnswered } from './board/cards.js';
+import { cardAsSeenBy, reachesClient, wasAnswered } from './board/cards.js';
 import { isListed } from './documents/files.js';
 
 export const SECTIONS = ['board', 'schedule', 'budget', 'documents', 'chat'];
@@ -18,7 +18,11 @@ const staff =
 
 const sharedStaff = ({ role, userId }, card) =>
   role === 'staff' && card.sharedWith.includes(userId);
-const askedClient = (viewer, card) => client(viewer) && (isRequest(card) || wasAnswered(card));
+const askedClient = (viewer, card) => client(viewer) && reachesClient(card);
+const editsUndecided = (viewer, card) => may(viewer, 'editBoard') && !wasAnswered(card);
+/** A comment must come with its `card`. */
+const wroteComment = (viewer, { authorId, card }) =>
+  authorId === viewer.userId && may(viewer, 'commentOnCard', card);
 
 // An estimate is money, and so are the files on an invoice: they need the budget's rights.
 const hidesFiles = (viewer, { type }) => type === 'invoice' && !may(viewer, 'viewBudget');
@@ -74,6 +78,8 @@ const ALLOWED = {
   viewCard: [owner, staff('board', 'view'), sharedStaff, askedClient],
   moveCard: [owner, staff('board', 'edit'), sharedStaff],
   commentOnCard: [owner, staff('board', 'edit'), sharedStaff, askedClient],
+  deleteCard: [owner, editsUndecided],
+  deleteComment: [wroteComment],
   changeCardFiles: [changesCardFiles],
   decideOnCard: [askedClient],
 

@@ -1,6 +1,6 @@
 import { loadReadable } from '../services/attachments.js';
-import { addComment, loadComments } from '../services/comments.js';
-import { nameOf } from '../services/members.js';
+import { addComment, deleteComment, loadComments, markCommentsRead } from '../services/comments.js';
+import { nameOf, viewerOf } from '../services/members.js';
 import { presentFiles } from './documents.js';
 
 async function presentComments(call, comments) {
@@ -15,6 +15,7 @@ async function presentComments(call, comments) {
     text,
     ...presentFiles(project, readable[index], ids[index]),
     forClient,
+    isFromClient: viewerOf(project, authorId)?.role === 'client',
     at,
   }));
 }
@@ -27,3 +28,13 @@ export const list = async (call) => ({
 
 export const create = async (write) =>
   (await presentComments(write, [await addComment(write, write.body)]))[0];
+
+export async function remove(write) {
+  await deleteComment(write);
+  return { id: write.target._id };
+}
+
+export const read = async (write) => ({
+  id: write.target._id,
+  hasUnreadComments: await markCommentsRead(write, write.body.lastId),
+});

@@ -18,6 +18,7 @@ const presentNotification = (project, row) => ({
   role: viewerOf(project, row.userId).role,
   authorName: nameOf(project, row.authorId),
   details: presentDetails(project, row.details),
+  count: row.count ?? 1,
   readAt: row.readAt,
   at: row.at,
 });

@@ -1,5 +1,6 @@
-import { cardAsSeenBy, plainFieldsOf } from '@turnkey/domain/board/cards';
+import { amountOf, cardAsSeenBy, plainFieldsOf, standingDecision } from '@turnkey/domain/board/cards';
 import { highlightOf } from '@turnkey/domain/board/highlight';
+import { ZERO } from '@turnkey/domain/budget/figures';
 import { attachmentsSeenBy, may } from '@turnkey/domain/rights';
 import { nameOf } from '../services/members.js';
 
@@ -9,9 +10,7 @@ export function presentCard({ project, viewer, now }, stored) {
   const isClient = viewer.role === 'client';
   const seesMoney = may(viewer, 'viewBudget');
   // Left undefined, the field is not sent at all.
-  const amountOf = ({ type, amount }) => {
-    if (seesMoney) return type === 'invoice' ? amount : null;
-  };
+  const shownAmount = (holder) => (seesMoney ? amountOf(holder) : undefined);
 
   return {
     id: card._id,
@@ -23,22 +22,25 @@ export function presentCard({ project, viewer, now }, stored) {
     position: card.position,
     assigneeId: isClient ? null : card.assigneeId,
     assigneeName: isClient ? null : nameOf(project, card.assigneeId),
-    amount: amountOf(card),
+    amount: shownAmount(card),
+    recordedAmount: isClient ? undefined : shownAmount({ type: card.type, amount: card.recordedAmount ?? ZERO }),
     attachments: attachmentsSeenBy(viewer, card),
     clientDecision: card.clientDecision,
+    clientAnswer: standingDecision(card)?.answer ?? null,
     decisions: card.decisions.map((decision) => ({
       ...decision,
-      amount: amountOf(decision),
+      amount: shownAmount(decision),
       attachments: attachmentsSeenBy(viewer, decision),
       authorName: nameOf(project, decision.authorId),
     })),
     waitingSince: card.waitingSince,
+    closedAt: card.closedAt ?? null,
     highlight: highlightOf(card, now),
     sharedWith: may(viewer, 'viewBoard')
       ? card.sharedWith
       : card.sharedWith.filter((userId) => userId === viewer.userId),
-    // The count includes what the team wrote among themselves.
-    commentCount: isClient ? undefined : card.commentCount,
+    commentCount: isClient ? (card.clientCommentCount ?? 0) : card.commentCount,
+    hasUnreadComments: Boolean(card.firstUnread?.[viewer.userId]),
     version: card.version,
     createdBy: card.createdBy,
     createdAt: card.createdAt,

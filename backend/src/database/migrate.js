@@ -3,9 +3,10 @@ import { StartupError } from '../config/startupError.js';
 import { defineModel } from '../models/define.js';
 import * as holidays from './migrations/001-holidays.js';
 import * as freeReplannedStages from './migrations/002-free-replanned-stages.js';
+import * as clientNews from './migrations/003-client-news.js';
 
 // A migration's place in this list is its version, so the list only ever grows at the end.
-const MIGRATIONS = [holidays, freeReplannedStages];
+const MIGRATIONS = [holidays, freeReplannedStages, clientNews];
 
 const Migration = defineModel('Migration', { _id: Number });
 

@@ -7,6 +7,7 @@ const attachments = { type: [Object], default: undefined };
 /** A client's answer, with the card as it read when they gave it. */
 const decision = embedded({
   decision: String,
+  answer: String,
   authorId: String,
   at: Date,
   type: String,
@@ -30,12 +31,20 @@ export const Card = defineModel(
     position: Number,
     assigneeId: String,
     amount: { type: String, default: null },
+    // See services/budget/invoices.js. Absent while nothing is recorded.
+    recordedAmount: String,
     clientDecision: String,
     decisions: [decision],
     waitingSince: Date,
+    // While a request that the team finished stays in Done: when that was, and how it read then.
+    closedAt: Date,
+    closedAs: Object,
     attachments,
     sharedWith: [String],
     commentCount: Number,
+    clientCommentCount: Number,
+    // By user, the id of the first comment that they have yet to read.
+    firstUnread: Object,
     // Rises when what the client decides on changes.
     version: Number,
     createdBy: String,

@@ -2,21 +2,25 @@ import { randomUUID } from 'node:crypto';
 import {
   asksAgain,
   DECIDED_ON,
-  isRequest,
   NEW_CARD,
+  wasAnswered,
   withConsequences,
 } from '@turnkey/domain/board/cards';
+import { closingOf, requireSendable } from '@turnkey/domain/board/requests';
 import { Refusal, requireRoom } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
+import { seatedAs } from '@turnkey/domain/people';
 import { phaseKindOf } from '@turnkey/domain/phases';
-import { may, seesCard } from '@turnkey/domain/rights';
+import { may } from '@turnkey/domain/rights';
 import { Card } from '../models/Card.js';
 import { Comment } from '../models/Comment.js';
 import { insert } from '../models/define.js';
-import { Notification } from '../models/Notification.js';
+import { Document } from '../models/Document.js';
 import { eraseDocuments } from './attachments.js';
-import { activeClients, activeTeam } from './members.js';
-import { CARD_KINDS, notify } from './notifications.js';
+import { requireCoversRecorded } from './budget/invoices.js';
+import { tellOfChange } from './cardNews.js';
+import { activeTeam } from './members.js';
+import { CARD_KINDS, retract } from './notifications.js';
 import { positionAfter } from './ordering.js';
 import { claimFields, claimMove, giveWay } from './writes/claims.js';
 
@@ -33,36 +37,28 @@ function checkFields({ project, viewer }, card, fields) {
   }
 }
 
-const needOf = (card) =>
-  isRequest(card) && (card.type === 'invoice' ? 'payment_needed' : 'decision_needed');
-
-async function askClients(write, before, card) {
-  const kind = needOf(card);
-  if (!kind || kind === needOf(before)) return;
-  await notify(write, activeClients(write.project), {
-    kind,
-    targetId: card._id,
-    details: { title: card.title },
-  });
+/** As another type, an invoice would lose its payment, or show its files to those with no budget. */
+async function checkType({ viewer, target: card }, { type = card.type }) {
+  if (card.type !== 'invoice' || type === 'invoice' || may(viewer, 'editBudget')) return;
+  const isGuarded =
+    wasAnswered(card) || (await Document.exists({ projectId: card.projectId, cardId: card._id }));
+  if (isGuarded) throw new Refusal('invoice_keeps_type', { status: 403, field: 'type' });
 }
-
-/** Who is told what a client says on a card: the owner, and an assignee who may see it. */
-export const inChargeOf = (project, card) =>
-  activeTeam(project).filter(
-    (member) =>
-      member.role === 'owner' || (member.userId === card.assigneeId && seesCard(member, card)),
-  );
 
 export const placeInColumn = ({ project }, id, { column, afterId }) =>
   positionAfter(Card, { projectId: project._id, column }, { id, afterId });
 
 /** Stores changes to the call's card, with all that follows from them. */
 export async function saveCard(write, changes) {
-  const before = write.target;
-  const fields = withConsequences(before, changes, new Date(write.now));
-  await Card.updateOne({ _id: before._id }, fields);
+  const { project, viewer, target: before } = write;
+  const now = new Date(write.now);
+  // A client who is invited later is not shown what was finished before their time.
+  const closing = seatedAs(project.members, 'client').length > 0 && closingOf(before, changes, now);
+  const fields = { ...withConsequences(before, changes, now), ...closing };
   const card = { ...before, ...fields };
-  await askClients(write, before, card);
+  requireSendable(viewer, before, card);
+  await Card.updateOne({ _id: before._id }, fields);
+  await tellOfChange(write, before, card);
   return card;
 }
 
@@ -73,6 +69,7 @@ export async function createCard(write, { id = randomUUID(), afterId, ...fields 
   requireRoom(count, LIMITS.cards, 'too_many_cards');
 
   const given = { ...NEW_CARD, ...withConsequences(NEW_CARD, fields, now) };
+  requireSendable(write.viewer, NEW_CARD, given);
   const card = await insert(Card, {
     ...given,
     _id: id,
@@ -82,14 +79,16 @@ export async function createCard(write, { id = randomUUID(), afterId, ...fields 
     createdBy: userId,
     createdAt: now,
   });
-  await askClients(write, NEW_CARD, card);
+  await tellOfChange(write, NEW_CARD, card);
   return card;
 }
 
 export async function editCard(write, fields) {
   const before = write.target;
   checkFields(write, before, fields);
+  await checkType(write, fields);
   const accepted = claimFields(write, before, fields);
+  requireCoversRecorded({ ...before, ...accepted });
   const rereads = DECIDED_ON.some(
     (field) => field in accepted && accepted[field] !== before[field],
   );
@@ -121,10 +120,5 @@ export async function deleteCard(write) {
   await eraseDocuments(write, { cardId: target._id });
   await Card.deleteOne({ _id: target._id });
   await Comment.deleteMany({ cardId: target._id });
-  const { _id: targetId, projectId } = target;
-  await Notification.deleteMany({
-    projectId,
-    kind: { $in: [...CARD_KINDS, 'edit_replaced'] },
-    targetId,
-  });
+  await retract(write, { kind: { $in: [...CARD_KINDS, 'edit_replaced'] }, targetId: target._id });
 }

@@ -4,7 +4,7 @@ import { Card } from '../models/Card.js';
 import { Document } from '../models/Document.js';
 import { Notification } from '../models/Notification.js';
 import { viewerOf } from './members.js';
-import { CARD_KINDS } from './notifications.js';
+import { CARD_KINDS, UNFOLDED } from './notifications.js';
 import { pageOf } from './paging.js';
 import { projectsOf } from './projects.js';
 
@@ -16,14 +16,14 @@ import { projectsOf } from './projects.js';
  */
 const READERS = [
   { kinds: ['stage_shift', 'stage_pause'], part: 'schedule', needs: 'viewSchedule' },
-  { kinds: [], part: 'budget', needs: 'viewBudget' },
+  { kinds: ['budget_changed'], part: 'budget', needs: 'viewBudget' },
   {
     kinds: CARD_KINDS,
     part: 'board',
     needs: 'viewBoard',
     target: {
       Model: Card,
-      fields: 'type status column createdBy sharedWith decisions.decision',
+      fields: 'type status column createdBy sharedWith closedAt decisions.decision',
       sees: seesCard,
     },
   },
@@ -72,7 +72,7 @@ export async function loadFeed(userId, before) {
   const conditions = await Promise.all(READERS.map((rule) => readableRows(rule, userId, viewers)));
   const withoutBudget = [...viewers.keys()].filter((id) => !may(viewers.get(id), 'viewBudget'));
   const hiddenMoney = { 'details.holdsMoney': true, projectId: { $in: withoutBudget } };
-  const filter = { userId, $or: conditions.flat(), $nor: [hiddenMoney] };
+  const filter = { userId, ...UNFOLDED, $or: conditions.flat(), $nor: [hiddenMoney] };
   const [page, unreadCount] = await Promise.all([
     pageOf(Notification, filter, before),
     Notification.countDocuments({ ...filter, readAt: null }),
@@ -83,7 +83,9 @@ export async function loadFeed(userId, before) {
 export async function markRead({ userId, now }, id) {
   const row = await Notification.findOne({ _id: id, userId }).lean();
   if (!row) throw notFound();
-  if (!row.readAt) await Notification.updateOne({ _id: id }, { readAt: now });
+  // A row stands for its run up to itself. A later one may have come since it was shown.
+  const rows = row.run ? { 'run.id': row.run.id, at: { $lte: row.at } } : { _id: id };
+  await Notification.updateMany({ ...rows, readAt: null }, { readAt: now });
   return row.readAt ?? new Date(now);
 }
 

@@ -36,6 +36,8 @@ export async function releaseFromProject(projectId, userId) {
   await Card.deleteMany(drafts);
   await Card.updateMany({ projectId, sharedWith: userId }, { $pull: { sharedWith: userId } });
   await Card.updateMany({ projectId, assigneeId: userId }, { assigneeId: null });
+  const unread = `firstUnread.${userId}`;
+  await Card.updateMany({ projectId, [unread]: { $exists: true } }, { $unset: { [unread]: 1 } });
   await Notification.deleteMany({ projectId, userId });
 }
 

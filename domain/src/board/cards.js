@@ -4,7 +4,7 @@ export const CARD_TYPES = ['task', 'question', 'approval', 'invoice'];
 /** What a client may answer to each type of card. */
 export const DECISIONS = {
   task: [],
-  question: ['approved', 'rejected'],
+  question: ['answered', 'approved', 'rejected'],
   approval: ['approved', 'rejected'],
   invoice: ['paid'],
 };
@@ -22,12 +22,35 @@ export const waitsUnseen = (card) => isWaiting(card) && !isRequest(card);
 
 export const wasAnswered = (card) => card.decisions.length > 0;
 
-/** A client keeps an answered card as it read when they decided, whatever the team did since. */
+/** A request, or what was one until the client answered it or the team closed it. */
+export const reachesClient = (card) => isRequest(card) || wasAnswered(card) || Boolean(card.closedAt);
+
+/** The answer that has not been followed by asking afresh, if there is one. */
+export const standingDecision = (card) =>
+  card.clientDecision === 'none' ? undefined : card.decisions.at(-1);
+
+export const fileIdsOf = ({ attachments = [] }) => attachments.map(({ id }) => id);
+
+/** A card that was an invoice before keeps its amount out of sight. */
+export const amountOf = ({ type, amount }) => (type === 'invoice' && amount) || null;
+
+export const changedSince = (card, decision) =>
+  ['type', 'title', 'description'].some((field) => card[field] !== decision[field]) ||
+  amountOf(card) !== amountOf(decision) ||
+  fileIdsOf(card).join() !== fileIdsOf(decision).join();
+
+function lastShownToClient({ closedAt, closedAs, attachments, decisions }) {
+  if (!closedAt) return decisions.at(-1);
+  const files = attachments?.filter(({ id }) => closedAs.fileIds.includes(id));
+  return { ...closedAs, decision: 'none', attachments: files };
+}
+
+/** A client keeps an answered or closed card as it read then, whatever the team did since. */
 export function cardAsSeenBy(viewer, card) {
   if (viewer.role !== 'client' || isRequest(card)) return card;
-  const { decision, type, title, description, amount, attachments } = card.decisions.at(-1);
-  const answered = { column: 'done', clientDecision: decision, dueDate: null, waitingSince: null };
-  return { ...card, type, title, description, amount, attachments, ...answered };
+  const { decision, type, title, description, amount, attachments } = lastShownToClient(card);
+  const settled = { column: 'done', clientDecision: decision, dueDate: null, waitingSince: null };
+  return { ...card, type, title, description, amount, attachments, ...settled };
 }
 
 /** Whether moving the card to `column` asks the client again about what they have decided. */
@@ -61,11 +84,18 @@ export const NEW_CARD = {
   version: 1,
 };
 
-/** `changes` together with what follows from them for the wait and the decision. */
+function waitAfter(card, changed, now) {
+  if (isWaiting(changed) === isWaiting(card)) return {};
+  return isWaiting(changed) ? { waitingSince: now, clientDecision: 'none' } : { waitingSince: null };
+}
+
+/** `changes` together with what follows from them for the wait, the decision and the closing. */
 export function withConsequences(card, changes, now) {
   const changed = { ...card, ...changes };
-  if (isWaiting(changed) === isWaiting(card)) return changes;
-  return isWaiting(changed)
-    ? { ...changes, waitingSince: now, clientDecision: 'none' }
-    : { ...changes, waitingSince: null };
+  const reopens = card.closedAt && changed.column !== 'done';
+  return {
+    ...changes,
+    ...waitAfter(card, changed, now),
+    ...(reopens && { closedAt: null, closedAs: null }),
+  };
 }

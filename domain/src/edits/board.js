@@ -138,4 +138,16 @@ export const boardEdits = {
       },
     },
   },
+
+  deleteComment: {
+    part: 'board',
+    request: 'DELETE /comments/:id',
+    build: ({ cardId }, { title }) => ({ params: { cardId }, label: title }),
+    apply: {
+      comments: (thread, { targetId }) => ({
+        ...thread,
+        comments: thread.comments.filter(({ id }) => id !== targetId),
+      }),
+    },
+  },
 };

@@ -3,7 +3,7 @@ import { CARD_TYPES, COLUMNS, DECISIONS } from '../board/cards.js';
 import { LIMITS } from '../limits.js';
 import { readMoney } from '../numbers.js';
 import { withTextOrFiles } from './documents.js';
-import { afterId, date, id, name, optionalText, perLanguage, readField } from './fields.js';
+import { afterId, date, id, name, optionalText, perLanguage, readField, refusedAs } from './fields.js';
 
 const column = z.enum(COLUMNS);
 
@@ -35,6 +35,14 @@ export const cardEditSchema = perLanguage((language) =>
   cardFields(language).extend({ status: z.literal('active').optional() }),
 );
 
+/** The form keeps a typed amount while another type is chosen, and does not read it then. */
+export const cardFormSchema = perLanguage((language) =>
+  z.preprocess(
+    ({ amount, ...others }) => (others.type === 'invoice' ? { ...others, amount } : others),
+    cardEditSchema[language],
+  ),
+);
+
 export const cardMoveSchema = z.strictObject({
   column,
   // Where its author saw the card, which tells a reorder from a move however late it arrives.
@@ -44,11 +52,19 @@ export const cardMoveSchema = z.strictObject({
   askAgain: z.boolean().optional(),
 });
 
-export const decisionSchema = z.strictObject({
-  decision: z.enum(Object.values(DECISIONS).flat()),
-  // Of the card as the client read it.
-  version: z.int().min(1).optional(),
-});
+export const decisionSchema = z
+  .strictObject({
+    decision: z.enum(Object.values(DECISIONS).flat()),
+    answer: optionalText(LIMITS.commentLength).nullish(),
+    // Of the card as the client read it.
+    version: z.int().min(1).optional(),
+  })
+  .refine(({ decision, answer }) => decision !== 'answered' || answer, {
+    ...refusedAs('answer_needed'),
+    path: ['answer'],
+  });
+
+export const commentsReadSchema = z.strictObject({ lastId: id.optional() });
 
 /** What is typed in the composer, which holds the files apart. */
 export const commentTextSchema = z.strictObject({

@@ -3,7 +3,7 @@ import { api } from '@/config/api';
 import { refreshParts } from '@/config/queryClient';
 import { sendOnce } from '@/config/sendOnce';
 
-/** Sends a client's `{ decision, version }`. It is never queued, as the card may change meanwhile. */
+/** Sends a client's `{ decision, answer, version }`. It is never queued, as the card may change. */
 export const useDecision = ({ id, projectId, decisions }) =>
   useMutation({
     mutationFn(body) {

@@ -10,10 +10,10 @@ const sorted = (cards) => ({
     .reverse(),
   answered: cards
     .filter((card) => !isRequest(card))
-    .sort(latestFirst(({ decisions }) => decisions.at(-1).at)),
+    .sort(latestFirst(({ closedAt, decisions }) => closedAt ?? decisions.at(-1).at)),
 });
 
-/** A client's cards: `awaiting`, the longest wait first, and `answered`, the latest first. */
+/** A client's cards: `awaiting`, the longest wait first, and `answered` or closed, the latest first. */
 export function useRequests(projectId) {
   const query = useResource('cards', projectId);
   return { ...query, data: query.data && sorted(query.data.cards) };

@@ -1,9 +1,12 @@
 import { isRequest, waitsUnseen } from '@turnkey/domain/board/cards';
+import { phaseKindOf } from '@turnkey/domain/phases';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useProject } from '@/context/ProjectContext';
 import { useIsPending } from '@/hooks/useResource';
 import { Badge } from '@/kit/Badge';
 import { InfoRow } from '@/kit/InfoRow';
+import { LinkedText } from '@/kit/LinkedText';
 import { Money } from '@/kit/Money';
 import { Notice } from '@/kit/Notice';
 import { Panel } from '@/kit/Panel';
@@ -17,7 +20,9 @@ import { DecisionHistory } from './DecisionHistory';
 export function CardSummary({ card }) {
   const { t, i18n } = useTranslation();
   const isPending = useIsPending(card.id);
-  const { dueDate } = card;
+  const { project } = useProject();
+  // The server gives a new card its phase.
+  const { dueDate, phaseKind = phaseKindOf(project) } = card;
 
   return (
     <Panel>
@@ -33,7 +38,7 @@ export function CardSummary({ card }) {
       {card.type === 'invoice' && card.amount ? (
         <Money amount={card.amount} variant="headline" />
       ) : null}
-      {card.description ? <Text selectable>{card.description}</Text> : null}
+      {card.description ? <LinkedText selectable>{card.description}</LinkedText> : null}
       <HighlightNote card={card} />
       {dueDate && (
         <InfoRow icon="calendar-outline">
@@ -43,8 +48,10 @@ export function CardSummary({ card }) {
         </InfoRow>
       )}
       <InfoRow icon="person-outline">{card.assigneeName ?? t('card.noAssignee')}</InfoRow>
+      <InfoRow icon="flag-outline">{t(`projects.phase.${phaseKind}`)}</InfoRow>
       <DecisionHistory card={card} />
-      {isRequest(card) && <InfoRow icon="eye-outline">{t('card.clientSees')}</InfoRow>}
+      {isRequest(card) && <InfoRow icon="eye-outline">{t(project.hasClient === false ? 'card.clientWillSee' : 'card.clientSees')}</InfoRow>}
+      {card.closedAt && <InfoRow icon="eye-outline">{t('card.clientSeesClosed')}</InfoRow>}
       {waitsUnseen(card) && <InfoRow icon="eye-off-outline">{t('card.clientCannotSee')}</InfoRow>}
       {card.status === 'draft' && <Notice icon="eye-off-outline">{t('card.draftNote')}</Notice>}
       {isPending && <PendingMark />}

@@ -1,51 +1,80 @@
-import { isRequest, wasAnswered } from '@turnkey/domain/board/cards';
+import { reachesClient } from '@turnkey/domain/board/cards';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { addComment } from '@/hooks/useCard';
-import { ChoiceField } from '@/kit/form/ChoiceField';
-import { SubmitButton } from '@/kit/form/SubmitButton';
+import { useComments } from '@/hooks/useComments';
+import { Button } from '@/kit/Button';
+import { Chips } from '@/kit/form/Chips';
+import { Field } from '@/kit/form/Field';
+import { FormError } from '@/kit/form/FormError';
 import { TextField } from '@/kit/form/TextField';
+import { space } from '@/theme';
+import { AttachButton, PickedFiles } from '../files/lazyParts';
 
-/** `form` is the page's, which asks before it leaves an unsent comment behind. */
-export function CommentComposer({ card, form }) {
+/** A client's comment turns the composer to them, but never one that is begun for the team. */
+function useReaders(card, isBegun) {
+  const last = useComments(card).data?.comments.at(-1);
+  const [choice, setChoice] = useState({ forClient: false });
+  if (last?.isFromClient && choice.afterId !== last.id && !isBegun) {
+    setChoice({ forClient: true, afterId: last.id });
+  }
+  return [choice.forClient, (forClient) => setChoice({ forClient, afterId: last?.id })];
+}
+
+/** `comment` is from `useNewComment`. */
+export function CommentComposer({ card, comment: { form, files, setFiles, isBegun } }) {
   const { t } = useTranslation();
-  const { control } = form;
-  const clientSeesCard = isRequest(card) || wasAnswered(card);
   const isClient = useProject().viewer.role === 'client';
-  const choosesReaders = clientSeesCard && !isClient;
+  const choosesReaders = reachesClient(card) && !isClient;
+  const [forClient, setForClient] = useReaders(card, isBegun);
 
-  const send = form.submit(async ({ text, forClient }) => {
-    const comment = { text, forClient: clientSeesCard && forClient };
-    await addComment(card, comment);
-    form.reset({ text: '', forClient: comment.forClient });
+  const send = form.submit(async ({ text }) => {
+    await addComment(card, { text, files, forClient: choosesReaders ? forClient : isClient });
+    form.reset();
+    setFiles([]);
   });
 
   return (
     <>
       <TextField
-        control={control}
+        control={form.control}
         name="text"
         label={t('card.comment')}
         hint={choosesReaders ? undefined : t(isClient ? 'card.allRead' : 'card.teamReads')}
         multiline
       />
+      <PickedFiles files={files} onChange={setFiles} />
       {choosesReaders && (
-        <ChoiceField
-          control={control}
-          name="forClient"
-          label={t('card.readers')}
-          options={[
-            { value: false, label: t('card.forTeam') },
-            { value: true, label: t('card.forClient') },
-          ]}
-        />
+        <Field label={t('card.readers')}>
+          <Chips
+            label={t('card.readers')}
+            value={forClient}
+            onChange={setForClient}
+            options={[
+              { value: false, label: t('card.forTeam'), icon: 'lock-closed-outline' },
+              { value: true, label: t('card.forClient'), icon: 'eye-outline' },
+            ]}
+          />
+        </Field>
       )}
-      <SubmitButton
-        variant={isClient ? 'secondary' : 'primary'}
-        form={form}
-        title={t('card.send')}
-        onPress={send}
-      />
+      <FormError control={form.control} />
+      <View style={styles.buttons}>
+        <AttachButton files={files} onChange={setFiles} />
+        <Button
+          variant={isClient ? 'secondary' : 'primary'}
+          title={t('card.send')}
+          busy={form.isSubmitting}
+          onPress={send}
+          style={styles.send}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  send: { flex: 1 },
+});

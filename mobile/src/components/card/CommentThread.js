@@ -1,9 +1,12 @@
+import { reachesClient } from '@turnkey/domain/board/cards';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
-import { useComments } from '@/hooks/useCard';
+import { deleteComment, useComments, useMarkRead } from '@/hooks/useComments';
 import { useIsPending } from '@/hooks/useResource';
+import { IconButton } from '@/kit/IconButton';
 import { InfoRow } from '@/kit/InfoRow';
+import { LinkedText } from '@/kit/LinkedText';
 import { Panel } from '@/kit/Panel';
 import { PendingMark } from '@/kit/PendingMark';
 import { Spinner } from '@/kit/Spinner';
@@ -11,32 +14,58 @@ import { Text } from '@/kit/Text';
 import { space } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
+import { Attachments } from '../files/lazyParts';
 import { QueryState } from '../page/QueryState';
 
-function Comment({ comment }) {
+/** For the team, on a card that the client has or had: who reads the comment. */
+function Readers({ card, comment: { forClient } }) {
+  const { t } = useTranslation();
+  if (!reachesClient(card)) {
+    return forClient && <InfoRow icon="eye-off-outline">{t('card.clientReadsLater')}</InfoRow>;
+  }
+  return forClient ? (
+    <InfoRow icon="eye-outline">{t('card.clientReads')}</InfoRow>
+  ) : (
+    <InfoRow icon="lock-closed-outline">{t('card.clientDoesNotRead')}</InfoRow>
+  );
+}
+
+function Comment({ card, comment }) {
   const { t, i18n } = useTranslation();
   const isPending = useIsPending(comment.id);
-  const isTeam = useProject().viewer.role !== 'client';
+  const { viewer, can } = useProject();
   return (
-    <Panel>
+    <Panel testID="comment">
       <View style={styles.byline}>
-        <Text variant="label">{authorLabel(comment.authorName)}</Text>
+        <Text variant="label" style={styles.author}>{authorLabel(comment.authorName)}</Text>
         <Text variant="caption" tone="faint">
           {formatMoment(comment.at, i18n.language)}
         </Text>
       </View>
-      <Text selectable>{comment.text}</Text>
-      {isTeam && comment.forClient && <InfoRow icon="eye-outline">{t('card.clientReads')}</InfoRow>}
+      {comment.text ? <LinkedText selectable>{comment.text}</LinkedText> : null}
+      <Attachments files={comment.attachments} missing={comment.missingAttachments} />
+      {viewer.role !== 'client' && <Readers card={card} comment={comment} />}
       {isPending && <PendingMark />}
+      {can('deleteComment', { ...comment, card }) && (
+        <IconButton
+          icon="trash-outline"
+          variant="plain"
+          tone="faint"
+          label={t('card.deleteComment')}
+          onPress={() => deleteComment(card, comment)}
+          style={styles.remove}
+        />
+      )}
     </Panel>
   );
 }
 
 export function CommentThread({ card }) {
   const { t } = useTranslation();
+  const { userId } = useProject().viewer;
   const thread = useComments(card);
-  // A client is not told the count, so there may be some.
   const awaitsEarlier = card.commentCount !== 0 && thread.isPlaceholderData;
+  useMarkRead(card, thread.data?.comments.findLast(({ authorId }) => authorId !== userId)?.id);
 
   return (
     <View style={styles.thread}>
@@ -52,7 +81,7 @@ export function CommentThread({ card }) {
       <QueryState query={thread}>
         {({ comments }) =>
           comments.length > 0 || awaitsEarlier ? (
-            comments.map((comment) => <Comment key={comment.id} comment={comment} />)
+            comments.map((comment) => <Comment key={comment.id} card={card} comment={comment} />)
           ) : (
             <Text tone="muted">{t('card.noComments')}</Text>
           )
@@ -67,7 +96,10 @@ const styles = StyleSheet.create({
   byline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    alignItems: 'baseline',
     columnGap: space.sm,
+    paddingRight: space.xxxl,
   },
+  author: { flexShrink: 1 },
+  remove: { position: 'absolute', top: 2, right: 2 },
 });

@@ -1,3 +1,4 @@
+import { changedSince, standingDecision } from '@turnkey/domain/board/cards';
 import { highlightReasons } from '@turnkey/domain/board/highlight';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/hooks/useNow';
@@ -26,13 +27,15 @@ export function HighlightNote({ card, style }) {
   ));
 }
 
-/** The client's answer, while it stands. */
-export function DecisionBadge({ card: { clientDecision } }) {
+/** The client's answer, while it stands. It does not vouch for a card that has changed since. */
+export function DecisionBadge({ card }) {
   const { t } = useTranslation();
-  if (clientDecision === 'none') return null;
-  return (
-    <Badge tone={clientDecision === 'rejected' ? 'danger' : 'success'}>
-      {t(`card.decision.${clientDecision}`)}
-    </Badge>
+  const standing = standingDecision(card);
+  if (!standing) return null;
+  const decision = t(`card.decision.${standing.decision}`);
+  return changedSince(card, standing) ? (
+    <Badge tone="warning" icon="create-outline">{t('card.changedSince', { decision })}</Badge>
+  ) : (
+    <Badge tone={standing.decision === 'rejected' ? 'danger' : 'success'}>{decision}</Badge>
   );
 }

@@ -1,15 +1,28 @@
 import { moscowDate, yearOf } from '@turnkey/domain/dates';
+import { may } from '@turnkey/domain/rights';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/hooks/useNow';
+import { useProjects } from '@/hooks/useProjects';
+import { Button } from '@/kit/Button';
 import { Icon } from '@/kit/Icon';
 import { Panel } from '@/kit/Panel';
+import { Tappable } from '@/kit/Tappable';
 import { Text } from '@/kit/Text';
 import { colors, radius, space, tones } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
 import { ReplacedEdit } from '../sync/ReplacedEdit';
 import { describeNotification, openNotification } from './kinds';
+
+function RecordPayment({ row }) {
+  const { t } = useTranslation();
+  const project = useProjects().data?.projects.find(({ id }) => id === row.projectId);
+  if (!project || !may(project, 'editBudget')) return null;
+  return (
+    <Button compact variant="secondary" title={t('invoices.record')} onPress={() => openNotification(row, '?record=1')} style={styles.action} />
+  );
+}
 
 export function NotificationPanel({ row }) {
   const translation = useTranslation();
@@ -21,7 +34,7 @@ export function NotificationPanel({ row }) {
   if (row.kind === 'edit_replaced') return <ReplacedEdit row={row} when={when} />;
 
   return (
-    <Panel testID="notification" onPress={() => openNotification(row)} style={styles.panel}>
+    <Panel style={styles.panel}><Tappable testID="notification" onPress={() => openNotification(row)} style={styles.row}>
       <View style={[styles.circle, { backgroundColor: ground }]}>
         <Icon name={icon} color={color} />
       </View>
@@ -49,12 +62,14 @@ export function NotificationPanel({ row }) {
           style={styles.dot}
         />
       )}
-    </Panel>
+    </Tappable>{row.details.decision === 'paid' && <RecordPayment row={row} />}</Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  panel: { gap: 0, padding: 0 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, padding: space.lg, borderRadius: radius.lg },
+  action: { margin: space.lg, marginTop: 0 },
   circle: { padding: space.sm, borderRadius: radius.round },
   words: { flex: 1, gap: 2 },
   dot: {

@@ -10,7 +10,7 @@ const aboutSchedule = (icon) => ({
   part: 'schedule',
   screen: ({ targetId, details: { changeId = targetId } }) =>
     changeId ? `schedule?change=${changeId}` : 'schedule',
-  words({ details }, _today, translation) {
+  words({ details }, translation) {
     const { change, reason, handoverWeek } = details;
     // A paused project has no week that a client could rely on.
     const week = change !== 'pause' && handoverWeek && weekWords(handoverWeek, translation);
@@ -22,14 +22,29 @@ const aboutSchedule = (icon) => ({
   },
 });
 
+function cardHeadline({ kind, count, details: { outcome, decision, isChanged } }, t) {
+  if (count > 1) return t(`notifications.run.${kind}`, { total: count });
+  if (outcome) return t(`notifications.outcome.${outcome}`);
+  return t(isChanged ? `notifications.changed.${kind}` : `notifications.kind.${decision ?? kind}`);
+}
+
 const aboutCard = (icon) => ({
   icon,
   part: 'board',
   screen: ({ targetId }) => `cards/${targetId}`,
-  words: ({ kind, details }, _today, { t }) => [
-    t(`notifications.kind.${details.decision ?? kind}`),
-    details.title,
-  ],
+  words: (row, { t }) => [cardHeadline(row, t), row.details.title, row.details.answer && t('card.quoted', { title: row.details.answer })],
+});
+
+/** A run of these is about several cards, and so opens the board. */
+const aboutCards = (icon) => ({
+  icon,
+  part: 'board',
+  screen: ({ count, targetId }) => (count > 1 ? 'board' : `cards/${targetId}`),
+  words(row, { t }) {
+    const { title } = row.details;
+    const others = row.count - 1;
+    return [cardHeadline(row, t), others ? t('notifications.andOthers', { title, others }) : title];
+  },
 });
 
 /**
@@ -44,34 +59,37 @@ const KINDS = {
   payment_needed: aboutCard('receipt-outline'),
   decision_made: aboutCard('return-down-back-outline'),
   comment: aboutCard('chatbox-ellipses-outline'),
+  card_assigned: aboutCards('person-outline'),
+  card_shared: aboutCards('eye-outline'),
+  card_done: aboutCards('checkmark-done-outline'),
   new_document: {
     icon: 'document-text-outline',
     part: 'documents',
     screen: () => 'documents',
-    words: ({ details }, _today, { t }) => [t('notifications.kind.new_document'), details.fileName],
+    words: ({ details }, { t }) => [t('notifications.kind.new_document'), details.fileName],
   },
   budget_changed: {
     icon: 'calculator-outline',
     part: 'budget',
     screen: () => 'budget?show=changes',
-    words: (_row, _today, { t }) => [t('notifications.kind.budget_changed')],
+    words: (_row, { t }) => [t('notifications.kind.budget_changed')],
   },
   edit_replaced: {
     icon: 'swap-horizontal-outline',
     part: 'notifications',
-    words: ({ details }, _today, { t }) => [t('sync.replaced'), details.label],
+    words: ({ details }, { t }) => [t('sync.replaced'), details.label],
   },
   message: {
     icon: 'chatbubble-outline',
     part: 'chat',
     screen: () => 'chat',
-    words: (_row, _today, { t }) => [t('notifications.kind.message')],
+    words: (_row, { t }) => [t('notifications.kind.message')],
   },
 };
 
-export function describeNotification(row, today, translation) {
+export function describeNotification(row, _today, translation) {
   const { icon, words } = KINDS[row.kind];
-  const [title, ...lines] = words(row, today, translation);
+  const [title, ...lines] = words(row, translation);
   return { icon, title, lines: lines.filter(Boolean) };
 }
 
@@ -80,10 +98,10 @@ export const notificationLink = (row) =>
     ? sectionLink({ id: row.projectId, role: row.role }, KINDS[row.kind].screen(row))
     : '/notifications';
 
-export function openNotification(row) {
+export function openNotification(row, query = '') {
   // The row may be newer than what was last loaded of its target.
   refreshParts(row.projectId, [KINDS[row.kind].part]);
   // Without a connection the target still opens, and the row stays unread.
   if (!row.readAt) markRead(row).catch(() => {});
-  openLink(notificationLink(row));
+  openLink(notificationLink(row) + query);
 }

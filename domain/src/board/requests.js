@@ -1,0 +1,30 @@
+import { Refusal } from '../errors.js';
+import { may } from '../rights.js';
+import { fileIdsOf, isRequest } from './cards.js';
+
+const asksToPay = (card) => isRequest(card) && card.type === 'invoice';
+
+/** Refuses a change from `before` to `card` that puts an invoice before the client wrongly. */
+export function requireSendable(viewer, before, card) {
+  if (!asksToPay(card) || (asksToPay(before) && card.amount === before.amount)) return;
+  if (!may(viewer, 'editBudget')) {
+    throw new Refusal('invoice_needs_budget', { status: 403, field: 'type' });
+  }
+  if (!(Number(card.amount) > 0)) throw new Refusal('invoice_needs_amount', { field: 'amount' });
+}
+
+/** What a request keeps for the client if this change finishes it with no answer. */
+export function closingOf(before, changes, now) {
+  if (!isRequest(before) || changes.column !== 'done' || changes.clientDecision) return {};
+  const { type, title, description, amount } = before;
+  return {
+    closedAt: now,
+    closedAs: { type, title, description, amount, fileIds: fileIdsOf(before) },
+  };
+}
+
+/** What became of a request that is one no longer. */
+export function outcomeOf({ clientDecision, column }) {
+  if (clientDecision !== 'none') return 'answered';
+  return column === 'done' ? 'closed' : 'withdrawn';
+}
