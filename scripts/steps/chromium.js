@@ -9,7 +9,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome-stable', 'google-c
 const fromPath = () => NAMES.map(findOnPath).find(Boolean);
 
 async function fromDebian() {
-  await installFromDebian('Chromium', ['chromium']);
+  await installFromDebian('Chromium', ['--no-install-recommends', 'chromium']);
   return fromPath();
 }
 
