@@ -52,7 +52,7 @@ const step = fc.record({
   kind: fc.constantFrom(
     ...Object.keys(edits),
     ...['addItem', 'addItem', 'addItem', 'addExpense', 'addExpense', 'editItem', 'import', 'undo'],
-    ...['agree', 'addExpense'],
+    ...['agree', 'addExpense', 'import', 'update', 'update'],
   ),
   picks: fc.array(fc.nat(1000), { minLength: 3, maxLength: 3 }),
   name: fc.constantFrom('Кухня', 'Холл', 'Ванная'),
@@ -163,8 +163,12 @@ async function play(steps) {
       agreedTotal = budget.total;
     }
     if (kind === 'import') imports.push(await confirm([{ name: each.name, items: each.items }]));
+    if (kind === 'update' && imports.length > 0) {
+      const sections = [{ name: each.name, items: each.items }];
+      imports.push(await owner.post(`${path}/import`, { sections, updates: imports.at(-1).id }));
+    }
     if (kind === 'undo' && imports.length > 0) {
-      await owner.post(`/budget/imports/${imports.shift().id}/undo`);
+      await owner.post(`/budget/imports/${imports.pop().id}/undo`);
       const { spent } = budget;
       assert.equal((await read()).spent, spent);
       Object.assign(bin, { sections: [], items: [] });
@@ -195,7 +199,7 @@ async function play(steps) {
   await assertHistoryAddsUp();
 }
 
-test('after any edits the totals are exact, the history adds up, and the device agrees', () =>
+test('after any edits the totals are exact, the history and the agreed changes add up, and the device agrees', () =>
   fc.assert(fc.asyncProperty(fc.array(step, { minLength: 90, maxLength: 90 }), play), {
     seed: SEED,
     numRuns: 4,

@@ -114,9 +114,10 @@ test('expenses and refunds give what is left to pay and the overrun', async ({ w
   await button(page, 'Закрыть').click();
 
   await expect(lines(page).first()).toContainText('Перерасход 25 000,00 ₽');
-  await expect(page.getByTestId('budget-summary')).toContainText('К оплате50 000,00 ₽');
+  await expect(page.getByTestId('budget-summary')).toContainText('Осталось50 000,00 ₽');
   await page.getByRole('radio', { name: 'С перерасходом' }).click();
   await expect(lines(page)).toHaveText([/Плитка/]);
+  await expect(page.getByText('1 позиция, перерасход 25 000,00 ₽')).toBeVisible();
   await page.getByRole('radio', { name: 'Не оплачено' }).click();
   await expect(lines(page)).toHaveText([/Краска/]);
 });
@@ -128,7 +129,7 @@ test('an edit leaves alone what someone else changed meanwhile', async ({ world,
   );
   await button(page, /^Плитка/).click();
   await field(page, 'Цена, ₽').fill('9000');
-  await field(page, 'Потрачено, ₽').fill('30000');
+  await field(page, 'Новый платёж, ₽').fill('10000');
   const { id } = (await owner.get(`/projects/${project.id}/budget`)).sections[0].items[0];
   await owner.patch(`/budget/items/${id}`, { qty: '20' });
   await owner.post(`/budget/items/${id}/expenses`, { amount: '5000' });
@@ -146,6 +147,8 @@ test('a deleted line or section comes back with its expenses', async ({ world, o
     ['Ванная', '0.00'],
   ]) {
     await choose(page, name, 'Удалить');
+    await expect(page.getByText('уйдут расходы на 700,00 ₽')).toBeVisible();
+    await button(page, 'Удалить').click();
     await expectSaved({ total, spent: '0.00' });
     await button(page, 'Вернуть').click();
     await expect(lines(page)).toHaveText([/Плитка.*Потрачено 700,00/, /Краска/]);
@@ -184,4 +187,53 @@ test('search ignores case and ё, and looks inside collapsed sections', async ({
   await expect(grandTotal(page)).toHaveText('150 000,00 ₽');
   await field(page, 'Поиск по бюджету').fill('паркет');
   await expect(page.getByText('Таких позиций нет')).toBeVisible();
+});
+
+test('a deleted section comes back from the history', async ({ world, open }) => {
+  const { page, owner, project, expectSaved } = await openBudget(
+    { world, open },
+    { Ванная: [{ ...TILE, spent: '700' }, PAINT] },
+  );
+  const [section] = (await owner.get(`/projects/${project.id}/budget`)).sections;
+  await owner.post(`/budget/items/${section.items[0].id}/expenses`, { amount: '-200' });
+  await owner.delete(`/budget/items/${section.items[0].id}`);
+  await owner.delete(`/budget/sections/${section.id}`);
+  await button(page, 'История изменений').click();
+  await expect(page.getByText('Записан возврат')).toBeVisible();
+  await button(
+    page.getByTestId('budget-change').filter({ hasText: 'Удалена позиция' }),
+    'Восстановить',
+  ).click();
+  await expect(page.getByText('вместе с разделом «Ванная»?')).toBeVisible();
+  await button(page, 'Восстановить').last().click();
+  await expectSaved({ total: '150000.00', spent: '500.00' });
+  await expect(button(page, 'Восстановить')).toHaveCount(0);
+});
+
+test('a mistyped expense is corrected, a repeat is kept, and one tap pays the rest', async ({
+  world,
+  open,
+}) => {
+  const { page, owner, project, expectSaved } = await openBudget(
+    { world, open },
+    { Ванная: [{ ...TILE, spent: '129900' }] },
+  );
+  await choose(page, 'Плитка', 'Расходы');
+  await button(page, /^Исправить запись/).click();
+  await field(page, 'Сумма, ₽').fill('12990');
+  await button(page, 'Сохранить исправление').click();
+  await expectSaved({ sections: [{ items: [{ expenses: [{ amount: '12990.00' }] }] }] });
+
+  const buyer = await world.member({ project }, 'staff', { budget: 'edit' });
+  const { id } = (await owner.get(`/projects/${project.id}/budget`)).sections[0].items[0];
+  await buyer.post(`/budget/items/${id}/expenses`, { amount: '12990' });
+  await expect(sheet(page).getByText('Возможный повтор')).toHaveCount(2);
+  await button(page, 'Оставить обе').click();
+  await expect(page.getByText('Возможный повтор')).toHaveCount(0);
+  await button(page, 'Закрыть').click();
+
+  await page.getByRole('radio', { name: 'Не оплачено' }).click();
+  await expect(page.getByText('1 позиция, осталось оплатить 74 020,00 ₽')).toBeVisible();
+  await choose(page, 'Плитка', /^Оплатить остаток 74/);
+  await expectSaved({ spent: '100000.00', leftToPay: '0.00' });
 });

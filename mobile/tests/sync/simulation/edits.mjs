@@ -34,6 +34,8 @@ const WEIGHTS = {
     deleteItem: 2,
     restoreItem: 2,
     addExpense: 10,
+    editExpense: 4,
+    keepExpenses: 1,
     deleteExpense: 2,
   },
 };
@@ -58,6 +60,8 @@ function makersFor({ dice, number, deleted, project }) {
   const unfinished = (schedule) => stagesOf(schedule).filter(({ state }) => state !== 'done');
   const change = (stage, body) =>
     stage && { kind: 'changeStage', ...on(stage, () => ({ ...body, reason: text })) };
+
+  const spentOn = (budget) => oneOf(itemsOf(budget).filter(({ expenses }) => expenses.length > 0));
 
   function remove(record, budget, undoable) {
     if (record) undoable.push(on(record, () => ({ budget })));
@@ -135,10 +139,14 @@ function makersFor({ dice, number, deleted, project }) {
         amount: dice.chance(0.15) ? `-${money}` : money,
         note: text,
       })),
-    deleteExpense(budget) {
-      const item = oneOf(itemsOf(budget).filter(({ expenses }) => expenses.length > 0));
-      return on(item, ({ expenses }) => dice.pick(expenses));
-    },
+    editExpense: (budget) =>
+      on(spentOn(budget), ({ expenses }) => ({
+        expenseId: expenses[0].id,
+        ...someOf({ amount: money, note: text }),
+      })),
+    keepExpenses: (budget) =>
+      on(spentOn(budget), ({ expenses }) => ({ expenseIds: expenses.map(({ id }) => id) })),
+    deleteExpense: (budget) => on(spentOn(budget), ({ expenses }) => dice.pick(expenses)),
   };
 }
 

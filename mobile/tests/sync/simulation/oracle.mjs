@@ -21,6 +21,8 @@ const recordOf = ({ kind, body, targetId }) =>
 function claimsOf({ kind, body, targetId }) {
   const { id, afterId, reason, spent, expenseId, ...fields } = body.stages?.[0] ?? body;
   if (kind === 'moveCard') return body.column === body.fromColumn ? {} : { column: body.column };
+  // An expense is no record of its own: see `asCorrected`.
+  if (kind === 'editExpense') return {};
   if (kind === 'addItem') return { ...fields, sectionId: targetId };
   return CREATES.includes(kind) || /^(edit|moveItem)/.test(kind) ? fields : {};
 }
@@ -131,6 +133,17 @@ function checkComments(arrived, { comments }) {
   }
 }
 
+/** An expense with the latest correction of each field, in whatever order they arrived. */
+function asCorrected(expense, arrived) {
+  const corrections = ofKind(arrived, 'editExpense')
+    .filter(({ params }) => params.expenseId === expense.id)
+    .sort((a, b) => a.number - b.number);
+  const kept = ofKind(arrived, 'keepExpenses').some(({ body }) =>
+    body.expenseIds.includes(expense.id),
+  );
+  return Object.assign({ ...expense, kept }, ...corrections.map(({ body }) => body));
+}
+
 function checkExpenses(arrived, { budget }) {
   const removed = new Set(ofKind(arrived, 'deleteExpense').map(({ params }) => params.expenseId));
   for (const item of itemsOf(budget)) {
@@ -141,8 +154,11 @@ function checkExpenses(arrived, { budget }) {
         amount: body.spent,
         itemId: body.id,
       })),
-    ].filter(({ id, amount, itemId }) => amount && itemId === item.id && !removed.has(id));
-    const listOf = (expenses) => expenses.map(({ id, note = '' }) => `${id} ${note}`);
+    ]
+      .filter(({ id, amount, itemId }) => amount && itemId === item.id && !removed.has(id))
+      .map((expense) => asCorrected(expense, arrived));
+    const listOf = (expenses) =>
+      expenses.map(({ id, note = '', kept: isKept = false }) => `${id} ${note} ${isKept}`);
     sameMembers(listOf(item.expenses), listOf(kept), 'the expenses of a line');
     assert.equal(kopecks(item.spent), sum(kept.map(({ amount }) => kopecks(amount))));
   }
