@@ -89,7 +89,7 @@ test('an upload waits offline, and one whose reply was lost is retried without a
   await page.unrouteAll();
   await button(page.getByTestId('upload'), 'Повторить').click();
   await expect(page.getByTestId('document')).toHaveText([/Акт\.pdf/, /План\.pdf/]);
-  expect(await names()).toEqual(['Акт.pdf', 'План.pdf']);
+  await expect.poll(names).toEqual(['Акт.pdf', 'План.pdf']);
 
   await uploadAs(page, 'Другое', { 'Страница.pdf': Buffer.from('<html></html>') });
   await expect(page.getByTestId('upload')).toContainText('Подойдут PDF');

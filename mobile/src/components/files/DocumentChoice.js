@@ -13,7 +13,7 @@ export function DocumentChoice({ except, onChoose, onClose }) {
   const { t } = useTranslation();
   const { project, viewer } = useProject();
   const query = useResource('documents', project.id);
-  const offered = query.data?.documents.filter(
+  const offered = (query.data?.documents ?? []).filter(
     (document) => !isUnsentFile(document) && !except.some(({ id }) => id === document.id),
   );
   const readersOf = ({ clientVisible }) =>
@@ -35,7 +35,7 @@ export function DocumentChoice({ except, onChoose, onClose }) {
           ))
         }
       </QueryState>
-      {offered?.length === 0 && (
+      {query.data && offered.length === 0 && (
         <EmptyState icon="folder-open-outline" title={t('documents.noneToAttach')} />
       )}
     </Sheet>
