@@ -1,3 +1,4 @@
+import { canvas, upload } from '../../backend/tests/support/files.js';
 import {
   boardWith,
   card,
@@ -98,6 +99,22 @@ test('a card is dragged to the top, the middle and the end', async ({ world, ope
   }
   const afterIds = writes.map((request) => request.postDataJSON().afterId);
   expect(afterIds).toEqual([null, expect.any(String), undefined]);
+});
+
+test('a card is held by its picture, and its gap is as high as it', async ({ world, open }) => {
+  const { owner, link, saved, ids } = await boardWith(world, tasks('Коллаж', 'Обмеры', 'Смета'));
+  const bytes = await canvas(160, 100).jpeg().toBuffer();
+  await upload(owner, `/cards/${ids[0]}/attachments`, { name: 'Коллаж.jpg', bytes });
+  const page = await open(owner, link);
+  await expect(card(page, 'Коллаж').locator('img')).toBeAttached();
+  const { y, height } = await card(page, 'Коллаж').boundingBox();
+
+  const touch = await pickUp(page, 'Коллаж');
+  await touch.moveTo({ y: y + height / 2 + 50 });
+  await expect(page.getByTestId('landing-gap')).toHaveCSS('height', `${height}px`);
+  await expect.poll(async () => (await card(page, 'Обмеры').boundingBox()).y).toBe(y);
+  await touch.up();
+  await expect.poll(() => saved('todo')).toEqual(['Обмеры', 'Коллаж', 'Смета']);
 });
 
 test('a hold in place and a swipe send nothing, and a tap opens', async ({ world, open }) => {

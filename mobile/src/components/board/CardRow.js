@@ -27,7 +27,7 @@ export const CardRow = memo(function CardRow(props) {
       store={held}
       shiftOf={shiftOf}
       duration={slides ? SLIDE_MS : 0}
-      onLayout={({ nativeEvent }) => onMeasure(card, nativeEvent.layout.height)}
+      onHeight={(height) => onMeasure(card, height)}
       style={[styles.row, isHeld && styles.held]}
     >
       <CardFace card={card} onPress={() => onOpen(card)} />

@@ -8,8 +8,9 @@ export function Scroller({ view, name, startAt, onOffset, ...props }) {
   const [start] = useState({ x: 0, y: 0, [axis]: startAt });
 
   function report({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    const offset = contentOffset[axis];
     // On the web a scroll's last event comes late, and reads zero if a screen now lies on top.
-    if (layoutMeasurement.width > 0) onOffset(contentOffset[axis]);
+    if (offset !== 0 || layoutMeasurement.width > 0) onOffset(offset);
   }
 
   return (

@@ -4,12 +4,13 @@ import { useStore } from '@/utils/useStore';
 export { useSharedValue as usePoint } from 'react-native-reanimated';
 
 /** A view moved down by `shiftOf` the store's value: over `duration` ms, or at once if that is 0. */
-export function Shifted({ store, shiftOf, duration, style, ...props }) {
+export function Shifted({ store, shiftOf, duration, onHeight, style, ...props }) {
   const shift = useStore(store, shiftOf);
   const shifted = useAnimatedStyle(() => ({
     transform: [{ translateY: duration > 0 ? withTiming(shift, { duration }) : shift }],
   }));
-  return <Animated.View style={[style, shifted]} {...props} />;
+  const measure = ({ nativeEvent }) => onHeight?.(nativeEvent.layout.height);
+  return <Animated.View onLayout={measure} style={[style, shifted]} {...props} />;
 }
 
 /** A view that follows a `point` from `usePoint` without being drawn again. */

@@ -1,6 +1,6 @@
 // In a browser Reanimated computes every frame on the page's one thread. CSS moves these off it.
 import { atom } from 'nanostores';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const usePoint = (initial) => useState(() => atom(initial))[0];
@@ -21,11 +21,20 @@ function useTransform(store, transformOf) {
   return view;
 }
 
-export function Shifted({ store, shiftOf, duration, style, ...props }) {
+export function Shifted({ store, shiftOf, duration, onHeight, style, ...props }) {
   const view = useTransform(store, (value) => {
     const shift = shiftOf(value);
     return shift === 0 ? 'none' : `translateY(${shift}px)`;
   });
+  // `onLayout` would measure the view and all its ancestors again, each view in a task of its own.
+  useEffect(() => {
+    if (!onHeight) return;
+    const observer = new ResizeObserver(([{ borderBoxSize }]) =>
+      onHeight(borderBoxSize[0].blockSize),
+    );
+    observer.observe(view.current);
+    return () => observer.disconnect();
+  }, [view, onHeight]);
   const timing = { transitionDuration: `${duration}ms` };
   return <View ref={view} style={[style, styles.shifted, timing]} {...props} />;
 }
