@@ -72,7 +72,7 @@ export function SlipLegend() {
 }
 
 const styles = StyleSheet.create({
-  scale: { position: 'absolute', top: space.sm, bottom: 0, left: CHART.left, right: CHART.right },
+  scale: { position: 'absolute', top: 0, bottom: 0, left: CHART.left, right: CHART.right },
   month: {
     position: 'absolute',
     top: CHART.head - space.xl,
