@@ -75,8 +75,12 @@ test('a card takes 20 files, which go with it, as do those of its comments', asy
     'too_many_attachments',
   );
   assert.match(refusal.message, /20/);
-  await owner.post(`${card}/comments`, { documentIds: [(await send(`${card}/uploads`)).id] });
+  const comment = async () =>
+    owner.post(`${card}/comments`, { documentIds: [(await send(`${card}/uploads`)).id] });
+  await comment();
   await owner.delete(`${card}/attachments/${(await owner.get(card)).attachments[0].id}`);
+  const { id } = await comment();
+  await owner.delete(`/comments/${id}`);
   assert.equal(await stored(), before + 2 * 20);
   await owner.delete(card);
   assert.equal(await stored(), before);
