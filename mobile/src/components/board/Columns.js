@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { moveCard } from '@/hooks/cardMoves';
 import { shadows } from '@/theme';
+import { SCROLLS_BY_KEYBOARD } from '@/utils/scrollsByKeyboard';
 import { useStore } from '@/utils/useStore';
 import { CardFace } from './CardFace';
 import { Column } from './Column';
@@ -70,6 +71,7 @@ export function Columns({ board, view, layout, onAdd, onOpen, onMove }) {
         startAt={page * stride}
         onOffset={(offset) => view.noteScroll('x', offset)}
         horizontal
+        {...SCROLLS_BY_KEYBOARD}
         // The web snaps by `pagingEnabled`; a phone prefers the interval.
         pagingEnabled
         snapToInterval={stride}
