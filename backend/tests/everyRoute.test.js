@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import mongoose from 'mongoose';
 import { createLogger } from '../src/config/logger.js';
 import { Card } from '../src/models/Card.js';
+import { Comment } from '../src/models/Comment.js';
 import { Project } from '../src/models/Project.js';
 import { User } from '../src/models/User.js';
 import { SECRET } from './support/callers.js';
@@ -59,8 +60,8 @@ test('no route scans a collection', async () => {
   await afterWalk();
   assert.deepEqual(await scans(), []);
 
-  await mongoose.connection.transaction(() => Card.updateMany({ title: '?' }, { title: '!' }));
-  assert.deepEqual(await scans(), ['turnkey.cards {"title":"?"}'], 'the check would miss a scan');
+  await mongoose.connection.transaction(() => Comment.updateMany({ text: '?' }, { text: '!' }));
+  assert.deepEqual(await scans(), ['turnkey.comments {"text":"?"}'], 'the check would miss a scan');
 });
 
 test('the most verbose log holds no phone, token, code, link or typed text', async (t) => {

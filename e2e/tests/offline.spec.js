@@ -240,7 +240,7 @@ test('a failing edit is set aside, and a file that a reload lost is reported', a
   const failure = { status: 500, json: { code: 'server_error', message: 'Ошибка' } };
   await page
     .context()
-    .route('**/api/projects/*/cards', (route) =>
+    .route('**/api/projects/*/cards*', (route) =>
       route.request().postData()?.includes('Плинтус') ? route.fulfill(failure) : route.continue(),
     );
   await page.context().setOffline(false);
@@ -254,7 +254,7 @@ test('the banner counts edits that are slow to send', async ({ world, open }) =>
   const { owner, board, saved } = await projectWith(world);
   const page = await open(owner, board);
   const held = new Promise((resolve) =>
-    page.route('**/api/projects/*/cards', (route) =>
+    page.route('**/api/projects/*/cards*', (route) =>
       route.request().method() === 'POST' ? resolve(route) : route.continue(),
     ),
   );

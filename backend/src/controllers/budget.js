@@ -6,28 +6,15 @@ import { loadPaidInvoices } from '../services/budget/invoices.js';
 import * as items from '../services/budget/items.js';
 import { restorableAmong } from '../services/budget/restorable.js';
 import * as sections from '../services/budget/sections.js';
-import { inOneSnapshot, loadAgreements, loadBudget } from '../services/budget/store.js';
+import { inOneSnapshot } from '../services/budget/store.js';
 import { pageOf } from '../services/paging.js';
-import { cachedReply } from './cachedReply.js';
 import {
   presentAgreed,
-  presentBudget,
   presentChange,
   presentExpense,
   presentInvoice,
   presentItem,
 } from './presentBudget.js';
-
-export const show = (call) =>
-  cachedReply(call, 'budget', async (revision) => {
-    const [stored, agreements] = await inOneSnapshot(async () => [
-      await loadBudget(call.project),
-      await loadAgreements(call.project, 2),
-    ]);
-    const budget = presentBudget(call, stored);
-    const agreed = presentAgreed(agreements, budget.total);
-    return { json: Buffer.from(JSON.stringify({ ...budget, agreed, revision })) };
-  });
 
 export async function agree(write) {
   const agreements = await agreeBudget(write, write.body);

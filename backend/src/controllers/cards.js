@@ -1,10 +1,6 @@
 import { createCard, deleteCard, editCard, moveCard } from '../services/cards.js';
 import { decideOnCard } from '../services/decisions.js';
-import { boardJson } from './boardJson.js';
-import { cachedReply } from './cachedReply.js';
 import { presentCard } from './presentCard.js';
-
-export const list = (call) => cachedReply(call, 'board', (revision) => boardJson(call, revision));
 
 export const show = (call) => presentCard(call, call.target);
 export const create = async (write) => presentCard(write, await createCard(write, write.body));

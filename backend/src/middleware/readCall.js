@@ -1,5 +1,6 @@
 import { notFound } from '@turnkey/domain/errors';
 import { id } from '@turnkey/domain/schemas/fields';
+import { revisionText } from '@turnkey/domain/schemas/since';
 import { validate } from '@turnkey/domain/schemas/validate';
 import { ipKeyGenerator } from 'express-rate-limit';
 import * as z from 'zod';
@@ -8,11 +9,7 @@ import { clock } from '../config/clock.js';
 const headersSchema = z.object({
   'idempotency-key': z.string().min(1).max(200).optional(),
   'edited-at': z.iso.datetime({ offset: true }).optional(),
-  'seen-revision': z
-    .string()
-    .regex(/^\d{1,15}$/)
-    .transform(Number)
-    .optional(),
+  'seen-revision': revisionText.optional(),
   'origin-id': z.string().max(100).optional(),
 });
 

@@ -30,6 +30,8 @@ export const Project = defineModel(
     currentPhase: { type: String, enum: ['design', 'renovation', 'handed_over'] },
     members: [member],
     revisions: Object.fromEntries(PARTS.map((part) => [part, { type: Number, default: 0 }])),
+    // By part, once it has changed: see services/writes/journal.js.
+    marks: Object,
     createdAt: Date,
     // Absent until the first edit: see `lastWriteWins`.
     editedAt: Object,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import mongoose from 'mongoose';
+import { PART_OF, watchWrites } from './watched.js';
 
 // Every query made while a write is running joins its transaction without being handed a session.
 mongoose.set('transactionAsyncLocalStorage', true);
@@ -30,6 +31,7 @@ export function defineModel(name, fields, indexes = []) {
     { versionKey: false, minimize: false },
   );
   for (const [keys, options] of indexes) schema.index(keys, options);
+  if (name in PART_OF) schema.plugin(watchWrites);
   return mongoose.model(name, schema);
 }
 

@@ -1,6 +1,8 @@
 import { agreementSchema } from '@turnkey/domain/schemas/budget';
 import { pageQuery } from '@turnkey/domain/schemas/fields';
+import { sinceQuery } from '@turnkey/domain/schemas/since';
 import * as budget from '../controllers/budget.js';
+import { showBudget } from '../controllers/budgetList.js';
 import { BudgetItem } from '../models/BudgetItem.js';
 import { BudgetSection } from '../models/BudgetSection.js';
 import { projectTarget, recordTarget } from '../services/access.js';
@@ -18,7 +20,7 @@ const onSection = editing(recordTarget(BudgetSection));
 const onItem = editing(recordTarget(BudgetItem));
 
 export default [
-  route('GET /projects/:id/budget', reading('viewBudget'), budget.show),
+  route('GET /projects/:id/budget', reading('viewBudget', { query: sinceQuery }), showBudget),
   route(
     'GET /projects/:id/budget/history',
     reading('viewBudgetRecords', { query: pageQuery }),

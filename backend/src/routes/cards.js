@@ -1,4 +1,6 @@
 import { commentsReadSchema, decisionSchema } from '@turnkey/domain/schemas/board';
+import { sinceQuery } from '@turnkey/domain/schemas/since';
+import { showBoard } from '../controllers/boardList.js';
 import * as cards from '../controllers/cards.js';
 import * as comments from '../controllers/comments.js';
 import { Card } from '../models/Card.js';
@@ -11,7 +13,7 @@ const onCard = (needs, options) => ({ target: recordTarget(Card), needs, ...opti
 
 export default [
   // Any member may ask: the list holds only the cards that they may see.
-  route('GET /projects/:id/cards', onBoard('viewProject'), cards.list),
+  route('GET /projects/:id/cards', onBoard('viewProject', { query: sinceQuery }), showBoard),
   editRoute('createCard', onBoard('editBoard', { status: 201 }), cards.create),
   route('GET /cards/:id', onCard('viewCard'), cards.show),
   editRoute('editCard', onCard('editBoard'), cards.edit),
@@ -24,6 +26,10 @@ export default [
   ),
   route('GET /cards/:id/comments', onCard('viewCard'), comments.list),
   editRoute('addComment', onCard('commentOnCard', { status: 201 }), comments.create),
-  route('POST /cards/:id/comments/read', onCard('viewCard', { part: 'board', body: commentsReadSchema }), comments.read),
+  route(
+    'POST /cards/:id/comments/read',
+    onCard('viewCard', { part: 'board', body: commentsReadSchema }),
+    comments.read,
+  ),
   editRoute('deleteComment', { target: commentTarget, needs: 'deleteComment' }, comments.remove),
 ];

@@ -1,7 +1,9 @@
 import { PARTS, Project } from '../../models/Project.js';
 import { Receipt } from '../../models/Receipt.js';
+import { watcher } from '../../models/watched.js';
 import { loadProject } from '../access.js';
 import { activeMembers, viewerOf } from '../members.js';
+import { beginJournal } from './journal.js';
 
 /**
  * What the writes in one transaction share: each project is read once and its revisions are
@@ -14,10 +16,12 @@ export function beginTransaction({ changes, logger }) {
   const touched = new Set();
   const receipts = [];
   const followUps = [];
+  const journal = beginJournal();
 
   function track(project) {
     if (!projects.has(project._id)) {
       projects.set(project._id, project);
+      journal.open(project);
       membersOf.set(
         project._id,
         activeMembers(project).map(({ userId }) => userId),
@@ -75,12 +79,22 @@ export function beginTransaction({ changes, logger }) {
   }
 
   return {
+    /** Runs a job, noting in the journal what it writes. */
+    watch: (job) => watcher.run(journal, job),
     findProject,
     toolsFor,
     keepReceipt: (receipt) => receipts.push(receipt),
 
     async finish() {
-      for (const { _id, revisions } of touched) await Project.updateOne({ _id }, { revisions });
+      for (const { projectId, part } of journal.changes()) {
+        const project = await findProject(projectId);
+        if (project && !journal.isRaised(project, part)) toolsFor({}, project).touch([part]);
+      }
+      for (const project of touched) {
+        await journal.close(project);
+        const { _id, revisions, marks } = project;
+        await Project.updateOne({ _id }, { revisions, marks });
+      }
       await storeReceipts();
     },
 

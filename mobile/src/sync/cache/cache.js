@@ -1,4 +1,5 @@
 import { PROJECTS_KEY } from '../../config/queryClient.js';
+import { restorations } from './changes.js';
 import { isDenial, isProjectList, isStored, partsOfKey } from './queryKinds.js';
 
 // Replies that come close together are saved together.
@@ -72,6 +73,7 @@ export function createCache(given) {
       onRestored();
     });
     restores.set(query, restored);
+    restorations.set(query, restored);
   });
 
   function empty(query) {

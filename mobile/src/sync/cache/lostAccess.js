@@ -78,12 +78,12 @@ export function createAccessWatch({ queryClient, remove }) {
   }
 
   function onCards(boardId, { cards }) {
-    const visible = new Set(cards.map(({ id }) => id));
+    const isVisible = (id) => cards.some((card) => card.id === id);
     const isShown = (queryKey) =>
       queryClient.getQueryCache().find({ queryKey })?.getObserversCount();
     remove(
       ({ projectId, resource, id }, queryKey) =>
-        projectId === boardId && resource === 'comments' && !visible.has(id) && !isShown(queryKey),
+        projectId === boardId && resource === 'comments' && !isVisible(id) && !isShown(queryKey),
     );
   }
 

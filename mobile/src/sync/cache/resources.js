@@ -1,5 +1,6 @@
 import { EDIT_KINDS } from '@turnkey/domain/edits/index';
 import { projectKey } from '../../config/queryClient.js';
+import { fetchChanges, MERGES } from './changes.js';
 
 /** What edits are shown on top of: the part of a project that each belongs to, and its address. */
 export const RESOURCES = {
@@ -14,9 +15,15 @@ export const RESOURCES = {
 /** The React Query options of a resource. `id` is needed when it is not the project's. */
 export function queryOf(api, resource, projectId, id = projectId) {
   const { part, path } = RESOURCES[resource];
+  const queryKey = projectKey(projectId, part, resource, id);
+  const get = async ({ signal }, params) => (await api.get(path(id), { signal, params })).data;
+  const merge = MERGES[resource];
+  if (!merge) return { queryKey, queryFn: (context) => get(context) };
   return {
-    queryKey: projectKey(projectId, part, resource, id),
-    queryFn: async ({ signal }) => (await api.get(path(id), { signal })).data,
+    queryKey,
+    queryFn: (context) => fetchChanges(context, merge, (params) => get(context, params)),
+    // A merge keeps the objects of unchanged records, so comparing them all would be wasted.
+    structuralSharing: false,
   };
 }
 

@@ -1,0 +1,68 @@
+// Every write to a card, a budget line or a section passes through here, whichever service makes
+// it, so none can be left out of what devices are told has changed.
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { randomBytes } from 'node:crypto';
+import mongoose from 'mongoose';
+
+/** The part of a project that each watched model belongs to. */
+export const PART_OF = { Card: 'board', BudgetItem: 'budget', BudgetSection: 'budget' };
+
+/** Holds the journal of the transaction that is running: see services/writes/journal.js. */
+export const watcher = new AsyncLocalStorage();
+
+export const newMark = () => randomBytes(9).toString('base64url');
+
+const UPDATES = ['updateOne', 'updateMany', 'findOneAndUpdate'];
+const REMOVALS = ['deleteOne', 'deleteMany', 'findOneAndDelete', 'replaceOne', 'findOneAndReplace'];
+
+const fieldsSetBy = (update) =>
+  Object.entries(update)
+    .flatMap(([key, value]) => (key.startsWith('$') ? Object.keys(value) : key))
+    .map((path) => path.split('.')[0]);
+
+/** A write with no journal, such as a migration's, has every device read the part whole. */
+const markAnew = ({ modelName }, projectIds) =>
+  mongoose
+    .model('Project')
+    .updateMany({ _id: { $in: projectIds } }, { [`marks.${PART_OF[modelName]}`]: newMark() });
+
+async function beforeChange(Model, filter, updates = [undefined]) {
+  const journal = watcher.getStore();
+  if (!journal) return markAnew(Model, await Model.distinct('projectId', filter));
+  const areKnown = updates.every((update) => update && !Array.isArray(update));
+  return journal.willChange(Model, filter, areKnown ? updates.flatMap(fieldsSetBy) : undefined);
+}
+
+async function afterInsert(Model, records) {
+  const journal = watcher.getStore();
+  if (journal) journal.added(Model, records);
+  else await markAnew(Model, [...new Set(records.map(({ projectId }) => projectId))]);
+}
+
+export function watchWrites(schema) {
+  schema.post('findOne', function (record) {
+    if (record && !this.selected()) watcher.getStore()?.loaded(this.model, record);
+  });
+  schema.pre(UPDATES, async function () {
+    await beforeChange(this.model, this.getFilter(), [this.getUpdate()]);
+  });
+  schema.pre(REMOVALS, async function () {
+    await beforeChange(this.model, this.getFilter());
+  });
+  schema.pre('bulkWrite', async function (operations) {
+    const steps = operations.flatMap(Object.values);
+    const added = steps.flatMap(({ document }) => document ?? []);
+    const changes = steps.filter(({ filter }) => filter);
+    if (added.length > 0) await afterInsert(this, added);
+    if (changes.length === 0) return;
+    const updates = changes.map(({ update }) => update);
+    await beforeChange(this, { $or: changes.map(({ filter }) => filter) }, updates);
+  });
+  schema.pre('save', async function () {
+    if (this.isNew) await afterInsert(this.constructor, [this]);
+    else await beforeChange(this.constructor, { _id: this._id });
+  });
+  schema.post('insertMany', async function (records) {
+    await afterInsert(this, records);
+  });
+}
