@@ -80,7 +80,7 @@ export default {
     correctExpense: 'Исправить запись на {{sum}}',
     saveCorrection: 'Сохранить исправление',
     possibleRepeat: 'Возможный повтор',
-    repeatOn: 'Возможно, расход записан дважды: {{name}}',
+    repeatOn: 'Возможно, расход записан дважды',
     repeatAdvice:
       'Двое записали одну и ту же сумму. Если платёж был один, удалите лишнюю запись ниже.',
     check: 'Проверить',
@@ -176,7 +176,7 @@ export default {
     correctExpense: 'Correct the entry of {{sum}}',
     saveCorrection: 'Save the correction',
     possibleRepeat: 'Possible repeat',
-    repeatOn: 'An expense may be recorded twice: {{name}}',
+    repeatOn: 'An expense may be recorded twice',
     repeatAdvice:
       'Two people recorded the same amount. If it was one payment, delete the extra entry below.',
     check: 'Check',

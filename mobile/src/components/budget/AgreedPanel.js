@@ -18,6 +18,7 @@ export const agreedOn = ({ at }, i18n) =>
 export function AgreedPanel({ budget: { agreed, total }, inLine, onPress }) {
   const { t, i18n } = useTranslation();
   const { difference, previous } = agreed;
+  const variant = inLine ? 'small' : 'body';
   const isDearer = compareMoney(difference, 0) > 0;
 
   return (
@@ -30,8 +31,8 @@ export function AgreedPanel({ budget: { agreed, total }, inLine, onPress }) {
           })}
         </Text>
       )}
-      <SumRow label={agreedOn(agreed, i18n)} amount={agreed.total} />
-      <SumRow label={t('agreed.today')} amount={total} />
+      <SumRow variant={variant} label={agreedOn(agreed, i18n)} amount={agreed.total} />
+      <SumRow variant={variant} label={t('agreed.today')} amount={total} />
       <View style={styles.difference}>
         <Text variant="strong" style={!inLine && styles.words}>
           {t(difference === ZERO ? 'agreed.same' : isDearer ? 'agreed.dearer' : 'agreed.cheaper')}
@@ -58,7 +59,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.xxl,
+    alignContent: 'center',
+    columnGap: space.xl,
     paddingVertical: space.sm,
   },
   difference: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },

@@ -1,75 +1,97 @@
-import { useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { Button } from '@/kit/Button';
 import { Panel } from '@/kit/Panel';
 import { space } from '@/theme';
+import { useRowWindow } from '../board/useRowWindow';
 import { PanelList } from '../page/PanelList';
 import { ItemRow, SectionRow } from './BudgetRows';
 import { PlanFact } from './PlanFact';
 
+const SUMMARY = { id: 'summary' };
+const NO_DATA = [];
+
 const isSection = (row) => 'items' in row;
 
+/** What `useRowWindow` asks of a scroller, here the only one, named `list`. */
+function createView() {
+  const scroll = { list: 0 };
+  let scroller;
+  const noteScroll = (name, offset) => void (scroll[name] = offset);
+  return {
+    scroll,
+    heights: new Map(),
+    noteScroll,
+    setScroller: (given) => void (scroller = given),
+    jump(name, offset) {
+      noteScroll(name, offset);
+      scroller?.scrollToOffset({ offset, animated: false });
+    },
+  };
+}
+
+const Row = memo(function Row({ row, onMeasure, children, ...props }) {
+  return (
+    <View onLayout={({ nativeEvent }) => onMeasure(row, nativeEvent.layout.height)}>
+      {children || (isSection(row) ? <SectionRow section={row} {...props} /> : <ItemRow item={row} {...props} />)}
+    </View>
+  );
+});
+
 /** Sections and lines as one flat list. `whole` is the figures to show above it, if any, with `status`. */
-export function BudgetList({
-  sections,
-  whole,
-  status,
-  collapsedIds,
-  newSectionId,
-  onToggleSection,
-  openSheet,
-  refetch,
-}) {
+export function BudgetList({ sections, whole, status, collapsedIds, newSectionId, onToggleSection, openSheet, refetch }) {
   const { t } = useTranslation();
   const canEdit = useProject().can('editBudget');
-  const list = useRef(null);
-  // A new section is the last.
+  const rows = useMemo(() => (whole ? [SUMMARY] : []).concat(
+    sections.flatMap((section) => (collapsedIds.has(section.id) ? section : [section, ...section.items])),
+  ), [whole, sections, collapsedIds]);
+  const [view] = useState(createView);
+  const { height } = useWindowDimensions();
+  const spare = useDeferredValue(height, 0);
+  const { watcher, first, end, above, below } = useRowWindow(view, 'list', { cards: rows, height, spare });
   useEffect(() => {
-    if (newSectionId) list.current.scrollToEnd();
-  }, [newSectionId]);
-  const rows = sections.flatMap((section) =>
-    collapsedIds.has(section.id) ? section : [section, ...section.items],
-  );
+    if (newSectionId) watcher.scrollToCard(newSectionId);
+  }, [watcher, newSectionId]);
 
-  function renderRow({ item: row, index }) {
-    const next = rows[index + 1];
-    const shared = { isLast: !next || isSection(next), canEdit, openSheet };
-    if (!isSection(row)) return <ItemRow item={row} {...shared} />;
-    const isOpen = !collapsedIds.has(row.id);
-    return <SectionRow section={row} isOpen={isOpen} onToggle={onToggleSection} {...shared} />;
-  }
+  const summary = whole && (
+    <>
+      <Panel testID="budget-summary">
+        <PlanFact figures={whole} />
+      </Panel>
+      {status}
+    </>
+  );
+  const drawn = rows.slice(first, end).map((row, at) => (
+    <Row
+      key={row.id}
+      row={row}
+      isLast={isSection(rows[first + at + 1] ?? sections[0])}
+      isOpen={!collapsedIds.has(row.id)}
+      canEdit={canEdit}
+      onToggle={onToggleSection}
+      openSheet={openSheet}
+      onMeasure={watcher.onMeasure}
+    >
+      {row === SUMMARY && summary}
+    </Row>
+  ));
 
   return (
     <PanelList
-      ref={list}
+      ref={(scroller) => view.setScroller(scroller)}
       testID="budget-list"
-      data={rows}
-      renderItem={renderRow}
+      // The list's own window draws its rows in batches that cost a scroll its frames.
+      data={NO_DATA}
+      ListHeaderComponent={<><View style={{ height: above }} />{drawn}<View style={{ height: below }} /></>}
+      onScroll={({ nativeEvent }) => watcher.onScroll(nativeEvent.contentOffset.y)}
       refetch={refetch}
-      windowSize={7}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        whole && (
-          <>
-            <Panel testID="budget-summary">
-              <PlanFact figures={whole} />
-            </Panel>
-            {status}
-          </>
-        )
-      }
       ListFooterComponent={
         canEdit && whole ? (
-          <Button
-            icon="add"
-            variant="secondary"
-            title={t('budget.addSection')}
-            onPress={() => openSheet({ kind: 'section' })}
-            style={styles.add}
-          />
+          <Button icon="add" variant="secondary" title={t('budget.addSection')} onPress={() => openSheet({ kind: 'section' })} style={styles.add} />
         ) : null
       }
     />

@@ -90,7 +90,7 @@ export function BudgetStatus({ budget, actions, openSheet, isWide }) {
       {can('viewBudgetRecords') && <Unrecorded budget={budget} actions={actions} style={notice} />}
       {item && (
         <Notice tone="warning" icon="copy-outline" action={check} style={notice}>
-          {t('budget.repeatOn', { name: item.name })}
+          {t('budget.repeatOn')}
         </Notice>
       )}
     </View>

@@ -1,4 +1,5 @@
 import { isRefund, ZERO } from '@turnkey/domain/budget/figures';
+import { hasRepeat } from '@turnkey/domain/budget/repeats';
 import { editableMoney, formatMoney, subtractMoney } from '@turnkey/domain/money';
 import { newExpenseSchema } from '@turnkey/domain/schemas/budget';
 import { useRef, useState } from 'react';
@@ -50,6 +51,7 @@ export function ExpensesSheet({ item, actions, onClose }) {
   // A decimal keypad has no minus, so a refund is chosen. A typed minus means a refund too.
   const [kind, setKind] = useState('expense');
   const [correcting, setCorrecting] = useState(null);
+  const [leadsWithList] = useState(hasRepeat(item));
 
   function startAfresh() {
     form.reset(blank, { keepFieldsRef: true });
@@ -91,6 +93,18 @@ export function ExpensesSheet({ item, actions, onClose }) {
   };
   const isOwed = !correcting && kind === 'expense' && item.leftToPay !== ZERO;
   const title = t(correcting ? 'budget.saveCorrection' : `budget.record.${kind}`);
+  const list = (item.expenses ?? [])
+        .filter(({ id }) => !correcting || id === correcting.expenseId)
+        .reverse()
+        .map((expense) => (
+          <ExpenseRow
+            key={expense.id}
+            expense={expense}
+            canEdit={canEdit && !correcting}
+            onCorrect={correct}
+            onDelete={(chosen) => actions.deleteExpense(item, chosen)}
+          />
+        ));
   const footer = (
     <>
       <SubmitButton form={form} title={title} onPress={save} />
@@ -110,9 +124,10 @@ export function ExpensesSheet({ item, actions, onClose }) {
     >
       {item.name.length > TITLE_LENGTH && <Text tone="muted">{item.name}</Text>}
       <PlanFact figures={item} />
+{canEdit && <Repeats item={item} actions={actions} />}
+{leadsWithList && list}
       {canEdit && (
         <>
-          <Repeats item={item} actions={actions} />
           <View style={styles.row}>
             <Chips
               label={t('budget.expenses')}
@@ -146,18 +161,7 @@ export function ExpensesSheet({ item, actions, onClose }) {
         </>
       )}
       {item.expenses?.length === 0 && <Text tone="muted">{t('budget.noExpenses')}</Text>}
-      {(item.expenses ?? [])
-        .filter(({ id }) => !correcting || id === correcting.expenseId)
-        .reverse()
-        .map((expense) => (
-          <ExpenseRow
-            key={expense.id}
-            expense={expense}
-            canEdit={canEdit && !correcting}
-            onCorrect={correct}
-            onDelete={(chosen) => actions.deleteExpense(item, chosen)}
-          />
-        ))}
+      {!leadsWithList && list}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { openImport } from '../../budgetFiles/openImport';
 import { createEditor } from './createEditor';
 import { blankRowId, tableRows } from './rows';
 import { RowWindow } from './RowWindow';
-import { BlankRow, HeadRow, ItemRow, SectionRow } from './TableRows';
+import { BlankRow, HeadRow, ItemRow, PassingRow, SectionRow } from './TableRows';
 import { useTableKeys } from './useTableKeys';
 
 /** The budget for a wide screen, edited in place. It fills its parent and scrolls by itself. */
@@ -37,7 +37,8 @@ export function BudgetTable({
     onPasteRows: isEditable && ((cells) => openImport(project, { cells })),
   });
 
-  function renderRow(row) {
+  function renderRow(row, isPassing) {
+    if (row.type === 'item' && isPassing) return <PassingRow row={row} />;
     if (row.type === 'blank') return <BlankRow row={row} editor={editor} />;
     if (row.type === 'item')
       return <ItemRow row={row} editor={isEditable ? editor : null} openSheet={openSheet} />;

@@ -9,43 +9,38 @@ import { colors, radius, sizes, space, tones, typography } from '@/theme';
 import { cellText } from './cellValues';
 import { columns, isNumeric, shared } from './layout';
 
-// A longer name may not fit in the two lines of its cell.
-const SHORT_NAME = 40;
-
 /**
  * A value of a line: typed in place when there is an `editor`. Otherwise it is plain text, and
  * `onOpen` shows it whole.
  */
 export function Cell({ editor, row, field, placeholder, onOpen }) {
   if (editor) return <CellInput {...{ editor, row, field, placeholder }} />;
-  const Box = onOpen ? Tappable : View;
+  if (!onOpen) return <CellText {...{ row, field, placeholder }} style={[columns[field], shared.lone]} />;
   return (
-    <Box onPress={onOpen} style={columns[field]}>
+    <Tappable onPress={onOpen} style={columns[field]}>
       <CellText row={row} field={field} />
-    </Box>
+    </Tappable>
   );
 }
 
 const alignOf = (field) => (isNumeric(field) ? shared.figure : shared.text);
 
-function CellText({ row, field, style, ...props }) {
+function CellText({ row, field, placeholder, style, ...props }) {
   const { i18n } = useTranslation();
   return (
     <Text
       variant="small"
       tabular={isNumeric(field)}
-      numberOfLines={2}
+      numberOfLines={isNumeric(field) ? undefined : 2}
       style={[alignOf(field), style]}
       {...props}
     >
-      {cellText({ row, field }, i18n.language)}
+      {cellText({ row, field }, i18n.language) || placeholder}
     </Text>
   );
 }
 
-/** What the cell with the cursor cannot show by itself. */
-function hintOf({ row: { item }, field }, value, i18n) {
-  if (field === 'name' && value.length > SHORT_NAME) return value;
+function paymentHint({ row: { item }, field }, i18n) {
   if (field !== 'spent' || item.spent === ZERO) return null;
   return i18n.t('budgetTable.oneMorePayment', { sum: formatMoney(item.spent, i18n.language) });
 }
@@ -56,10 +51,11 @@ function CellInput({ editor, row, field, placeholder }) {
   const input = useRef(null);
   const noteId = useId();
   const [isFocused, setFocused] = useState(false);
+  const [isCut, setCut] = useState(false);
   const draft = useSyncExternalStore(editor.subscribe, () => editor.draftOf(cell));
   const isUntouched = isFocused && !draft;
   const value = draft?.text ?? cellText(cell, i18n.language, isFocused);
-  const note = draft?.error ?? (isFocused && hintOf(cell, value, i18n));
+  const note = draft?.error ?? (isFocused && (paymentHint(cell, i18n) ?? (isCut && value)));
   // An input has one line, so at rest a name is drawn over it in two.
   const isWrapped = field === 'name' && row.item && !isFocused && !draft;
 
@@ -113,6 +109,7 @@ function CellInput({ editor, row, field, placeholder }) {
         onMouseDown={handleMouseDown}
         onFocus={() => {
           setFocused(true);
+          setCut(!isNumeric(field) && input.current.scrollWidth > input.current.clientWidth);
           editor.arrive(cell);
         }}
         onBlur={() => {
@@ -131,7 +128,7 @@ function CellInput({ editor, row, field, placeholder }) {
         ]}
       />
       {isWrapped && <CellText aria-hidden row={row} field={field} style={styles.wrapped} />}
-      {note && (
+      {Boolean(note) && (
         <View style={[styles.note, isNumeric(field) ? styles.noteRight : styles.noteLeft]}>
           <Text
             id={noteId}

@@ -1,11 +1,25 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { memo, startTransition, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors } from '@/theme';
 import { useStore } from '@/utils/useStore';
 import { ROW_HEIGHT } from './layout';
 
-const SPARE_ROWS = 8;
+const SPARE_ROWS = 12;
+// The window moves by several rows at a time, which cost little more than one.
+const STEP = 4;
+const AT_REST_MS = 80;
 // Room under the row with the cursor, for the message of a wrong cell.
 const ROOM_BELOW = ROW_HEIGHT * 2;
+
+/** A row that comes in during a scroll is drawn as `isPassing` until the scroll rests. */
+const Slot = memo(function Slot({ row, index, count, isPassing, renderRow }) {
+  return (
+    // A row lies over those below it, so that they don't cover a cell's message.
+    <View style={[styles.slot, { top: index * ROW_HEIGHT, zIndex: count - index }]}>
+      {renderRow(row, isPassing)}
+    </View>
+  );
+});
 
 /**
  * Draws the rows in sight under a fixed `header`, and always the row with the cursor, which it
@@ -14,8 +28,10 @@ const ROOM_BELOW = ROW_HEIGHT * 2;
  */
 export function RowWindow({ rows, activeRowId, header, renderRow }) {
   const scroller = useRef(null);
-  const view = useRef({ top: 0, height: 0 });
+  const view = useRef({ top: 0, height: 0, index: 0 });
   const [topIndex, setTopIndex] = useState(0);
+  const [restIndex, setRestIndex] = useState(0);
+  const resting = useRef(null);
   const inSight = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
   const activeId = useStore(activeRowId);
   const activeIndex = activeId ? rows.findIndex(({ id }) => id === activeId) : -1;
@@ -28,8 +44,20 @@ export function RowWindow({ rows, activeRowId, header, renderRow }) {
     if (y !== top) scroller.current.scrollTo({ y, animated: false });
   }, [activeIndex]);
 
-  const first = Math.max(0, Math.min(topIndex, rows.length - inSight) - SPARE_ROWS);
-  const drawn = rows.slice(first, first + inSight + SPARE_ROWS * 2).map((_, at) => first + at);
+  function follow({ nativeEvent: { contentOffset } }) {
+    view.current.top = contentOffset.y;
+    const index = Math.round(view.current.top / ROW_HEIGHT / STEP) * STEP;
+    // A transition is drawn in slices between frames. Asked for twice, it would start again.
+    if (index !== view.current.index) startTransition(() => setTopIndex(index));
+    view.current.index = index;
+    clearTimeout(resting.current);
+    resting.current = setTimeout(() => startTransition(() => setRestIndex(index)), AT_REST_MS);
+  }
+
+  const count = inSight + SPARE_ROWS * 2;
+  const firstAt = (index) => Math.max(0, Math.min(index, rows.length - inSight) - SPARE_ROWS);
+  const [first, firstAtRest] = [firstAt(topIndex), firstAt(restIndex)];
+  const drawn = rows.slice(first, first + count).map((_, at) => first + at);
   if (activeIndex >= 0 && activeIndex < first) drawn.unshift(activeIndex);
   if (activeIndex > drawn.at(-1)) drawn.push(activeIndex);
 
@@ -37,31 +65,26 @@ export function RowWindow({ rows, activeRowId, header, renderRow }) {
     <ScrollView
       ref={scroller}
       testID="budget-table"
+      style={styles.scroller}
       stickyHeaderIndices={[0]}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onLayout={({ nativeEvent }) => {
         view.current.height = nativeEvent.layout.height;
       }}
-      onScroll={({ nativeEvent: { contentOffset } }) => {
-        view.current.top = contentOffset.y;
-        setTopIndex(Math.floor(contentOffset.y / ROW_HEIGHT));
-      }}
+      onScroll={follow}
     >
       {header}
       <View style={{ height: rows.length * ROW_HEIGHT + ROOM_BELOW }}>
         {drawn.map((index) => (
-          // A row lies over those below it, so that they don't cover a cell's message.
-          <View
-            key={rows[index].id}
-            style={[styles.slot, { top: index * ROW_HEIGHT, zIndex: rows.length - index }]}
-          >
-            {renderRow(rows[index])}
-          </View>
+          <Slot key={rows[index].id} row={rows[index]} index={index} count={rows.length} isPassing={index !== activeIndex && (index < firstAtRest || index >= firstAtRest + count)} renderRow={renderRow} />
         ))}
       </View>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ slot: { position: 'absolute', left: 0, right: 0 } });
+const styles = StyleSheet.create({
+  // A browser moves an opaque scroller without painting it again.
+  scroller: { backgroundColor: colors.surface },
+ slot: { position: 'absolute', left: 0, right: 0 } });

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { useIsPending } from '@/hooks/useResource';
 import { Button } from '@/kit/Button';
 import { Icon } from '@/kit/Icon';
@@ -11,17 +11,14 @@ import { Text } from '@/kit/Text';
 import { colors, space } from '@/theme';
 import { Balance } from './Balance';
 import { Cell } from './Cell';
-import { DEFAULT_QUANTITY } from './cellValues';
-import { columns, isNumeric, shared, spanning } from './layout';
+import { cellText, DEFAULT_QUANTITY } from './cellValues';
+import { columns, isNumeric, passing, shared, spanning } from './layout';
 
 const HEADINGS = ['name', 'unit', 'qty', 'unitPrice', 'total', 'spent', 'balance'];
 
 function Sum({ column, amount, variant = 'small' }) {
-  return (
-    <View style={columns[column]}>
-      <Money amount={amount} currency={false} variant={variant} style={shared.figure} />
-    </View>
-  );
+  const style = [columns[column], shared.lone, shared.figure];
+  return <Money amount={amount} currency={false} variant={variant} style={style} />;
 }
 
 /** The row's menu, if it may be edited, and the mark of an unsent edit. */
@@ -74,7 +71,7 @@ export function SectionRow({ section, isCollapsed, onToggle, openSheet }) {
     <View style={[shared.row, styles.section]}>
       <Tappable aria-expanded={!isCollapsed} onPress={() => onToggle(section)} style={styles.title}>
         <Icon name={isCollapsed ? 'chevron-forward' : 'chevron-down'} size={16} tone="muted" />
-        <Text variant="strong" numberOfLines={1} style={styles.name}>
+        <Text variant="strong" numberOfLines={2} style={styles.name}>
           {section.name}
         </Text>
       </Tappable>
@@ -115,6 +112,26 @@ export function ItemRow({ row, editor, openSheet }) {
   );
 }
 
+/** A line's values alone, which is all that can be read of it while it scrolls by. */
+export function PassingRow({ row }) {
+  const { i18n } = useTranslation();
+  return (
+    <View style={shared.row}>
+      {HEADINGS.slice(0, -1).map((field) => (
+        <NativeText key={field} numberOfLines={isNumeric(field) ? undefined : 2} style={passing[field]}>
+          {cellText({ row, field }, i18n.language) || (field === 'spent' && '—')}
+        </NativeText>
+      ))}
+      <View style={columns.balance}>
+        <Balance figures={row.item} />
+      </View>
+      <View style={[columns.menu, styles.centre]}>
+        <Icon name="ellipsis-vertical" size={22} />
+      </View>
+    </View>
+  );
+}
+
 export function BlankRow({ row, editor }) {
   const { t } = useTranslation();
   const isBegun = useSyncExternalStore(editor.subscribe, () => editor.isBegun(row));
@@ -151,6 +168,7 @@ export function BlankRow({ row, editor }) {
 }
 
 const styles = StyleSheet.create({
+  centre: { alignItems: 'center' },
   section: { backgroundColor: colors.sunken },
   title: {
     ...spanning('name', 'unit', 'qty', 'unitPrice'),

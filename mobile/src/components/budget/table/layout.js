@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, sizes, space } from '@/theme';
+import { colors, sizes, space, typography } from '@/theme';
 
 export const ROW_HEIGHT = sizes.touch + 1;
 
@@ -23,11 +23,10 @@ export const spanning = (...names) => ({
   flexGrow: names.reduce((sum, name) => sum + COLUMNS[name][1], 0),
 });
 
-export const columns = StyleSheet.create(
-  Object.fromEntries(
-    Object.keys(COLUMNS).map((name) => [name, { ...spanning(name), justifyContent: 'center' }]),
-  ),
-);
+const eachColumn = (styleOf) =>
+  StyleSheet.create(Object.fromEntries(Object.keys(COLUMNS).map((name) => [name, styleOf(name)])));
+
+export const columns = eachColumn((name) => ({ ...spanning(name), justifyContent: 'center' }));
 
 export const shared = StyleSheet.create({
   row: {
@@ -37,6 +36,19 @@ export const shared = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  // Text that is a cell by itself.
+  lone: { alignSelf: 'center' },
   text: { paddingHorizontal: space.sm },
   figure: { paddingHorizontal: space.sm, textAlign: 'right' },
 });
+
+const passingCell = (name) => ({
+  ...typography.small,
+  ...spanning(name),
+  ...shared.lone,
+  ...(isNumeric(name) ? { ...shared.figure, fontVariant: ['tabular-nums'] } : shared.text),
+  color: colors.text,
+});
+
+/** One ready style for each cell of a row that scrolls by. */
+export const passing = eachColumn(passingCell);
