@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@turnkey/domain/dates';
 import { itemsOf, newBudget } from '../../backend/tests/support/budget.js';
 import { DESKTOP } from '../support/devices.js';
 import { button, expect, field, test } from '../support/fixtures.js';
@@ -225,4 +226,29 @@ test('pasted rows open the import’s preview', async ({ world, open }) => {
   await expect(page).toHaveURL(/budget-import/);
   await expect(page.getByText('Затирка')).toBeVisible();
   await expectLines([{ name: 'Плитка' }]);
+});
+
+test('a half-typed line outlives a look at another section, but not signing out', async ({
+  world,
+  open,
+}) => {
+  const { budget, page } = await openKitchen({ world, open }, []);
+  const name = field(page, `Наименование: ${NEW_LINE}`);
+  await name.fill('Клей');
+  await page.getByRole('tab', { name: 'График' }).click();
+  await page.getByRole('tab', { name: 'Бюджет' }).click();
+  await expect(name).toHaveValue('Клей');
+
+  await button(page, 'Назад').click();
+  await page.getByText('Профиль').click();
+  await button(page, 'Выйти').click();
+  await button(page.getByRole('dialog'), /^Выйти/).click();
+  world.advance(HOUR_MS);
+  await field(page, 'Номер телефона').fill(budget.owner.phone);
+  await button(page, 'Получить код').click();
+  await expect(field(page, 'Код из СМС')).toBeFocused();
+  await field(page, 'Код из СМС').fill(world.lastCode(budget.owner.phone));
+  await page.getByText(budget.project.name).click();
+  await page.getByRole('tab', { name: 'Бюджет' }).click();
+  await expect(name).toHaveValue('');
 });

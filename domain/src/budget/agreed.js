@@ -1,5 +1,5 @@
 // How a budget differs from the one that was agreed.
-import { compareMoney, lineTotal, subtractMoney } from '../money.js';
+import { lineTotal, subtractMoney } from '../money.js';
 import { ZERO } from './figures.js';
 import { lineChanges } from './rules.js';
 
@@ -22,7 +22,7 @@ function changeOf(kind, before, after) {
   return { id, kind, name, sectionName, from, to, effect };
 }
 
-const sizeOf = ({ effect }) => effect.replace('-', '');
+const sizeOf = ({ effect }) => Math.abs(effect);
 
 /** The lines added, removed or changed, largest effect first. The effects add up to the difference. */
 export function changesBetween(agreedLines, lines) {
@@ -35,5 +35,5 @@ export function changesBetween(agreedLines, lines) {
     else if (lineChanges(before, line).length > 0) changes.push(changeOf('changed', before, line));
   }
   for (const line of left.values()) changes.push(changeOf('removed', line, null));
-  return changes.sort((a, b) => compareMoney(sizeOf(b), sizeOf(a)));
+  return changes.sort((a, b) => sizeOf(b) - sizeOf(a));
 }

@@ -57,7 +57,7 @@ test('one payment typed by two people, one of them offline, is marked for both',
   );
 });
 
-test('of two corrections the later stands, and either author can put theirs back', async () => {
+test('of two corrections the later stands, and the earlier's author can put theirs back', async () => {
   const { owner, device, submit, tile, reconnect, read } = await buyerOffline({ spent: '900' });
   const expenseId = tile.expenses[0].id;
   await submit('editExpense', { expenseId, amount: '90' });
@@ -69,6 +69,16 @@ test('of two corrections the later stands, and either author can put theirs back
 
   await device.sync.retry(device.problems()[0]);
   await device.sendAll();
+  assert.equal((await read()).spent, '90.00');
+});
+
+test('a correction that replaces one unseen tells its author, who can put it back', async () => {
+  const { owner, submit, tile, reconnect, read } = await buyerOffline({ spent: '900' });
+  const expenseId = tile.expenses[0].id;
+  const earlier = { 'Edited-At': new Date(scene.world.now() - MINUTE_MS).toISOString() };
+  await owner.patch(`/budget/items/${tile.id}/expenses/${expenseId}`, { amount: '9' }, earlier);
+  await submit('editExpense', { expenseId, amount: '90' });
+  await reconnect();
   assert.equal((await read()).spent, '90.00');
 
   scene.world.advance(MINUTE_MS);

@@ -4,13 +4,14 @@ import { LIMITS } from '@turnkey/domain/limits';
 import { AgreedLines } from '../../models/AgreedLines.js';
 import { Budget } from '../../models/Budget.js';
 import { logChange, totalOf } from './history.js';
-import { loadAgreements, loadBudget } from './store.js';
+import { loadPlan } from './importedLines.js';
+import { loadAgreements } from './store.js';
 
 const LINES_PER_DOCUMENT = 500;
 
 const loadLines = async (project) =>
-  (await loadBudget(project)).flatMap(({ name: sectionName, items }) =>
-    items.map(({ _id: id, name, qty, unit, unitPrice }) => ({
+  (await loadPlan(project)).flatMap(({ name: sectionName, items }) =>
+    items.map(({ id, name, qty, unit, unitPrice }) => ({
       id,
       name,
       qty,

@@ -12,6 +12,7 @@ import { PlanFact } from './PlanFact';
 
 const SUMMARY = { id: 'summary' };
 const NO_DATA = [];
+const SPARE_SCREENS = 2;
 
 const isSection = (row) => 'items' in row;
 
@@ -35,22 +36,46 @@ function createView() {
 const Row = memo(function Row({ row, onMeasure, children, ...props }) {
   return (
     <View onLayout={({ nativeEvent }) => onMeasure(row, nativeEvent.layout.height)}>
-      {children || (isSection(row) ? <SectionRow section={row} {...props} /> : <ItemRow item={row} {...props} />)}
+      {children ||
+        (isSection(row) ? (
+          <SectionRow section={row} {...props} />
+        ) : (
+          <ItemRow item={row} {...props} />
+        ))}
     </View>
   );
 });
 
 /** Sections and lines as one flat list. `whole` is the figures to show above it, if any, with `status`. */
-export function BudgetList({ sections, whole, status, collapsedIds, newSectionId, onToggleSection, openSheet, refetch }) {
+export function BudgetList({
+  sections,
+  whole,
+  status,
+  collapsedIds,
+  newSectionId,
+  onToggleSection,
+  openSheet,
+  refetch,
+}) {
   const { t } = useTranslation();
   const canEdit = useProject().can('editBudget');
-  const rows = useMemo(() => (whole ? [SUMMARY] : []).concat(
-    sections.flatMap((section) => (collapsedIds.has(section.id) ? section : [section, ...section.items])),
-  ), [whole, sections, collapsedIds]);
+  const rows = useMemo(
+    () =>
+      (whole ? [SUMMARY] : []).concat(
+        sections.flatMap((section) =>
+          collapsedIds.has(section.id) ? section : [section, ...section.items],
+        ),
+      ),
+    [whole, sections, collapsedIds],
+  );
   const [view] = useState(createView);
   const { height } = useWindowDimensions();
-  const spare = useDeferredValue(height, 0);
-  const { watcher, first, end, above, below } = useRowWindow(view, 'list', { cards: rows, height, spare });
+  const spare = useDeferredValue(height * SPARE_SCREENS, 0);
+  const { watcher, first, end, above, below } = useRowWindow(view, 'list', {
+    cards: rows,
+    height,
+    spare,
+  });
   useEffect(() => {
     if (newSectionId) watcher.scrollToCard(newSectionId);
   }, [watcher, newSectionId]);
@@ -84,14 +109,26 @@ export function BudgetList({ sections, whole, status, collapsedIds, newSectionId
       testID="budget-list"
       // The list's own window draws its rows in batches that cost a scroll its frames.
       data={NO_DATA}
-      ListHeaderComponent={<><View style={{ height: above }} />{drawn}<View style={{ height: below }} /></>}
+      ListHeaderComponent={
+        <>
+          <View style={{ height: above }} />
+          {drawn}
+          <View style={{ height: below }} />
+        </>
+      }
       onScroll={({ nativeEvent }) => watcher.onScroll(nativeEvent.contentOffset.y)}
       refetch={refetch}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
       ListFooterComponent={
         canEdit && whole ? (
-          <Button icon="add" variant="secondary" title={t('budget.addSection')} onPress={() => openSheet({ kind: 'section' })} style={styles.add} />
+          <Button
+            icon="add"
+            variant="secondary"
+            title={t('budget.addSection')}
+            onPress={() => openSheet({ kind: 'section' })}
+            style={styles.add}
+          />
         ) : null
       }
     />

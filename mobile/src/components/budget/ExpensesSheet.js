@@ -94,17 +94,17 @@ export function ExpensesSheet({ item, actions, onClose }) {
   const isOwed = !correcting && kind === 'expense' && item.leftToPay !== ZERO;
   const title = t(correcting ? 'budget.saveCorrection' : `budget.record.${kind}`);
   const list = (item.expenses ?? [])
-        .filter(({ id }) => !correcting || id === correcting.expenseId)
-        .reverse()
-        .map((expense) => (
-          <ExpenseRow
-            key={expense.id}
-            expense={expense}
-            canEdit={canEdit && !correcting}
-            onCorrect={correct}
-            onDelete={(chosen) => actions.deleteExpense(item, chosen)}
-          />
-        ));
+    .filter(({ id }) => !correcting || id === correcting.expenseId)
+    .reverse()
+    .map((expense) => (
+      <ExpenseRow
+        key={expense.id}
+        expense={expense}
+        canEdit={canEdit && !correcting}
+        onCorrect={correct}
+        onDelete={(chosen) => actions.deleteExpense(item, chosen)}
+      />
+    ));
   const footer = (
     <>
       <SubmitButton form={form} title={title} onPress={save} />
@@ -124,8 +124,8 @@ export function ExpensesSheet({ item, actions, onClose }) {
     >
       {item.name.length > TITLE_LENGTH && <Text tone="muted">{item.name}</Text>}
       <PlanFact figures={item} />
-{canEdit && <Repeats item={item} actions={actions} />}
-{leadsWithList && list}
+      {canEdit && <Repeats item={item} actions={actions} />}
+      {leadsWithList && list}
       {canEdit && (
         <>
           <View style={styles.row}>

@@ -21,8 +21,6 @@ const recordOf = ({ kind, body, targetId }) =>
 function claimsOf({ kind, body, targetId }) {
   const { id, afterId, reason, spent, expenseId, ...fields } = body.stages?.[0] ?? body;
   if (kind === 'moveCard') return body.column === body.fromColumn ? {} : { column: body.column };
-  // An expense is no record of its own: see `asCorrected`.
-  if (kind === 'editExpense') return {};
   if (kind === 'addItem') return { ...fields, sectionId: targetId };
   return CREATES.includes(kind) || /^(edit|moveItem)/.test(kind) ? fields : {};
 }
@@ -54,10 +52,14 @@ const revisionOf = ({ revisions }) => [...revisions][0];
  */
 function expectedRecords(arrived) {
   const records = new Map();
+  const expenses = {};
   const replaced = [];
   for (const edit of arrived) {
     if (CREATES.includes(edit.kind)) records.set(recordOf(edit), { kind: edit.kind, setBy: {} });
-    const record = records.get(recordOf(edit));
+    const record =
+      edit.kind === 'editExpense'
+        ? (expenses[edit.params.expenseId] ??= { setBy: {} })
+        : records.get(recordOf(edit));
     if (/^(delete|restore)(Card|Stage|Section|Item)/.test(edit.kind)) {
       record.isDeleted = edit.kind.startsWith('delete');
     }
@@ -90,7 +92,11 @@ function checkReplaced(replaced, journal, rows) {
     const looks = journal
       .filter(({ number }) => number <= by.number)
       .filter(({ userId, targetId }) => userId === by.userId && targetId === by.targetId);
-    const wasSeen = userIds.includes(by.userId) || looks.some(({ seen }) => seen[field] === value);
+    const wasSeen =
+      userIds.includes(by.userId) ||
+      looks.some(({ seen }) =>
+        [seen, ...(seen.expenses ?? [])].some((shown) => shown[field] === value),
+      );
     return [...new Set(userIds)]
       .filter((userId) => userId !== by.userId)
       .map((userId) => {

@@ -15,7 +15,8 @@ import { columns, isNumeric, shared } from './layout';
  */
 export function Cell({ editor, row, field, placeholder, onOpen }) {
   if (editor) return <CellInput {...{ editor, row, field, placeholder }} />;
-  if (!onOpen) return <CellText {...{ row, field, placeholder }} style={[columns[field], shared.lone]} />;
+  if (!onOpen)
+    return <CellText {...{ row, field, placeholder }} style={[columns[field], shared.lone]} />;
   return (
     <Tappable onPress={onOpen} style={columns[field]}>
       <CellText row={row} field={field} />

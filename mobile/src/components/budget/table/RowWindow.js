@@ -4,14 +4,14 @@ import { colors } from '@/theme';
 import { useStore } from '@/utils/useStore';
 import { ROW_HEIGHT } from './layout';
 
-const SPARE_ROWS = 12;
-// The window moves by several rows at a time, which cost little more than one.
-const STEP = 4;
-const AT_REST_MS = 80;
+// Any change of rows costs a frame, so the window moves seldom, by about a screen.
+const STEP = 20;
+const SPARE_ROWS = 30;
+const AT_REST_MS = 120;
 // Room under the row with the cursor, for the message of a wrong cell.
 const ROOM_BELOW = ROW_HEIGHT * 2;
 
-/** A row that comes in during a scroll is drawn as `isPassing` until the scroll rests. */
+/** A row `isPassing` until the scroll comes to rest with it in sight. */
 const Slot = memo(function Slot({ row, index, count, isPassing, renderRow }) {
   return (
     // A row lies over those below it, so that they don't cover a cell's message.
@@ -28,7 +28,7 @@ const Slot = memo(function Slot({ row, index, count, isPassing, renderRow }) {
  */
 export function RowWindow({ rows, activeRowId, header, renderRow }) {
   const scroller = useRef(null);
-  const view = useRef({ top: 0, height: 0, index: 0 });
+  const view = useRef({ top: 0, height: 0, stepped: 0 });
   const [topIndex, setTopIndex] = useState(0);
   const [restIndex, setRestIndex] = useState(0);
   const resting = useRef(null);
@@ -46,18 +46,21 @@ export function RowWindow({ rows, activeRowId, header, renderRow }) {
 
   function follow({ nativeEvent: { contentOffset } }) {
     view.current.top = contentOffset.y;
-    const index = Math.round(view.current.top / ROW_HEIGHT / STEP) * STEP;
+    const index = Math.floor(view.current.top / ROW_HEIGHT);
+    const stepped = Math.round(index / STEP) * STEP;
     // A transition is drawn in slices between frames. Asked for twice, it would start again.
-    if (index !== view.current.index) startTransition(() => setTopIndex(index));
-    view.current.index = index;
+    if (stepped !== view.current.stepped) startTransition(() => setTopIndex(stepped));
+    view.current.stepped = stepped;
     clearTimeout(resting.current);
     resting.current = setTimeout(() => startTransition(() => setRestIndex(index)), AT_REST_MS);
   }
 
-  const count = inSight + SPARE_ROWS * 2;
-  const firstAt = (index) => Math.max(0, Math.min(index, rows.length - inSight) - SPARE_ROWS);
-  const [first, firstAtRest] = [firstAt(topIndex), firstAt(restIndex)];
-  const drawn = rows.slice(first, first + count).map((_, at) => first + at);
+  const lastTop = rows.length - inSight;
+  const restTop = Math.max(0, Math.min(restIndex, lastTop));
+  const isPassing = (index) =>
+    index !== activeIndex && (index < restTop - 1 || index > restTop + inSight);
+  const first = Math.max(0, Math.min(topIndex, lastTop) - SPARE_ROWS);
+  const drawn = rows.slice(first, topIndex + inSight + SPARE_ROWS).map((_, at) => first + at);
   if (activeIndex >= 0 && activeIndex < first) drawn.unshift(activeIndex);
   if (activeIndex > drawn.at(-1)) drawn.push(activeIndex);
 
@@ -77,7 +80,14 @@ export function RowWindow({ rows, activeRowId, header, renderRow }) {
       {header}
       <View style={{ height: rows.length * ROW_HEIGHT + ROOM_BELOW }}>
         {drawn.map((index) => (
-          <Slot key={rows[index].id} row={rows[index]} index={index} count={rows.length} isPassing={index !== activeIndex && (index < firstAtRest || index >= firstAtRest + count)} renderRow={renderRow} />
+          <Slot
+            key={rows[index].id}
+            row={rows[index]}
+            index={index}
+            count={rows.length}
+            isPassing={isPassing(index)}
+            renderRow={renderRow}
+          />
         ))}
       </View>
     </ScrollView>
@@ -87,4 +97,5 @@ export function RowWindow({ rows, activeRowId, header, renderRow }) {
 const styles = StyleSheet.create({
   // A browser moves an opaque scroller without painting it again.
   scroller: { backgroundColor: colors.surface },
- slot: { position: 'absolute', left: 0, right: 0 } });
+  slot: { position: 'absolute', left: 0, right: 0 },
+});

@@ -118,7 +118,11 @@ export function PassingRow({ row }) {
   return (
     <View style={shared.row}>
       {HEADINGS.slice(0, -1).map((field) => (
-        <NativeText key={field} numberOfLines={isNumeric(field) ? undefined : 2} style={passing[field]}>
+        <NativeText
+          key={field}
+          numberOfLines={isNumeric(field) ? undefined : 2}
+          style={passing[field]}
+        >
           {cellText({ row, field }, i18n.language) || (field === 'spent' && '—')}
         </NativeText>
       ))}
