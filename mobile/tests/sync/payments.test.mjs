@@ -57,7 +57,7 @@ test('one payment typed by two people, one of them offline, is marked for both',
   );
 });
 
-test('of two corrections the later stands, and the earlier's author can put theirs back', async () => {
+test('of two corrections the later stands, and whoever lost can put theirs back', async () => {
   const { owner, device, submit, tile, reconnect, read } = await buyerOffline({ spent: '900' });
   const expenseId = tile.expenses[0].id;
   await submit('editExpense', { expenseId, amount: '90' });
