@@ -37,7 +37,10 @@ test("a run is one person's, and ends when it is read or after a pause", async (
   await give('c');
   await foreman.post('/notifications/read');
   await give('d');
-  assert.deepEqual(await rowsOf(foreman), [...'dcba'].map((title) => `card_assigned ×1 ${title}`));
+  assert.deepEqual(
+    await rowsOf(foreman),
+    [...'dcba'].map((title) => `card_assigned ×1 ${title}`),
+  );
 });
 
 test('nobody is told of a card that they may not see, until it is saved or shared', async () => {
@@ -49,7 +52,10 @@ test('nobody is told of a card that they may not see, until it is saved or share
   await comment(owner, unseen);
   assert.deepEqual([await rowsOf(foreman), await rowsOf(fitter)], [[], []]);
   const { team } = await foreman.get(`/projects/${studio.project.id}`);
-  assert.deepEqual(team.map(({ seesBoard }) => seesBoard), [true, true, false]);
+  assert.deepEqual(
+    team.map(({ seesBoard }) => seesBoard),
+    [true, true, false],
+  );
 
   await owner.patch(`/cards/${draft.id}`, { status: 'active' });
   await owner.put(`/cards/${unseen.id}/shares/${fitter.id}`);

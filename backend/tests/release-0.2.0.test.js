@@ -19,6 +19,15 @@ for (const earlier of Object.values(replies)) {
   if (schedule?.phases) schedule.phases[0].stages[2].hasHistory = false;
 }
 
+// A row that asked for an answer which has been given is no longer unread.
+const clientFeed = replies.client['/notifications'];
+const answered = ['Цвет стен', 'Угловой диван?', 'Аванс'].map((title) => idOf('cards', title));
+for (const row of clientFeed.notifications) {
+  if (!row.kind.endsWith('_needed') || !answered.includes(row.targetId)) continue;
+  row.readAt = row.at;
+  clientFeed.unreadCount -= 1;
+}
+
 for (const [who, earlier] of Object.entries(replies)) {
   test(`the ${who} reads, and is refused, the same as under 0.2.0`, async () => {
     const reader = await person(who);
@@ -28,6 +37,13 @@ for (const [who, earlier] of Object.entries(replies)) {
     }
   });
 }
+
+test('an old card counts the comments that its viewer reads, and none of them is unread', async () => {
+  for (const [who, count] of Object.entries({ owner: 3, client: 2 })) {
+    const card = await (await person(who)).get(`/cards/${idOf('cards', 'Цвет стен')}`);
+    assert.deepEqual([card.commentCount, card.hasUnreadComments], [count, false]);
+  }
+});
 
 test('every file comes back byte for byte', async () => {
   for (const { _id: id, sha256, uploadedBy } of collections.documents.records) {

@@ -11,7 +11,8 @@ const INVOICE = { type: 'invoice', amount: '10000' };
 test('a question is closed with words alone, and any decision may carry them', async () => {
   const { owner, client, foreman, ask } = await newStudio(world);
   const [question, approval] = [await ask({}, foreman), await ask({ type: 'approval' })];
-  const decide = ({ id }, decision, answer) => client.try.post(`/cards/${id}/decision`, { decision, answer });
+  const decide = ({ id }, decision, answer) =>
+    client.try.post(`/cards/${id}/decision`, { decision, answer });
   await assertRefused(decide(question, 'answered', '  '), 422, 'answer_needed', 'answer');
   await assertRefused(decide(question, 'answered', 'я'.repeat(4001)), 422, 'too_long', 'answer');
   await assertRefused(decide(approval, 'answered', 'Да'), 422, 'wrong_decision');
@@ -19,7 +20,10 @@ test('a question is closed with words alone, and any decision may carry them', a
   await decide(approval, 'rejected', 'Нужен матовый');
 
   const card = await owner.get(`/cards/${question.id}`);
-  assert.deepEqual([card.column, card.clientDecision, card.clientAnswer], ['done', 'answered', 'Светлый']);
+  assert.deepEqual(
+    [card.column, card.clientDecision, card.clientAnswer],
+    ['done', 'answered', 'Светлый'],
+  );
   const answersTo = async (person) => (await feedOf(person)).map(({ details }) => details.answer);
   assert.deepEqual(await answersTo(owner), ['Нужен матовый', 'Светлый']);
   assert.deepEqual(await answersTo(foreman), ['Светлый']);
@@ -37,7 +41,10 @@ test('by no road does an invoice reach a client without a sum, or from a foreman
   ]) {
     const edit = ({ id }, fields) => who.try.patch(`/cards/${id}`, fields);
     await assertRefused(who.try.post(cards, waiting), ...refusal);
-    await assertRefused(move(who.try, await add({ type: 'invoice' }), 'waiting_client'), ...refusal);
+    await assertRefused(
+      move(who.try, await add({ type: 'invoice' }), 'waiting_client'),
+      ...refusal,
+    );
     await assertRefused(edit(await ask({ type: 'task' }), { type: 'invoice' }), ...refusal);
     const draft = await add({ ...waiting, status: 'draft' }, who);
     await assertRefused(edit(draft, { status: 'active' }), ...refusal);
@@ -48,7 +55,11 @@ test('by no road does an invoice reach a client without a sum, or from a foreman
 
   await move(owner, invoice, 'waiting_client');
   for (const amount of [null, '0']) {
-    await assertRefused(owner.try.patch(`/cards/${invoice.id}`, { amount }), 422, 'invoice_needs_amount');
+    await assertRefused(
+      owner.try.patch(`/cards/${invoice.id}`, { amount }),
+      422,
+      'invoice_needs_amount',
+    );
   }
   await move(foreman, invoice, 'waiting_client');
 });
@@ -94,12 +105,19 @@ test('a request that the team closes stays with the client as it read, until it 
 
   const [kept] = (await client.get(cards)).cards;
   assert.deepEqual([kept.title, kept.column, kept.clientDecision], ['Плитка', 'done', 'none']);
-  assert.deepEqual(kept.attachments.map(({ id }) => id), [shown.id]);
+  assert.deepEqual(
+    kept.attachments.map(({ id }) => id),
+    [shown.id],
+  );
   assert.ok(kept.closedAt);
   assert.equal((await client.get(`${path}/comments`)).comments.length, 1);
   await client.get(`/documents/${shown.id}/download`);
   await assertRefused(client.try.get(`/documents/${later.id}/download`), 403, 'forbidden');
-  await assertRefused(client.try.post(`${path}/decision`, { decision: 'approved' }), 409, 'request_closed');
+  await assertRefused(
+    client.try.post(`${path}/decision`, { decision: 'approved' }),
+    409,
+    'request_closed',
+  );
 
   for (const column of ['in_progress', 'done']) {
     await move(owner, card, column);

@@ -1,4 +1,9 @@
-import { amountOf, cardAsSeenBy, plainFieldsOf, standingDecision } from '@turnkey/domain/board/cards';
+import {
+  amountOf,
+  cardAsSeenBy,
+  plainFieldsOf,
+  standingDecision,
+} from '@turnkey/domain/board/cards';
 import { highlightOf } from '@turnkey/domain/board/highlight';
 import { ZERO } from '@turnkey/domain/budget/figures';
 import { attachmentsSeenBy, may } from '@turnkey/domain/rights';
@@ -23,7 +28,9 @@ export function presentCard({ project, viewer, now }, stored) {
     assigneeId: isClient ? null : card.assigneeId,
     assigneeName: isClient ? null : nameOf(project, card.assigneeId),
     amount: shownAmount(card),
-    recordedAmount: isClient ? undefined : shownAmount({ type: card.type, amount: card.recordedAmount ?? ZERO }),
+    recordedAmount: isClient
+      ? undefined
+      : shownAmount({ type: card.type, amount: card.recordedAmount ?? ZERO }),
     attachments: attachmentsSeenBy(viewer, card),
     clientDecision: card.clientDecision,
     clientAnswer: standingDecision(card)?.answer ?? null,

@@ -22,5 +22,13 @@ export const Notification = defineModel(
     readAt: { type: Date, default: null },
     ...timeline,
   },
-  [[{ userId: 1, ...NEWEST_FIRST }], [{ userId: 1, readAt: 1, isFolded: 1, at: -1 }], [{ projectId: 1, targetId: 1 }], [{ 'run.id': 1, ...NEWEST_FIRST }, { partialFilterExpression: { 'run.id': { $exists: true } } }]],
+  [
+    [{ userId: 1, ...NEWEST_FIRST }],
+    [{ userId: 1, readAt: 1, isFolded: 1, at: -1 }],
+    [{ projectId: 1, targetId: 1 }],
+    [
+      { 'run.id': 1, ...NEWEST_FIRST },
+      { partialFilterExpression: { 'run.id': { $exists: true } } },
+    ],
+  ],
 );

@@ -7,7 +7,14 @@ import { Notification } from '../models/Notification.js';
 export const ASKING_KINDS = ['decision_needed', 'payment_needed'];
 
 /** The kinds of row whose target is a card. */
-export const CARD_KINDS = [...ASKING_KINDS, 'decision_made', 'comment', 'card_assigned', 'card_shared', 'card_done'];
+export const CARD_KINDS = [
+  ...ASKING_KINDS,
+  'decision_made',
+  'comment',
+  'card_assigned',
+  'card_shared',
+  'card_done',
+];
 
 /** The rows that a feed shows: those that no later row of their run stands for. */
 export const UNFOLDED = { isFolded: { $ne: true } };

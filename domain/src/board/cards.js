@@ -23,7 +23,8 @@ export const waitsUnseen = (card) => isWaiting(card) && !isRequest(card);
 export const wasAnswered = (card) => card.decisions.length > 0;
 
 /** A request, or what was one until the client answered it or the team closed it. */
-export const reachesClient = (card) => isRequest(card) || wasAnswered(card) || Boolean(card.closedAt);
+export const reachesClient = (card) =>
+  isRequest(card) || wasAnswered(card) || Boolean(card.closedAt);
 
 /** The answer that has not been followed by asking afresh, if there is one. */
 export const standingDecision = (card) =>
@@ -86,7 +87,9 @@ export const NEW_CARD = {
 
 function waitAfter(card, changed, now) {
   if (isWaiting(changed) === isWaiting(card)) return {};
-  return isWaiting(changed) ? { waitingSince: now, clientDecision: 'none' } : { waitingSince: null };
+  return isWaiting(changed)
+    ? { waitingSince: now, clientDecision: 'none' }
+    : { waitingSince: null };
 }
 
 /** `changes` together with what follows from them for the wait, the decision and the closing. */

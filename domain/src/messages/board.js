@@ -9,12 +9,14 @@ export default {
     already_decided_unnamed: 'На этот запрос уже есть ответ',
     request_closed: 'Команда закрыла этот запрос, отвечать на него не нужно',
     request_changed: 'Запрос изменился. Прочитайте его ещё раз и ответьте',
-    wrong_decision: 'Такой ответ не подходит: оплату отмечают только у счёта, а одними словами отвечают только на вопрос',
+    wrong_decision:
+      'Такой ответ не подходит: оплату отмечают только у счёта, а одними словами отвечают только на вопрос',
     answer_needed: 'Напишите ответ',
     invoice_needs_amount: 'Укажите сумму: без неё счёт нельзя отправить клиенту',
     invoice_needs_budget: 'Отправить счёт клиенту может только тот, кто ведёт бюджет',
     invoice_files_need_budget: 'Прикрепить файлы к счёту может только тот, кто ведёт бюджет',
-    invoice_keeps_type: 'Сменить тип оплаченного счёта или счёта с файлами может только тот, кто ведёт бюджет',
+    invoice_keeps_type:
+      'Сменить тип оплаченного счёта или счёта с файлами может только тот, кто ведёт бюджет',
   },
   en: {
     too_many_cards: 'A project can have at most {{limit}} cards',
@@ -26,11 +28,13 @@ export default {
     already_decided_unnamed: 'This request has already been answered',
     request_closed: 'The team has closed this request, so it needs no answer',
     request_changed: 'The request has changed. Read it again, then answer',
-    wrong_decision: 'That answer does not fit: only an invoice is marked paid, and only a question takes words alone',
+    wrong_decision:
+      'That answer does not fit: only an invoice is marked paid, and only a question takes words alone',
     answer_needed: 'Write your answer',
     invoice_needs_amount: 'Enter the amount: an invoice cannot go to the client without one',
     invoice_needs_budget: 'Only someone who edits the budget can send an invoice to the client',
     invoice_files_need_budget: 'Only someone who edits the budget can attach files to an invoice',
-    invoice_keeps_type: 'Only someone who edits the budget can change the type of an invoice that is paid or has files',
+    invoice_keeps_type:
+      'Only someone who edits the budget can change the type of an invoice that is paid or has files',
   },
 };

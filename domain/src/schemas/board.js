@@ -3,7 +3,16 @@ import { CARD_TYPES, COLUMNS, DECISIONS } from '../board/cards.js';
 import { LIMITS } from '../limits.js';
 import { readMoney } from '../numbers.js';
 import { withTextOrFiles } from './documents.js';
-import { afterId, date, id, name, optionalText, perLanguage, readField, refusedAs } from './fields.js';
+import {
+  afterId,
+  date,
+  id,
+  name,
+  optionalText,
+  perLanguage,
+  readField,
+  refusedAs,
+} from './fields.js';
 
 const column = z.enum(COLUMNS);
 

@@ -38,7 +38,10 @@ function confirmSending(card, isAgain) {
     text: inLines(
       cardSubject(card),
       list('card.withFiles', attachments.filter(goes)),
-      list('card.withoutFiles', attachments.filter((file) => !goes(file))),
+      list(
+        'card.withoutFiles',
+        attachments.filter((file) => !goes(file)),
+      ),
       `\n${i18n.t(isAgain ? 'card.askAgainText' : 'card.askText')}`,
     ),
     confirmLabel: i18n.t(isAgain ? 'card.askAgain' : 'card.ask'),

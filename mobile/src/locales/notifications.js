@@ -24,8 +24,15 @@ export default {
       card_shared: 'Вам открыта карточка',
       card_done: 'Ваша карточка выполнена',
     },
-    changed: { decision_needed: 'Запрос изменился, нужен ваш ответ', payment_needed: 'Счёт к оплате изменился' },
-    outcome: { answered: 'На запрос уже есть ответ', closed: 'Запрос закрыт', withdrawn: 'Запрос отозван' },
+    changed: {
+      decision_needed: 'Запрос изменился, нужен ваш ответ',
+      payment_needed: 'Счёт к оплате изменился',
+    },
+    outcome: {
+      answered: 'На запрос уже есть ответ',
+      closed: 'Запрос закрыт',
+      withdrawn: 'Запрос отозван',
+    },
     run: {
       comment: 'Новые комментарии: {{total}}',
       card_assigned: 'Вам назначены карточки: {{total}}',
@@ -59,8 +66,15 @@ export default {
       card_shared: 'A card is shared with you',
       card_done: 'Your card is done',
     },
-    changed: { decision_needed: 'A request has changed, and needs your answer', payment_needed: 'An invoice to pay has changed' },
-    outcome: { answered: 'This request has been answered', closed: 'This request is closed', withdrawn: 'This request was withdrawn' },
+    changed: {
+      decision_needed: 'A request has changed, and needs your answer',
+      payment_needed: 'An invoice to pay has changed',
+    },
+    outcome: {
+      answered: 'This request has been answered',
+      closed: 'This request is closed',
+      withdrawn: 'This request was withdrawn',
+    },
     run: {
       comment: 'New comments: {{total}}',
       card_assigned: 'Cards assigned to you: {{total}}',

@@ -9,7 +9,9 @@ async function countClientComments() {
     { $match: { forClient: true } },
     { $group: { _id: '$cardId', clientCommentCount: { $sum: 1 } } },
   ]);
-  await Card.bulkWrite(counts.map(({ _id, ...update }) => ({ updateOne: { filter: { _id }, update } })));
+  await Card.bulkWrite(
+    counts.map(({ _id, ...update }) => ({ updateOne: { filter: { _id }, update } })),
+  );
 }
 
 function outcomeSince(at, { type, column, decisions }) {

@@ -38,7 +38,8 @@ export function makers({ owner, path, people, make, after }) {
   const card = (fields) => owner.post(`${path}/cards`, { title: 'Плинтус', ...fields });
   const invoice = { type: 'invoice', amount: SECRET.amount, column: 'waiting_client' };
   const share = ({ id }) => owner.put(`/cards/${id}/shares/${people.cardOnly.id}`);
-  const commentBy = (author) => async () => author.post(`/cards/${(await make.request()).id}/comments`, { text: 'Когда?' });
+  const commentBy = (author) => async () =>
+    author.post(`/cards/${(await make.request()).id}/comments`, { text: 'Когда?' });
   return {
     task: () => card(),
     /** An invoice that waits for the client, and is shared with `cardOnly`. */
@@ -46,7 +47,9 @@ export function makers({ owner, path, people, make, after }) {
     paidRequest: after('request', ({ id }) =>
       people.client.post(`/cards/${id}/decision`, { decision: 'paid' }),
     ),
-    closedRequest: after('request', ({ id }) => owner.post(`/cards/${id}/move`, { column: 'done' })),
+    closedRequest: after('request', ({ id }) =>
+      owner.post(`/cards/${id}/move`, { column: 'done' }),
+    ),
     unsentInvoice: async () => share(await card({ ...invoice, column: 'todo' })),
     comment: commentBy(owner),
     clientComment: commentBy(people.client),

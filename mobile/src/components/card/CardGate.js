@@ -13,12 +13,13 @@ import { sectionLink } from '../projects/projectLinks';
 export function CardGate({ section, Page }) {
   const { t } = useTranslation();
   const { cardId } = useLocalSearchParams();
-  const { project } = useProject();
+  const { project, can } = useProject();
   const board = useResource('cards', project.id);
   const card = board.data?.cards.find(({ id }) => id === cardId);
   const back = sectionLink(project, section);
 
-  if (card) return <Page key={card.id} card={card} back={back} />;
+  // A new page for new rights hands back a comment that can no longer be sent.
+  if (card) return <Page key={card.id + can('commentOnCard', card)} card={card} back={back} />;
   // A link may name a card that is newer than the board last loaded.
   if (board.data && !board.isFetching) return <Unavailable back={back} />;
   return (

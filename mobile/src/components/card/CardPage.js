@@ -43,7 +43,11 @@ export function CardPage({ card, back }) {
       back={back}
       dirty={comment.isBegun}
       action={
-        can('deleteCard', card) && { icon: 'trash-outline', label: t('card.delete'), onPress: remove }
+        can('deleteCard', card) && {
+          icon: 'trash-outline',
+          label: t('card.delete'),
+          onPress: remove,
+        }
       }
     />
   );
@@ -65,7 +69,13 @@ export function CardPage({ card, back }) {
           )}
           <Button icon="swap-horizontal" title={t('card.move')} {...opens('move')} />
           {isRequest(card) && project.hasClient && (
-            <Button icon="share-outline" variant="secondary" title={t('card.remind')} onPress={remind} style={styles.action} />
+            <Button
+              icon="share-outline"
+              variant="secondary"
+              title={t('card.remind')}
+              onPress={remind}
+              style={styles.action}
+            />
           )}
         </View>
       )}
@@ -73,7 +83,7 @@ export function CardPage({ card, back }) {
       {can('managePeople') && card.status === 'active' && <CardSharing card={card} />}
       <CommentThread card={card} />
       {can('commentOnCard', card) && <CommentComposer card={card} comment={comment} />}
-      {sheet === 'edit' && <CardSheet card={card} onClose={close} />}
+      {sheet === 'edit' && can('editBoard') && <CardSheet card={card} onClose={close} />}
       {sheet === 'move' && <MoveMenu card={card} onClose={close} />}
     </Screen>
   );

@@ -1,4 +1,10 @@
-import { CARD_TYPES, isRequest, NEW_CARD, plainFieldsOf, waitsUnseen } from '@turnkey/domain/board/cards';
+import {
+  CARD_TYPES,
+  isRequest,
+  NEW_CARD,
+  plainFieldsOf,
+  waitsUnseen,
+} from '@turnkey/domain/board/cards';
 import { requireSendable } from '@turnkey/domain/board/requests';
 import { Refusal } from '@turnkey/domain/errors';
 import { editableMoney } from '@turnkey/domain/money';
@@ -49,7 +55,13 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
   const { control } = form;
   const [type, assigneeId] = useWatch({ control, name: ['type', 'assigneeId'] });
   const before = card ?? NEW_CARD;
-  const onceSaved = { ...before, status: 'active', column: card?.column ?? column, type, assigneeId };
+  const onceSaved = {
+    ...before,
+    status: 'active',
+    column: card?.column ?? column,
+    type,
+    assigneeId,
+  };
   const hasAmount = type === 'invoice' && can('editBudget');
   const isNew = !card || opened.status === 'draft';
   const takesFiles = isNew && can('changeCardFiles', onceSaved);
@@ -103,8 +115,20 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
         </InfoRow>
       )}
       <View style={styles.buttons}>
-        {!card && <Button variant="secondary" title={t('card.saveAndGoOn')} onPress={saveAndGoOn} style={styles.button} />}
-        <Button title={t('common.save')} busy={form.isSubmitting} onPress={save} style={styles.button} />
+        {!card && (
+          <Button
+            variant="secondary"
+            title={t('card.saveAndGoOn')}
+            onPress={saveAndGoOn}
+            style={styles.button}
+          />
+        )}
+        <Button
+          title={t('common.save')}
+          busy={form.isSubmitting}
+          onPress={save}
+          style={styles.button}
+        />
       </View>
     </>
   );
@@ -118,11 +142,7 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
     >
       {opened.status === 'draft' && <Notice icon="eye-off-outline">{t('card.draftNote')}</Notice>}
       <TextField {...field('title')} autoFocus={!card} onSubmitEditing={save} />
-      <ChoiceField
-        {...field('type')}
-        options={types}
-        hint={hint ? t(hint) : undefined}
-      />
+      <ChoiceField {...field('type')} options={types} hint={hint ? t(hint) : undefined} />
       {hasAmount && <TextField {...field('amount')} keyboard="decimal" />}
       <TextField {...field('description')} multiline />
       <DateField {...field('dueDate')} clearable />
@@ -132,7 +152,9 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
         sharing={{ value: isToShare, onChange: (isOn) => setShareWith(isOn ? assigneeId : null) }}
       />
       <PickedFiles files={files} onChange={setFiles} />
-      {takesFiles && <AttachButton title={t('documents.addToCard')} files={files} onChange={setFiles} />}
+      {takesFiles && (
+        <AttachButton title={t('documents.addToCard')} files={files} onChange={setFiles} />
+      )}
     </Sheet>
   );
 }

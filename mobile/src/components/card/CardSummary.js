@@ -50,7 +50,11 @@ export function CardSummary({ card }) {
       <InfoRow icon="person-outline">{card.assigneeName ?? t('card.noAssignee')}</InfoRow>
       <InfoRow icon="flag-outline">{t(`projects.phase.${phaseKind}`)}</InfoRow>
       <DecisionHistory card={card} />
-      {isRequest(card) && <InfoRow icon="eye-outline">{t(project.hasClient === false ? 'card.clientWillSee' : 'card.clientSees')}</InfoRow>}
+      {isRequest(card) && (
+        <InfoRow icon="eye-outline">
+          {t(project.hasClient === false ? 'card.clientWillSee' : 'card.clientSees')}
+        </InfoRow>
+      )}
       {card.closedAt && <InfoRow icon="eye-outline">{t('card.clientSeesClosed')}</InfoRow>}
       {waitsUnseen(card) && <InfoRow icon="eye-off-outline">{t('card.clientCannotSee')}</InfoRow>}
       {card.status === 'draft' && <Notice icon="eye-off-outline">{t('card.draftNote')}</Notice>}

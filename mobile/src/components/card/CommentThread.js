@@ -37,7 +37,9 @@ function Comment({ card, comment }) {
   return (
     <Panel testID="comment">
       <View style={styles.byline}>
-        <Text variant="label" style={styles.author}>{authorLabel(comment.authorName)}</Text>
+        <Text variant="label" style={styles.author}>
+          {authorLabel(comment.authorName)}
+        </Text>
         <Text variant="caption" tone="faint">
           {formatMoment(comment.at, i18n.language)}
         </Text>

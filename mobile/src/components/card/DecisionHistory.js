@@ -22,7 +22,11 @@ function Decision({ given, card }) {
   return (
     <>
       <InfoRow icon="chatbubble-ellipses-outline">{words.join(' · ')}</InfoRow>
-      {answer ? <LinkedText selectable style={styles.answer}>{answer}</LinkedText> : null}
+      {answer ? (
+        <LinkedText selectable style={styles.answer}>
+          {answer}
+        </LinkedText>
+      ) : null}
       {changedSince(card, given) && (
         <View style={styles.earlier}>
           <Text variant="caption" tone="warning">

@@ -9,11 +9,16 @@ import { showFailure } from '@/kit/showFailure';
 import { outbox } from '@/sync';
 
 export const unseeingAssigneeOf = ({ team }, { assigneeId, sharedWith }) =>
-  team.find(({ id, seesBoard }) => id === assigneeId && seesBoard === false && !sharedWith.includes(id));
+  team.find(
+    ({ id, seesBoard }) => id === assigneeId && seesBoard === false && !sharedWith.includes(id),
+  );
 
 /** A share is never queued, so it waits for the card to reach the server. */
 export const shareOnceSent = (card, userId) =>
-  outbox.flush().then(() => setShare(card, userId, true)).catch(showFailure);
+  outbox
+    .flush()
+    .then(() => setShare(card, userId, true))
+    .catch(showFailure);
 
 /** In a form, `sharing` is the `{ value, onChange }` of sharing the card as it is saved. */
 export function UnseeingNotice({ card, sharing }) {
@@ -25,12 +30,15 @@ export function UnseeingNotice({ card, sharing }) {
 
   const obstacle = can('managePeople') ? !isOnline && 'offline' : 'notOwner';
   const words = t(`card.unseeing.${obstacle || 'plain'}`, { name: assignee.name });
-  const share = { label: t('card.unseeing.share'), onPress: () => shareOnceSent(card, assignee.id) };
+  const share = {
+    label: t('card.unseeing.share'),
+    onPress: () => shareOnceSent(card, assignee.id),
+  };
   return (
     <>
-        <Notice tone="warning" icon="eye-off-outline" action={!obstacle && !sharing && share}>
-          {words}
-</Notice>
+      <Notice tone="warning" icon="eye-off-outline" action={!obstacle && !sharing && share}>
+        {words}
+      </Notice>
       {sharing && !obstacle && <Toggle label={t('card.unseeing.shareOnSave')} {...sharing} />}
     </>
   );

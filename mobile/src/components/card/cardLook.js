@@ -34,7 +34,9 @@ export function DecisionBadge({ card }) {
   if (!standing) return null;
   const decision = t(`card.decision.${standing.decision}`);
   return changedSince(card, standing) ? (
-    <Badge tone="warning" icon="create-outline">{t('card.changedSince', { decision })}</Badge>
+    <Badge tone="warning" icon="create-outline">
+      {t('card.changedSince', { decision })}
+    </Badge>
   ) : (
     <Badge tone={standing.decision === 'rejected' ? 'danger' : 'success'}>{decision}</Badge>
   );

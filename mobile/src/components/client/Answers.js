@@ -1,4 +1,4 @@
-import { DECISIONS } from '@turnkey/domain/board/cards';
+import { DECISIONS, isRequest } from '@turnkey/domain/board/cards';
 import { Refusal } from '@turnkey/domain/errors';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,21 +63,27 @@ export function Answers({ card, form, sending }) {
 
   return (
     <>
-      <View style={styles.answers}>
-        {DECISIONS[card.type].map((decision, index) => (
-          <Button
-            key={decision}
-            title={t(`client.decide.${decision}`)}
-            variant={decision === 'rejected' ? 'danger' : index > 0 ? 'secondary' : 'primary'}
-            busy={going === decision}
-            disabled={!isOnline || (sending.isPending && going !== decision)}
-            onPress={() => setChosen({ card, decision })}
-            style={decision === 'answered' ? styles.whole : styles.answer}
-          />
-        ))}
-      </View>
-      {!isOnline && <InfoRow icon="cloud-offline-outline">{t('client.offline')}</InfoRow>}
-      {chosen && <AnswerSheet {...chosen} form={form} sending={sending} onClose={() => setChosen(null)} />}
+      {isRequest(card) && (
+        <View style={styles.answers}>
+          {DECISIONS[card.type].map((decision, index) => (
+            <Button
+              key={decision}
+              title={t(`client.decide.${decision}`)}
+              variant={decision === 'rejected' ? 'danger' : index > 0 ? 'secondary' : 'primary'}
+              busy={going === decision}
+              disabled={!isOnline || (sending.isPending && going !== decision)}
+              onPress={() => setChosen({ card, decision })}
+              style={decision === 'answered' ? styles.whole : styles.answer}
+            />
+          ))}
+        </View>
+      )}
+      {isRequest(card) && !isOnline && (
+        <InfoRow icon="cloud-offline-outline">{t('client.offline')}</InfoRow>
+      )}
+      {chosen && (
+        <AnswerSheet {...chosen} form={form} sending={sending} onClose={() => setChosen(null)} />
+      )}
     </>
   );
 }

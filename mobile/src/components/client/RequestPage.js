@@ -29,7 +29,7 @@ export function RequestPage({ card, back }) {
       <RequestPanel card={card} whole />
       <CardFiles card={card} />
       {failure && <Notice tone="danger">{failure.message}</Notice>}
-      {isRequest(card) && <Answers card={card} form={comment.form} sending={sending} />}
+      <Answers card={card} form={comment.form} sending={sending} />
       <CommentThread card={card} />
       <CommentComposer card={card} comment={comment} />
     </ClientScreen>

@@ -52,7 +52,11 @@ export function RequestPanel({ card, whole }) {
           })}
         </InfoRow>
       )}
-      {!whole && card.hasUnreadComments && <Badge tone="info" icon="chatbubble-ellipses">{t('client.unreadComments')}</Badge>}
+      {!whole && card.hasUnreadComments && (
+        <Badge tone="info" icon="chatbubble-ellipses">
+          {t('client.unreadComments')}
+        </Badge>
+      )}
       {whole && <DecisionHistory card={card} />}
     </Panel>
   );

@@ -20,7 +20,13 @@ function RecordPayment({ row }) {
   const project = useProjects().data?.projects.find(({ id }) => id === row.projectId);
   if (!project || !may(project, 'editBudget')) return null;
   return (
-    <Button compact variant="secondary" title={t('invoices.record')} onPress={() => openNotification(row, '?record=1')} style={styles.action} />
+    <Button
+      compact
+      variant="secondary"
+      title={t('invoices.record')}
+      onPress={() => openNotification(row, '?record=1')}
+      style={styles.action}
+    />
   );
 }
 
@@ -34,41 +40,50 @@ export function NotificationPanel({ row }) {
   if (row.kind === 'edit_replaced') return <ReplacedEdit row={row} when={when} />;
 
   return (
-    <Panel style={styles.panel}><Tappable testID="notification" onPress={() => openNotification(row)} style={styles.row}>
-      <View style={[styles.circle, { backgroundColor: ground }]}>
-        <Icon name={icon} color={color} />
-      </View>
-      <View style={styles.words}>
-        <Text variant="strong" numberOfLines={3}>
-          {title}
-        </Text>
-        {lines.map((line, index) => (
-          <Text key={index} numberOfLines={3}>
-            {line}
+    <Panel style={styles.panel}>
+      <Tappable testID="notification" onPress={() => openNotification(row)} style={styles.row}>
+        <View style={[styles.circle, { backgroundColor: ground }]}>
+          <Icon name={icon} color={color} />
+        </View>
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={3}>
+            {title}
           </Text>
-        ))}
-        <Text variant="caption" tone="faint" numberOfLines={1}>
-          {row.projectName}
-        </Text>
-        <Text variant="caption" tone="faint">
-          {authorLabel(row.authorName)} · {when}
-        </Text>
-      </View>
-      {!row.readAt && (
-        <View
-          role="img"
-          accessible
-          aria-label={translation.t('notifications.unread')}
-          style={styles.dot}
-        />
-      )}
-    </Tappable>{row.details.decision === 'paid' && <RecordPayment row={row} />}</Panel>
+          {lines.map((line, index) => (
+            <Text key={index} numberOfLines={3}>
+              {line}
+            </Text>
+          ))}
+          <Text variant="caption" tone="faint" numberOfLines={1}>
+            {row.projectName}
+          </Text>
+          <Text variant="caption" tone="faint">
+            {authorLabel(row.authorName)} · {when}
+          </Text>
+        </View>
+        {!row.readAt && (
+          <View
+            role="img"
+            accessible
+            aria-label={translation.t('notifications.unread')}
+            style={styles.dot}
+          />
+        )}
+      </Tappable>
+      {row.details.decision === 'paid' && <RecordPayment row={row} />}
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: 0, padding: 0 },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, padding: space.lg, borderRadius: radius.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.lg,
+  },
   action: { margin: space.lg, marginTop: 0 },
   circle: { padding: space.sm, borderRadius: radius.round },
   words: { flex: 1, gap: 2 },

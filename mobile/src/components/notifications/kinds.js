@@ -32,7 +32,11 @@ const aboutCard = (icon) => ({
   icon,
   part: 'board',
   screen: ({ targetId }) => `cards/${targetId}`,
-  words: (row, { t }) => [cardHeadline(row, t), row.details.title, row.details.answer && t('card.quoted', { title: row.details.answer })],
+  words: (row, { t }) => [
+    cardHeadline(row, t),
+    row.details.title,
+    row.details.answer && t('card.quoted', { title: row.details.answer }),
+  ],
 });
 
 /** A run of these is about several cards, and so opens the board. */
