@@ -33,8 +33,8 @@ test('the demo is made once, with three projects at different points', async () 
   const { sections } = await owner.get(`/projects/${projects[0].id}/budget`);
   assert.equal(sections.flatMap(({ items }) => items).length, 150);
   const path = `/projects/${projects[0].id}`;
-  assert.equal((await owner.get(`${path}/documents`)).documents.length, 5);
-  assert.equal((await owner.get(`${path}/messages`)).total, 6);
+  assert.equal((await owner.get(`${path}/documents`)).documents.length, 7);
+  assert.equal((await owner.get(`${path}/messages`)).total, 7);
 });
 
 test("the demo's fitter has one card, and its clients have requests to answer", async () => {
@@ -46,7 +46,7 @@ test("the demo's fitter has one card, and its clients have requests to answer", 
   }
   assert.deepEqual(await columnsSeenBy(PEOPLE.fitter), ['in_progress']);
   assert.deepEqual(await columnsSeenBy(PEOPLE.husband), [
-    'done',
+    ...Array(3).fill('done'),
     ...Array(3).fill('waiting_client'),
   ]);
 });

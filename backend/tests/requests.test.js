@@ -162,4 +162,5 @@ test("a change to a waiting request's sum, text or files asks again, in one unre
   assert.equal(await unreadAfter(edit({ amount: '12000' })), 1);
   assert.equal(await unreadAfter(edit({ title: 'Клей' }), edit({ description: '3 мешка' })), 1);
   assert.equal(await unreadAfter(() => upload(owner, `${path}/attachments`)), 1);
+  assert.equal((await feedOf(client))[0].details.isChanged, true);
 });

@@ -3,8 +3,11 @@ import { cardAsSeenBy, isRequest } from '@turnkey/domain/board/cards';
 import { outcomeOf } from '@turnkey/domain/board/requests';
 import { seesCard } from '@turnkey/domain/rights';
 import { Comment } from '../models/Comment.js';
+import { Notification } from '../models/Notification.js';
 import { activeClients, activeTeam } from './members.js';
 import { ASKING_KINDS, notify, retract, settle } from './notifications.js';
+
+const without = (list, others) => list.filter((each) => !others.includes(each));
 
 /** Tells those of one side who may see the card, under its title as they know it. */
 async function tell(write, members, card, { details, ...event }) {
@@ -19,20 +22,36 @@ const isBehind = ({ userId }, card) => userId === card.createdBy || userId === c
 /** Whoever on the team hears what a client says on a card. */
 const hearsClient = (member, card) => member.role === 'owner' || isBehind(member, card);
 
+const askingRowsOf = ({ _id: targetId, projectId }) => ({
+  projectId,
+  targetId,
+  kind: { $in: ASKING_KINDS },
+  'details.outcome': null,
+});
+
+function ask(write, clients, card, details) {
+  const kind = card.type === 'invoice' ? 'payment_needed' : 'decision_needed';
+  return tell(write, clients, card, { kind, details });
+}
+
+/** To a client who has yet to read of the request, it is still simply new. */
+async function askAboutChange(write, clients, card) {
+  await retract(write, { ...askingRowsOf(card), readAt: null });
+  const readers = await Notification.distinct('userId', askingRowsOf(card));
+  const aware = clients.filter(({ userId }) => readers.includes(userId));
+  await ask(write, aware, card, { isChanged: true });
+  await ask(write, without(clients, aware), card);
+}
+
 async function tellClients(write, before, card) {
-  const asking = { kind: { $in: ASKING_KINDS }, targetId: card._id, 'details.outcome': null };
-  if (!isRequest(card)) {
-    if (isRequest(before)) await settle(write, asking, { 'details.outcome': outcomeOf(card) });
-    return;
+  const clients = activeClients(write.project);
+  if (!isRequest(before)) {
+    if (isRequest(card)) await ask(write, clients, card);
+  } else if (!isRequest(card)) {
+    await settle(write, askingRowsOf(card), { 'details.outcome': outcomeOf(card) });
+  } else if (card.version !== before.version) {
+    await askAboutChange(write, clients, card);
   }
-  if (isRequest(before)) {
-    if (card.version === before.version) return;
-    await retract(write, { ...asking, readAt: null });
-  }
-  await tell(write, activeClients(write.project), card, {
-    kind: card.type === 'invoice' ? 'payment_needed' : 'decision_needed',
-    details: isRequest(before) && { isChanged: true },
-  });
 }
 
 /** For each kind of row, the people for whom it is true of a card. */
@@ -41,8 +60,6 @@ const TRUE_FOR = {
   card_shared: ({ sharedWith }) => sharedWith,
   card_done: ({ column, createdBy }) => (column === 'done' ? [createdBy] : []),
 };
-
-const without = (ids, others) => ids.filter((id) => !others.includes(id));
 
 /** A row comes when it becomes true, and goes if that is undone before it is read. */
 async function tellTeam(write, before, card) {

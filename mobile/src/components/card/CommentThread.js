@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { deleteComment, useComments, useMarkRead } from '@/hooks/useComments';
 import { useIsPending } from '@/hooks/useResource';
+import { Badge } from '@/kit/Badge';
 import { IconButton } from '@/kit/IconButton';
 import { InfoRow } from '@/kit/InfoRow';
 import { LinkedText } from '@/kit/LinkedText';
@@ -34,19 +35,21 @@ function Comment({ card, comment }) {
   const { t, i18n } = useTranslation();
   const isPending = useIsPending(comment.id);
   const { viewer, can } = useProject();
+  const isTeam = viewer.role !== 'client';
   return (
     <Panel testID="comment">
       <View style={styles.byline}>
         <Text variant="label" style={styles.author}>
           {authorLabel(comment.authorName)}
         </Text>
+        {isTeam && comment.isFromClient && <Badge tone="accent">{t('card.client')}</Badge>}
         <Text variant="caption" tone="faint">
           {formatMoment(comment.at, i18n.language)}
         </Text>
       </View>
       {comment.text ? <LinkedText selectable>{comment.text}</LinkedText> : null}
       <Attachments files={comment.attachments} missing={comment.missingAttachments} />
-      {viewer.role !== 'client' && <Readers card={card} comment={comment} />}
+      {isTeam && !comment.isFromClient && <Readers card={card} comment={comment} />}
       {isPending && <PendingMark />}
       {can('deleteComment', { ...comment, card }) && (
         <IconButton
@@ -98,7 +101,7 @@ const styles = StyleSheet.create({
   byline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     columnGap: space.sm,
     paddingRight: space.xxxl,
   },

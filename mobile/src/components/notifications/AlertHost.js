@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PushGateway } from '@/config/pushGateway';
 import { useUser } from '@/context/UserContext';
-import { useToday } from '@/hooks/useNow';
 import { Icon } from '@/kit/Icon';
 import { IconButton } from '@/kit/IconButton';
 import { AboveSheets } from '@/kit/overlay/AboveSheets';
@@ -20,7 +19,7 @@ function Alert({ rows, onClose }) {
   const translation = useTranslation();
   const { t } = translation;
   const row = rows.at(-1);
-  const { icon, title, lines } = describeNotification(row, useToday(), translation);
+  const { icon, title, lines } = describeNotification(row, translation);
   const more = rows.length > 1 && t('notifications.more', { count: rows.length - 1 });
 
   function open() {

@@ -1,8 +1,6 @@
-import { moscowDate, yearOf } from '@turnkey/domain/dates';
 import { may } from '@turnkey/domain/rights';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '@/hooks/useNow';
 import { useProjects } from '@/hooks/useProjects';
 import { Button } from '@/kit/Button';
 import { Icon } from '@/kit/Icon';
@@ -32,11 +30,9 @@ function RecordPayment({ row }) {
 
 export function NotificationPanel({ row }) {
   const translation = useTranslation();
-  const today = useToday();
-  const { icon, title, lines } = describeNotification(row, today, translation);
+  const { icon, title, lines } = describeNotification(row, translation);
   const { ground, text: color } = tones[row.readAt ? 'neutral' : 'accent'];
-  const year = yearOf(moscowDate(row.at)) !== yearOf(today);
-  const when = formatMoment(row.at, translation.i18n.language, { year });
+  const when = formatMoment(row.at, translation.i18n.language);
   if (row.kind === 'edit_replaced') return <ReplacedEdit row={row} when={when} />;
 
   return (

@@ -91,7 +91,7 @@ const KINDS = {
   },
 };
 
-export function describeNotification(row, _today, translation) {
+export function describeNotification(row, translation) {
   const { icon, words } = KINDS[row.kind];
   const [title, ...lines] = words(row, translation);
   return { icon, title, lines: lines.filter(Boolean) };

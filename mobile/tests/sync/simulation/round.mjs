@@ -96,7 +96,8 @@ export async function playRound(world, { seed, size, count }) {
       const shown = await worker.device.shown(resource, projectId);
       if (!shown) return events.refetch(worker, resource);
       checkScreen(journal, worker.name, resource, shown);
-      const context = { dice, project, number: (typings += 1), deleted: worker.deleted };
+      const { deleted, written } = worker;
+      const context = { dice, project, number: (typings += 1), deleted, written };
       const gesture = randomEdit(resource, shown, context);
       const seen = gesture && worker.device.sync.see(resource, projectId, gesture.seen);
       worker.form = gesture && { ...gesture, resource, seen };

@@ -25,7 +25,12 @@ const FAULT_WEIGHTS = {
 
 /** `onApplied(key, revision)` hears each write that the server took, even if its reply is lost. */
 export async function startWorker({ world, person, dice, count, onApplied }) {
-  const worker = { name: person.name, signal: 'good', deleted: { sections: [], items: [] } };
+  const worker = {
+    name: person.name,
+    signal: 'good',
+    written: [],
+    deleted: { sections: [], items: [] },
+  };
   const newSkew = () => dice.between(-3 * DAY_MS, 3 * DAY_MS);
   let skew = newSkew();
   let onHang;
