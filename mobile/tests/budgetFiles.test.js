@@ -25,4 +25,5 @@ test('an export reaches the share sheet with one BOM, and can be picked back', a
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name, size: file.size }] });
   await press('Выбрать файл');
   expect(await screen.findByText('Итоги сходятся')).toBeOnTheScreen();
+  expect(getDocumentAsync).toHaveBeenCalledWith({ base64: false });
 });

@@ -9,7 +9,8 @@ import { headerKind } from './headerWords.js';
 import { readLine, roundingOf } from './line.js';
 import { isRemark, isTitle, rowSays, saysSection } from './rowWords.js';
 
-const AMOUNT_AFTER_LABEL = /^(\D+?(?:\d+ ?%)?)[\s:=—–]+(\d[\d\s.,]*[^\d%]{0,8})$/;
+const AMOUNT_AFTER_LABEL =
+  /^(\D+?(?:\d+ ?%)?)[\s:=—–]+(\d[\d\s.,]*)(?:р\.?$|$|(?:\(.*?\) ?)?(?:руб|₽|rub)\S*(?: (\d\d) коп)?)/i;
 const MONEY_IN_TEXT = /\d ?(₽|руб|р\.|rub)/i;
 
 export const other = (row, kind) => ({ type: 'other', row, kind });
@@ -50,12 +51,12 @@ function labelColumn(row, roles, measured) {
 
 /** A total or an adjustment may have its sum in any column, or after its words: «Итого: 35 руб.». */
 function strayAmount(row, label, file) {
-  const [, words = label, amount] =
+  const [, words = label, amount, kopecks] =
     (!hasFigures(row) &&
       /:|[.,]\d\d|\d{3}/.test(label) &&
       AMOUNT_AFTER_LABEL.exec(label.slice(0, 200))) ||
     [];
-  const source = amount ? readRow([amount]) : row;
+  const source = amount ? readRow([kopecks ? `${amount.trim()},${kopecks}` : amount]) : row;
   const sum = source.figures.findLastIndex(Boolean);
   const says = rowSays(words);
   if (!says || sum < 0 || (!amount && sum < row.cells.indexOf(label))) return undefined;
@@ -169,13 +170,22 @@ function headerEntries({ header, roles }, namesVary) {
   return [heading(header.rows[0], label, { column: -1 }), ...entries.slice(1)];
 }
 
+/** The share in a row whose figure is no money: «Скидка, % | 10», «Коэффициент | 1,2». */
+function factorOf({ label = '', amount, measured }) {
+  if (measured || !(amount > 0 && amount <= 100_00)) return undefined;
+  if (/^[^\d]*%\)?:?$/.test(label)) return amount / 100_00;
+  return /коэф/i.test(label) ? Math.abs(amount / 100 - 1) : undefined;
+}
+
 /** What only a row's neighbours tell. */
 function amongNeighbours(entry, index, entries) {
   const [before, after] = [entries[index - 1], entries[index + 1]];
   if (entry.type === 'priced' && !entry.measured) {
+    if (factorOf(entry)) return remark(entry.row);
     // «Скидка 10%» may have no sum, and leave it to the total below.
     const rows = before && before.type !== 'priced' ? [entry.row, before.row] : [entry.row];
-    entry.rate = rows.flatMap(({ cells }) => cells.map(rateIn)).find(Boolean);
+    entry.rate =
+      rows.flatMap(({ cells }) => cells.map(rateIn)).find(Boolean) ?? factorOf(before ?? {});
     // A share of other rows is rounded apart from them.
     if (entry.rate) entry.slack = roundingOf(entry.amount);
   }

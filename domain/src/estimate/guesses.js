@@ -3,7 +3,17 @@
 import { bestOf } from '../import/lists.js';
 import { headerPart } from './headerWords.js';
 import { changeNamedBy } from './rowWords.js';
-import { asDeduction, asHeading, asLine, asPromise, asTotal, read, startOf, TOP } from './tally.js';
+import {
+  asDeduction,
+  asHeading,
+  asLine,
+  asPassed,
+  asPromise,
+  asRepeat,
+  asTotal,
+  startOf,
+  TOP,
+} from './tally.js';
 
 // By what a row's words say: the cost of adding it, subtracting it, and passing over it.
 const COSTS = {
@@ -37,7 +47,7 @@ function matchCost({ entry, isLineLike }, lines, { isHabit, oddness = 0 }) {
   const hasManyDigits = String(entry.amount).replace(/0+$/, '').length >= 4;
   const evidence =
     (lines > 1 ? Math.min(lines, 3) + (hasManyDigits ? 2 : 0) : 0) +
-    (isLineLike ? 0 : 2) +
+    (isLineLike ? -1 : 2) +
     (isHabit ? 1 : 0) +
     (entry.says === 'cost' ? 3 : 0);
   return 2.5 + oddness - evidence;
@@ -52,20 +62,22 @@ function plainGuesses(tally, step) {
   const guesses = [
     subtract !== undefined && asDeduction(tally, step, subtract),
     // With no word for it, only a row that follows a total can be outside the next one.
-    pass !== undefined &&
-      (words !== 'nothing' || followsTotal) &&
-      read(tally, { as: 'passed' }, pass),
+    pass !== undefined && (words !== 'nothing' || followsTotal) && asPassed(tally, pass),
   ].filter(Boolean);
   const line = add !== undefined && asLine(tally, step, add);
   if (words !== 'nothing') return [line, ...guesses];
   const mayAdjust = step.run.last - step.at <= NEARBY && step.entry.amount < tally.sum;
-  return [line, ...(mayAdjust ? guesses.map((guess) => ({ ...guess, needsTotal: true })) : [])];
+  return [
+    line,
+    ...(mayAdjust ? guesses.map((guess) => Object.assign(guess, { needsTotal: true })) : []),
+  ];
 }
 
 function rightTotal(tally, step) {
   const { entry, isBeforeLine } = step;
   const mark = startOf(tally, entry.amount);
-  if (!mark) return undefined;
+  // «Остаток» is what is left to pay, and not what the work costs.
+  if (!mark || entry.says === 'payment') return undefined;
   if (entry.says === 'total') return asTotal(tally, step, mark, NAMED_TOTAL);
   const oddness = (isBeforeLine ? 1 : 0) + (tally.reading.as === 'heading' ? 2 : 0);
   const cost = matchCost(step, tally.lines - mark.lines, { isHabit: tally.totals, oddness });
@@ -119,12 +131,14 @@ function wrongTotal(tally, step) {
 /** Rows that say again what is counted already: a list of sections, or works and materials apart. */
 function repeats(tally, step) {
   const { entry, at, run, runBefore } = step;
-  const repeat = (until, cost) => read(tally, { as: 'repeat', until }, cost);
+  const repeat = (until, cost) => asRepeat(tally, until, cost);
   // A summary's own total adds up whether or not its rows are lines, so it favours neither.
   const guesses = [step.opensSummary && repeat(run.last, run.namedTotals * NAMED_TOTAL - 8)];
   for (const mark of new Set([tally.marks, tally.totals?.start ?? TOP, TOP])) {
     const until = run.ends.get(runBefore + tally.sum - mark.sum);
-    if (until > at) guesses.push(repeat(until, matchCost(step, until - at + 1, {})));
+    if (!(until > at) || (tally.lines - mark.lines < 2 && !entry.says)) continue;
+    // In a long list of sums, some stretch comes to any figure, so only a total can decide for it.
+    guesses.push(repeat(until, step.isLineLike ? 1.5 : matchCost(step, until - at + 1, {})));
   }
   let total = step.mayBePart ? tally.totals : undefined;
   for (let seen = 0; total && seen < NEARBY; seen += 1, total = total.previous) {
@@ -156,11 +170,9 @@ export function guessesFor(tally, step) {
   const { entry, at } = step;
   if (entry.type !== 'priced') return [asHeading(tally, step, 0)];
   const until = tally.reading?.until;
-  if (until >= at) return [read(tally, { as: 'repeat', until }, 0)];
+  if (until >= at) return [asRepeat(tally, until, 0)];
   if (step.isPlain) {
-    return [asLine(tally, step, 0), ...(step.isParent ? headings(tally, step) : [])].filter(
-      Boolean,
-    );
+    return [asLine(tally, step, 0), ...headings(tally, step)].filter(Boolean);
   }
   if (entry.amount < 0) return plainGuesses(tally, step).filter(Boolean);
   const total = rightTotal(tally, step);

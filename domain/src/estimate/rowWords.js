@@ -14,7 +14,8 @@ const BARE =
   /^(итого|итог|всего|total|сумма)( (руб|р|rub|сумма|cost|amount|с ндс|без ндс|со скидкой|с учетом .*))?$/;
 
 const ADJUSTMENTS = Object.entries({
-  payment: 'аванс|аванса|предоплата|предоплаты|оплачено|остаток|deposit|advance|paid',
+  payment:
+    'аванс|аванса|предоплата|предоплаты|оплачено|получено|внесено|остаток|долг|deposit|advance|paid',
   discount: 'скидка|скидки|зачет(?! аванса| предоплаты)|discount',
   tax: 'ндс|налог|налоги|наценка|vat|tax|markup',
   reserve: 'резерв|непредвиденные|contingency|reserve',

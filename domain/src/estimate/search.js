@@ -3,7 +3,7 @@
 import { bestOf } from '../import/lists.js';
 import { stepsOf } from './clues.js';
 import { guessesFor } from './guesses.js';
-import { DISPROVED, EMPTY, keepPromises } from './tally.js';
+import { asLine, DISPROVED, EMPTY, keepPromises } from './tally.js';
 
 const MAX_RIVALS = 48;
 // No total pays back more than this.
@@ -25,10 +25,7 @@ function likeliest(tallies) {
 
 function finalCost({ cost, promises, needsTotal, totals, lines }) {
   if (promises || needsTotal) return cost + DISPROVED;
-  const { isWhole, adds, cost: ownCost } = totals?.reading ?? {};
-  return isWhole && adds && ownCost < 0 && totals.end.lines === lines
-    ? cost + CLOSED_BY_TOTAL
-    : cost;
+  return totals?.closes && totals.end.lines === lines ? cost + CLOSED_BY_TOTAL : cost;
 }
 
 /**
@@ -40,8 +37,12 @@ function finalCost({ cost, promises, needsTotal, totals, lines }) {
 export function readSums(entries) {
   const steps = stepsOf(entries);
   let tallies = [EMPTY];
-  for (const step of steps)
-    tallies = likeliest(tallies.flatMap((tally) => guessesFor(tally, step)));
+  for (const step of steps) {
+    tallies =
+      step.isPlain && !step.isParent
+        ? tallies.map((tally) => asLine(tally, step, 0))
+        : likeliest(tallies.flatMap((tally) => guessesFor(tally, step)));
+  }
 
   const best = bestOf(tallies.map(keepPromises), (tally) => -finalCost(tally));
   let { reading } = best;

@@ -46,7 +46,7 @@ export function findTables(allRows, mapping) {
 /** How well rows of cells read as an estimate; 0 if not at all. It tells the right delimiter. */
 export function estimateScore(rawRows) {
   const { header, rows, roles } = mainTable(findTables(readRows(rawRows)).tables);
-  if (!roles) return 0;
+  if (!roles) return header ? 1e6 : 0;
   const figures = rows.flatMap((row) => FIGURE_ROLES.filter((role) => row.figures[roles[role]]));
   // Any header outweighs any number of figures.
   return (header ? Object.keys(roles).length * 1e6 : 0) + figures.length;

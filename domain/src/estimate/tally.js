@@ -1,5 +1,5 @@
 // The running account of one way to read a file, and what each kind of row does to it. Amounts are
-// kopecks. A tally is never changed, so rival readings share their past; its lists are linked.
+// kopecks. Each row makes a new tally, so rival readings share their past; its lists are linked.
 import { roundingOf } from './line.js';
 
 /** The cost of a guess that the rows below it disproved. */
@@ -28,17 +28,33 @@ export const EMPTY = {
   reading: undefined,
 };
 
-export const read = (tally, reading, cost, changes) => ({
-  ...tally,
-  ...changes,
-  cost: tally.cost + cost,
-  reading: {
-    ...reading,
-    sum: changes?.sum ?? tally.sum,
-    depth: tally.promises?.depth ?? 0,
-    previous: tally.reading,
-  },
-});
+/** The tally after a row that is read `as` something, for its maker to fill in. */
+function read(tally, as, cost) {
+  const { sum, slack, lines, marks, promises, hasKeptPromise, totals, hasOpenLines, needsTotal } =
+    tally;
+  const reading = { as, sum, depth: promises?.depth ?? 0, previous: tally.reading };
+  // Spreading the tally here would take half of the reader's time.
+  return {
+    cost: tally.cost + cost,
+    sum,
+    slack,
+    lines,
+    marks,
+    promises,
+    hasKeptPromise,
+    totals,
+    hasOpenLines,
+    needsTotal,
+    reading,
+  };
+}
+
+function add(tally, amount, slack) {
+  tally.sum += amount;
+  tally.slack += slack;
+  tally.reading.sum = tally.sum;
+  return tally;
+}
 
 function withMark(marks, index, { sum, slack, lines }) {
   return marks.sum === sum && marks.lines === lines
@@ -70,69 +86,82 @@ export function keepPromises(tally) {
 
 export function asLine(open, { entry, isPlain, isLineLike }, cost) {
   // Delivery or VAT may follow the last section. A plain line would belong to it.
-  const tally = isPlain ? open : keepPromises(open);
-  const next = read(tally, { as: 'line' }, cost + (tally === open || entry.says ? 0 : 1.5), {
-    sum: tally.sum + entry.amount,
-    slack: tally.slack + entry.slack,
-    lines: tally.lines + 1,
-    hasOpenLines: tally.hasOpenLines || isLineLike,
-  });
-  const { promises: promise } = next;
-  if (
-    promise &&
-    next.sum - promise.mark.sum > promise.amount &&
-    !comesTo(next, promise.mark, promise.amount)
-  ) {
-    return { ...next, cost: next.cost + DISPROVED, promises: promise.previous };
+  const before = isPlain ? open : keepPromises(open);
+  const tally = read(before, 'line', cost + (before === open || entry.says ? 0 : 1.5));
+  add(tally, entry.amount, entry.slack);
+  tally.lines += 1;
+  tally.hasOpenLines ||= isLineLike;
+
+  const { mark, amount, previous } = tally.promises ?? {};
+  if (mark && tally.sum - mark.sum > amount && !comesTo(tally, mark, amount)) {
+    tally.cost += DISPROVED;
+    tally.promises = previous;
   }
-  return isPlain && next.needsTotal
-    ? { ...next, cost: next.cost + DISPROVED, needsTotal: false }
-    : next;
+  if (isPlain && tally.needsTotal) {
+    tally.cost += DISPROVED;
+    tally.needsTotal = false;
+  }
+  return tally;
 }
 
 export function asDeduction(open, { entry }, cost) {
-  const tally = keepPromises(open);
-  return read(tally, { as: entry.says === 'payment' ? 'advance' : 'discount' }, cost, {
-    sum: tally.sum - Math.abs(entry.amount),
-    slack: tally.slack + entry.slack,
-  });
+  const tally = read(keepPromises(open), entry.says === 'payment' ? 'advance' : 'discount', cost);
+  return add(tally, -Math.abs(entry.amount), entry.slack);
+}
+
+export function asPassed(open, cost) {
+  const tally = read(open, 'passed', cost);
+  // If it is a subtotal that later totals ignore, it is compared with the lines right above.
+  if (open.hasOpenLines) tally.reading.from = open.marks.index + 1;
+  return tally;
+}
+
+/** This row and those up to the step `until` say again what is counted already. */
+export function asRepeat(open, until, cost) {
+  const tally = read(open, 'repeat', cost);
+  tally.reading.until = until;
+  return tally;
 }
 
 export function asHeading(open, { index }, cost) {
-  const tally = keepPromises(open);
-  return read(tally, { as: 'heading' }, cost, { marks: withMark(tally.marks, index, tally) });
+  const tally = read(keepPromises(open), 'heading', cost);
+  tally.marks = withMark(tally.marks, index, tally);
+  return tally;
 }
 
 /** A heading whose sum the lines below must reach. `costOf(lines)` is charged once they do. */
 export function asPromise(open, step, costOf) {
-  const tally = asHeading(open, step, 1);
-  const { marks: mark, promises: previous, reading } = tally;
-  const promises = {
-    mark,
-    previous,
+  const deposit = 1;
+  const tally = asHeading(open, step, deposit);
+  tally.reading.adds = true;
+  tally.promises = {
+    mark: tally.marks,
     amount: step.entry.amount,
-    depth: reading.depth + 1,
-    costOf: (lines) => costOf(lines) - 1,
+    depth: tally.reading.depth + 1,
+    costOf: (lines) => costOf(lines) - deposit,
+    previous: tally.promises,
   };
-  return { ...tally, promises, reading: { ...reading, adds: true } };
+  return tally;
 }
 
 /**
  * The total of the rows since `mark`. Whether or not it `adds` up, the file goes on from the sum
  * that it states. A `gap` is a discount or a charge that has no row of its own.
  */
-export function asTotal(open, { entry, index }, mark, cost, { adds = true, gap } = {}) {
-  const tally = keepPromises(open);
-  const sum = mark.sum + entry.amount;
-  const slack = tally.slack + (adds && !gap ? Math.abs(sum - tally.sum) : 0);
-  const marks = withMark(mark, index, { sum, slack, lines: tally.lines });
-  const reading = { as: 'total', from: mark.index + 1, isWhole: mark.lines === 0, adds, gap, cost };
-  return read(tally, reading, cost + (tally.needsTotal && (!adds || gap) ? DISPROVED : 0), {
-    sum,
-    slack,
-    marks,
-    totals: { amount: entry.amount, start: mark, end: marks, reading, previous: tally.totals },
-    hasOpenLines: false,
-    needsTotal: false,
-  });
+export function asTotal(open, { entry, index, scope }, mark, cost, { adds = true, gap } = {}) {
+  const isExact = adds && !gap;
+  const tally = read(
+    keepPromises(open),
+    'total',
+    cost + (open.needsTotal && !isExact ? DISPROVED : 0),
+  );
+  const change = mark.sum + entry.amount - tally.sum;
+  add(tally, change, isExact ? Math.abs(change) : 0);
+
+  const { reading, totals: previous } = tally;
+  Object.assign(reading, { from: mark.index + 1, isWhole: mark.lines === 0, adds, gap });
+  const marks = withMark(mark, index, tally);
+  const closes = reading.isWhole && adds && cost < 0 && scope !== 'part';
+  const totals = { amount: entry.amount, start: mark, end: marks, closes, previous };
+  return Object.assign(tally, { marks, totals, hasOpenLines: false, needsTotal: false });
 }

@@ -1,10 +1,11 @@
 // Where an estimate ends, and what it says that the work costs.
-import { addUp, count } from '../import/lists.js';
+import { addUp } from '../import/lists.js';
 import { headerPart } from './headerWords.js';
 import { saysExtra, saysOptional, totalScope } from './rowWords.js';
 
 export const isReadAs = (as) => (entry) => entry.reading?.as === as;
 const isLine = isReadAs('line');
+const isMeasured = ({ measured }) => measured;
 const isHeading = ({ type }) => type === 'heading';
 
 /** The totals that no other includes, as `{from, to, scope, levels}`, in order. */
@@ -20,7 +21,7 @@ function outermostTotals(entries) {
 }
 
 /** Whether the priced rows below a total are options, and not the next part of the estimate. */
-function endsEstimate(entries, { from, to, scope }, next) {
+function endsEstimate(entries, { to, scope }, next) {
   const below = entries.slice(to + 1, next?.to);
   const firstLine = below.findIndex(isLine);
   if (firstLine < 0) return !next;
@@ -33,13 +34,12 @@ function endsEstimate(entries, { from, to, scope }, next) {
   if (headerPart(title) === 'material') return false;
   if (scope === 'grand') return next?.scope !== 'grand';
   if (next || below[firstLine].reading.depth > 0) return false;
-  const spansSections = count(entries.slice(from, to), isHeading) > 1;
-  if (scope === 'bare') return !title || spansSections || saysExtra(title);
-  // Words that we do not know may name the whole; «Итого по работам» does not.
+  const isLoose = !title || saysExtra(title);
+  if (scope === 'bare') return isLoose;
+  // Words that we do not know may name the whole, if the lines end there; «Итого по работам» do not.
   const { says, reading } = entries[to];
-  return (
-    says !== 'total' && reading.isWhole && (spansSections || !below.some((entry) => entry.measured))
-  );
+  const linesEnd = title || entries.findLastIndex(isMeasured) < to;
+  return isLoose && linesEnd && says !== 'total' && reading.isWhole && entries.some(isMeasured);
 }
 
 /** Whether the last total is meant for everything, though its formula skips the first rows. */
@@ -56,8 +56,8 @@ function markProven(entries) {
     while (open.at(-1)?.reading.from > index) open.pop();
     entry.coveredBy = open.at(-1);
     entry.proven = entry.coveredBy?.reading.adds ?? entry.reading?.depth > 0;
-    if (isReadAs('total')(entry))
-      open.push(Object.assign(entry, { first: entries[entry.reading.from] }));
+    entry.first = entries[entry.reading?.from];
+    if (isReadAs('total')(entry)) open.push(entry);
   }
 }
 

@@ -2,7 +2,7 @@
 // 'heading', 'discount' or 'out'. An `adjustment` has a switch, which gives it that use.
 import { fromKopecks, toKopecks } from '../import/kopecks.js';
 import { headerPart } from './headerWords.js';
-import { changeNamedBy } from './rowWords.js';
+import { changeNamedBy, saysOptional } from './rowWords.js';
 import { isReadAs } from './totals.js';
 
 const CAUSES = {
@@ -22,7 +22,12 @@ function lineUse(entry, isPastEnd) {
   const { says, proven, doubt, line } = entry;
   if (!line) return { use: 'out', owed: !isPastEnd };
   if (!proven && (says === 'tax' || says === 'reserve')) return out(CAUSES[says]);
-  if (isPastEnd) return out('estimate_after_total');
+  if (isPastEnd) {
+    // A bare sum as large as all the rest may be the real total, in words that we do not know.
+    const mayBeTotal =
+      !entry.measured && !saysOptional(entry.label) && entry.amount > entry.reading.sum * 0.45;
+    return { ...out('estimate_after_total'), owed: mayBeTotal };
+  }
   if (!doubt) return { use: 'line', owed: true };
   // «1,500» and a total of «3,000» agree under either reading.
   const isSettled =
@@ -55,7 +60,8 @@ function decide(entry, isPastEnd) {
       if (CAUSES[says]) return out(CAUSES[says]);
       if (isPastEnd) return out('estimate_after_total');
       // Works and materials side by side make one line, so a total of either has no twin of ours.
-      if (isNamedTotal && headerPart(entry.label)) return total;
+      if (isNamedTotal && headerPart(entry.label)) return { ...total, first: undefined };
+      if (isNamedTotal && entry.first) return total;
       return {
         ...out(isNamedTotal ? 'estimate_partial_total' : 'estimate_not_in_total'),
         owed: !isNamedTotal,

@@ -2,6 +2,7 @@ export default {
   ru: {
     importTitle: 'Импорт сметы',
     intro: 'Сначала покажем, что получилось. Бюджет не изменится, пока вы не подтвердите.',
+    fromDocument: 'Перенести в бюджет',
     fromFile: 'Из файла',
     fileHint: 'Excel, ODS или CSV, как прислал подрядчик.',
     pick: 'Выбрать файл',
@@ -78,6 +79,7 @@ export default {
       left_out: 'не войдёт в бюджет',
       differs: 'сумма не сходится',
       note: 'проверьте',
+      answered: 'вы поправили',
     },
     joinsSection: 'Раздел уже есть, позиции добавятся в него',
     duplicates: {
@@ -101,6 +103,7 @@ export default {
   en: {
     importTitle: 'Import an estimate',
     intro: 'You will see a preview first. The budget does not change until you confirm.',
+    fromDocument: 'Import into the budget',
     fromFile: 'From a file',
     fileHint: 'Excel, ODS or CSV, as the contractor sent it.',
     pick: 'Choose a file',
@@ -180,6 +183,7 @@ export default {
       left_out: 'left out',
       differs: 'the sum differs',
       note: 'please check',
+      answered: 'corrected by you',
     },
     joinsSection: 'The lines will join the existing section',
     duplicates: {

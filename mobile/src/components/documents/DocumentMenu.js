@@ -1,11 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { useProject } from '@/context/ProjectContext';
 import { deleteDocument, editDocument } from '@/hooks/useDocuments';
 import { downloadDocument } from '@/hooks/useFiles';
 import { MenuSheet } from '@/kit/MenuSheet';
 import { showFailure } from '@/kit/showFailure';
+import { openImport } from '../budgetFiles/openImport';
+
+const SPREADSHEET = /\.(xlsx?|ods|csv)$/i;
 
 export function DocumentMenu({ document, onEdit, onClose }) {
   const { t } = useTranslation();
+  const { project, can } = useProject();
   const { clientVisible } = document;
   const actions = [
     {
@@ -13,6 +18,12 @@ export function DocumentMenu({ document, onEdit, onClose }) {
       label: t('documents.download'),
       onPress: () => downloadDocument(document),
     },
+    can('editBudget') &&
+      SPREADSHEET.test(document.fileName) && {
+        icon: 'calculator-outline',
+        label: t('budgetFiles.fromDocument'),
+        onPress: () => openImport(project, { document }),
+      },
     {
       icon: clientVisible ? 'eye-off-outline' : 'eye-outline',
       label: t(clientVisible ? 'documents.hideFromClient' : 'documents.showToClient'),

@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import fc from 'fast-check';
+import { settleDraft } from '../src/import/draft.js';
+import { fromKopecks, toKopecks } from '../src/import/kopecks.js';
+import { lineTotal, subtractMoney, sumMoney } from '../src/money.js';
+import { HEADER, linesOf, preview, problemsOf, sectionsOf } from './estimateRows.js';
+
+/** Rows between bars: a number is a line, and «Итого=5» a row with a sum alone. */
+const read = (text) =>
+  preview([
+    HEADER,
+    ...text
+      .split('|')
+      .map((row) => (Number(row) ? `За ${row};шт;1;${row};${row}` : row.replace('=', ';;;;'))),
+  ]);
+
+const WORKS = '6000|4000|Итого=10000';
+// Our total, the file's, and whether the preview says that they agree.
+const ENDINGS = {
+  [`${WORKS}|Всего к оплате=12000`]: [10000, 12000, false],
+  [`${WORKS}|Цена договора=12000`]: [10000, 12000, false],
+  [`${WORKS}|Вся работа под ключ=12000`]: [10000, 10000, false],
+  [`${WORKS}|К оплате: 12 000 (двенадцать тысяч) рублей 50 копеек`]: [10000, 12000.5, false],
+  [`${WORKS}|Доставка=700|Всего=10000`]: [10000, 10000, false],
+  [`${WORKS}|Скидка 10%=1000|К оплате=8000`]: [10000, 8000, false],
+  '6000|4000|Доставка=700|Итого=10000': [10700, 10000, false],
+  [`${WORKS}|Итого с НДС=12000`]: [12000, 12000, true],
+  [`${WORKS}|НДС 20%=2000`]: [10000, 10000, true],
+  [`${WORKS}|Скидка 10%|К оплате=9000`]: [9000, 9000, true],
+  [`${WORKS}|Скидка, %=10|К оплате=9000`]: [9000, 9000, true],
+  [`${WORKS}|Коэффициент=1,2|К оплате=12000`]: [12000, 12000, true],
+  [`${WORKS}|Аванс=3000|К оплате=7000`]: [10000, 10000, true],
+  [`${WORKS}|Отдали=3137|Остаток=6863`]: [10000, 10000, true],
+  [`${WORKS}|Итого за 1 м2=250|Дополнительно|700`]: [10000, 10000, true],
+  '6000|4000|Аванс=3000|К оплате=7000': [10000, 10000, true],
+  '6000|Возврат;шт;1;-300;-300|4000|Итого=9700': [9700, 9700, true],
+  '6000|;м2;2;50;100|Итого=6100': [6100, 6100, true],
+  'Итого по смете=10000|А|6000|Б|4000': [10000, 10000, true],
+  [`${WORKS}|Б|300|500|Итого=800|А=10000|Б=800|Доставка=150|Всего=10950`]: [10950, 10950, true],
+  'А|6000|Б|4000|Итого=10000|Закупка|300|500': [10800, null, null],
+  '6000|4000|Итого по работам=10000|Итого материалы=8500': [18500, null, null],
+};
+
+for (const [rows, expected] of Object.entries(ENDINGS)) {
+  test(rows, () => {
+    const { total, statedTotal, reconciles } = read(rows);
+    assert.deepEqual([Number(total), statedTotal && Number(statedTotal), reconciles], expected);
+  });
+}
+
+test('a discount lowers the prices that it covers, and not the VAT on top of it', () => {
+  const result = read(`Работы|${WORKS}|Клей|800|Итого=800|Скидка 10%=1000|НДС=1960|Всего=11760`);
+  assert.deepEqual(sectionsOf(result), [
+    'Работы: 9000.00',
+    'Клей: 800.00',
+    'Налоги и надбавки: 1960.00',
+  ]);
+  assert.equal(result.linesTotal, '10800.00');
+  assert.deepEqual(
+    result.adjustments.map(({ amount }) => amount),
+    ['-1000.00', '1960.00'],
+  );
+});
+
+test('any discount is exact to the kopeck, with one line for rounding at most', () => {
+  const line = fc.tuple(fc.integer({ min: 100, max: 900_000 }), fc.integer({ min: 100, max: 9e6 }));
+  const exact = fc.property(
+    fc.array(line, { minLength: 1 }),
+    fc.integer({ min: 3, max: 40 }),
+    (lines, part) => {
+      const figures = lines.map(([qty, price]) => [qty / 1000, fromKopecks(price)]);
+      const sum = sumMoney(figures.map((pair) => lineTotal(...pair)));
+      fc.pre(sum > 1000);
+      const discount = fromKopecks(Math.round(toKopecks(sum) / part));
+      const due = subtractMoney(sum, discount);
+      const rows = figures.map((pair) => `Плитка;м2;${pair.join(';')};${lineTotal(...pair)}`);
+      const [{ items }] = read(
+        [...rows, `Скидка=${discount}`, `К оплате=${due}`].join('|'),
+      ).sections;
+      assert.equal(sumMoney(items.map(({ qty, unitPrice }) => lineTotal(qty, unitPrice))), due);
+      assert.ok(items.length <= lines.length + 1);
+      figures.forEach(([, price], at) =>
+        assert.ok(Math.abs(items[at].unitPrice - (price * due) / sum) < 0.2),
+      );
+    },
+  );
+  fc.assert(exact, { seed: 21, numRuns: 200 });
+});
+
+test('the likeliest cause of a difference comes first', () => {
+  const result = read('100|Пуф;шт;по факту;;|6000|Клей;кг;2;450;|Итого=6100');
+  assert.equal(problemsOf(result)[0], '5 equals_difference');
+});
+
+test("the user's choice for a row decides the sections and the totals", () => {
+  const { draft } = read('КУХНЯ|Пол|6000|Свет=500|4000|Итого=10500');
+  const after = (choices) => {
+    const settled = settleDraft(draft, choices);
+    return [...sectionsOf(settled), settled.reconciles];
+  };
+  assert.deepEqual(after({ 1: 'out' }), ['Пол: 10500.00', true]);
+  assert.deepEqual(after({ 4: 'heading' }), ['КУХНЯ / Пол: 6000.00', 'Свет: 4000.00', false]);
+  assert.deepEqual(after({ 6: 'line' }), ['КУХНЯ / Пол: 21000.00', false]);
+});
+
+test('a long list of round sums loses no row to chance', () => {
+  const rows = Array.from({ length: 600 }, (_, at) => `Покупка;${(((at * 7919) % 37) + 1) * 500}`);
+  assert.equal(linesOf(preview(['Статья;Сумма', ...rows])).length, 600);
+});
+
+test("of two sets of prices the higher is taken, and the other's columns are offered", () => {
+  const rows = [
+    'Работа;Кол-во;Цена;Сумма;Продажа;Клиенту',
+    'Пол;2;50;100;80;160',
+    'Стена;3;70;210;90;270',
+  ];
+  const { total, problems } = preview(rows);
+  assert.equal(total, '430.00');
+  assert.equal(preview(rows, { mapping: problems[0].params.mapping }).total, '310.00');
+});
+
+test('another currency, or a state-norm form, gets one message', () => {
+  const foreign = { code: 'estimate_other_currency' };
+  assert.throws(() => preview(['Товар;Кол-во;Цена, $', 'Бра;2;10']), foreign);
+  assert.throws(() => read('Бра;шт;2;€10;€20|Пуф;шт;1;€7;€7'), foreign);
+  assert.throws(() => read('60|40|Итого, у.е.=100'), foreign);
+  assert.deepEqual(problemsOf(read('60|40|Люстра;шт;1;$500;')), ['4 words_for_figure']);
+  const job = 'ФЕР15-04-005 Окраска;м2;2;;|ЗП;;;50;100|НР от ФОТ;%;90;;90';
+  assert.throws(() => read(job), { code: 'estimate_state_norms' });
+});
