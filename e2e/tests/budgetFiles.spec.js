@@ -226,7 +226,7 @@ test('a viewer pages through history, and can neither undo nor import', async ({
   await expect(button(page, 'Отменить импорт')).toBeHidden();
 
   await page.goto(`${path}-import`);
-  await expect(button(page, /проект/)).toBeVisible();
+  await expect(page.getByText('Страница недоступна')).toBeVisible();
   await expect(button(page, 'Выбрать файл')).toBeHidden();
 });
 

@@ -52,7 +52,7 @@ function dropIdleHeadings(entries) {
 function draftRows(entries) {
   const indexes = new Map(entries.map((entry, index) => [entry, index]));
   return entries.map(({ row, use, line, label, amount, adjustment, ...entry }) => {
-    const title = label || row.cells.find((_, at) => holdsText(row, at));
+    const title = label || row.cells.find((_, at) => entry.kind !== 'header' && holdsText(row, at));
     return {
       row: row.number,
       use,

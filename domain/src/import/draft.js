@@ -8,6 +8,7 @@
 //   discount    `{amount, covers}`, with the first and last row whose prices it lowers
 //   adjustment  the use that its switch turns on
 //   owed        the file's total covers it, so the totals cannot agree without it
+import { ZERO } from '../budget/figures.js';
 import { LIMITS } from '../limits.js';
 import { subtractMoney, sumMoney } from '../money.js';
 import { spreadDiscounts } from './discounts.js';
@@ -16,12 +17,16 @@ import { shorten } from './shorten.js';
 
 const totalOf = (parts) => sumMoney(parts.map(({ total }) => total));
 
+/** A row with no figures that the user makes a line is one to be priced later. */
+const lineOf = ({ line, label }) =>
+  line ?? { name: label, qty: '1', unit: '', unitPrice: ZERO, total: ZERO };
+
 function gatherSections(rows, defaultName) {
   const sections = [];
   const gathering = new Map();
-  function open(name, { gathers, keptEmpty }) {
+  function open(name, { row = null, gathers, keptEmpty }) {
     if (gathers && gathering.has(name)) return gathering.get(name);
-    sections.push({ name: shorten(name, LIMITS.nameLength), items: [], keptEmpty });
+    sections.push({ name: shorten(name, LIMITS.nameLength), row, items: [], keptEmpty });
     if (gathers) gathering.set(name, sections.at(-1));
     return sections.at(-1);
   }
@@ -34,7 +39,7 @@ function gatherSections(rows, defaultName) {
       const labels = path.filter(({ use }) => use === 'heading').map(({ label }) => label);
       current = open(labels.join(' / '), row);
     } else if (row.use === 'line') {
-      lines.push({ ...row.line, row: row.row });
+      lines.push({ ...lineOf(row), row: row.row });
       (row.section ? open(row.section, { gathers: true }) : current).items.push(lines.at(-1));
     }
   }
@@ -53,7 +58,12 @@ export function settleDraft({ rows: asRead, statedTotal, tolerance, names }, cho
     sections.find(({ items }) => items.includes(last)).items.push({ ...rounding, row: null });
   }
 
-  const totalled = sections.map(({ name, items }) => ({ name, total: totalOf(items), items }));
+  const totalled = sections.map(({ name, row, items }) => ({
+    name,
+    row,
+    total: totalOf(items),
+    items,
+  }));
   const total = totalOf(totalled);
   const agrees = () =>
     Math.abs(toKopecks(subtractMoney(total, statedTotal))) <= toKopecks(tolerance) &&
@@ -62,9 +72,7 @@ export function settleDraft({ rows: asRead, statedTotal, tolerance, names }, cho
     total,
     statedTotal,
     reconciles: statedTotal === null ? null : agrees(),
-    linesTotal: totalOf(
-      rows.filter((row) => row.use === 'line' && !row.adjustment).map(({ line }) => line),
-    ),
+    linesTotal: totalOf(rows.filter((row) => row.use === 'line' && !row.adjustment).map(lineOf)),
     adjustments: rows.flatMap(({ row, use, label, line, discount, adjustment }, index) => {
       if (!adjustment) return [];
       const amount = discount ? subtractMoney(0, discount.amount) : line.total;

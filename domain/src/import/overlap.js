@@ -12,6 +12,7 @@ export function sectionsToJoin(existing) {
   return (name) => byName.get(foldName(name));
 }
 
+/** The lines of sections as one list, each with the name of its `section`. */
 export const linesOf = (sections) =>
   sections.flatMap(({ name, items }) => items.map((item) => ({ ...item, section: name })));
 

@@ -28,14 +28,14 @@ const renderRow = ({ item: { Row, props } }) => <Row {...props} />;
 /** Our total, which follows each choice wherever the list is scrolled to, and the confirmation. */
 function ConfirmBar({ preview, choices, save, back }) {
   const { t } = useTranslation();
-  const { settled, changes } = choices;
+  const { settled, changes, duplicates } = choices;
   const isSame = changes && [changes.changed, changes.added, changes.removed].flat().length === 0;
   const action = changes ? (isSame ? 'noChanges' : 'update') : 'add';
 
   const confirmDuplicates = () =>
     confirm({
       title: t('budgetFiles.duplicatesTitle'),
-      text: t('budgetFiles.duplicatesText', { count: preview.duplicateCount }),
+      text: t('budgetFiles.duplicatesText', { count: duplicates.size }),
       confirmLabel: t('budgetFiles.addAnyway'),
     });
 
@@ -45,7 +45,7 @@ function ConfirmBar({ preview, choices, save, back }) {
   }
 
   async function send() {
-    if (!changes && preview.duplicateCount > 0 && !(await confirmDuplicates())) return;
+    if (duplicates.size > 0 && !(await confirmDuplicates())) return;
     save.mutate(choices.estimateToSend(), { onSuccess });
   }
 

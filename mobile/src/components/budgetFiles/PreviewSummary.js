@@ -15,8 +15,7 @@ export function PreviewSummary({ choices, onEditColumns }) {
     t('budgetFiles.sections', { count: sections.length }),
     t('budgetFiles.lines', { count: addUp(sections, ({ items }) => items.length) }),
   ];
-  const newLines = choices.changes?.added ?? sections.flatMap(({ items }) => items);
-  const spent = newLines.flatMap(({ importedSpent }) => importedSpent ?? []);
+  const spent = choices.newLines.flatMap(({ importedSpent }) => importedSpent ?? []);
 
   return (
     <Panel testID="import-summary">

@@ -1,11 +1,11 @@
 // The parts of a preview, each flattened for one virtualised list into `{ Row, props }`.
 import { lineTotal, subtractMoney } from '@turnkey/domain/money';
-import { ChangedLine, FileRow, GroupTitle, Problem } from './FileRow';
+import { ChangedLine, FileRow, GroupTitle, Problem } from './PreviewRows';
 import { isRivalPrices } from './OtherReadings';
 
 const worth = (line) => (line ? lineTotal(line.qty, line.unitPrice) : 0);
 
-function changeRows({ changed, added, removed, kept }, t) {
+function changeRows({ changed, added, removed, kept }, duplicates, t) {
   const withEffect = ({ from, to }) => ({
     from,
     to,
@@ -13,7 +13,7 @@ function changeRows({ changed, added, removed, kept }, t) {
   });
   const groups = {
     changed: changed.map(withEffect),
-    added: added.map((to) => withEffect({ to })),
+    added: added.map((to) => ({ ...withEffect({ to }), duplicate: duplicates.get(to.row) })),
     removed: removed.map((from) => withEffect({ from })),
     kept: kept.map((from) => ({ from })),
   };
@@ -28,26 +28,42 @@ function changeRows({ changed, added, removed, kept }, t) {
     ]);
 }
 
-export function previewParts({ draft, problems, sections }, { uses, choose, changes }, t) {
-  const choiceAt = (index) => ({
-    row: draft.rows[index],
-    use: uses[index] ?? draft.rows[index]?.use,
+export function previewParts(
+  { draft, problems, sections },
+  { uses, choose, changes, settled, duplicates },
+  t,
+) {
+  // One row of the file may hold two lines: a job, and its materials.
+  const lines = new Map(
+    settled.sections
+      .flatMap(({ items }) => items)
+      .map((line) => [`${line.row} ${line.name}`, line]),
+  );
+  const totals = new Map(settled.sections.map(({ row, total }) => [row, total]));
+  const joining = new Set(sections.filter((each) => each.existingSectionId).map(({ row }) => row));
+  const choices = draft.rows.map((row, index) => ({
+    row,
+    use: uses[index] ?? row.use,
+    line: lines.get(`${row.row} ${row.line?.name ?? row.label}`),
     onChoose: (use) => choose(index, use),
-  });
+  }));
   // That a new version repeats the old one is no news.
-  const marked = changes ? [] : sections.flatMap(({ items }) => items);
-  const duplicates = new Map(marked.map(({ row, duplicate }) => [row, duplicate]));
   const isShown = (problem) =>
     !isRivalPrices(problem) && !(changes && problem.code === 'estimate_already_in_budget');
 
   return {
-    changes: changes ? changeRows(changes, t) : [],
+    changes: changes ? changeRows(changes, duplicates, t) : [],
     problems: problems
       .filter(isShown)
-      .map((problem) => ({ Row: Problem, props: { problem, ...choiceAt(problem.index) } })),
+      .map((problem) => ({ Row: Problem, props: { problem, ...choices[problem.index] } })),
     rows: draft.rows.map(({ row }, index) => ({
       Row: FileRow,
-      props: { duplicate: duplicates.get(row), ...choiceAt(index) },
+      props: {
+        duplicate: duplicates.get(row),
+        sectionTotal: totals.get(row),
+        joins: !changes && joining.has(row),
+        ...choices[index],
+      },
     })),
   };
 }

@@ -1,14 +1,17 @@
 import { settleDraft } from '@turnkey/domain/import/draft';
-import { compareVersions } from '@turnkey/domain/import/overlap';
+import { compareVersions, linesOf } from '@turnkey/domain/import/overlap';
 import { useState } from 'react';
 
 /** The user's last word on a preview, and the totals and changes that follow from it. */
-export function useChoices({ draft, update }) {
+export function useChoices({ draft, update, sections: asRead }) {
   const [uses, setUses] = useState({});
   const [isUpdate, setIsUpdate] = useState(Boolean(update));
   const [takesSpent, setTakesSpent] = useState(true);
   const settled = settleDraft(draft, uses);
   const changes = isUpdate ? compareVersions(update.lines, settled.sections) : null;
+  const newLines = changes?.added ?? linesOf(settled.sections);
+  const marks = new Map(linesOf(asRead).map(({ row, duplicate }) => [row, duplicate]));
+  const repeats = newLines.filter(({ row }) => marks.get(row));
 
   const lineToSend = ({ name, qty, unit, unitPrice, importedSpent }) => ({
     name,
@@ -23,6 +26,9 @@ export function useChoices({ draft, update }) {
     choose: (index, use) => setUses((chosen) => ({ ...chosen, [index]: use })),
     settled,
     changes,
+    newLines,
+    // By row, how the budget already has a line that would be added.
+    duplicates: new Map(repeats.map(({ row }) => [row, marks.get(row)])),
     setIsUpdate,
     takesSpent,
     setTakesSpent,

@@ -14,13 +14,19 @@ const titleOf = ({ line, text, label }, use) =>
   use === 'heading' ? label : (line?.name ?? text ?? label);
 
 /** What a row is now, and a tap for each other thing that it can be. */
-function RowUse({ row, use, onChoose }) {
+function RowUse({ row, use, line, joins, onChoose }) {
   const { t, i18n } = useTranslation();
-  const possible = [row.discount ? 'discount' : row.line && 'line', row.label && 'heading', 'out'];
+  const possible = [
+    row.discount ? 'discount' : (row.line ?? row.label) && 'line',
+    row.label && 'heading',
+    'out',
+  ];
   return (
     <View style={styles.uses}>
       <Text tabular variant="small" tone="muted" style={styles.now}>
-        {use === 'line' ? lineFigures(row.line, i18n.language) : t(`budgetFiles.uses.${use}`)}
+        {use === 'line'
+          ? lineFigures(line, i18n.language)
+          : t(joins && use === 'heading' ? 'budgetFiles.joinsSection' : `budgetFiles.uses.${use}`)}
       </Text>
       {possible
         .filter((other) => other && other !== use)
@@ -40,22 +46,26 @@ function RowUse({ row, use, onChoose }) {
   );
 }
 
-export function FileRow({ duplicate, ...choice }) {
+function Duplicate({ kind }) {
   const { t } = useTranslation();
+  return (
+    <Badge tone="warning" icon="copy-outline" style={styles.mark}>
+      {t(`budgetFiles.duplicates.${kind}`)}
+    </Badge>
+  );
+}
+
+export function FileRow({ duplicate, sectionTotal, ...choice }) {
   const { row, use } = choice;
   return (
     <View testID="import-row" style={styles.row}>
       <SumRow
         variant={{ heading: 'heading', out: 'small' }[use]}
-        tone={use === 'line' ? 'text' : 'faint'}
+        tone={use === 'out' ? 'faint' : 'text'}
         label={titleOf(row, use)}
-        amount={use !== 'heading' && row.line?.total}
+        amount={use === 'heading' ? sectionTotal : (choice.line ?? row.line)?.total}
       />
-      {duplicate && use === 'line' && (
-        <Badge tone="warning" icon="copy-outline" style={styles.mark}>
-          {t(`budgetFiles.duplicates.${duplicate}`)}
-        </Badge>
-      )}
+      {duplicate && use === 'line' && <Duplicate kind={duplicate} />}
       <RowUse {...choice} />
     </View>
   );
@@ -82,16 +92,20 @@ export function Problem({ problem: { row: number, kind, message, text }, ...choi
 }
 
 /** A line that a new version changes `from` one state `to` another; either may be missing. */
-export function ChangedLine({ from, to, amount }) {
+export function ChangedLine({ from, to, amount, duplicate }) {
   const { i18n } = useTranslation();
   const { name, section } = to ?? from;
   const figures = [from, to].filter(Boolean).map((line) => lineFigures(line, i18n.language));
   return (
     <View testID="import-change" style={[styles.row, styles.change]}>
       <SumRow sign label={name} amount={amount} />
-      <Text tabular variant="small" tone="muted">
-        {section} · {figures.join(' → ')}
+      <Text tabular variant="small">
+        {figures.join(' → ')}
       </Text>
+      <Text variant="caption" tone="muted" numberOfLines={1}>
+        {section}
+      </Text>
+      {duplicate && <Duplicate kind={duplicate} />}
     </View>
   );
 }
