@@ -9,6 +9,7 @@ import { PROJECTS_KEY } from '../../../src/config/queryClient.js';
 import { createServerClock } from '../../../src/config/serverClock.js';
 import { createSync } from '../../../src/sync/createSync.js';
 import { withEdits } from '../../../src/sync/queue/overlay.js';
+import { appendFile } from '../../../src/sync/uploads/formFile.web.js';
 import { createDisk } from './storage.mjs';
 
 const http = axios.getAdapter('http');
@@ -46,7 +47,16 @@ export async function startDevice(world, signedIn, options = {}) {
       if (request.headers.has('Idempotency-Key')) device.writes.push(request);
       return http(request);
     }, request);
-  const sync = createSync({ storage, api, clock, session, queryClient, i18n, newId: randomUUID });
+  const sync = createSync({
+    storage,
+    api,
+    clock,
+    session,
+    queryClient,
+    i18n,
+    newId: randomUUID,
+    appendFile,
+  });
   await sync.ready();
 
   const fetchQuery = (query) => queryClient.fetchQuery({ ...query, staleTime: 0 });
