@@ -237,3 +237,14 @@ test('a mistyped expense is corrected, a repeat is kept, and one tap pays the re
   await choose(page, 'Плитка', /^Оплатить остаток 74/);
   await expectSaved({ spent: '100000.00', leftToPay: '0.00' });
 });
+
+test('a section added from the top of a long budget comes into view', async ({ world, open }) => {
+  const { page, owner, project } = await openBudget({ world, open });
+  const sections = [{ name: 'Ванная', items: Array(300).fill(TILE) }];
+  await owner.post(`/projects/${project.id}/budget/import`, { sections });
+  await button(page, 'Действия с бюджетом').click();
+  await button(sheet(page), 'Добавить раздел').click();
+  await field(page, 'Название раздела').fill('Кухня');
+  await button(page, 'Сохранить').click();
+  await expect(button(page, 'Добавить позицию в «Кухня»')).toBeInViewport();
+});

@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/kit/Text';
 import { radius, space, tones } from '@/theme';
 import { useStore } from '@/utils/useStore';
+import { useRowWindow } from '../page/useRowWindow';
 import { CardRow } from './CardRow';
-import { INSET } from './geometry';
+import { FOOT, INSET } from './geometry';
 import { Shifted } from './motion';
-import { FOOT } from './rows';
 import { Scroller } from './Scroller';
 import { useNewCardInView } from './useNewCardInView';
-import { useRowWindow } from './useRowWindow';
 
 /** The gap for a card that is held over the column; or else the `note`, if there is one. */
 function GapOrNote({ column, held, note }) {
@@ -36,7 +35,11 @@ function GapOrNote({ column, held, note }) {
 /** A column's `cards`, which a search has left of `all`. Only those near the screen are drawn. */
 export const CardList = memo(function CardList(props) {
   const { name, all, cards, height, spare, emptyNote, view, held, onOpen, onMove } = props;
-  const { watcher, first, end, above, below } = useRowWindow(view, name, { cards, height, spare });
+  const { watcher, first, end, above, below } = useRowWindow(view, name, {
+    rows: cards,
+    height,
+    spare,
+  });
   // Where the gap is changes all through a drag, so only the rows and the gap itself watch that.
   const heldId = useStore(held, (gap) => gap?.card.id);
   const slides = useStore(held, (gap) => Boolean(gap) && !gap.isDropped);
@@ -45,7 +48,7 @@ export const CardList = memo(function CardList(props) {
   useLayoutEffect(() => {
     if (view.scroll[name] > 0) view.jump(name, view.scroll[name]);
   }, [view, name]);
-  useNewCardInView(view, name, { all, cards, scrollToCard: watcher.scrollToCard });
+  useNewCardInView(view, name, { all, cards, scrollToCard: watcher.scrollToRow });
 
   return (
     <Scroller view={view} name={name} startAt={view.scroll[name]} onOffset={watcher.onScroll}>

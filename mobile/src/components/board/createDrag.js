@@ -1,6 +1,6 @@
 import { atom } from 'nanostores';
-import { cardAt, cardToFollow, clamp, landingAt } from './geometry';
-import { FOOT, heightOf, spanOf } from './rows';
+import { cardAt, cardToFollow, clamp, landingAt, FOOT } from './geometry';
+import { heightOf, spanOf } from '../page/rowSpans';
 
 /** As long as a phone's own long press, so that a finger which rests before it scrolls lifts nothing. */
 export const HOLD_MS = 500;

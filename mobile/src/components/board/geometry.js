@@ -1,6 +1,9 @@
 import { COLUMNS } from '@turnkey/domain/board/cards';
 import { sizes, space } from '@/theme';
-import { rowAt, slotAt } from './rows';
+import { rowAt, slotAt } from '../page/rowSpans';
+
+/** Room under a column's last row, where a card can land and a toast hides nothing. */
+export const FOOT = 160;
 
 export const GUTTER = space.md;
 export const INSET = space.sm;

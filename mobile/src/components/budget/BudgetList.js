@@ -5,8 +5,8 @@ import { useProject } from '@/context/ProjectContext';
 import { Button } from '@/kit/Button';
 import { Panel } from '@/kit/Panel';
 import { space } from '@/theme';
-import { useRowWindow } from '../board/useRowWindow';
 import { PanelList } from '../page/PanelList';
+import { useRowWindow } from '../page/useRowWindow';
 import { ItemRow, SectionRow } from './BudgetRows';
 import { PlanFact } from './PlanFact';
 
@@ -72,12 +72,12 @@ export function BudgetList({
   const { height } = useWindowDimensions();
   const spare = useDeferredValue(height * SPARE_SCREENS, 0);
   const { watcher, first, end, above, below } = useRowWindow(view, 'list', {
-    cards: rows,
+    rows,
     height,
     spare,
   });
   useEffect(() => {
-    if (newSectionId) watcher.scrollToCard(newSectionId);
+    if (newSectionId) watcher.scrollToRow(newSectionId);
   }, [watcher, newSectionId]);
 
   const summary = whole && (

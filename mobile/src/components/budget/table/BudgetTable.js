@@ -38,7 +38,7 @@ export function BudgetTable({
   });
 
   function renderRow(row, isPassing) {
-    if (row.type === 'item' && isPassing) return <PassingRow row={row} />;
+    if (row.type === 'item' && isPassing) return <PassingRow row={row} hasMenu={isEditable} />;
     if (row.type === 'blank') return <BlankRow row={row} editor={editor} />;
     if (row.type === 'item')
       return <ItemRow row={row} editor={isEditable ? editor : null} openSheet={openSheet} />;

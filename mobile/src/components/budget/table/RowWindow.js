@@ -1,5 +1,5 @@
 import { memo, startTransition, useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '@/theme';
 import { useStore } from '@/utils/useStore';
 import { ROW_HEIGHT } from './layout';
@@ -97,5 +97,11 @@ export function RowWindow({ rows, activeRowId, header, renderRow }) {
 const styles = StyleSheet.create({
   // A browser moves an opaque scroller without painting it again.
   scroller: { backgroundColor: colors.surface },
-  slot: { position: 'absolute', left: 0, right: 0 },
+  slot: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: ROW_HEIGHT,
+    ...Platform.select({ web: { contain: 'size layout style' } }),
+  },
 });

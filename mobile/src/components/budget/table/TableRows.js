@@ -113,7 +113,7 @@ export function ItemRow({ row, editor, openSheet }) {
 }
 
 /** A line's values alone, which is all that can be read of it while it scrolls by. */
-export function PassingRow({ row }) {
+export function PassingRow({ row, hasMenu }) {
   const { i18n } = useTranslation();
   return (
     <View style={shared.row}>
@@ -130,7 +130,7 @@ export function PassingRow({ row }) {
         <Balance figures={row.item} />
       </View>
       <View style={[columns.menu, styles.centre]}>
-        <Icon name="ellipsis-vertical" size={22} />
+        {hasMenu && <Icon name="ellipsis-vertical" size={22} />}
       </View>
     </View>
   );
