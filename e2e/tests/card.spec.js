@@ -1,4 +1,5 @@
 import { Card } from '../../backend/src/models/Card.js';
+import { turnTo } from '../support/board.js';
 import { button, expect, field, test } from '../support/fixtures.js';
 
 async function withCard(world, fields) {
@@ -177,10 +178,12 @@ test('the browser’s Back asks before typed text is lost', async ({ world, open
 });
 
 test('a task that waits for the client says that they cannot see it', async ({ world, open }) => {
-  const { owner, project } = await world.ownerWithProject();
+  const { owner, project } = await withCard(world);
+  await world.member({ project }, 'client');
   const page = await open(owner, `/projects/${project.id}/board`);
   const warning = (scope) => scope.getByText(/^Задачи клиент не видит/);
   const sheet = page.getByRole('dialog');
+  await turnTo(page, 'waiting_client');
   await button(page, 'Добавить карточку: Ждём клиента').click();
   await field(page, 'Название').fill('Цвет затирки');
   await expect(warning(sheet)).toBeVisible();

@@ -109,10 +109,10 @@ test('two clients answer requests, and the owner hears of it', async ({ world, o
   await button(page, 'Назад').click();
   // The comment has been read on the card.
   await expect(unread).toHaveCount(1);
-  await owner.delete(`/cards/${invoice.id}`);
   await button(page, /Клиент отметил оплату/).click();
   await expect(page).toHaveURL(new RegExp(invoice.id));
-  await expect(button(page, 'Переместить')).toBeHidden();
+  await owner.delete(`/cards/${invoice.id}`);
+  await expect(page.getByText('Страница недоступна')).toBeVisible();
   await button(page, 'Назад').click();
   await expect(page.getByRole('tab', { name: 'Доска' })).toBeVisible();
 });

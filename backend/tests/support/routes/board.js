@@ -12,7 +12,7 @@ export const rows = [
   row('GET /cards/:id',                                 '200 404 404 404 404 404 404 404 404 401', { on: 'draft' }),
   row('GET /cards/:id',                                 '200 200 200 200 403 200 200 404 404 401', { on: 'closedRequest' }),
   row('PATCH /cards/:id',                               '200 200 403 200 403 403 403 404 404 401', { on: 'request', body: { title: 'Аванс' } }),
-  row('PATCH /cards/:id',                               '200 200 403 403 403 403 403 404 404 401', { on: 'request', body: { amount: null }, note: 'its amount' }),
+  row('PATCH /cards/:id',                               '200 200 403 403 403 403 403 404 404 401', { on: 'request', body: { amount: '1' }, note: 'its amount' }),
   row('DELETE /cards/:id',                              '200 200 403 200 403 403 403 404 404 401', { on: 'request' }),
   row('DELETE /cards/:id',                              '200 403 403 403 403 403 403 404 404 401', { on: 'paidRequest' }),
   row('POST /cards/:id/move',                           '200 200 403 403 403 403 403 404 404 401', { on: 'unsentInvoice', body: { column: 'waiting_client' } }),

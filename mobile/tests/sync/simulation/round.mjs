@@ -188,7 +188,9 @@ export async function playRound(world, { seed, size, count }) {
     const revisions = SIMULATED_RESOURCES.map((name) => [name, first[name].revision]);
     checkServer(journal, server, Object.fromEntries(revisions));
     server.replaced.forEach(() => count('replaced unseen'));
-    await Promise.all(workers.map((worker) => checkDevice(worker, server)));
+    // A board differs by who reads it, in its unread marks.
+    const views = await Promise.all(people.map((person) => readServer(person, client, projectId)));
+    await Promise.all(workers.map((worker, index) => checkDevice(worker, views[index])));
   } finally {
     workers.forEach(({ device }) => device.kill());
   }
