@@ -73,6 +73,7 @@ export const STOPS = {
     at(`${SECTION}/budget`, 'budget.grandTotal', {
       sheets: {
         menu: ['budget.menu'],
+        changes: [/Что изменилось|What changed/],
         line: ['budget.itemMenu', 'common.edit'],
         expenses: ['budget.itemMenu', 'budget.expenses'],
       },

@@ -14,7 +14,7 @@ import { sizes, space, useIsWide } from '@/theme';
 const TYPING_PAUSE_MS = 200;
 
 /** Holds what is typed, and tells of it after a pause, so a keystroke renders only the field. */
-function SearchField({ query, onQuery }) {
+export function SearchField({ query, onQuery, ...props }) {
   const { t } = useTranslation();
   const { control } = useForm({ defaultValues: { query } });
   const timer = useRef(null);
@@ -32,10 +32,10 @@ function SearchField({ query, onQuery }) {
       icon="search-outline"
       keyboard="search"
       clearButtonMode="always"
-      aria-label={t('budget.search')}
+      aria-label={props.label ?? t('budget.search')}
       placeholder={t('budget.search')}
       onChangeText={tellSoon}
-      style={styles.search}
+      {...props}
     />
   );
 }
@@ -67,7 +67,7 @@ export function BudgetToolbar({ query, onQuery, filter, onFilter, found, openShe
   return (
     <View style={[styles.toolbar, !isWide && styles.narrow]}>
       <View style={styles.row}>
-        <SearchField query={query} onQuery={onQuery} />
+        <SearchField query={query} onQuery={onQuery} style={styles.search} />
         {isWide && filters}
         <IconButton
           icon="ellipsis-horizontal"

@@ -1,15 +1,14 @@
 import { ZERO } from '@turnkey/domain/budget/figures';
 import { searchBudget } from '@turnkey/domain/budget/search';
 import { formatMoney } from '@turnkey/domain/money';
-import { useDeferredValue } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TextField } from '@/kit/form/TextField';
 import { Icon } from '@/kit/Icon';
 import { Tappable } from '@/kit/Tappable';
 import { Text } from '@/kit/Text';
 import { sizes, space } from '@/theme';
+import { SearchField } from './BudgetToolbar';
 
 const SHOWN_LINES = 20;
 
@@ -24,8 +23,7 @@ function candidates(budget, query, amount) {
 /** A searchable choice of the line that `amount` was spent on. */
 export function LineChoice({ budget, amount, chosenId, onChoose }) {
   const { t, i18n } = useTranslation();
-  const { control } = useForm({ defaultValues: { query: '' } });
-  const query = useDeferredValue(useWatch({ control, name: 'query' }));
+  const [query, setQuery] = useState('');
   const found = candidates(budget, query, amount);
   const state = ({ leftToPay }) =>
     leftToPay === ZERO
@@ -34,14 +32,7 @@ export function LineChoice({ budget, amount, chosenId, onChoose }) {
 
   return (
     <>
-      <TextField
-        control={control}
-        name="query"
-        icon="search-outline"
-        keyboard="search"
-        label={t('invoices.whichLine')}
-        placeholder={t('budget.search')}
-      />
+      <SearchField query={query} onQuery={setQuery} label={t('invoices.whichLine')} />
       <View role="radiogroup" aria-label={t('budget.item')}>
         {found.slice(0, SHOWN_LINES).map(({ section, item }) => (
           <Tappable

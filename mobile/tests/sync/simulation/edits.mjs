@@ -9,7 +9,14 @@ import { openPlanOf, planChanges } from '@turnkey/domain/schedule/planChanges';
 const BUSY_RECORDS = 4;
 
 const WEIGHTS = {
-  cards: { createCard: 4, editCard: 8, moveCard: 8, addComment: 5, deleteCard: 1 },
+  cards: {
+    createCard: 4,
+    editCard: 8,
+    moveCard: 8,
+    addComment: 5,
+    deleteComment: 2,
+    deleteCard: 1,
+  },
   schedule: {
     editPlan: 6,
     addStages: 2,
@@ -45,7 +52,7 @@ export const itemsOf = ({ sections }) =>
   sections.flatMap(({ id, items }) => items.map((item) => ({ ...item, sectionId: id })));
 
 /** Each of these gives what was `seen` and `typed`, or nothing if the screen has no record for it. */
-function makersFor({ dice, number, deleted, project }) {
+function makersFor({ dice, number, deleted, written, project }) {
   const text = `Текст ${number}`;
   const money = `${number}.${dice.between(10, 99)}`;
   const oneOf = (list) => dice.pick(dice.chance(0.7) ? list.slice(0, BUSY_RECORDS) : list);
@@ -77,7 +84,12 @@ function makersFor({ dice, number, deleted, project }) {
       ),
     moveCard: ({ cards }) =>
       on(oneOf(cards), () => ({ column: dice.pick(COLUMNS), afterId: afterOneOf(cards) })),
-    addComment: ({ cards }) => on(oneOf(cards), () => ({ text })),
+    addComment: ({ cards }) =>
+      on(oneOf(cards), ({ id: cardId }) => {
+        written.push({ id: randomUUID(), cardId });
+        return { id: written.at(-1).id, text };
+      }),
+    deleteComment: () => on(written.pop()),
     deleteCard: ({ cards }) => on(dice.pick(cards)),
 
     addStages: () =>
@@ -150,7 +162,7 @@ function makersFor({ dice, number, deleted, project }) {
   };
 }
 
-/** `number` makes its texts unique. `deleted` is what this person can still undo. */
+/** `number` makes its texts unique. `deleted` and `written` are what this person can take back. */
 export function randomEdit(resource, shown, context) {
   const kind = context.dice.weighted(WEIGHTS[resource]);
   const gesture = makersFor(context)[kind](shown);

@@ -128,11 +128,15 @@ function checkRecords(records, { cards, schedule, budget }) {
   }
 }
 
-function checkComments(arrived, { comments }) {
-  for (const [cardId, thread] of Object.entries(comments)) {
-    const written = ofKind(arrived, 'addComment').filter(({ targetId }) => targetId === cardId);
+function checkComments(arrived, { cards, comments }) {
+  const removed = new Set(ofKind(arrived, 'deleteComment').map(recordOf));
+  for (const { id: cardId, commentCount } of cards.cards) {
+    const written = ofKind(arrived, 'addComment').filter(
+      ({ targetId, body }) => targetId === cardId && !removed.has(body.id),
+    );
+    assert.equal(commentCount, written.length);
     sameMembers(
-      thread.comments.map(({ text }) => text),
+      comments[cardId].comments.map(({ text }) => text),
       written.map(({ body }) => body.text),
       'the comments of a card',
     );
