@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { Project } from '../models/Project.js';
 import { User } from '../models/User.js';
 
 export const findOrCreateUser = (phone, now) =>
@@ -23,22 +22,10 @@ export async function withConsent(user, url, at) {
 // which would leave the project with a stale copy of the name.
 export const holdUser = (phone) => User.findOneAndUpdate({ phone }, { $inc: { holds: 1 } }).lean();
 
-/** Sets fields of the user's membership in every project, and announces the change. */
-async function updateMemberships(write, match, changes) {
-  const projects = await Project.find({ members: { $elemMatch: match } }).lean();
-  for (const project of projects) {
-    const members = project.members.map((member) =>
-      member.phone === match.phone ? { ...member, ...changes } : member,
-    );
-    await write.updateMembers(members, project);
-  }
-}
-
 export const acceptInvites = (write, { _id, phone, name }) =>
-  updateMemberships(
-    write,
+  write.updateMemberships(
     { phone, status: 'pending' },
-    { userId: _id, name, status: 'active', unsentText: undefined },
+    { userId: _id, name, status: 'active', unsentText: null },
   );
 
 export async function editProfile(write, { name, studioName }) {
@@ -48,7 +35,7 @@ export async function editProfile(write, { name, studioName }) {
     { returnDocument: 'after' },
   ).lean();
   if (name && name !== write.user.name) {
-    await updateMemberships(write, { phone: user.phone, userId: user._id }, { name });
+    await write.updateMemberships({ phone: user.phone, userId: user._id }, { name });
   }
   return user;
 }

@@ -65,10 +65,25 @@ export function beginTransaction({ changes, logger }) {
       touch(parts, loaded);
     }
 
+    /** Sets fields of a phone's entry wherever it is as `match` says, however many projects that is. */
+    async function updateMemberships(match, fields) {
+      const filter = { members: { $elemMatch: match } };
+      const found = await Project.find(filter).batchSize(1000).lean();
+      const paths = Object.entries(fields).map(([name, value]) => [`members.$.${name}`, value]);
+      await Project.updateMany(filter, Object.fromEntries(paths));
+      for (const project of found.map(track)) {
+        project.members = project.members.map((member) =>
+          member.phone === match.phone ? { ...member, ...fields } : member,
+        );
+        touch(PARTS, project);
+      }
+    }
+
     return {
       touch,
       hint,
       updateProject,
+      updateMemberships,
       // Who the members are decides what every part shows, and to whom.
       updateMembers: (members, project) => updateProject({ members }, project, PARTS),
       /** Stores those of earlier writes in this transaction now, so that a deletion finds them. */
@@ -90,11 +105,12 @@ export function beginTransaction({ changes, logger }) {
         const project = await findProject(projectId);
         if (project && !journal.isRaised(project, part)) toolsFor({}, project).touch([part]);
       }
-      for (const project of touched) {
-        await journal.close(project);
-        const { _id, revisions, marks } = project;
-        await Project.updateOne({ _id }, { revisions, marks });
-      }
+      for (const project of touched) await journal.close(project);
+      await Project.bulkWrite(
+        [...touched].map(({ _id, revisions, marks }) => ({
+          updateOne: { filter: { _id }, update: { revisions, marks } },
+        })),
+      );
       await storeReceipts();
     },
 
