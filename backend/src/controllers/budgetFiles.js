@@ -1,4 +1,6 @@
+import { describeBudget, describeSection } from '@turnkey/domain/budget/figures';
 import { translate } from '../config/translate.js';
+import { mapRecords, paced } from '../database/largeReads.js';
 import { loadPlan } from '../services/budget/importedLines.js';
 import {
   listImports,
@@ -7,10 +9,10 @@ import {
   updateImport,
 } from '../services/budget/importVersions.js';
 import { importEstimate, undoImport } from '../services/budget/imports.js';
-import { loadBudget } from '../services/budget/store.js';
+import { inOneSnapshot, loadBudgetWithFigures } from '../services/budget/store.js';
 import { inWorker } from '../services/estimates/pool.js';
 import { exportEstimate } from '../services/estimates/text.js';
-import { presentBudget, presentChange } from './presentBudget.js';
+import { presentChange } from './presentBudget.js';
 
 // Short enough in Cyrillic for file systems that allow a name 255 bytes.
 const FILE_NAME_CHARACTERS = 60;
@@ -48,6 +50,8 @@ function fileNameOf({ project, language }) {
 }
 
 export async function download(call) {
-  const csv = exportEstimate(presentBudget(call, await loadBudget(call.project)), call.language);
+  const stored = await inOneSnapshot(() => loadBudgetWithFigures(call.project));
+  const sections = await mapRecords(paced(stored), (each) => describeSection(each, each.items));
+  const csv = exportEstimate(describeBudget(sections), call.language);
   return (_request, response) => response.attachment(fileNameOf(call)).send(csv);
 }

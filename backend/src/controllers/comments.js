@@ -1,7 +1,13 @@
 import { loadReadable } from '../services/attachments.js';
-import { addComment, deleteComment, loadComments, markCommentsRead } from '../services/comments.js';
+import {
+  addComment,
+  commentBatches,
+  deleteComment,
+  markCommentsRead,
+} from '../services/comments.js';
 import { nameOf, viewerOf } from '../services/members.js';
 import { presentFiles } from './documents.js';
+import { streamedReply } from './jsonPieces.js';
 
 async function presentComments(call, comments) {
   const { project, target: card } = call;
@@ -20,11 +26,15 @@ async function presentComments(call, comments) {
   }));
 }
 
-export const list = async (call) => ({
-  comments: await presentComments(call, await loadComments(call)),
-  cardId: call.target._id,
-  revision: call.project.revisions.board,
-});
+async function* thread(call) {
+  for await (const batch of commentBatches(call)) yield* await presentComments(call, batch);
+}
+
+export const list = (call) =>
+  streamedReply(
+    { comments: thread(call) },
+    { cardId: call.target._id, revision: call.project.revisions.board },
+  );
 
 export const create = async (write) =>
   (await presentComments(write, [await addComment(write, write.body)]))[0];

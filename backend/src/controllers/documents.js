@@ -3,11 +3,12 @@ import { storeUpload } from '../services/attachments.js';
 import {
   addDocument,
   deleteDocument,
+  eachDocument,
   editDocument,
-  loadDocuments,
   publishDocuments,
 } from '../services/documents.js';
 import { nameOf } from '../services/members.js';
+import { streamedReply } from './jsonPieces.js';
 
 export const presentDocument = (project, document) => ({
   id: document._id,
@@ -34,10 +35,12 @@ export const presentFiles = (project, documents, ids) => ({
   missingAttachments: ids.length - documents.length,
 });
 
-export const list = async (call) => ({
-  documents: (await loadDocuments(call)).map((document) => presentDocument(call.project, document)),
-  revision: call.project.revisions.documents,
-});
+async function* listed(call) {
+  for await (const document of eachDocument(call)) yield presentDocument(call.project, document);
+}
+
+export const list = (call) =>
+  streamedReply({ documents: listed(call) }, { revision: call.project.revisions.documents });
 
 export const create = async (write) =>
   presentDocument(write.project, await addDocument(write, write.body));

@@ -9,7 +9,7 @@ const SEND_MS = 60_000;
 export const fieldsJson = (fields) => JSON.stringify(fields).slice(1, -1);
 
 /** A JSON array of what `present` gives for each record. Those for which it gives nothing are left out. */
-export async function* arrayJson(records, present) {
+export async function* arrayJson(records, present = (record) => record) {
   let separator = '';
   yield '[';
   for await (const record of records) {
@@ -54,4 +54,18 @@ export async function sendPieces(response, pieces) {
     // The caller has left, or stopped reading.
     if (!['ERR_STREAM_PREMATURE_CLOSE', 'ABORT_ERR'].includes(error.code)) throw error;
   }
+}
+
+/** The reply of a read: `lists`, each an async iterable of any length, and then `fields`. */
+export function streamedReply(lists, fields) {
+  async function* pieces() {
+    let opening = '{';
+    for (const [name, entries] of Object.entries(lists)) {
+      yield `${opening}"${name}":`;
+      yield* arrayJson(entries);
+      opening = ',';
+    }
+    yield fields ? `,${fieldsJson(fields)}}` : '}';
+  }
+  return (_request, response) => sendPieces(response, pieces());
 }

@@ -1,6 +1,6 @@
 // The only ways in which a budget leaves the server.
 import { againstTotal } from '@turnkey/domain/budget/agreed';
-import { describeBudget, describeItem, describeSection } from '@turnkey/domain/budget/figures';
+import { describeItem } from '@turnkey/domain/budget/figures';
 import { paidInvoiceOf } from '@turnkey/domain/budget/invoices';
 import { may, seesCard } from '@turnkey/domain/rights';
 import { nameOf } from '../services/members.js';
@@ -26,15 +26,6 @@ export function presentItem(call, stored) {
     : undefined;
   return item;
 }
-
-export const presentSection = (call, { _id: id, name, items }) =>
-  describeSection(
-    { id, name },
-    items.map((item) => presentItem(call, item)),
-  );
-
-export const presentBudget = (call, sections) =>
-  describeBudget(sections.map((section) => presentSection(call, section)));
 
 export const presentChange = ({ project }, { _id, kind, at, authorId, effect, details }) => ({
   id: _id,

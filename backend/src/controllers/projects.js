@@ -3,7 +3,8 @@ import { highlightOf } from '@turnkey/domain/board/highlight';
 import { seatedAs } from '@turnkey/domain/people';
 import { may, SECTIONS, seesCard } from '@turnkey/domain/rights';
 import { summaryOf } from '@turnkey/domain/schedule/describe';
-import { loadLateCards } from '../services/board.js';
+import { mapRecords, paced } from '../database/largeReads.js';
+import { eachLateCard } from '../services/board.js';
 import { loadClientSummaries } from '../services/clientSummaries.js';
 import { deleteProject } from '../services/deletion.js';
 import { activeTeam, viewerOf } from '../services/members.js';
@@ -12,6 +13,7 @@ import { createProject, editProject, projectsOf } from '../services/projects.js'
 import { loadSchedules } from '../services/schedule.js';
 import { projectsSharingWith } from '../services/shares.js';
 import { withSuperseded } from '../services/writes/lastWriteWins.js';
+import { streamedReply } from './jsonPieces.js';
 
 const startOf = (schedule, kind) =>
   schedule?.phases.find((phase) => phase.kind === kind)?.startDate ?? null;
@@ -23,13 +25,18 @@ const presentTeammate = (member) => ({
   seesBoard: may(member, 'viewBoard'),
 });
 
+const inBrief = (schedule) => ({
+  designStartDate: startOf(schedule, 'design'),
+  renovationStartDate: startOf(schedule, 'renovation'),
+  ...summaryOf(schedule),
+});
+
 function presentProject(
   project,
   viewer,
-  fullSchedule,
+  briefSchedule,
   { highlightCount, hasSharedCards, forClient },
 ) {
-  const schedule = may(viewer, 'viewSchedule') ? fullSchedule : undefined;
   const hasOnlyCards =
     viewer.role === 'staff' && SECTIONS.every((section) => viewer.rights[section] === 'none');
   return {
@@ -39,9 +46,7 @@ function presentProject(
     role: viewer.role,
     rights: viewer.rights,
     currentPhase: project.currentPhase,
-    designStartDate: startOf(schedule, 'design'),
-    renovationStartDate: startOf(schedule, 'renovation'),
-    ...summaryOf(schedule),
+    ...((may(viewer, 'viewSchedule') && briefSchedule) || inBrief()),
     highlightCount,
     hasSharedCards,
     ...forClient,
@@ -53,10 +58,10 @@ function presentProject(
 
 export async function presentProjects({ userId, now }, projects) {
   const viewers = new Map(projects.map((project) => [project._id, viewerOf(project, userId)]));
-  const { schedules } = await loadSchedules(projects, now);
+  const { schedules } = await loadSchedules(projects, now, inBrief);
 
   const counts = new Map();
-  for (const card of await loadLateCards(projects, now)) {
+  for await (const card of eachLateCard(projects, now)) {
     const viewer = viewers.get(card.projectId);
     if (seesCard(viewer, card) && highlightOf(cardAsSeenBy(viewer, card), now)) {
       counts.set(card.projectId, (counts.get(card.projectId) ?? 0) + 1);
@@ -66,7 +71,7 @@ export async function presentProjects({ userId, now }, projects) {
   const sharing = await projectsSharingWith(userId, withRole('staff'));
   const forClients = await loadClientSummaries(withRole('client'));
 
-  return projects.map((project) => {
+  return mapRecords(paced(projects), (project) => {
     const { _id } = project;
     return presentProject(project, viewers.get(_id), schedules.get(_id), {
       highlightCount: counts.get(_id) ?? 0,
@@ -76,9 +81,8 @@ export async function presentProjects({ userId, now }, projects) {
   });
 }
 
-export const list = async (call) => ({
-  projects: await presentProjects(call, await projectsOf(call.userId)),
-});
+export const list = async (call) =>
+  streamedReply({ projects: paced(await presentProjects(call, await projectsOf(call.userId))) });
 
 export const show = async (call) => (await presentProjects(call, [call.project]))[0];
 

@@ -1,10 +1,13 @@
 import { isRequest } from '@turnkey/domain/board/cards';
 import { may, seesCard } from '@turnkey/domain/rights';
+import { summaryOf } from '@turnkey/domain/schedule/describe';
 import { isOwnCard, todayItems } from '@turnkey/domain/today';
+import { nextTurn, paced } from '../database/largeReads.js';
 import { viewerOf } from '../services/members.js';
 import { projectsOf } from '../services/projects.js';
 import { loadSchedules } from '../services/schedule.js';
-import { loadWatchedCards } from '../services/today.js';
+import { eachWatchedCard } from '../services/today.js';
+import { streamedReply } from './jsonPieces.js';
 
 // A card that a client has answered has no dates for them, whatever the team has set since.
 const watches = (viewer, card) =>
@@ -19,20 +22,19 @@ function presentWatched(viewer, card) {
 export async function show({ userId, now }) {
   const projects = await projectsOf(userId);
   const viewers = new Map(projects.map((project) => [project._id, viewerOf(project, userId)]));
-  const [{ schedules, holidays }, watched] = await Promise.all([
-    loadSchedules(
-      projects.filter(({ _id }) => may(viewers.get(_id), 'viewSchedule')),
-      now,
-    ),
-    loadWatchedCards(projects, now),
-  ]);
-  const cards = watched
-    .filter((card) => watches(viewers.get(card.projectId), card))
-    .map((card) => presentWatched(viewers.get(card.projectId), card));
+  const withSchedule = projects.filter(({ _id }) => may(viewers.get(_id), 'viewSchedule'));
+  const { schedules, holidays } = await loadSchedules(withSchedule, now, summaryOf);
+  const cards = [];
+  for await (const card of eachWatchedCard(projects, now)) {
+    const viewer = viewers.get(card.projectId);
+    if (watches(viewer, card)) cards.push(presentWatched(viewer, card));
+  }
   const standings = [...schedules].map(([id, schedule]) => ({
     ...schedule,
     id,
     role: viewers.get(id).role,
   }));
-  return { items: todayItems(standings, cards, now), cards, holidays };
+  await nextTurn();
+  const items = todayItems(standings, cards, now);
+  return streamedReply({ items: paced(items), cards: paced(cards) }, { holidays });
 }

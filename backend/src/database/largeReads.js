@@ -3,9 +3,9 @@ import { setImmediate as nextLoop, setTimeout as sleep } from 'node:timers/promi
 import mongoose from 'mongoose';
 import pLimit from 'p-limit';
 
-const SLICE_MS = 4;
+const SLICE_MS = 2;
 const LONG_STEP_MS = 25;
-const BATCH = 1000;
+const BATCH = 250;
 
 const oneAtATime = pLimit(1);
 
@@ -46,4 +46,11 @@ export async function* eachRecord(Model, filter, options) {
     raw: true,
   });
   for await (const bson of paced(cursor)) yield mongoose.mongo.BSON.deserialize(bson);
+}
+
+/** What `keep` makes of each record, as an array. */
+export async function mapRecords(records, keep = (record) => record) {
+  const kept = [];
+  for await (const record of records) kept.push(keep(record));
+  return kept;
 }

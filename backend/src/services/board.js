@@ -1,12 +1,16 @@
 import { CLIENT_WAIT_MS } from '@turnkey/domain/board/highlight';
 import { moscowDate } from '@turnkey/domain/dates';
-import { LIMITS } from '@turnkey/domain/limits';
+import { eachRecord } from '../database/largeReads.js';
 import { Card } from '../models/Card.js';
 
+const FIELDS =
+  'projectId type status column dueDate waitingSince createdBy sharedWith decisions.decision';
+
 /** The cards of these projects that may be highlighted, without their texts. */
-export function loadLateCards(projects, now) {
+export function eachLateCard(projects, now) {
   const projectId = { $in: projects.map(({ _id }) => _id) };
-  return Card.find(
+  return eachRecord(
+    Card,
     {
       $or: [
         {
@@ -14,11 +18,9 @@ export function loadLateCards(projects, now) {
           column: { $in: ['todo', 'in_progress', 'waiting_client'] },
           dueDate: { $lt: moscowDate(now) },
         },
-        { projectId, waitingSince: { $lt: now - CLIENT_WAIT_MS } },
+        { projectId, waitingSince: { $lt: new Date(now - CLIENT_WAIT_MS) } },
       ],
     },
-    'projectId type status column dueDate waitingSince createdBy sharedWith decisions.decision',
-  )
-    .batchSize(LIMITS.cards)
-    .lean();
+    { projection: FIELDS.split(' ') },
+  );
 }

@@ -1,4 +1,5 @@
 import { isRequest } from '@turnkey/domain/board/cards';
+import { eachRecord } from '../database/largeReads.js';
 import { Card } from '../models/Card.js';
 import { User } from '../models/User.js';
 
@@ -11,15 +12,19 @@ export async function loadClientSummaries(projects) {
     { _id: { $in: projects.map(ownerIdOf) } },
     'name workspace',
   ).lean();
-  const waiting = await Card.find(
-    { projectId: { $in: projects.map(({ _id }) => _id) }, column: 'waiting_client' },
-    'projectId type status column',
-  ).lean();
+  const counts = new Map(projects.map(({ _id }) => [_id, 0]));
+  const waiting = { projectId: { $in: [...counts.keys()] }, column: 'waiting_client' };
+  const projection = ['projectId', 'type', 'status', 'column'];
+  for await (const card of eachRecord(Card, waiting, { projection })) {
+    if (isRequest(card)) counts.set(card.projectId, counts.get(card.projectId) + 1);
+  }
 
   function summaryOf(project) {
     const owner = owners.find(({ _id }) => _id === ownerIdOf(project));
-    const requests = waiting.filter((card) => card.projectId === project._id && isRequest(card));
-    return { studioName: owner.workspace.name || owner.name, awaitingCount: requests.length };
+    return {
+      studioName: owner.workspace.name || owner.name,
+      awaitingCount: counts.get(project._id),
+    };
   }
   return new Map(projects.map((project) => [project._id, summaryOf(project)]));
 }

@@ -1,5 +1,6 @@
 // A card holds its comments' counts and who has some to read, so that a board is read without them.
 import { randomUUID } from 'node:crypto';
+import { eachRecord } from '../database/largeReads.js';
 import { Card } from '../models/Card.js';
 import { Comment } from '../models/Comment.js';
 import { insert } from '../models/define.js';
@@ -11,11 +12,21 @@ import { retract, settle } from './notifications.js';
 const reads = ({ role }, { forClient }) => role !== 'client' || forClient;
 const isNewsTo = (member, comment) => comment.authorId !== member.userId && reads(member, comment);
 
-const loadThread = (card, fields) =>
-  Comment.find({ cardId: card._id }, fields).sort({ at: 1, order: 1 }).lean();
+const OLDEST_FIRST = { at: 1, order: 1 };
+const BATCH = 100;
 
-export const loadComments = async ({ viewer, target }) =>
-  (await loadThread(target)).filter((comment) => reads(viewer, comment));
+const loadThread = (card, fields) =>
+  Comment.find({ cardId: card._id }, fields).sort(OLDEST_FIRST).lean();
+
+/** The comments that the viewer reads on the call's card, a few at a time. */
+export async function* commentBatches({ viewer, target }) {
+  const batch = [];
+  for await (const comment of eachRecord(Comment, { cardId: target._id }, { sort: OLDEST_FIRST })) {
+    if (reads(viewer, comment)) batch.push(comment);
+    if (batch.length === BATCH) yield batch.splice(0);
+  }
+  yield batch;
+}
 
 /** A route's target for a comment, with its `card`. On a draft it is as hidden as the draft. */
 export async function commentTarget(id) {

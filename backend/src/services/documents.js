@@ -1,6 +1,7 @@
 import { renamed } from '@turnkey/domain/documents/files';
 import { Refusal } from '@turnkey/domain/errors';
 import { may } from '@turnkey/domain/rights';
+import { eachRecord } from '../database/largeReads.js';
 import { Card } from '../models/Card.js';
 import { NEWEST_FIRST } from '../models/define.js';
 import { Document } from '../models/Document.js';
@@ -42,17 +43,11 @@ const withdrawNews = ({ _id, projectId }, stillReading) =>
     userId: { $nin: stillReading.map(({ userId }) => userId) },
   });
 
-export async function loadDocuments({ project, viewer }) {
-  const documents = await Document.find({
-    projectId: project._id,
-    inChat: false,
-    cardId: null,
-    keepUntil: null,
-  })
-    .sort(NEWEST_FIRST)
-    .batchSize(10_000)
-    .lean();
-  return documents.filter((document) => may(viewer, 'viewDocument', document));
+export async function* eachDocument({ project, viewer }) {
+  const listed = { projectId: project._id, inChat: false, cardId: null, keepUntil: null };
+  for await (const document of eachRecord(Document, listed, { sort: NEWEST_FIRST })) {
+    if (may(viewer, 'viewDocument', document)) yield document;
+  }
 }
 
 export async function addDocument(write, fields) {

@@ -1,4 +1,5 @@
 import { rightsAt } from '@turnkey/domain/rights';
+import { eachRecord, mapRecords } from '../database/largeReads.js';
 import { insert } from '../models/define.js';
 import { Project } from '../models/Project.js';
 import { refuseIfBeingErased } from './erasure.js';
@@ -8,10 +9,13 @@ import { applyEdit, createSchedule, loadSchedule } from './schedule.js';
 import { lastWriteWins } from './writes/lastWriteWins.js';
 
 export const projectsOf = (userId) =>
-  Project.find({ members: { $elemMatch: { userId, status: 'active' } } })
-    .sort({ createdAt: -1 })
-    .batchSize(1000)
-    .lean();
+  mapRecords(
+    eachRecord(
+      Project,
+      { members: { $elemMatch: { userId, status: 'active' } } },
+      { sort: { createdAt: -1 } },
+    ),
+  );
 
 export async function createProject(write, { id, name, address, designStartDate, likeProjectId }) {
   const { _id: userId, phone, workspace } = write.user;

@@ -4,6 +4,7 @@ import { moscowDate } from '@turnkey/domain/dates';
 import { seatedAs } from '@turnkey/domain/people';
 import { describeSchedule, findStage, stagesOf } from '@turnkey/domain/schedule/describe';
 import { editSchedule } from '@turnkey/domain/schedule/edits';
+import { eachRecord, mapRecords } from '../database/largeReads.js';
 import { insert, NEWEST_FIRST } from '../models/define.js';
 import { Schedule } from '../models/Schedule.js';
 import { StageChange } from '../models/StageChange.js';
@@ -24,17 +25,18 @@ const planOf = (project, { phases, handoverDate }) => ({
   handoverDate,
 });
 
-/** The described schedule of each project, by project id, and the days off behind them. */
-export async function loadSchedules(projects, now) {
+/** What `keep` takes of each project's described schedule, by project id, and the days off behind them. */
+export async function loadSchedules(projects, now, keep = (schedule) => schedule) {
   const holidays = await loadHolidays();
   const calendar = createCalendar(holidays);
   const byId = new Map(projects.map((project) => [project._id, project]));
-  const stored = await Schedule.find({ _id: { $in: [...byId.keys()] } })
-    .batchSize(1000)
-    .lean();
+  const stored = eachRecord(Schedule, { _id: { $in: [...byId.keys()] } });
   const describe = (schedule) =>
     describeSchedule(planOf(byId.get(schedule._id), schedule), calendar, moscowDate(now));
-  return { holidays, schedules: new Map(stored.map((each) => [each._id, describe(each)])) };
+  return {
+    holidays,
+    schedules: new Map(await mapRecords(stored, (each) => [each._id, keep(describe(each))])),
+  };
 }
 
 export const loadSchedule = async (project, now) =>

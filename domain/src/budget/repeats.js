@@ -1,20 +1,27 @@
-import { daysBetween } from '../dates.js';
+import { toDayNumber } from '../dates.js';
 
 const REPEAT_DAYS = 3;
 
 const mayRepeat = (one, other) =>
-  one.amount === other.amount &&
+  Math.abs(one.day - other.day) <= REPEAT_DAYS &&
   one.authorId !== other.authorId &&
-  !(one.kept && other.kept) &&
-  Math.abs(daysBetween(one.date, other.date)) <= REPEAT_DAYS;
+  !(one.kept && other.kept);
 
 /** A line's expenses, with `possibleRepeat` on those that two people may have both recorded. */
-export const markRepeats = (expenses) =>
-  expenses.map((expense) => {
-    const { possibleRepeat = false, ...plain } = expense;
-    if (possibleRepeat === expenses.some((other) => mayRepeat(expense, other))) return expense;
-    return possibleRepeat ? plain : { ...plain, possibleRepeat: true };
+export function markRepeats(expenses) {
+  const byAmount = new Map(expenses.map(({ amount }) => [amount, []]));
+  const payments = expenses.map(({ amount, authorId, kept, date }) => {
+    const payment = { authorId, kept, day: toDayNumber(date) };
+    byAmount.get(amount).push(payment);
+    return payment;
   });
+  return expenses.map((expense, at) => {
+    const isRepeat = byAmount.get(expense.amount).some((other) => mayRepeat(payments[at], other));
+    if (isRepeat === Boolean(expense.possibleRepeat)) return expense;
+    const { possibleRepeat: _was, ...plain } = expense;
+    return isRepeat ? { ...plain, possibleRepeat: true } : plain;
+  });
+}
 
 /** Clients are sent no expenses, and so see no repeats. */
 export const hasRepeat = ({ expenses = [] }) => expenses.some((each) => each.possibleRepeat);

@@ -1,30 +1,48 @@
+import { lineFigures } from '@turnkey/domain/budget/figures';
 import { requireItemRoom } from '@turnkey/domain/budget/rules';
 import { notFound, Refusal } from '@turnkey/domain/errors';
 import mongoose from 'mongoose';
+import { eachRecord, mapRecords } from '../../database/largeReads.js';
 import { Budget } from '../../models/Budget.js';
 import { BudgetItem } from '../../models/BudgetItem.js';
 import { BudgetSection } from '../../models/BudgetSection.js';
 import { positionAfter } from '../ordering.js';
 
-const LINE = { sectionId: 1, name: 1, qty: 1, unit: 1, unitPrice: 1, expenses: 1 };
+const LINE = { sectionId: 1, name: 1, qty: 1, unit: 1, unitPrice: 1 };
 
 export const loadSections = (project) =>
   BudgetSection.find({ projectId: project._id, deleted: false }).sort({ position: 1 }).lean();
 
-/** The lines that match `filter` and are not deleted themselves, in order within each section. */
-export const loadItems = (project, filter) =>
-  BudgetItem.find({ projectId: project._id, deleted: false, ...filter }, LINE)
-    .sort({ sectionId: 1, position: 1 })
-    .batchSize(20_000)
-    .lean();
+const eachItem = (project, filter, projection = LINE) =>
+  eachRecord(
+    BudgetItem,
+    { projectId: project._id, deleted: false, ...filter },
+    { projection, sort: { sectionId: 1, position: 1 } },
+  );
 
-/** The sections in sight, each with its `items`. */
-export async function loadBudget(project) {
+/** The lines that match `filter` and are not deleted themselves, without their expenses. */
+export const loadItems = (project, filter) => mapRecords(eachItem(project, filter));
+
+async function inSections(project, lines, keep = (line) => line) {
   const sections = await loadSections(project);
   const byId = new Map(sections.map((section) => [section._id, { ...section, items: [] }]));
-  for (const item of await loadItems(project)) byId.get(item.sectionId)?.items.push(item);
+  for await (const line of lines) byId.get(line.sectionId)?.items.push(keep(line));
   return [...byId.values()];
 }
+
+/** The sections in sight, each with its `items`, which have no expenses. */
+export const loadBudget = (project) => inSections(project, eachItem(project));
+
+/** The same, with each line's figures. */
+export const loadBudgetWithFigures = (project) =>
+  inSections(
+    project,
+    eachItem(project, {}, { ...LINE, amounts: '$expenses.amount' }),
+    ({ amounts, ...line }) => ({
+      ...line,
+      ...lineFigures({ ...line, expenses: amounts.map((amount) => ({ amount })) }),
+    }),
+  );
 
 /** For a read of several queries: a write between them could show a total that never was. */
 export const inOneSnapshot = (read) =>
