@@ -1,8 +1,8 @@
 import { forbidden, Refusal } from '@turnkey/domain/errors';
 import { seatedAs } from '@turnkey/domain/people';
 import { may } from '@turnkey/domain/rights';
+import { BudgetSection } from '../models/BudgetSection.js';
 import { loadProject } from './access.js';
-import { createSection } from './budget/sections.js';
 import { loadSections } from './budget/store.js';
 import { invite } from './invites.js';
 import { viewerOf } from './members.js';
@@ -32,7 +32,10 @@ export async function copyInto(creation, project, modelId) {
   const [design] = (await loadSchedule(model, write.now)).phases;
   const stages = design.stages.map(({ name, durationDays }) => ({ name, durationDays }));
   if (stages.length > 0) await addStages(write, { stages });
-  for (const { name } of await loadSections(model)) await createSection(write, { name });
+  const sections = await loadSections(model);
+  await BudgetSection.insertMany(
+    sections.map(({ name, position }) => ({ projectId: project._id, name, position })),
+  );
   for (const { phone, role, rights } of seatedAs(model.members, 'staff')) {
     await invite(write, { phone, role, rights });
   }
