@@ -4,7 +4,6 @@ import { useDeferredValue, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useProject } from '@/context/ProjectContext';
 import { useOpened } from '@/hooks/useResource';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -23,6 +22,7 @@ import { sectionLink } from '../projects/projectLinks';
 import { needsReason } from '../schedule/outcome';
 import { ReasonSheet } from '../schedule/ReasonSheet';
 import { signedDays } from '../schedule/scheduleWords';
+import { GripArea } from './Grip';
 import { planFormSchema, readRows, rowOf } from './planForm';
 import { PlanHeadings, PlanRow } from './PlanRow';
 import { PlanSources } from './PlanSources';
@@ -103,7 +103,7 @@ export function PlanEditor({ schedule }) {
   );
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GripArea style={styles.fill}>
       <Screen
         scroll
         header={<Header title={title} subtitle={project.name} back={back} dirty={form.isDirty} />}
@@ -140,7 +140,7 @@ export function PlanEditor({ schedule }) {
           {outcome}
         </ReasonSheet>
       )}
-    </GestureHandlerRootView>
+    </GripArea>
   );
 }
 

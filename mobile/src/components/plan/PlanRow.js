@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Field } from '@/kit/form/Field';
 import { TextField } from '@/kit/form/TextField';
 import { Icon } from '@/kit/Icon';
@@ -11,6 +10,7 @@ import { Text } from '@/kit/Text';
 import { colors, radius, shadows, sizes, space } from '@/theme';
 import { useStore } from '@/utils/useStore';
 import { signOf } from '../schedule/scheduleWords';
+import { Grip } from './Grip';
 import { shiftAt } from './useRowDrag';
 
 const DAYS_WIDTH = 56;
@@ -20,16 +20,11 @@ const STEPS = { ArrowUp: -1, ArrowDown: 1, moveUp: -1, moveDown: 1 };
 function Handle({ index, list }) {
   const { t } = useTranslation();
   const { drag } = list;
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(2)
-    .withTestId(`stage-drag-${index}`)
-    .onStart(() => drag.pickUp(index, list.ids()))
-    .onUpdate(({ translationY }) => drag.carry(translationY))
-    .onEnd((_event, isReleased) => {
-      const to = drag.letGo();
-      if (isReleased) list.move(index, to);
-    });
+
+  function drop(isReleased) {
+    const to = drag.letGo();
+    if (isReleased) list.move(index, to);
+  }
 
   function step(event, name) {
     if (!STEPS[name]) return;
@@ -38,23 +33,25 @@ function Handle({ index, list }) {
   }
 
   return (
-    <GestureDetector gesture={pan}>
-      <View
-        accessible
-        role="button"
-        tabIndex={0}
-        aria-label={t('schedule.plan.move', { number: index + 1 })}
-        accessibilityActions={['moveUp', 'moveDown'].map((name) => ({
-          name,
-          label: t(`schedule.plan.${name}`),
-        }))}
-        onAccessibilityAction={(event) => step(event, event.nativeEvent.actionName)}
-        onKeyDown={(event) => step(event, event.key)}
-        style={[styles.side, styles.handle]}
-      >
-        <Icon name="reorder-two" size={24} tone="faint" />
-      </View>
-    </GestureDetector>
+    <Grip
+      name={`stage-drag-${index}`}
+      onStart={() => drag.pickUp(index, list.ids())}
+      onCarry={drag.carry}
+      onEnd={drop}
+      accessible
+      role="button"
+      tabIndex={0}
+      aria-label={t('schedule.plan.move', { number: index + 1 })}
+      accessibilityActions={['moveUp', 'moveDown'].map((name) => ({
+        name,
+        label: t(`schedule.plan.${name}`),
+      }))}
+      onAccessibilityAction={(event) => step(event, event.nativeEvent.actionName)}
+      onKeyDown={(event) => step(event, event.key)}
+      style={[styles.side, styles.handle]}
+    >
+      <Icon name="reorder-two" size={24} tone="faint" />
+    </Grip>
   );
 }
 

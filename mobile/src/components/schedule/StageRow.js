@@ -62,9 +62,6 @@ function Charted({ stage, state, dates, bar, pending, more }) {
   return (
     <>
       <View style={[styles.line, styles.label]}>
-        <View role="img" aria-label={t(`schedule.state.${state}`)}>
-          <Icon name={icon} color={tones[tone].text} />
-        </View>
         <View style={styles.fill}>
           <Text variant="strong" numberOfLines={2}>
             {stage.name}
@@ -73,6 +70,9 @@ function Charted({ stage, state, dates, bar, pending, more }) {
             {joined(dates, t('schedule.shortDays', { days }))}
           </Text>
           {pending}
+        </View>
+        <View role="img" aria-label={t(`schedule.state.${state}`)}>
+          <Icon name={icon} color={tones[tone].text} />
         </View>
       </View>
       <View style={styles.lane}>{bar}</View>
@@ -122,7 +122,8 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
   badge: { alignSelf: 'center' },
-  label: { width: CHART.left, paddingRight: space.sm },
+  // Reversed, so that a screen reader says the name before the state.
+  label: { flexDirection: 'row-reverse', width: CHART.left, paddingRight: space.sm },
   lane: { flex: 1, height: 16 },
   end: { width: CHART.right, alignItems: 'flex-end' },
 });
