@@ -4,8 +4,10 @@ import test from 'node:test';
 import messages from '@turnkey/domain/messages/estimate';
 import { lineTotal, sumMoney } from '@turnkey/domain/money';
 import fc from 'fast-check';
-import { exportEstimate } from '../src/services/estimates/text.js';
+import { estimateLines } from '../src/services/estimates/text.js';
 import { estimateFixture as fixture, previewOf } from './support/estimates.js';
+
+const exportEstimate = (budget, language) => [...estimateLines(budget, language)].join('');
 
 const HEADER = 'Наименование;Ед.;Кол-во;Цена\n';
 

@@ -11,7 +11,8 @@ import {
 import { importEstimate, undoImport } from '../services/budget/imports.js';
 import { inOneSnapshot, loadBudgetWithFigures } from '../services/budget/store.js';
 import { inWorker } from '../services/estimates/pool.js';
-import { exportEstimate } from '../services/estimates/text.js';
+import { estimateLines } from '../services/estimates/text.js';
+import { collect } from './jsonPieces.js';
 import { presentChange } from './presentBudget.js';
 
 // Short enough in Cyrillic for file systems that allow a name 255 bytes.
@@ -52,6 +53,9 @@ function fileNameOf({ project, language }) {
 export async function download(call) {
   const stored = await inOneSnapshot(() => loadBudgetWithFigures(call.project));
   const sections = await mapRecords(paced(stored), (each) => describeSection(each, each.items));
-  const csv = exportEstimate(describeBudget(sections), call.language);
+  const csv = await collect(
+    paced(estimateLines(describeBudget(sections), call.language)),
+    Infinity,
+  );
   return (_request, response) => response.attachment(fileNameOf(call)).send(csv);
 }

@@ -21,22 +21,25 @@ const ROLES = { section: 0, name: 1, unit: 2, qty: 3, price: 4, sum: 5 };
 const SPENT = 6;
 
 /** A budget as rows of cells, with text guarded against being run as a formula. */
-export function budgetToRows(budget, language) {
+export function* budgetToRows(budget, language) {
   const words = WORDS[language] ?? WORDS.ru;
   const money = (amount) => plainMoney(amount ?? 0, language);
   const totalRow = (label, { total, spent }) => ['', '', '', '', label, money(total), money(spent)];
-  const sectionRows = (section) => [
-    [guardText(section.name), '', '', '', '', '', ''],
-    ...section.items.map((item) => [
-      '',
-      guardText(item.name),
-      guardText(item.unit ?? ''),
-      editableQuantity(item.qty, language),
-      ...[item.unitPrice, item.total, item.spent].map(money),
-    ]),
-    totalRow(words.sectionTotal, section),
-  ];
-  return [words.header, ...budget.sections.flatMap(sectionRows), totalRow(words.total, budget)];
+  yield words.header;
+  for (const section of budget.sections) {
+    yield [guardText(section.name), '', '', '', '', '', ''];
+    for (const item of section.items) {
+      yield [
+        '',
+        guardText(item.name),
+        guardText(item.unit ?? ''),
+        editableQuantity(item.qty, language),
+        ...[item.unitPrice, item.total, item.spent].map(money),
+      ];
+    }
+    yield totalRow(words.sectionTotal, section);
+  }
+  yield totalRow(words.total, budget);
 }
 
 // Saved again in Windows-1251, the header has "?" for ₽.

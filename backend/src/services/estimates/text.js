@@ -106,11 +106,13 @@ export function textToRows(padded, hasMapping) {
   return readCells(text, delimiter);
 }
 
-/** The budget as CSV that Excel in that language opens right. Formulas come guarded. */
-export const exportEstimate = (budget, language) =>
-  stringify(budgetToRows(budget, language), {
-    bom: true,
+/** The budget as lines of CSV that Excel in that language opens right. Formulas come guarded. */
+export function* estimateLines(budget, language) {
+  const options = {
     delimiter: language === 'en' ? ',' : ';',
     record_delimiter: 'windows',
     quoted_match: /[\r\n\t;]/,
-  });
+  };
+  yield '\ufeff';
+  for (const row of budgetToRows(budget, language)) yield stringify([row], options);
+}
