@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CARD_TYPES, COLUMNS } from '@turnkey/domain/board/cards';
 import { EDIT_KINDS } from '@turnkey/domain/edits/index';
+import serverOnly from '@turnkey/domain/messages/estimate';
 import { LEVELS, SECTIONS } from '@turnkey/domain/rights';
 import { i18n } from '@/locales';
 
@@ -92,5 +93,6 @@ test('every refusal of the rules, the server and the app has a message', () => {
     ...findInSources(['domain/src/schemas'], /(?<!issue\.code === )'([a-z]+(?:_[a-z]+)+)'/g),
   ];
   expect(codes).toEqual(expect.arrayContaining(['not_found', 'too_many_cards']));
-  expect(missing(codes.map((code) => `errors.${code}`))).toEqual([]);
+  const inApp = codes.filter((code) => !(serverOnly.ru[code] && serverOnly.en[code]));
+  expect(missing(inApp.map((code) => `errors.${code}`))).toEqual([]);
 });
