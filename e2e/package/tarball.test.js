@@ -3,8 +3,10 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { newBudget } from '../../backend/tests/support/budget.js';
 import { runTurnkey, serveTurnkey } from '../../backend/tests/support/serverProcess.js';
 import { temporaryFolder } from '../../backend/tests/support/temporaryFolder.js';
+import { workbookOf } from '../../backend/tests/support/workbooks.js';
 import { fromRoot, listFiles } from '../../scripts/steps/paths.js';
 import { runNpm } from '../../scripts/steps/run.js';
 
@@ -41,7 +43,9 @@ test('the tarball installs with only sharp from a registry, and serves the API a
   assert.equal((await run('--version')).output, `${tarball.match(/-(.+)\.tgz/)[1]}\n`);
 
   const server = await serveTurnkey(t, {}, options);
-  const { owner } = await server.ownerWithProject();
+  const { owner, preview, confirm } = await newBudget(server);
+  const { sections } = await preview(workbookOf({ Смета: ['Плитка;м2;2;1500'] }, 'biff8'));
+  assert.equal((await confirm(sections)).effect, '3000.00');
   assert.equal((await owner.get('/projects')).projects.length, 1);
   const page = await (await fetch(`${server.url}/projects`)).text();
   assert.equal((await fetch(server.url + page.match(/<script src="(.+?)"/)[1])).status, 200);
