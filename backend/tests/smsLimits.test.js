@@ -78,20 +78,36 @@ test('codes and invites to new numbers share a daily ceiling, which spares those
   const { owner, invite } = await studioAt();
   await invite(world.newPhone());
   const phones = Array.from({ length: 2 * CEILING }, world.newPhone);
-  const replies = await Promise.all(phones.map(ask));
-  assert.equal(replies.filter(({ ok }) => ok).length, CEILING - 1);
+  await Promise.all(phones.map(ask));
+  assert.equal(phones.flatMap(textsTo).length, CEILING - 1);
 
   const late = phones.find((phone) => textsTo(phone).length === 0);
-  assert.match((await assertRefused(ask(late), 429, 'sms_daily_limit')).message, /8 СМС/);
   assert.equal((await invite(late)).body.smsProblem, 'sms_daily_limit');
   assert.deepEqual(textsTo(late), []);
 
-  assert.equal((await ask(owner.phone)).status, 200);
+  await ask(owner.phone);
+  assert.equal(textsTo(owner.phone).length, 1);
   const colleague = await world.person();
   await invite(colleague.phone);
   assert.equal(textsTo(colleague.phone).length, 1);
   world.advance(DAY_MS);
-  assert.equal((await ask(late)).status, 200);
+  assert.deepEqual([(await ask(late)).body, textsTo(late).length], [{ phone: late }, 1]);
+});
+
+test('past the ceiling, no reply tells whether a number has an account', async () => {
+  const known = (await world.person()).phone;
+  await Promise.all(Array.from({ length: CEILING }, () => ask(world.newPhone())));
+  for (const phone of [known, world.newPhone()]) {
+    const { status, body } = await ask(phone);
+    assert.equal(status, 200);
+    assert.match(body.notice, /впервые.*8 СМС/);
+    await assertRefused(ask(phone), 429, 'code_too_soon');
+    const code = world.lastCode(known) === '111111' ? '222222' : '111111';
+    const guess = world.anonymous.try.post('/auth/sms/verify', { phone, code });
+    await assertRefused(guess, 422, 'code_wrong', 'code');
+  }
+  const entry = { phone: known, code: world.lastCode(known) };
+  assert.equal((await world.anonymous.post('/auth/sms/verify', entry)).user.phone, known);
 });
 
 test('without a real gateway, a number of any country gets its code', async () => {

@@ -6,8 +6,8 @@ import { presentUser } from './profile.js';
 export const privacy = ({ settings }) => ({ url: settings.privacyUrl ?? null });
 
 export async function requestCode(call) {
-  await sendCode(call, call.body.phone);
-  return { phone: call.body.phone };
+  const { phone } = call.body;
+  return { phone, notice: await sendCode(call, phone) };
 }
 
 export async function verifyCode(call) {

@@ -10,6 +10,18 @@ export const tooOften = (code, limit, waitMs) => {
   });
 };
 
+function requireUnspent(uses, limits, now) {
+  for (const { count, windowMs, code } of limits) {
+    const freeAt = uses[count - 1] + windowMs;
+    if (freeAt > now) throw tooOften(code, count, freeAt - now);
+  }
+}
+
+/** Refuses as a use of the allowance would, and counts none. */
+export async function checkAllowance({ key, limits }, now) {
+  requireUnspent((await Allowance.findById(key).lean())?.uses ?? [], limits, now);
+}
+
 /**
  * Counts one use of an allowance, or refuses with 429. Its `limits` are sliding windows, longest
  * first: `[{ count, windowMs, code }]`. Uses live in the database, so all instances share them.
@@ -21,11 +33,10 @@ async function spend({ key, limits }, now) {
     { purgeAt: purgeIn(longest.windowMs) },
     { upsert: true, returnDocument: 'after' },
   ).lean();
+  requireUnspent(uses, limits, now);
 
   const hasRoom = { _id: key };
-  for (const { count, windowMs, code } of limits) {
-    const freeAt = uses[count - 1] + windowMs;
-    if (freeAt > now) throw tooOften(code, count, freeAt - now);
+  for (const { count, windowMs } of limits) {
     hasRoom[`uses.${count - 1}`] = { $not: { $gt: now - windowMs } };
   }
   const { matchedCount } = await Allowance.updateOne(hasRoom, {
@@ -34,6 +45,13 @@ async function spend({ key, limits }, now) {
   // Another request took the last use in between: judge this one again.
   if (matchedCount === 0) await spend({ key, limits }, now);
 }
+
+/** Resolves to the Refusal that an attempt on an allowance meets, if it meets one. */
+export const refusalOfUse = (attempt) =>
+  attempt.catch((error) => {
+    if (error instanceof Refusal) return error;
+    throw error;
+  });
 
 /** Takes back the uses counted at `now`, for something that did not happen after all. */
 export async function refundAllowances(allowances, now) {

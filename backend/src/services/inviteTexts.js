@@ -1,7 +1,6 @@
-import { Refusal } from '@turnkey/domain/errors';
 import { translate } from '../config/translate.js';
 import { Project } from '../models/Project.js';
-import { spendAllowances } from './allowances.js';
+import { refusalOfUse, spendAllowances } from './allowances.js';
 import { invitesToPhone, textsToNewNumbers } from './smsLimits.js';
 
 const SENDER_LENGTH = 30;
@@ -42,12 +41,8 @@ export async function textInvitee(write, { id, phone, userId }) {
   const { settings, signer, sms, logger, now } = write;
   const allowances = [invitesToPhone(signer, phone)];
   if (!userId) allowances.push(textsToNewNumbers(settings));
-  try {
-    await spendAllowances(allowances, now);
-  } catch (error) {
-    if (error instanceof Refusal) return { cause: error.code, at: now };
-    throw error;
-  }
+  const refusal = await refusalOfUse(spendAllowances(allowances, now));
+  if (refusal) return { cause: refusal.code, at: now };
   const text = inviteText(write);
   write.afterCommit(() =>
     sms.send(phone, text).catch((error) => {

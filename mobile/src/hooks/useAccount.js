@@ -9,14 +9,17 @@ import { hasUnsentEdits, outbox } from '@/sync';
 import { hasProblem } from '@/sync/queue/problems';
 import { hasDrafts } from './drafts';
 
-/** Resolves to the time, on this device's clock, from which another code may be asked for. */
+/**
+ * Resolves to `resendAt`, the time on this device's clock from which another code may be asked for,
+ * and the server's `notice` if this one may not come.
+ */
 export async function requestCode(phone) {
   try {
-    await api.post('/auth/sms/request', { phone });
-    return Date.now() + MINUTE_MS;
+    const { notice } = (await api.post('/auth/sms/request', { phone })).data;
+    return { resendAt: Date.now() + MINUTE_MS, notice };
   } catch (error) {
     // A code went to this phone a moment ago, so what the person needs is the place to enter it.
-    if (error.code === 'code_too_soon') return Date.now() + error.retryAfterMs;
+    if (error.code === 'code_too_soon') return { resendAt: Date.now() + error.retryAfterMs };
     throw error;
   }
 }

@@ -13,8 +13,8 @@ export default function SignInScreen() {
   const [sent, setSent] = useState(null);
   const [isEnteringCode, setEnteringCode] = useState(false);
 
-  function askForCode(phone, resendAt) {
-    setSent({ phone, resendAt });
+  function askForCode(phone, answer) {
+    setSent({ phone, ...answer });
     setEnteringCode(true);
   }
 

@@ -8,6 +8,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { Button } from '@/kit/Button';
 import { SubmitButton } from '@/kit/form/SubmitButton';
 import { TextField } from '@/kit/form/TextField';
+import { Notice } from '@/kit/Notice';
 import { showFailure } from '@/kit/showFailure';
 import { Text } from '@/kit/Text';
 import { sizes } from '@/theme';
@@ -32,7 +33,7 @@ function ResendButton({ resendAt, onPress }) {
   );
 }
 
-export function CodeForm({ phone, resendAt, onSent, onChangePhone }) {
+export function CodeForm({ phone, resendAt, notice, onSent, onChangePhone }) {
   const { t } = useTranslation();
   const form = useSchemaForm(codeEntrySchema, { phone, code: '' });
   // Nobody has agreed to a policy that they were not shown.
@@ -46,11 +47,12 @@ export function CodeForm({ phone, resendAt, onSent, onChangePhone }) {
 
   return (
     <>
+      {notice && <Notice tone="warning">{notice}</Notice>}
       <TextField
         control={form.control}
         name="code"
         label={t('signIn.code')}
-        hint={t('signIn.codeSentTo', { phone: formatPhone(phone) })}
+        hint={notice ? formatPhone(phone) : t('signIn.codeSentTo', { phone: formatPhone(phone) })}
         icon="chatbox-ellipses-outline"
         keyboard="numeric"
         autoComplete="one-time-code"
