@@ -17,6 +17,19 @@ test('a new project is made once, with the later name', async ({ world, open }) 
   expect((await owner.get('/projects')).projects).toMatchObject([{ name: 'Квартира' }]);
 });
 
+test('a new project that had already copied another says so', async ({ world, open }) => {
+  const { owner } = await world.ownerWithProject();
+  const page = await open(owner, '/projects/new');
+  await field(page, 'Название').fill('Дача');
+  await button(page, 'Как в проекте…').click();
+  await button(page.getByRole('dialog'), 'Квартира').click();
+  await pressAndLose(page, button(page, 'Создать проект'));
+  await button(page, 'Не копировать').click();
+  await retry(page);
+  await expect(page).toHaveURL(/schedule$/);
+  await expect(page.getByText(/Проверьте этапы, бюджет и команду/)).toBeVisible();
+});
+
 test('a setting that is put back is saved so', async ({ world, open }) => {
   const { owner, project } = await world.ownerWithProject();
   const page = await open(owner, `/projects/${project.id}/settings`);

@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { api, fetchJson } from '@/config/api';
 import { projectKey, PROJECTS_KEY, queryClient, refreshParts } from '@/config/queryClient';
 import { sendOnce, thenRefresh } from '@/config/sendOnce';
+import { showToast } from '@/kit/Toast';
+import { i18n } from '@/locales';
 
 export const projectsQuery = { queryKey: PROJECTS_KEY, queryFn: () => fetchJson('/projects') };
 
@@ -20,12 +22,21 @@ export const projectQuery = (projectId) => ({
 
 export const useProjectQuery = (projectId) => useQuery(projectQuery(projectId));
 
+// By a new project's id, what each try at creating it was to copy.
+const triedModels = new Map();
+
 export async function createProject({ id, likeProjectId, ...details }) {
-  const { data } = await sendOnce(
-    id,
-    (options) => api.post('/projects', { id, likeProjectId, ...details }, options),
-    () => api.patch(`/projects/${id}`, details),
-  );
+  triedModels.set(id, new Set(triedModels.get(id)).add(likeProjectId));
+  async function amend() {
+    const amended = await api.patch(`/projects/${id}`, details);
+    // A copy cannot be amended, and it has let the other project's staff in.
+    if (triedModels.get(id).size > 1) {
+      showToast({ text: i18n.t('common.copiedEarlier'), tone: 'danger' });
+    }
+    return amended;
+  }
+  const send = (options) => api.post('/projects', { id, likeProjectId, ...details }, options);
+  const { data } = await sendOnce(id, send, amend);
   queryClient.setQueryData(projectKey(data.id, 'project'), data);
   queryClient.invalidateQueries({ queryKey: PROJECTS_KEY });
   return data;

@@ -26,6 +26,8 @@ export default {
     sectionClosedText: 'Доступ к разделам даёт владелец проекта.',
     openSection: 'Открыть раздел «{{name}}»',
     savedEarlier: 'Первая попытка всё же дошла, и сохранилась она, а не то, что вы выбрали потом.',
+    copiedEarlier:
+      'Проект успел создаться до того, как вы сменили образец. Проверьте этапы, бюджет и команду.',
     toProjects: 'К проектам',
     pickDate: 'Выбрать дату',
     clearDate: 'Убрать дату',
@@ -68,6 +70,8 @@ export default {
     sectionClosedText: "The project's owner gives access to its sections.",
     openSection: 'Open {{name}}',
     savedEarlier: 'Your first try did arrive. It is what was saved, and not your later choice.',
+    copiedEarlier:
+      'The project was made before you changed what it copies. Check its stages, budget and team.',
     toProjects: 'Go to projects',
     pickDate: 'Pick a date',
     clearDate: 'Clear the date',
