@@ -1,6 +1,13 @@
 import { SECTIONS } from '@turnkey/domain/rights';
 import { projectKey, PROJECTS_KEY } from '../../config/queryClient.js';
-import { isProjectDetails, isProjectList, isStored, isToday, partsOfKey } from './queryKinds.js';
+import {
+  isFeed,
+  isProjectDetails,
+  isProjectList,
+  isStored,
+  isToday,
+  partsOfKey,
+} from './queryKinds.js';
 
 // Cards have amounts, and estimates are among the documents, to which a message may point.
 const PARTS_WITH_MONEY = ['budget', 'board', 'documents', 'chat'];
@@ -15,8 +22,8 @@ const sectionsOpenTo = ({ role, rights }) =>
 export function createAccessWatch({ queryClient, remove }) {
   const openSections = new Map();
 
-  /** It holds the titles of every project's cards. */
-  const forgetToday = () => remove((_, key) => isToday(key));
+  /** These hold titles, dates and sums from every project. */
+  const forgetOverviews = () => remove((_, key) => isToday(key) || isFeed(key));
 
   function noteRights(project, isFresh) {
     const known = openSections.get(project.id);
@@ -30,7 +37,7 @@ export function createAccessWatch({ queryClient, remove }) {
       .flatMap((section) => (section === 'budget' ? PARTS_WITH_MONEY : [section]));
     if (lost.length === 0) return;
     remove(({ projectId, part }) => projectId === project.id && lost.includes(part));
-    if (known && lost.includes('board')) forgetToday();
+    if (known) forgetOverviews();
     // Older details would still name the stage and offer the sections.
     queryClient.setQueryData(projectKey(project.id, 'project'), project);
   }
@@ -57,7 +64,7 @@ export function createAccessWatch({ queryClient, remove }) {
     const listed = new Set(projects.map(({ id }) => id));
     const left = [...openSections.keys()].filter((id) => !listed.has(id));
     left.forEach((id) => openSections.delete(id));
-    if (left.length > 0) forgetToday();
+    if (left.length > 0) forgetOverviews();
     // A list may have been read just before a project was made, so an open one is asked for itself.
     const isOpen = (projectId) =>
       queryClient
@@ -119,7 +126,7 @@ export function createAccessWatch({ queryClient, remove }) {
       if (status === 404 && isStored(deniedKey) && denied.resource !== 'comments') {
         editList((projects) => projects.filter(({ id }) => id !== denied.projectId));
         remove(({ projectId }) => projectId === denied.projectId);
-        forgetToday();
+        forgetOverviews();
         return;
       }
       remove((_, key) => key.join() === deniedKey.join());

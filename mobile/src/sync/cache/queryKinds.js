@@ -1,5 +1,5 @@
 // What a query key names. The keys are those of config/queryClient.js.
-import { PROJECTS_KEY } from '../../config/queryClient.js';
+import { NOTIFICATIONS_KEY, PROJECTS_KEY } from '../../config/queryClient.js';
 import { RESOURCES } from './resources.js';
 
 export const isProjectList = (key) => key.length === 1 && key[0] === PROJECTS_KEY[0];
@@ -8,6 +8,8 @@ export const isProjectList = (key) => key.length === 1 && key[0] === PROJECTS_KE
 export const TODAY_KEY = [...PROJECTS_KEY, 'today'];
 
 export const isToday = (key) => key.join() === TODAY_KEY.join();
+
+export const isFeed = ([kind]) => kind === NOTIFICATIONS_KEY[0];
 
 /** `{ projectId, part, resource, id }`, each undefined where the key has none. */
 export function partsOfKey([kind, projectId, part, resource, id]) {
