@@ -104,3 +104,31 @@ test('"Not sent" names the winner and both values of an edit that was saved in p
     .poll(() => owner.get(card))
     .toMatchObject({ assigneeId: boris.id, description: 'Взять лазер' });
 });
+
+test('a lost duration that needs a reason by now asks for one', async ({ world, open }) => {
+  const { owner, project } = await world.ownerWithProject();
+  const boris = await world.member({ project }, 'staff', { schedule: 'edit' });
+  const path = `/projects/${project.id}`;
+  const { id } = await owner.post(`${path}/stages`, { name: 'Замер', durationDays: 9 });
+  await world.member({ project }, 'client');
+  await boris.patch(`/stages/${id}`, { durationDays: 7 }, aMinuteAgo(world));
+  await owner.patch(
+    `/stages/${id}`,
+    { durationDays: 5 },
+    { ...aMinuteAgo(world), 'Seen-Revision': '0' },
+  );
+
+  const page = await open(boris, '/notifications');
+  await button(page, 'Применить мой вариант').click();
+  await field(page, 'Причина').fill('За пять дней не успеть');
+  await button(sheet(page), 'Сохранить').click();
+  await expect
+    .poll(() =>
+      owner
+        .get(`${path}/schedule`)
+        .then(({ phases, changes }) => [phases[0].stages[0].durationDays, changes[0].reason]),
+    )
+    .toEqual([7, 'За пять дней не успеть']);
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(page.getByText('Остался несохранённый текст')).toHaveCount(0);
+});

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '@turnkey/domain/dates';
 import { LINE } from '../../../backend/tests/support/budget.js';
+import { NOTIFICATIONS_KEY } from '../../src/config/queryClient.js';
 import { canRetry, replacedEditOf } from '../../src/sync/queue/problems.js';
 import { NETWORKS, until } from './support/device.mjs';
 import { setScene, textOn } from './support/scene.mjs';
@@ -61,6 +62,30 @@ test('a value that an unsent edit hid was not seen', async () => {
   await device.submit('editCard', id, card.id, { description: 'Второе' });
   await reconnect(device);
   assert.deepEqual(await lostBy(boris), [{ description: 'Его' }]);
+});
+
+test('an edit that does not know what its author saw, as 0.2.0 queued it, saw nothing', async () => {
+  const { id, device, boris, card } = await newTeam();
+  await boris.patch(`/cards/${card.id}`, { description: 'Его' });
+  await later(device);
+  await device.submit('editCard', id, card.id, { description: 'Её' });
+  await device.sendAll();
+  assert.deepEqual(await lostBy(boris), [{ description: 'Его' }]);
+});
+
+test('a replaced expense is put back from a device that still shows it', async () => {
+  const { id, owner, path, device, boris, tile } = await newTeam();
+  const expenses = `/budget/items/${tile.id}/expenses`;
+  const expense = `${expenses}/${(await owner.post(expenses, { amount: '900' })).id}`;
+  await owner.patch(expense, { amount: '90' });
+  await device.fetch('budget', id);
+  await boris.patch(expense, { amount: '9' }, { 'Seen-Revision': '0' });
+  await later(device);
+
+  device.network = down;
+  await device.sync.redo(replacedEditOf((await rowsOf(owner))[0]));
+  await reconnect(device);
+  assert.equal((await owner.get(`${path}/budget`)).spent, '90.00');
 });
 
 test('a replaced duration is put back offline with its reason, and tells only a third version', async () => {
@@ -151,4 +176,19 @@ test('a winner’s price leaves the device with the budget, and their text with 
   await owner.delete(`/members/${boris.membershipId}`);
   await device.fetchProjects();
   await until(() => !textOn(device).includes('Хозяйское'));
+});
+
+test('a feed that holds a price leaves the device with the budget', async () => {
+  const { owner, boris, tile } = await newTeam();
+  await boris.patch(`/budget/items/${tile.id}`, { unitPrice: '1' });
+  await owner.patch(`/budget/items/${tile.id}`, { unitPrice: '7777' }, { 'Seen-Revision': '0' });
+  const device = await scene.deviceOf(boris);
+  const feed = () => JSON.stringify(device.queryClient.getQueryData(NOTIFICATIONS_KEY));
+  device.queryClient.setQueryData(NOTIFICATIONS_KEY, await boris.get('/notifications'));
+  await device.fetchProjects();
+  assert.match(feed(), /7777\.00/);
+
+  await owner.patch(`/members/${boris.membershipId}`, { rights: { budget: 'none' } });
+  await device.fetchProjects();
+  assert.equal(feed(), undefined);
 });

@@ -23,17 +23,17 @@ export async function recall(edit, { api, queryClient, edits }) {
     retry: false,
   });
   const shown = withEdits(reply, edits.get(), { resource, projectId });
-  const record = EDIT_KINDS[kind].find(shown, targetId);
+  const { find, withValues = (target, values) => ({ ...target, ...values }) } = EDIT_KINDS[kind];
+  const record = find(shown, targetId);
   if (!record) throw notFound();
-
-  // The person chose by the values that won, and has seen none that came after them.
-  const seen = { ...record, seenRevision: conflicts.length > 0 ? revision : edit.seenRevision };
-  if (reply.revision < revision) for (const { field, kept } of conflicts) seen[field] = kept;
 
   const assignee = conflicts.find(({ field }) => field === 'assigneeId');
   const assigneeName = assignee?.lostName ?? local?.assigneeName;
-  return {
-    seen,
-    typed: { ...edit.params, ...unsavedOf(edit), ...(assigneeName && { assigneeName }) },
-  };
+  const typed = { ...edit.params, ...unsavedOf(edit), ...(assigneeName && { assigneeName }) };
+
+  // The person chose by the values that won, and has seen none that came after them.
+  const won = Object.fromEntries(conflicts.map(({ field, kept }) => [field, kept]));
+  const seen = reply.revision < revision ? withValues(record, won, typed) : record;
+  const seenRevision = conflicts.length > 0 ? revision : edit.seenRevision;
+  return { seen: { ...seen, seenRevision }, typed };
 }

@@ -12,7 +12,8 @@ export async function sendEdit(api, edit) {
     headers: {
       'Idempotency-Key': edit.repeats ?? edit.key,
       'Edited-At': new Date(edit.editedAt).toISOString(),
-      'Seen-Revision': edit.seenRevision,
+      // Edits queued up to 0.2.0 do not say, and it is safer to tell a colleague than not to.
+      'Seen-Revision': edit.seenRevision ?? 0,
     },
   });
   const { superseded, conflicts } = data;
