@@ -1,6 +1,6 @@
 import * as reducers from '../budget/edits.js';
 import { findItem, findSection, keepForRestore } from '../budget/lookup.js';
-import { expenseIn } from '../budget/rules.js';
+import { expenseIn, withExpenseFields } from '../budget/rules.js';
 import {
   expenseEditSchema,
   itemEditSchema,
@@ -83,6 +83,7 @@ export const budgetEdits = {
   editExpense: define('PATCH /budget/items/:id/expenses/:expenseId', reducers.editExpense, {
     schema: () => expenseEditSchema,
     find: findLine,
+    withValues: (line, values, { expenseId }) => withExpenseFields(line, [expenseId], values),
     build: buildCorrection,
   }),
   keepExpenses: define('POST /budget/items/:id/expenses/keep', reducers.keepExpenses, {

@@ -10,6 +10,7 @@ import { showToast } from '@/kit/Toast';
 import { i18n } from '@/locales';
 import { outbox, resourceQuery, submitEdit } from '@/sync';
 import { withEdits } from '@/sync/queue/overlay';
+import { newId } from '@/utils/newId';
 import { draftOf } from './drafts';
 import { useResource } from './useResource';
 
@@ -47,6 +48,9 @@ function mayDelete(record) {
   });
 }
 
+// With the agreement that it follows, this names all tries of the next one.
+const AGREEING = newId();
+
 async function agree(projectId, { total, agreed }) {
   const isSure = await confirm({
     title: i18n.t('agreed.question', { sum: money(total) }),
@@ -55,9 +59,13 @@ async function agree(projectId, { total, agreed }) {
   });
   if (!isSure) return;
   await outbox.flush();
-  await thenRefresh(api.post(`/projects/${projectId}/budget/agree`, { total }), projectId, [
-    'budget',
-  ]);
+  const key = [AGREEING, projectId, Date.parse(agreed?.at) || 0, total].join('-');
+  const headers = { 'Idempotency-Key': key };
+  await thenRefresh(
+    api.post(`/projects/${projectId}/budget/agree`, { total }, { headers }),
+    projectId,
+    ['budget'],
+  );
 }
 
 /**
