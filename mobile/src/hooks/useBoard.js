@@ -5,10 +5,19 @@ import { useResource } from './useResource';
 export const perColumn = (valueOf) =>
   Object.fromEntries(COLUMNS.map((name) => [name, valueOf(name)]));
 
+const areSame = (one, other) =>
+  one.length === other.length && one.every((card, at) => card === other[at]);
+
+let lastColumns = perColumn(() => []);
+
+/** A column whose cards are as they were last time is the same array, and so is not drawn again. */
 function byColumn(cards) {
   const columns = perColumn(() => []);
   for (const card of cards) columns[card.column].push(card);
-  return columns;
+  lastColumns = perColumn((name) =>
+    areSame(lastColumns[name], columns[name]) ? lastColumns[name] : columns[name],
+  );
+  return lastColumns;
 }
 
 /** A query result whose data is each column's cards, in order. */

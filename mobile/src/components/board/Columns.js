@@ -1,5 +1,5 @@
 import { COLUMNS } from '@turnkey/domain/board/cards';
-import { startTransition, useEffect, useLayoutEffect, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { moveCard } from '@/hooks/cardMoves';
@@ -51,7 +51,10 @@ export function Columns({ board, view, layout, onAdd, onOpen, onMove }) {
   const page = nearestPage(layout, useStore(view.page));
   const settled = useSettled(board, page);
   const isSearchSettled = settled?.board.search === board.search;
-  const current = isSearchSettled ? COLUMNS : columnsOn(layout, page);
+  const current = columnsOn(layout, page);
+  // A change reaches the columns in sight a frame before the others.
+  const deferred = useDeferredValue(board);
+  const aside = isSearchSettled ? deferred : settled?.board;
   const roomy = isSearchSettled ? columnsOn(layout, settled.page) : [];
 
   useLayoutEffect(() => view.fit({ stride, inSight }), [view, stride, inSight]);
@@ -82,7 +85,7 @@ export function Columns({ board, view, layout, onAdd, onOpen, onMove }) {
           <Column
             key={name}
             name={name}
-            board={current.includes(name) ? board : settled?.board}
+            board={current.includes(name) ? board : aside}
             spare={roomy.includes(name) ? layout.height : 0}
             layout={layout}
             view={view}
