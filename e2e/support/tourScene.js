@@ -53,7 +53,7 @@ async function build(world) {
   const { projects } = await people.owner.get('/projects');
   const { id } = projects.find(({ name }) => name.includes('Пресне'));
 
-  const typed = [projects];
+  const typed = [projects, await people.owner.get('/today')];
   async function visitor(person, projectId, owner = person) {
     const parts = ['cards', 'schedule', 'budget', 'documents', 'members', 'messages'];
     const read = (part) => owner.get(`/projects/${projectId}/${part}`);
