@@ -126,9 +126,10 @@ test('past the write limit a user is told when to come back, and can still read'
 });
 
 test('a migration runs once, and a database from a newer release is refused', async () => {
-  const done = { up: () => assert.fail('ran again') };
+  const count = await mongoose.model('Migration').countDocuments();
+  const done = Array(count).fill({ up: () => assert.fail('ran again') });
   const next = { up: () => Holiday.create({ _id: 1999, dates: [] }) };
-  await Promise.all([migrate([done, next]), migrate([done, next])]);
+  await Promise.all([migrate([...done, next]), migrate([...done, next])]);
   assert.equal(await Holiday.countDocuments({ _id: 1999 }), 1);
-  await assert.rejects(migrate([done]), StartupError);
+  await assert.rejects(migrate(done), StartupError);
 });
