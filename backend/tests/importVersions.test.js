@@ -118,6 +118,17 @@ test('undoing a version leaves a price typed since, and an added line with an ex
   await budget.assertHistoryAddsUp();
 });
 
+test('a version may change a thousand lines', async () => {
+  const { owner, path, confirm } = await newBudget(world);
+  const priced = (unitPrice) => {
+    const items = Array.from({ length: 1000 }, (_, at) => ({ name: `${at}`, qty: 1, unitPrice }));
+    return [{ name: 'Кухня', items }];
+  };
+  const { id: updates } = await confirm(priced(1));
+  const { effect } = await owner.post(`${path}/import`, { updates, sections: priced(3) });
+  assert.equal(effect, '2000.00');
+});
+
 test('a few rows are not offered as a version of a longer estimate', async () => {
   const { preview, first } = await imported();
   assert.equal((await preview(file('Плитка;м2;3;100'))).update, null);
