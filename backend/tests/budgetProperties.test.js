@@ -141,7 +141,7 @@ async function play(steps) {
   const scene = await newBudget(world);
   const { owner, path, read, confirm, addSection, agree, assertHistoryAddsUp } = scene;
   const { id: cardId } = await scene.paidInvoice(await world.member(scene, 'client'), INVOICE);
-  const fetch = async () => ({ ...(await read()), revision: 0 });
+  const fetch = async () => ({ ...(await read()), revision: 0, mark: null });
   const imports = [];
   const bin = { sections: [], items: [] };
   await addSection();
