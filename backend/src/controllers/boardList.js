@@ -29,6 +29,13 @@ async function* changes(view, changed) {
   yield `,${fieldsJson({ removed })}`;
 }
 
-const board = { part: 'board', needs: 'viewProject', whole: cardsJson, changes, merge: mergeBoard };
+const board = {
+  part: 'board',
+  needs: 'viewProject',
+  whole: cardsJson,
+  changes,
+  merge: mergeBoard,
+  mayRunAhead: true,
+};
 
 export const showBoard = (call) => listReply(board, call);

@@ -11,14 +11,18 @@ export const fieldsJson = (fields) => JSON.stringify(fields).slice(1, -1);
 /** A JSON array of what `present` gives for each record. Those for which it gives nothing are left out. */
 export async function* arrayJson(records, present = (record) => record) {
   let separator = '';
-  yield '[';
+  let text = '[';
   for await (const record of records) {
     const shown = present(record);
     if (!shown) continue;
-    yield separator + JSON.stringify(shown);
+    text += separator + JSON.stringify(shown);
     separator = ',';
+    // A piece costs several promises on its way out, which is more than a small record does.
+    if (text.length < CHUNK_CHARACTERS) continue;
+    yield text;
+    text = '';
   }
-  yield ']';
+  yield `${text}]`;
 }
 
 async function* inChunks(pieces) {

@@ -2,7 +2,8 @@
 //
 // A list is `{ part, needs, whole(view), changes(view, changed), merge(copy, changes) }`. `whole` and
 // `changes` give the pieces of the reply's fields, and lower `view.validUntil` to the time at which
-// those go out of date by themselves.
+// those go out of date by themselves. If it `mayRunAhead`, its changes may show a record as it is after
+// the reply's revision: the next changes bring that record again.
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { LRUCache } from 'lru-cache';
@@ -27,23 +28,30 @@ export function withoutUnchanged(shown, { wasHidden, fields }, large) {
   return { ...shown, ...Object.fromEntries(kept.map((field) => [field, undefined])) };
 }
 
-async function* piecesOf(list, view, held) {
+const changedFor = (list, view, held) => held && changedSince(view, list.part, held);
+
+async function* piecesOf(list, view, held, changed) {
   const { project } = view;
   const { part } = list;
-  const changed = held?.since === undefined ? null : await changedSince(view, part, held);
   const since = changed ? held.since : undefined;
   yield '{';
   yield* changed ? list.changes(view, changed) : list.whole(view);
   yield `,${fieldsJson({ since, revision: project.revisions[part], mark: markOf(project, part) })}}`;
 }
 
-/** The rights, the revision and the records are read at one instant, so later changes fit exactly. */
-const read = (list, call, held, use) =>
-  inOneSnapshot(async () => {
-    const admitted = await admit({ target: projectTarget, needs: list.needs }, call);
+async function read(list, call, held, use) {
+  function present(admitted, changed) {
     const view = { ...call, ...admitted, validUntil: Infinity };
-    return use(piecesOf(list, view, held), view);
+    return use(piecesOf(list, view, held, changed), view);
+  }
+  const changed = list.mayRunAhead && (await changedFor(list, call, held));
+  if (changed) return present(call, changed);
+  // The rights, the revision and the records are read at one instant, so later changes fit exactly.
+  return inOneSnapshot(async () => {
+    const admitted = await admit({ target: projectTarget, needs: list.needs }, call);
+    return present(admitted, await changedFor(list, admitted, held));
   });
+}
 
 /** `json` is undefined if it is too large. */
 const readIntoMemory = (list, call, held) =>
@@ -54,15 +62,19 @@ const readIntoMemory = (list, call, held) =>
     validUntil: view.validUntil,
   }));
 
+// A merge reads no text, so UTF-8 passes through it undecoded, which is several times faster.
+const BYTES = 'latin1';
+const parseBytes = (json) => JSON.parse(json.toString(BYTES));
+
 /** Brings a whole reply up to date in the way that a device does. */
 async function renew(list, call, old) {
   if (!old?.json || old.validUntil <= call.now) return readIntoMemory(list, call);
   const next = await readIntoMemory(list, call, old);
   if (!next.json) return next;
   await nextTurn();
-  const changes = JSON.parse(next.json);
+  const changes = parseBytes(next.json);
   if (changes.since === undefined) return next;
-  const json = Buffer.from(JSON.stringify(list.merge(JSON.parse(old.json), changes)));
+  const json = Buffer.from(JSON.stringify(list.merge(parseBytes(old.json), changes)), BYTES);
   const validUntil = Math.min(old.validUntil, next.validUntil);
   return { ...next, json: json.length > HELD_BYTES ? undefined : json, validUntil };
 }
@@ -84,7 +96,7 @@ async function wholeReply(list, call) {
   const isCurrent = ({ mark, validUntil }) =>
     mark === markOf(project, list.part) && validUntil > now;
 
-  const kept = replies.get(key);
+  const kept = replies.get(key, { allowStale: true });
   if (kept && isCurrent(kept)) return kept;
   const reply = await fetch(true);
   // It may have joined a reading that began before the last write. The next one cannot have.

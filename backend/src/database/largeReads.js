@@ -3,7 +3,7 @@ import { setImmediate as nextLoop, setTimeout as sleep } from 'node:timers/promi
 import mongoose from 'mongoose';
 import pLimit from 'p-limit';
 
-const SLICE_MS = 2;
+const SLICE_MS = 3;
 const LONG_STEP_MS = 25;
 const BATCH = 250;
 
@@ -24,14 +24,23 @@ export const nextTurn = () =>
     });
   });
 
-/** The same records, with a pause whenever the loop that takes them has run for a few milliseconds. */
-export async function* paced(records) {
+/** `isDue()` once the caller has run for a few milliseconds since its last `pause()`. */
+function createPacer() {
   let pauseAt = performance.now() + SLICE_MS;
-  for await (const record of records) {
-    if (performance.now() > pauseAt) {
+  return {
+    isDue: () => performance.now() > pauseAt,
+    async pause() {
       await nextTurn();
       pauseAt = performance.now() + SLICE_MS;
-    }
+    },
+  };
+}
+
+/** The same records, with pauses for the loop that takes them. */
+export async function* paced(records) {
+  const pacer = createPacer();
+  for (const record of records) {
+    if (pacer.isDue()) await pacer.pause();
     yield record;
   }
 }
@@ -45,7 +54,17 @@ export async function* eachRecord(Model, filter, options) {
     session,
     raw: true,
   });
-  for await (const bson of paced(cursor)) yield mongoose.mongo.BSON.deserialize(bson);
+  const pacer = createPacer();
+  try {
+    while (await cursor.hasNext()) {
+      for (const bson of cursor.readBufferedDocuments()) {
+        if (pacer.isDue()) await pacer.pause();
+        yield mongoose.mongo.BSON.deserialize(bson);
+      }
+    }
+  } finally {
+    await cursor.close();
+  }
 }
 
 /** What `keep` makes of each record, as an array. */

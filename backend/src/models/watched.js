@@ -1,14 +1,18 @@
 // Every write to a card, a budget line or a section passes through here, whichever service makes
 // it, so none can be left out of what devices are told has changed.
-import { AsyncLocalStorage } from 'node:async_hooks';
 import { randomBytes } from 'node:crypto';
 import mongoose from 'mongoose';
 
 /** The part of a project that each watched model belongs to. */
 export const PART_OF = { Card: 'board', BudgetItem: 'budget', BudgetSection: 'budget' };
 
-/** Holds the journal of the transaction that is running: see services/writes/journal.js. */
-export const watcher = new AsyncLocalStorage();
+// Mongoose makes this anew for each try of a transaction.
+const runningTransaction = () => mongoose.transactionAsyncLocalStorage.getStore();
+const journals = new WeakMap();
+const currentJournal = () => journals.get(runningTransaction());
+
+/** Has the running transaction's writes noted in `journal`: see services/writes/journal.js. */
+export const noteWritesIn = (journal) => void journals.set(runningTransaction(), journal);
 
 export const newMark = () => randomBytes(9).toString('base64url');
 
@@ -27,21 +31,21 @@ const markAnew = ({ modelName }, projectIds) =>
     .updateMany({ _id: { $in: projectIds } }, { [`marks.${PART_OF[modelName]}`]: newMark() });
 
 async function beforeChange(Model, filter, updates = [undefined]) {
-  const journal = watcher.getStore();
+  const journal = currentJournal();
   if (!journal) return markAnew(Model, await Model.distinct('projectId', filter));
   const areKnown = updates.every((update) => update && !Array.isArray(update));
   return journal.willChange(Model, filter, areKnown ? updates.flatMap(fieldsSetBy) : undefined);
 }
 
 async function afterInsert(Model, records) {
-  const journal = watcher.getStore();
+  const journal = currentJournal();
   if (journal) journal.added(Model, records);
   else await markAnew(Model, [...new Set(records.map(({ projectId }) => projectId))]);
 }
 
 export function watchWrites(schema) {
   schema.post('findOne', function (record) {
-    if (record && !this.selected()) watcher.getStore()?.loaded(this.model, record);
+    if (record && !this.selected()) currentJournal()?.loaded(this.model, record);
   });
   schema.pre(UPDATES, async function () {
     await beforeChange(this.model, this.getFilter(), [this.getUpdate()]);

@@ -149,7 +149,8 @@ test('the answer is everything where the changes cannot be told', async () => {
   const { owner, id, path, cards } = await scene.project('Замер', 'План');
   async function titlesAfter(change, query = ({ mark }) => `mark=${mark}`) {
     const held = await owner.get(`${path}/cards`);
-    await owner.post(`/cards/${cards[0].id}/comments`, { text: 'Когда?' });
+    for (const text of ['Когда?', 'Завтра'])
+      await owner.post(`/cards/${cards[0].id}/comments`, { text });
     await change?.();
     const reply = await owner.get(`${path}/cards?since=${held.revision}&${query(held)}`);
     return reply.cards.map(({ title }) => title);

@@ -2,6 +2,7 @@
 // a link is missing, as after a large import or a change of rights, the part is read whole.
 import { DAY_MS } from '@turnkey/domain/dates';
 import { seesCard } from '@turnkey/domain/rights';
+import { LRUCache } from 'lru-cache';
 import { eachRecord } from '../../database/largeReads.js';
 import { purgeIn } from '../../models/define.js';
 import { JournalEntry } from '../../models/JournalEntry.js';
@@ -14,6 +15,12 @@ const ENTRY_LIFE_MS = 30 * DAY_MS;
 const JOURNALLED_PARTS = [...new Set(Object.values(PART_OF))];
 // These are large, and have no bearing on who sees a record.
 const WITHOUT_CONTENT = '-description -decisions.description -attachments -expenses -editedBy';
+
+// By mark. An entry never changes, and nearly every reader asks for the latest alone.
+const ownEntries = new LRUCache({
+  maxSize: 10_000,
+  sizeCalculation: ({ records }) => 1 + records.length,
+});
 
 /** Names one state of a part. A revision does not: a restored database counts the same ones again. */
 export const markOf = (project, part) => project.marks?.[part] ?? String(+project.createdAt);
@@ -94,6 +101,7 @@ export function beginJournal() {
       for (const part of parts) project.marks = { ...project.marks, [part]: newMark() };
       const entries = parts.flatMap((part) => entryOf(project, part));
       if (entries.length > 0) await JournalEntry.insertMany(entries, { lean: true });
+      for (const entry of entries) ownEntries.set(entry._id, entry);
     },
   };
 }
@@ -108,10 +116,13 @@ export async function changedSince({ project, viewer }, part, { since, mark }) {
   if (since === revision) return !mark || mark === markOf(project, part) ? [] : null;
 
   const changed = new Map();
-  const filter = { projectId: project._id, part, fromRevision: { $gte: since } };
+  const filter = { projectId: project._id, part, fromRevision: { $gte: since, $lt: revision } };
   const options = { sort: { fromRevision: 1 }, limit: MAX_ENTRIES };
+  const latest = ownEntries.get(markOf(project, part));
+  const entries =
+    latest?.fromRevision === since ? [latest] : eachRecord(JournalEntry, filter, options);
   let reached = mark;
-  for await (const entry of eachRecord(JournalEntry, filter, options)) {
+  for await (const entry of entries) {
     if (reached ? entry.fromMark !== reached : entry.fromRevision !== since) return null;
     reached = entry._id;
     for (const { model, id, seenBy, fields } of entry.records) {

@@ -8,9 +8,8 @@ const MAX_BATCH = 32;
  * project would only abort each other. Those that arrive before one is committed join it, and those
  * that arrive while it is being journalled share the next: either way, one wait for the disk.
  *
- * `begin()` makes the state that a transaction's jobs share. Each runs in its `watch(job)`; its
- * `finish()` runs before the commit and its `committed()` after.
- * A job whose `deadline` signal has fired is not committed.
+ * `begin()` makes the state that a transaction's jobs share; its `finish()` runs before the commit
+ * and its `committed()` after. A job whose `deadline` signal has fired is not committed.
  */
 export function createLanes(begin) {
   const waiting = new Map();
@@ -26,7 +25,7 @@ export function createLanes(begin) {
         const done = [];
         for (const { job, deadline } of batch) {
           deadline.throwIfAborted();
-          done.push(await shared.watch(async () => job(shared)));
+          done.push(await job(shared));
           batch.push(...queue.splice(0, limit - batch.length));
         }
         await shared.finish();

@@ -1,6 +1,6 @@
 import { PARTS, Project } from '../../models/Project.js';
 import { Receipt } from '../../models/Receipt.js';
-import { watcher } from '../../models/watched.js';
+import { noteWritesIn } from '../../models/watched.js';
 import { loadProject } from '../access.js';
 import { activeMembers, viewerOf } from '../members.js';
 import { beginJournal } from './journal.js';
@@ -17,6 +17,7 @@ export function beginTransaction({ changes, logger }) {
   const receipts = [];
   const followUps = [];
   const journal = beginJournal();
+  noteWritesIn(journal);
 
   function track(project) {
     if (!projects.has(project._id)) {
@@ -94,8 +95,6 @@ export function beginTransaction({ changes, logger }) {
   }
 
   return {
-    /** Runs a job, noting in the journal what it writes. */
-    watch: (job) => watcher.run(journal, job),
     findProject,
     toolsFor,
     keepReceipt: (receipt) => receipts.push(receipt),
