@@ -34,7 +34,11 @@ async function beforeChange(Model, filter, updates = [undefined]) {
   const journal = currentJournal();
   if (!journal) return markAnew(Model, await Model.distinct('projectId', filter));
   const areKnown = updates.every((update) => update && !Array.isArray(update));
-  return journal.willChange(Model, filter, areKnown ? updates.flatMap(fieldsSetBy) : undefined);
+  return journal.willChange(
+    Model,
+    filter,
+    areKnown ? [...new Set(updates.flatMap(fieldsSetBy))] : undefined,
+  );
 }
 
 async function afterInsert(Model, records) {
