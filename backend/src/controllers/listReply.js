@@ -39,10 +39,10 @@ async function* piecesOf(list, view, held, changed) {
   yield `,${fieldsJson({ since, revision: project.revisions[part], mark: markOf(project, part) })}}`;
 }
 
-async function read(list, call, held, use) {
+async function read(list, call, held, take) {
   function present(admitted, changed) {
     const view = { ...call, ...admitted, validUntil: Infinity };
-    return use(piecesOf(list, view, held, changed), view);
+    return take(piecesOf(list, view, held, changed), view);
   }
   const changed = list.mayRunAhead && (await changedFor(list, call, held));
   if (changed) return present(call, changed);
