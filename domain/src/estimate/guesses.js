@@ -76,8 +76,8 @@ function plainGuesses(tally, step) {
 function rightTotal(tally, step) {
   const { entry, isBeforeLine } = step;
   const mark = startOf(tally, entry.amount);
-  // «Остаток» is what is left to pay, and not what the work costs.
-  if (!mark || entry.says === 'payment') return undefined;
+  // «Остаток» is the total only of what was just taken off, and bears that out.
+  if (!mark || (entry.says === 'payment' && tally.reading.as !== 'discount')) return undefined;
   if (entry.says === 'total') return asTotal(tally, step, mark, NAMED_TOTAL);
   const oddness = (isBeforeLine ? 1 : 0) + (tally.reading.as === 'heading' ? 2 : 0);
   const cost = matchCost(step, tally.lines - mark.lines, { isHabit: tally.totals, oddness });
@@ -136,7 +136,8 @@ function repeats(tally, step) {
   const guesses = [step.opensSummary && repeat(run.last, run.namedTotals * NAMED_TOTAL - 8)];
   for (const mark of new Set([tally.marks, tally.totals?.start ?? TOP, TOP])) {
     const until = run.ends.get(runBefore + tally.sum - mark.sum);
-    if (!(until > at) || (tally.lines - mark.lines < 2 && !entry.says)) continue;
+    if (!(until > at) || entry.says === 'discount') continue;
+    if (tally.lines - mark.lines < 2 && !entry.says) continue;
     // In a long list of sums, some stretch comes to any figure, so only a total can decide for it.
     guesses.push(repeat(until, step.isLineLike ? 1.5 : matchCost(step, until - at + 1, {})));
   }

@@ -53,8 +53,16 @@ export function totalScope(label) {
   return BARE.test(words) ? 'bare' : 'part';
 }
 
+const PAID =
+  /(^| )(аванс|предоплат[аы]|задат|оплат[аы]|(о|у|вы)плачен|платеж|перечислен|выдан|удержан|остаток|осталось|к доплате|payment|retention)/;
+
+/** Words of payment, too loose to go by until the sums show a deduction: «Оплата грузчиков» is a line. */
+export const mentionsPayment = (label = '') => PAID.test(fold(label));
+
 /** «Итого со скидкой» names a change that may have no row: 'discount', 'tax' or 'other'. */
 export function changeNamedBy(label) {
+  // Some of that change, or all, is money paid, which lowers no price.
+  if (mentionsPayment(label)) return undefined;
   const words = fold(label);
   if (/(со|учетом|после|with|after) (скидк|discount)/.test(words)) return 'discount';
   if (/(^| )(с|учетом|включая|with|incl\S*) (ндс|vat|tax)/.test(words)) return 'tax';
@@ -73,4 +81,5 @@ export const isTitle = (label) =>
 
 export const saysSection = (label) => /:$|^(раздел|этап|section|part) /i.test(label);
 export const saysOptional = (label) => /опци|по желанию|не вход|не включ|option/i.test(label);
+export const saysVariant = (label) => /вариант|альтернатив|alternative/i.test(label);
 export const saysExtra = (label) => /дополнительн|доп\.|extra/i.test(label);

@@ -29,10 +29,10 @@ function finalCost({ cost, promises, needsTotal, totals, lines }) {
 }
 
 /**
- * Gives each priced entry and heading its `reading`: what it is read `as` ('line', 'discount',
- * 'advance', 'total', 'heading', 'repeat' or 'passed'), the file's running `sum` after it, and its
- * `depth` under headings that carry sums. A total covers the entries `from` an index, and `adds` up
- * or does not. Returns the kopecks by which rounding may have moved the whole.
+ * Gives each priced entry and heading its `reading`: what it is read `as` ('line', 'total',
+ * 'heading', 'repeat', 'passed' or, for any deduction, 'discount'), the file's running `sum` after
+ * it, and its `depth` under headings that carry sums. A total covers the entries `from` an index, and
+ * `adds` up or does not. Returns the kopecks by which rounding may have moved the whole.
  */
 export function readSums(entries) {
   const steps = stepsOf(entries);

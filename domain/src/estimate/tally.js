@@ -105,7 +105,7 @@ export function asLine(open, { entry, isPlain, isLineLike }, cost) {
 }
 
 export function asDeduction(open, { entry }, cost) {
-  const tally = read(keepPromises(open), entry.says === 'payment' ? 'advance' : 'discount', cost);
+  const tally = read(keepPromises(open), 'discount', cost);
   return add(tally, -Math.abs(entry.amount), entry.slack);
 }
 

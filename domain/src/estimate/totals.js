@@ -1,12 +1,13 @@
 // Where an estimate ends, and what it says that the work costs.
 import { addUp } from '../import/lists.js';
 import { headerPart } from './headerWords.js';
-import { saysExtra, saysOptional, totalScope } from './rowWords.js';
+import { mentionsPayment, saysExtra, saysOptional, saysVariant, totalScope } from './rowWords.js';
 
 export const isReadAs = (as) => (entry) => entry.reading?.as === as;
 const isLine = isReadAs('line');
 const isMeasured = ({ measured }) => measured;
 const isHeading = ({ type }) => type === 'heading';
+const isChoice = ({ label }) => saysOptional(label) || saysVariant(label);
 
 /** The totals that no other includes, as `{from, to, scope, levels}`, in order. */
 function outermostTotals(entries) {
@@ -21,7 +22,7 @@ function outermostTotals(entries) {
 }
 
 /** Whether the priced rows below a total are options, and not the next part of the estimate. */
-function endsEstimate(entries, { to, scope }, next) {
+function endsEstimate(entries, { to, scope, levels }, next, lastOrdered) {
   const below = entries.slice(to + 1, next?.to);
   const firstLine = below.findIndex(isLine);
   if (firstLine < 0) return !next;
@@ -30,7 +31,7 @@ function endsEstimate(entries, { to, scope }, next) {
     .filter(isHeading)
     .map(({ label }) => label)
     .join(' ');
-  if (saysOptional(title)) return true;
+  if (saysOptional(title)) return scope === 'grand' || levels > 1 || !(lastOrdered > next?.to);
   if (headerPart(title) === 'material') return false;
   if (scope === 'grand') return next?.scope !== 'grand';
   if (next || below[firstLine].reading.depth > 0) return false;
@@ -61,16 +62,32 @@ function markProven(entries) {
   }
 }
 
+/** Sums cannot tell an advance from a discount. Its words can, or those of the total that it lowers. */
+function markAdvances(entries) {
+  for (const { says, label, measured, coveredBy, reading } of entries.filter(
+    isReadAs('discount'),
+  )) {
+    const isPaid = !measured && (mentionsPayment(label) || mentionsPayment(coveredBy?.label));
+    if (says === 'payment' || (isPaid && says !== 'discount')) reading.as = 'advance';
+  }
+}
+
 /**
  * `end` is the index of the estimate's last entry, and `stated` its cost in kopecks before any
- * advance, or null. Parts that each have a total, and none in common, are added.
+ * advance, or null. Parts that each have a total, and none in common, are added, unless some are
+ * options or variants.
  */
 export function findTotal(entries, { openEnded }) {
   markProven(entries);
+  markAdvances(entries);
   const all = outermostTotals(entries);
+  // An option among the sections does not make options of those below it.
+  const lastOrdered = entries.findLastIndex(
+    (entry, at) => at < all.at(-1)?.to && isHeading(entry) && !isChoice(entry),
+  );
   const closing = openEnded
     ? -1
-    : all.findIndex((block, at) => endsEstimate(entries, block, all[at + 1]));
+    : all.findIndex((block, at) => endsEstimate(entries, block, all[at + 1], lastOrdered));
   const blocks = closing < 0 ? all : all.slice(0, closing + 1);
   const end = closing < 0 ? entries.length - 1 : all[closing].to;
 
@@ -86,6 +103,9 @@ export function findTotal(entries, { openEnded }) {
     return { end, stated: last.amount + advances };
   }
   const counted = within.findLast((entry) => entry === last || (entry.reading && isCovered(entry)));
-  if (counted && !hasLooseLines) return { end, stated: counted.reading.sum + advances };
+  const offersChoice =
+    blocks.length > 1 && within.some((entry) => !isLine(entry) && isChoice(entry));
+  if (counted && !hasLooseLines && !offersChoice)
+    return { end, stated: counted.reading.sum + advances };
   return { end, stated: entries.findLast(({ announced }) => announced)?.announced ?? null };
 }

@@ -50,9 +50,11 @@ function decide(entry, isPastEnd) {
         : { use: 'heading', notes: reading.adds ? [['estimate_read_as_heading']] : [] };
     case 'total':
       if (isPastEnd) return out('estimate_after_total');
-      return isNamedTotal || reading.gap ? total : out('estimate_looks_like_total');
+      return isNamedTotal || reading.gap ? total : out(CAUSES[says] ?? 'estimate_looks_like_total');
     case 'repeat':
       return isNamedTotal ? total : out(CAUSES[says] ?? 'estimate_looks_like_total');
+    case 'advance':
+      return out(CAUSES.payment);
     case 'discount':
       if (proven && !isPastEnd) return { use: 'discount', problem: undefined, notes: [] };
       return out(amount < 0 && !says ? 'estimate_negative' : CAUSES.discount);
