@@ -129,6 +129,37 @@ test('a version may change a thousand lines', async () => {
   assert.equal(effect, '2000.00');
 });
 
+test('lines renamed or moved by hand are still matched, so none is counted twice', async () => {
+  const { owner, before, preview, update, read, outline, spend } = await imported();
+  const [kitchen, hall, loggia] = before.sections;
+  const [tile, glue] = kitchen.items;
+  for (const line of [tile, glue]) await spend(line, '10');
+  for (const name of ['Кафель', 'Фартук']) await owner.patch(`/budget/items/${tile.id}`, { name });
+  await owner.patch(`/budget/sections/${kitchen.id}`, { name: 'Столовая' });
+  await owner.post(`/budget/items/${hall.items[0].id}/move`, {
+    sectionId: loggia.id,
+    afterId: null,
+  });
+  const arranged = await outline();
+
+  const next = FIRST.replace('10;100', '11;100');
+  assert.equal((await preview(next)).update.effect, '100.00');
+  assert.equal((await update(next)).effect, '100.00');
+  assert.deepEqual(await outline(), arranged);
+  assert.equal(itemsOf(await read())[0].qty, '11');
+});
+
+test("a colleague's edit after the preview is not overwritten unseen", async () => {
+  const { owner, path, first, before, preview, read } = await imported();
+  const confirmAsSeen = ({ sections, update: { effect } }) =>
+    owner.try.post(`${path}/import`, { updates: first.id, sections, effect });
+  const seen = await preview(SECOND);
+  await owner.patch(`/budget/items/${itemsOf(before)[1].id}`, { unitPrice: '25' });
+  await assertRefused(confirmAsSeen(seen), 409, 'import_edited_since');
+  assert.equal(itemsOf(await read())[1].unitPrice, '25.00');
+  assert.equal((await confirmAsSeen(await preview(SECOND))).status, 201);
+});
+
 test('a few rows are not offered as a version of a longer estimate', async () => {
   const { preview, first } = await imported();
   assert.equal((await preview(file('Плитка;м2;3;100'))).update, null);

@@ -69,6 +69,26 @@ test('a workbook is corrected, spent on, updated by its second version, and put 
   await expect.poll(async () => (await read()).sections).toEqual(before.sections);
 });
 
+test('an update shows an edit made since its preview before it overwrites it', async ({
+  world,
+  open,
+}) => {
+  const { owner, path, read, preview, confirm } = await newBudget(world);
+  await confirm((await preview(quote(1000))).sections);
+  const page = await open(owner, `${path}-import`);
+  await pick(page, 'Смета 2.xlsx', quote(1200));
+  await expect(page.getByTestId('import-change')).toHaveCount(1);
+  await owner.patch(`/budget/items/${(await read()).sections[0].items[1].id}`, {
+    unitPrice: '2500',
+  });
+  await button(page, 'Обновить смету').click();
+  await expect(page.getByText('только что изменили')).toBeVisible();
+  await expect(page.getByTestId('import-change').last()).toHaveText(/Вывоз мусора−500/);
+  await button(page, 'Обновить смету').click();
+  await expect(page).toHaveURL(path);
+  expect((await read()).total).toBe('14000.00');
+});
+
 test('a change after a lost reply takes the place of the first try', async ({ world, open }) => {
   const { owner, path, read } = await newBudget(world);
   const page = await open(owner, `${path}-import`);

@@ -1,9 +1,9 @@
 import { describeBudget, describeSection } from '@turnkey/domain/budget/figures';
 import { translate } from '../config/translate.js';
 import { mapRecords, paced } from '../database/largeReads.js';
-import { loadPlan } from '../services/budget/importedLines.js';
 import {
   listImports,
+  loadPlanToCompare,
   requireImport,
   undoUpdate,
   updateImport,
@@ -27,7 +27,7 @@ export async function preview({ project, userId, language, query, rawBody }) {
     language,
     updates: updates && (await requireImport(project, updates)),
     imports: await listImports(project),
-    budget: { sections: await loadPlan(project) },
+    budget: { sections: await loadPlanToCompare(project) },
   });
   return (_request, response) => response.type('json').send(json);
 }

@@ -19,6 +19,8 @@ export const linesOf = (sections) =>
 const LIKENESSES = {
   same: ({ section, name, figures }) => `${section}\n${name}\n${figures}`,
   changed: ({ section, name }) => `${section}\n${name}`,
+  asImported: ({ line: { formerSection, formerName }, section, name }) =>
+    `${formerSection ? foldName(formerSection) : section}\n${formerName ? foldName(formerName) : name}`,
   elsewhere: ({ name, figures }) => `${name}\n${figures}`,
   onlyOfName: ({ name }) => name,
 };
@@ -76,11 +78,12 @@ const worth = (lines) => sumMoney(lines.map(({ qty, unitPrice }) => lineTotal(qt
 
 /**
  * What a new version does to the `earlier` lines of an import: `changed` as `{from, to}`, `added`,
- * `removed`, and those `kept` though missing, because they have expenses.
+ * `removed`, and those `kept` though missing, because they have expenses. A line that was renamed or
+ * moved by hand answers to its `formerName` and `formerSection` too, which the contractor still uses.
  */
 export function compareVersions(earlier, sections) {
   const incoming = linesOf(sections);
-  const pairs = pairOff(incoming, earlier, ['same', 'changed', 'onlyOfName']);
+  const pairs = pairOff(incoming, earlier, ['same', 'changed', 'asImported', 'onlyOfName']);
   const matched = new Set(pairs.map(({ line }) => line));
   const missing = earlier.filter((line) => !matched.has(line));
   const changed = pairs
@@ -104,8 +107,10 @@ export const effectOfVersion = ({ changed, added, removed }) =>
  */
 export function likeliestEarlier(imports, sections) {
   const names = new Set(sections.flatMap(({ items }) => items.map(({ name }) => foldName(name))));
+  const isNamed = ({ name, formerName }) =>
+    [name, formerName].some((each) => each && names.has(foldName(each)));
   const alike = imports
-    .map((each) => ({ each, shared: count(each.lines, ({ name }) => names.has(foldName(name))) }))
+    .map((each) => ({ each, shared: count(each.lines, isNamed) }))
     .filter(
       ({ each, shared }) => shared > 0 && shared >= Math.max(each.lines.length / 2, names.size / 4),
     );

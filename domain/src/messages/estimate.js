@@ -17,6 +17,8 @@ export default {
       rounding: 'Округление скидки',
     },
     import_not_found: 'Импорта, который нужно обновить, больше нет. Добавьте смету как новую',
+    import_edited_since:
+      'Позиции этой сметы только что изменили. Проверьте список изменений ещё раз',
     import_has_newer: 'Сначала отмените более позднее обновление этой сметы',
 
     estimate_pdf: 'PDF не читается. Попросите у подрядчика файл Excel или вставьте ячейки',
@@ -106,6 +108,7 @@ export default {
       rounding: 'Rounding of the discount',
     },
     import_not_found: 'The import to update is gone. Add the estimate as a new one',
+    import_edited_since: 'This estimate’s lines have just been edited. Check the changes again',
     import_has_newer: 'First undo the later update of this estimate',
 
     estimate_pdf: 'A PDF cannot be read. Ask the contractor for the Excel file, or paste the cells',

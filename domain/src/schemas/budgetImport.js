@@ -28,6 +28,7 @@ export const importSchema = perLanguage((language) => {
   return z.object({
     id: id.optional(),
     updates: id.nullish(),
+    effect: z.string().optional(),
     fileName: optionalText(LIMITS.itemNameLength).optional(),
     sections: withinCounts.pipe(z.array(z.object({ name, items })).min(1)),
   });

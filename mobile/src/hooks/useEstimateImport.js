@@ -24,18 +24,35 @@ function sendImport(path, body, id) {
 
 /**
  * An import in two steps. `read.mutate({ load, params? })` makes a `reading` of the source that
- * `load` gives, and `save.mutate({ sections, updates? })` confirms it. A failed read keeps the
- * reading that there was.
+ * `load` gives, and `save.mutate({ sections, updates?, effect? })` confirms it. A failed read keeps
+ * the reading that there was.
  */
 export function useEstimateImport(projectId) {
   const path = `/projects/${projectId}/budget/import`;
   const [importId] = useState(newId);
   const [reading, setReading] = useState(null);
 
+  async function previewOf(source, params) {
+    const headers = { 'Content-Type': 'application/octet-stream' };
+    const reply = await api.post(`${path}/preview`, source.bytes, {
+      ...FILE_CALL,
+      params,
+      headers,
+    });
+    return reply.data;
+  }
+
   const save = useMutation({
     async mutationFn(estimate) {
       const sent = sendImport(path, { ...estimate, fileName: reading.source.fileName }, importId);
       return (await thenRefresh(sent, projectId, ['budget'])).data;
+    },
+    // The reading keeps its id, and so the user's choices.
+    async onError({ code }, { updates }) {
+      if (code !== 'import_edited_since') return;
+      const fresh = await previewOf(reading.source, { ...reading.params, updates }).catch(() => {});
+      const preview = { ...reading.preview, update: fresh?.update ?? reading.preview.update };
+      setReading((now) => (now === reading ? { ...reading, preview } : now));
     },
   });
 
@@ -43,13 +60,9 @@ export function useEstimateImport(projectId) {
     async mutationFn({ load, params }) {
       const source = await load();
       if (!source) return;
-      const { data: preview } = await api.post(`${path}/preview`, source.bytes, {
-        ...FILE_CALL,
-        params,
-        headers: { 'Content-Type': 'application/octet-stream' },
-      });
+      const preview = await previewOf(source, params);
       save.reset();
-      setReading({ id: newId(), source, preview });
+      setReading({ id: newId(), source, params, preview });
     },
   });
 

@@ -2,7 +2,12 @@
 import { requireSectionRoom } from '@turnkey/domain/budget/rules';
 import { conflict, Refusal } from '@turnkey/domain/errors';
 import { groupBy } from '@turnkey/domain/import/lists';
-import { compareVersions, linesOf, VERSION_FIELDS } from '@turnkey/domain/import/overlap';
+import {
+  compareVersions,
+  effectOfVersion,
+  linesOf,
+  VERSION_FIELDS,
+} from '@turnkey/domain/import/overlap';
 import { BudgetChange } from '../../models/BudgetChange.js';
 import { BudgetItem } from '../../models/BudgetItem.js';
 import { BudgetSection } from '../../models/BudgetSection.js';
@@ -43,6 +48,30 @@ export async function requireImport(project, id) {
   return importIdOf(entry);
 }
 
+/** `loadPlan`, with the `formerName` and `formerSection` that the history has for each line. */
+export async function loadPlanToCompare(project, filter) {
+  const renames = await BudgetChange.find({
+    projectId: project._id,
+    'details.changes.field': { $in: ['name', 'section'] },
+  })
+    .select('details.itemId details.sectionId details.changes')
+    .sort(NEWEST_FIRST)
+    .lean();
+  const first = new Map(
+    renames.flatMap(({ details: { itemId, sectionId, changes } }) =>
+      changes.map(({ field, from }) => [`${itemId ?? sectionId} ${field}`, from]),
+    ),
+  );
+  const plan = await loadPlan(project, filter);
+  for (const section of plan) {
+    for (const line of section.items) {
+      line.formerName = first.get(`${line.id} name`);
+      line.formerSection = first.get(`${line.id} section`) ?? first.get(`${section.id} name`);
+    }
+  }
+  return plan;
+}
+
 /** Changes each line's figures that are still as in `from`, over any edit that is yet to be sent. */
 const setFigures = (write, changes) =>
   inBatches(changes, async (batch) => {
@@ -58,10 +87,13 @@ const setFigures = (write, changes) =>
     );
   });
 
-export async function updateImport(write, { id, updates, fileName, sections }) {
+/** `effect` is what the preview showed. Any other means that the lines were edited meanwhile. */
+export async function updateImport(write, { id, updates, effect, fileName, sections }) {
   const importId = await requireImport(write.project, updates);
-  const plan = await loadPlan(write.project, { importId });
-  const { changed, added, removed, kept } = compareVersions(linesOf(plan), sections);
+  const plan = await loadPlanToCompare(write.project, { importId });
+  const changes = compareVersions(linesOf(plan), sections);
+  if (effect && effect !== effectOfVersion(changes)) throw conflict('import_edited_since');
+  const { changed, added, removed, kept } = changes;
   await countItems(write, added.length - removed.length);
 
   const figures = changed.map(({ from, to }) => {

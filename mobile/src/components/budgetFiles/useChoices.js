@@ -1,5 +1,5 @@
 import { settleDraft } from '@turnkey/domain/import/draft';
-import { compareVersions, linesOf } from '@turnkey/domain/import/overlap';
+import { compareVersions, effectOfVersion, linesOf } from '@turnkey/domain/import/overlap';
 import { useState } from 'react';
 
 /** The user's last word on a preview, and the totals and changes that follow from it. */
@@ -33,7 +33,7 @@ export function useChoices({ draft, update, sections: asRead }) {
     takesSpent,
     setTakesSpent,
     estimateToSend: () => ({
-      updates: isUpdate ? update.id : undefined,
+      ...(changes && { updates: update.id, effect: effectOfVersion(changes) }),
       sections: settled.sections.map(({ name, items }) => ({ name, items: items.map(lineToSend) })),
     }),
   };
