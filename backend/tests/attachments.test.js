@@ -112,6 +112,23 @@ test('a deleted message takes its own files and its notification with it', async
   assert.ok(!notifications.some(({ targetId }) => targetId === id));
 });
 
+test('deleting the last message leaves word of an earlier one that is still unread', async () => {
+  const { owner, client, path } = await setUp();
+  const say = (text) => owner.post(`${path}/messages`, { text });
+  async function unreadAfterSlip() {
+    await owner.delete(`/messages/${(await say('Не в тот чат')).id}`);
+    const { notifications } = await client.get('/notifications');
+    return notifications
+      .filter(({ kind, readAt }) => kind === 'message' && !readAt)
+      .map(({ targetId }) => targetId);
+  }
+  assert.deepEqual(await unreadAfterSlip(), []);
+  const { id } = await say('Завтра замер в 10');
+  assert.deepEqual(await unreadAfterSlip(), [id]);
+  await client.post('/notifications/read');
+  assert.deepEqual(await unreadAfterSlip(), []);
+});
+
 test('an upload is seen only once it is named, and is swept away if it never is', async () => {
   const { owner, client, path, send, before } = await setUp();
   const uploads = `${path}/documents/uploads`;

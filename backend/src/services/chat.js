@@ -1,6 +1,6 @@
 import { phaseKindOf } from '@turnkey/domain/phases';
 import { may } from '@turnkey/domain/rights';
-import { insert } from '../models/define.js';
+import { insert, NEWEST_FIRST } from '../models/define.js';
 import { Message } from '../models/Message.js';
 import { Notification } from '../models/Notification.js';
 import { eraseDocuments, loadReadable, takeDocuments } from './attachments.js';
@@ -60,20 +60,28 @@ export async function addMessage(write, { id, text, documentId, documentIds = []
   return { message, documents };
 }
 
+/** A deleted message's row stood for earlier ones too, so it passes to the latest that has none. */
+async function passNewsBack(write, { _id, projectId }) {
+  const rowsAbout = (targetId) => ({ projectId, kind: 'message', targetId });
+  for (const { _id: rowId, userId } of await Notification.find(rowsAbout(_id)).lean()) {
+    const last = await Message.findOne({ projectId, authorId: { $ne: userId } })
+      .sort(NEWEST_FIRST)
+      .lean();
+    if (last && !(await Notification.exists({ ...rowsAbout(last._id), userId }))) {
+      const { _id: targetId, authorId, at } = last;
+      await Notification.updateOne({ _id: rowId }, { targetId, authorId, at });
+    } else {
+      await Notification.deleteOne({ _id: rowId });
+    }
+    write.hint([userId], ['notifications']);
+  }
+}
+
 /** Its files go with it, but not a document of the project, nor a file that another message has. */
 export async function deleteMessage(write) {
   const { _id, projectId } = write.target;
   await Message.deleteOne({ _id });
-  const { deletedCount } = await Notification.deleteMany({
-    projectId,
-    kind: 'message',
-    targetId: _id,
-  });
-  if (deletedCount > 0)
-    write.hint(
-      activeMembers(write.project).map(({ userId }) => userId),
-      ['notifications'],
-    );
+  await passNewsBack(write, write.target);
 
   const own = { $in: documentIdsOf(write.target) };
   if (own.$in.length === 0) return;
