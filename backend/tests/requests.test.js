@@ -164,3 +164,29 @@ test("a change to a waiting request's sum, text or files asks again, in one unre
   assert.equal(await unreadAfter(() => upload(owner, `${path}/attachments`)), 1);
   assert.equal((await feedOf(client))[0].details.isChanged, true);
 });
+
+test('a sending that is undone leaves the decision as it stood, and closes nothing', async () => {
+  const { owner, client, cards, add, ask } = await newStudio(world);
+  async function sendAndUndo(card, formerDecision) {
+    await move(owner, card, 'waiting_client');
+    return owner.post(`/cards/${card.id}/move`, { column: 'done', formerDecision });
+  }
+  const invoice = await ask(INVOICE);
+  await client.post(`/cards/${invoice.id}/decision`, { decision: 'paid', answer: 'Перевела' });
+  const back = await sendAndUndo(invoice, 'paid');
+  assert.deepEqual(
+    [back.clientDecision, back.clientAnswer, back.closedAt],
+    ['paid', 'Перевела', null],
+  );
+  assert.equal((await feedOf(client))[0].details.outcome, 'withdrawn');
+
+  const internal = await add({ type: 'approval', column: 'done' });
+  for (const claimed of ['none', 'approved']) {
+    assert.equal((await sendAndUndo(internal, claimed)).clientDecision, 'none');
+  }
+  const kept = (await client.get(cards)).cards.map(({ id, clientDecision }) => [
+    id,
+    clientDecision,
+  ]);
+  assert.deepEqual(kept, [[invoice.id, 'paid']]);
+});

@@ -131,7 +131,10 @@ test('a card made offline takes comments before it is sent', async ({ world, ope
   await expect(page.getByText('Взять дальномер')).toHaveCount(1);
 });
 
-test('asking the client again needs a confirmation', async ({ world, open }) => {
+test('asking the client again needs a confirmation, and Undo brings the decision back', async ({
+  world,
+  open,
+}) => {
   const team = await withCard(world, { type: 'approval', column: 'done' });
   const client = await world.member(team, 'client');
   const decisions = [{ decision: 'rejected', authorId: client.id, at: world.now() }];
@@ -144,6 +147,8 @@ test('asking the client again needs a confirmation', async ({ world, open }) => 
     .poll(team.stored)
     .toMatchObject({ column: 'waiting_client', clientDecision: 'none' });
   await expect(page.getByText(/^Отклонено · Борис/)).toBeVisible();
+  await button(page, 'Вернуть').click();
+  await expect.poll(team.stored).toMatchObject({ column: 'done', clientDecision: 'rejected' });
 });
 
 test('the browser’s Back asks before typed text is lost', async ({ world, open }) => {

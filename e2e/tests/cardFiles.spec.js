@@ -1,5 +1,6 @@
+import { newStudio } from '../../backend/tests/support/cards.js';
 import { pdfOf, PNG, upload } from '../../backend/tests/support/files.js';
-import { card } from '../support/board.js';
+import { card, column } from '../support/board.js';
 import { DESKTOP } from '../support/devices.js';
 import { downloadBy, pick } from '../support/files.js';
 import { button, expect, field, test } from '../support/fixtures.js';
@@ -56,4 +57,30 @@ test('a card made offline takes its picture to the client, who answers with a fi
     name: 'Пожелания.pdf',
     bytes: pdfOf(),
   });
+});
+
+test('a request added with a picture reaches the client only with it', async ({ world, open }) => {
+  const { owner, client, project, cards } = await newStudio(world);
+  const page = await open(owner, `/projects/${project.id}/board`, DESKTOP);
+  let letThrough;
+  const slowLink = new Promise((resolve) => (letThrough = resolve));
+  await page.route('**/uploads', (route) => slowLink.then(() => route.continue()));
+  await button(page, 'Добавить карточку: Ждём клиента').click();
+  await field(page, 'Название').fill('Фасады');
+  await page.getByRole('radio', { name: 'Согласование' }).click();
+  await button(page, 'Добавить фото или файл').click();
+  await pick(page, button(page, 'Фото'), { 'Кухня.png': PNG }, 'image/png');
+  await expect(button(page, 'Убрать «Кухня.png»')).toBeVisible();
+  await button(page, 'Сохранить и ещё').click();
+  await expect(field(page, 'Название')).toHaveValue('');
+  await field(page, 'Название').fill('Замер');
+  await button(page, 'Сохранить').click();
+
+  await expect(card(column(page, 'waiting_client'), 'Фасады')).toBeVisible();
+  await expect.poll(async () => (await owner.get(cards)).cards).toHaveLength(2);
+  expect((await client.get(cards)).cards).toEqual([]);
+  letThrough();
+  await expect
+    .poll(async () => (await client.get(cards)).cards)
+    .toMatchObject([{ attachments: [{ fileName: 'Кухня.png' }] }]);
 });

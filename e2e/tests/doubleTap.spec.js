@@ -1,3 +1,4 @@
+import { boardWith, card, longColumn } from '../support/board.js';
 import { DESKTOP, PHONE } from '../support/devices.js';
 import { button, expect, field, test } from '../support/fixtures.js';
 import { centreOf } from '../support/touch.js';
@@ -41,5 +42,16 @@ for (const [name, device] of Object.entries({ finger: PHONE, mouse: DESKTOP })) 
     await button(page, 'Сохранить и ещё').click({ trial: true });
     await expect(field(page, 'Наименование')).toBeFocused();
     await expect(field(page, 'Наименование')).toHaveAttribute('aria-invalid', 'false');
+  });
+
+  test(`a double tap by ${name} on Delete opens no card beneath`, async ({ world, open }) => {
+    const { owner, link, ids } = await boardWith(world, longColumn().slice(0, 15));
+    const page = await open(owner, link, { ...device, viewport: PHONE.viewport });
+    await card(page, 'Дело 1.').click();
+    await button(page, 'Удалить карточку').click();
+    const showsBoard = () => expect(card(page, 'Дело 2.')).toBeVisible();
+    await doubleTap(page, button(page, 'Удалить'), showsBoard, device);
+    await card(page, 'Дело 2.').click();
+    await expect(page).toHaveURL(new RegExp(ids[1]));
   });
 }

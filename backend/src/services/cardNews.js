@@ -48,7 +48,7 @@ async function tellClients(write, before, card) {
   if (!isRequest(before)) {
     if (isRequest(card)) await ask(write, clients, card);
   } else if (!isRequest(card)) {
-    await settle(write, askingRowsOf(card), { 'details.outcome': outcomeOf(card) });
+    await settle(write, askingRowsOf(card), { 'details.outcome': outcomeOf(before, card) });
   } else if (card.version !== before.version) {
     await askAboutChange(write, clients, card);
   }

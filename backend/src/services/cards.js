@@ -3,6 +3,7 @@ import {
   asksAgain,
   DECIDED_ON,
   NEW_CARD,
+  restoredBy,
   wasAnswered,
   withConsequences,
 } from '@turnkey/domain/board/cards';
@@ -95,7 +96,8 @@ export async function editCard(write, fields) {
   return saveCard(write, { ...accepted, version: before.version + Number(rereads) });
 }
 
-export async function moveCard(write, { column, fromColumn, afterId, askAgain = true }) {
+export async function moveCard(write, body) {
+  const { column, fromColumn, afterId, askAgain = true } = body;
   const before = write.target;
   if (asksAgain(before, column) && !askAgain) {
     giveWay(write, before, 'column', column);
@@ -112,7 +114,7 @@ export async function moveCard(write, { column, fromColumn, afterId, askAgain = 
   const position = staysPut
     ? before.position
     : await placeInColumn(write, before._id, { column, afterId });
-  return saveCard(write, { ...accepted, position });
+  return saveCard(write, { ...accepted, ...restoredBy(body, before), position });
 }
 
 export async function deleteCard(write) {

@@ -17,6 +17,10 @@ const isWaiting = (card) => card.status === 'active' && card.column === 'waiting
 /** A card that is now in front of the client, waiting for their decision. */
 export const isRequest = (card) => isWaiting(card) && card.type !== 'task';
 
+/** Whether these changes put the card in front of the client. */
+export const sendsToClient = (card, changes) =>
+  !isRequest(card) && isRequest({ ...card, ...changes });
+
 /** A task can wait for the client too, though they never receive it. */
 export const waitsUnseen = (card) => isWaiting(card) && !isRequest(card);
 
@@ -57,6 +61,14 @@ export function cardAsSeenBy(viewer, card) {
 /** Whether moving the card to `column` asks the client again about what they have decided. */
 export const asksAgain = (card, column) =>
   column === 'waiting_client' && card.clientDecision !== 'none';
+
+/** What a move that undoes an asking puts back: the client's last decision, if it stood till then. */
+export function restoredBy({ column, formerDecision }, card) {
+  if (!formerDecision || !isWaiting(card) || column === card.column) return {};
+  return {
+    clientDecision: formerDecision === card.decisions.at(-1)?.decision ? formerDecision : 'none',
+  };
+}
 
 /**
  * The typed fields that are stored as they are and read by all who see the card, clients too, each

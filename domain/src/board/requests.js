@@ -13,7 +13,7 @@ export function requireSendable(viewer, before, card) {
   if (!(Number(card.amount) > 0)) throw new Refusal('invoice_needs_amount', { field: 'amount' });
 }
 
-/** What a request keeps for the client if this change finishes it with no answer. */
+/** What a request keeps for the client if this change finishes it with no answer, and is no Undo. */
 export function closingOf(before, changes, now) {
   if (!isRequest(before) || changes.column !== 'done' || changes.clientDecision) return {};
   const { type, title, description, amount } = before;
@@ -24,7 +24,7 @@ export function closingOf(before, changes, now) {
 }
 
 /** What became of a request that is one no longer. */
-export function outcomeOf({ clientDecision, column }) {
-  if (clientDecision !== 'none') return 'answered';
-  return column === 'done' ? 'closed' : 'withdrawn';
+export function outcomeOf(before, { decisions, closedAt }) {
+  if (decisions.length > before.decisions.length) return 'answered';
+  return closedAt ? 'closed' : 'withdrawn';
 }

@@ -1,4 +1,10 @@
-import { asksAgain, NEW_CARD, withConsequences } from '../board/cards.js';
+import {
+  asksAgain,
+  NEW_CARD,
+  restoredBy,
+  sendsToClient,
+  withConsequences,
+} from '../board/cards.js';
 import { withFiles } from '../documents/attachments.js';
 import { notFound, requireRoom } from '../errors.js';
 import { LIMITS } from '../limits.js';
@@ -26,6 +32,9 @@ const changed = (card, changes, edit) => ({
   ...('assigneeId' in changes && edit.local),
 });
 
+/** A client is asked only once they can see the files that the question is about. */
+const sending = (card, changes) => sendsToClient(card, changes) && { awaitsFiles: true };
+
 /** An `assigneeId` is typed with its `assigneeName`, which shows until the server answers. */
 function buildCard(card, { assigneeName = null, ...typed }, { read }) {
   const values = read(typed);
@@ -34,7 +43,8 @@ function buildCard(card, { assigneeName = null, ...typed }, { read }) {
   if (body.type && values.amount !== undefined) body.amount = values.amount;
   if (card.status === 'draft') body.status = 'active';
   if (Object.keys(body).length === 0) return null;
-  return { body, local: 'assigneeId' in body ? { assigneeName } : undefined };
+  const local = 'assigneeId' in body ? { assigneeName } : undefined;
+  return { body, local, ...sending(card, body) };
 }
 
 const replace = (board, card) => ({
@@ -92,8 +102,15 @@ export const boardEdits = {
     schema: () => cardMoveSchema,
     find,
     // Whoever makes a move that asks the client again has confirmed it.
-    build: (card, { column = card.column, afterId }) => ({
-      body: { column, fromColumn: card.column, afterId, askAgain: asksAgain(card, column) },
+    build: (card, { column = card.column, afterId, formerDecision }) => ({
+      body: {
+        column,
+        fromColumn: card.column,
+        afterId,
+        askAgain: asksAgain(card, column),
+        formerDecision,
+      },
+      ...sending(card, { column }),
     }),
     apply: {
       cards(board, edit) {
@@ -101,7 +118,8 @@ export const boardEdits = {
         const card = findCard(board, edit.targetId);
         if (fromColumn === column && card.column !== column) return board;
         if (asksAgain(card, column) && askAgain === false) return board;
-        return place(board, changed(card, { column }, edit), afterId);
+        const changes = { column, ...restoredBy(edit.body, card) };
+        return place(board, changed(card, changes, edit), afterId);
       },
     },
   },

@@ -25,6 +25,7 @@ import { scheduleEdits } from './schedule.js';
  *
  * An edit is `{ key, kind, projectId, targetId, params, body, local, label, author, editedAt }`.
  * `local` is anything that `apply` needs and the server does not; `label` names it to the user.
+ * One that `awaitsFiles` is sent only after the files that are on their way to its target.
  * Devices keep edits across releases, so a kind's name stays and its old bodies remain valid.
  */
 export const EDIT_KINDS = { ...boardEdits, ...scheduleEdits, ...budgetEdits, ...documentEdits };

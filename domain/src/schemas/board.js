@@ -15,6 +15,7 @@ import {
 } from './fields.js';
 
 const column = z.enum(COLUMNS);
+const ANSWERS = Object.values(DECISIONS).flat();
 
 const cardFields = (language) =>
   z
@@ -59,11 +60,13 @@ export const cardMoveSchema = z.strictObject({
   afterId,
   // False from a device whose user was not asked to confirm: it had not seen the decision.
   askAgain: z.boolean().optional(),
+  // Makes the move an Undo: the card's `clientDecision` before it was put in Waiting for client.
+  formerDecision: z.enum(['none', ...ANSWERS]).optional(),
 });
 
 export const decisionSchema = z
   .strictObject({
-    decision: z.enum(Object.values(DECISIONS).flat()),
+    decision: z.enum(ANSWERS),
     answer: optionalText(LIMITS.commentLength).nullish(),
     // Of the card as the client read it.
     version: z.int().min(1).optional(),

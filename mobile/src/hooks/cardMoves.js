@@ -33,7 +33,10 @@ function undoMove(moved, column, formerPlace) {
  */
 export async function moveCard(card, column, afterId) {
   const former = locate(card);
-  const formerPlace = { column: (former.card ?? card).column, afterId: former.afterId };
+  const before = former.card ?? card;
+  // A closed request is simply closed again.
+  const formerDecision = before.closedAt ? undefined : before.clientDecision;
+  const formerPlace = { column: before.column, afterId: former.afterId, formerDecision };
   if (!(await submitMove(card, { column, afterId }))) return;
   showToast({
     text: i18n.t(column === card.column ? 'board.reordered' : 'board.moved', {

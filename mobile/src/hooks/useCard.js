@@ -1,4 +1,4 @@
-import { amountOf, asksAgain, isRequest } from '@turnkey/domain/board/cards';
+import { amountOf, asksAgain, sendsToClient } from '@turnkey/domain/board/cards';
 import { requireSendable } from '@turnkey/domain/board/requests';
 import { formatMoney } from '@turnkey/domain/money';
 import { attachmentsSeenBy } from '@turnkey/domain/rights';
@@ -13,11 +13,29 @@ import { projectQuery } from './useProjects';
 
 const submitOn = (kind, card, typed) => submitEdit(kind, card.projectId, card, typed);
 
-// These four reject with a Refusal, for a form to show.
+// These three reject with a Refusal, for a form to show.
 export const createCard = (project, typed) => submitEdit('createCard', project.id, project, typed);
-export const editCard = (opened, typed) => submitOn('editCard', opened, typed);
-export const attachToCard = (card, files) => submitOn('attachToCard', card, { files });
 export const addComment = (card, typed) => submitOn('addComment', card, typed);
+
+/**
+ * Saves a card's form, and resolves to the card. `opened` is NEW_CARD for one to add to `column`.
+ * The files are queued before whatever sends the card to the client, which then waits for them.
+ */
+export async function saveCard(project, opened, { column, files, ...typed }) {
+  const attach = (card) =>
+    files.length > 0 && submitOn('attachToCard', card, { files }).catch(showFailure);
+  if (opened.id) {
+    await attach(opened);
+    await submitOn('editCard', opened, typed);
+    return { ...opened, ...typed };
+  }
+  const goesLater = files.length > 0 && sendsToClient(opened, { ...typed, column });
+  const made = await createCard(project, goesLater ? typed : { ...typed, column });
+  const card = { ...opened, ...made, projectId: project.id };
+  await attach(card);
+  if (goesLater) await submitOn('moveCard', card, { column }).catch(showFailure);
+  return card;
+}
 
 const inLines = (...lines) => lines.filter(Boolean).join('\n');
 
@@ -60,7 +78,7 @@ export async function confirmMove(card, column) {
     return false;
   }
   const isAgain = asksAgain(card, column);
-  const isSent = isRequest(moved) && !isRequest(card) && project?.hasClient !== false;
+  const isSent = sendsToClient(card, { column }) && project?.hasClient !== false;
   return isAgain || isSent ? confirmSending(card, isAgain) : true;
 }
 

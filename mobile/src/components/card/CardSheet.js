@@ -1,8 +1,8 @@
 import {
   CARD_TYPES,
-  isRequest,
   NEW_CARD,
   plainFieldsOf,
+  sendsToClient,
   waitsUnseen,
 } from '@turnkey/domain/board/cards';
 import { requireSendable } from '@turnkey/domain/board/requests';
@@ -14,7 +14,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
-import { attachToCard, createCard, editCard } from '@/hooks/useCard';
+import { saveCard } from '@/hooks/useCard';
 import { useOpened } from '@/hooks/useResource';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { Button } from '@/kit/Button';
@@ -25,7 +25,6 @@ import { TextField } from '@/kit/form/TextField';
 import { InfoRow } from '@/kit/InfoRow';
 import { Notice } from '@/kit/Notice';
 import { Sheet } from '@/kit/Sheet';
-import { showFailure } from '@/kit/showFailure';
 import { space } from '@/theme';
 import { revealCard } from '../board/useNewCardInView';
 import { AttachButton, PickedFiles } from '../files/lazyParts';
@@ -40,7 +39,7 @@ const formValuesOf = (card, language) => ({
 
 function typeHint(project, before, card) {
   if (waitsUnseen(card)) return 'card.clientCannotSee';
-  return project.hasClient && isRequest(card) && !isRequest(before) && 'card.goesOnSave';
+  return project.hasClient && sendsToClient(before, card) && 'card.goesOnSave';
 }
 
 /** Edits `card`, or without one adds a card to `column`. */
@@ -74,11 +73,8 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
     requireSendable(viewer, before, { ...onceSaved, ...typed });
     if (files.length > 0 && !takesFiles) throw new Refusal('invoice_files_need_budget');
 
-    if (card) await editCard(opened, typed);
-    const { id } = card ?? (await createCard(project, { ...typed, column }));
-    const saved = { id, projectId: project.id, title: values.title };
-    if (isNew) revealCard(id);
-    if (files.length > 0) await attachToCard(saved, files).catch(showFailure);
+    const saved = await saveCard(project, opened, { ...typed, column, files });
+    if (isNew) revealCard(saved.id);
     if (isToShare) shareOnceSent(saved, assigneeId);
   }
 
