@@ -73,4 +73,15 @@ test('a paid invoice is recorded from its notification, and the rest from the bu
   await button(page, 'Записать расход').click();
   await expect(page.getByText('в расходы не записано')).toHaveCount(0);
   await expect.poll(() => read()).toMatchObject({ spent: '65000.00', leftToPay: '35000.00' });
+
+  await paidInvoice(client, '1000');
+  await page.goto('/notifications');
+  await expect(page.getByTestId('notification')).toHaveCount(2);
+  await button(page, 'Записать в расходы').click();
+  await page.getByRole('radio', { name: /^Клей/ }).click();
+  await button(page, 'Записать расход').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.goBack();
+  await expect(page.getByTestId('notification').first()).toBeVisible();
+  await expect(button(page, 'Записать в расходы')).toHaveCount(0);
 });

@@ -6,8 +6,11 @@ const load = (name) => import('./parts').then((parts) => ({ default: parts[name]
 
 export const BudgetSection = lazy(() => load('BudgetSection'));
 
-// The card's page works without this part, so a script that cannot be fetched is no error.
-const PaidInvoice = lazy(() => load('PaidInvoice').catch(() => ({ default: () => null })));
+// A card's page and the feed work without these parts, so a script that cannot be fetched is no error.
+const optional = (name) => lazy(() => load(name).catch(() => ({ default: () => null })));
+
+const PaidInvoice = optional('PaidInvoice');
+export const WhileUnrecorded = optional('WhileUnrecorded');
 
 /** For any card's page. It draws nothing but on a paid invoice, for the team with the budget. */
 export function InvoiceRecord({ card }) {

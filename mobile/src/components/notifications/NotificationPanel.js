@@ -1,4 +1,5 @@
 import { may } from '@turnkey/domain/rights';
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProjects } from '@/hooks/useProjects';
@@ -10,6 +11,7 @@ import { Text } from '@/kit/Text';
 import { colors, radius, space, tones } from '@/theme';
 import { authorLabel } from '@/utils/authorName';
 import { formatMoment } from '@/utils/dates';
+import { WhileUnrecorded } from '../budget/lazyParts';
 import { ReplacedEdit } from '../sync/ReplacedEdit';
 import { describeNotification, openNotification } from './kinds';
 
@@ -18,13 +20,17 @@ function RecordPayment({ row }) {
   const project = useProjects().data?.projects.find(({ id }) => id === row.projectId);
   if (!project || !may(project, 'editBudget')) return null;
   return (
-    <Button
-      compact
-      variant="secondary"
-      title={t('invoices.record')}
-      onPress={() => openNotification(row, '?record=1')}
-      style={styles.action}
-    />
+    <Suspense>
+      <WhileUnrecorded projectId={row.projectId} cardId={row.targetId}>
+        <Button
+          compact
+          variant="secondary"
+          title={t('invoices.record')}
+          onPress={() => openNotification(row, '?record=1')}
+          style={styles.action}
+        />
+      </WhileUnrecorded>
+    </Suspense>
   );
 }
 
