@@ -87,7 +87,7 @@ test('the most verbose log holds no phone, token, code, link or typed text', asy
     const fail = () => {
       throw error;
     };
-    t.mock.method(Project, 'find', fail, { times: 1 });
+    t.mock.method(Project.collection, 'find', fail, { times: 1 });
     await assertRefused(owner.try.get('/projects'), 500, 'server_error');
   }
   assert.equal(log.filter(({ err }) => err?.frames.length > 0).length, errors.length);
@@ -116,7 +116,7 @@ test('the most verbose log holds no phone, token, code, link or typed text', asy
 
 test('an error carries the id under which the log has its request', async (t) => {
   const owner = await world.person();
-  t.mock.method(Project, 'find', () => assert.fail(), { times: 1 });
+  t.mock.method(Project.collection, 'find', () => assert.fail(), { times: 1 });
   for (const [path, status] of Object.entries({ '/projects': 500, '/nowhere': 404 })) {
     const { body, headers } = await owner.try.get(path);
     assert.equal(headers['x-request-id'], body.requestId);

@@ -2,6 +2,7 @@ import { requireItemRoom } from '@turnkey/domain/budget/rules';
 import { Refusal } from '@turnkey/domain/errors';
 import { importSchema } from '@turnkey/domain/schemas/budgetImport';
 import { validate } from '@turnkey/domain/schemas/validate';
+import { requireShallow } from '../jsonDepth.js';
 
 // Several times what a line brings, even when a whole preview is sent back.
 const VALUES_PER_LINE = 100;
@@ -30,5 +31,7 @@ function parse(bytes) {
 /** The checked body of an import. */
 export function readConfirmation({ bytes, language }) {
   requireItemRoom(0, countValues(bytes) / VALUES_PER_LINE);
-  return validate(importSchema, parse(bytes), language);
+  const body = parse(bytes);
+  requireShallow(body);
+  return validate(importSchema, body, language);
 }
