@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { buildEdit } from '@turnkey/domain/edits/index';
-import { openPlanOf } from '@turnkey/domain/schedule/planChanges';
+import { openPlanOf, planChanges } from '@turnkey/domain/schedule/planChanges';
 import { up as freeReplannedStages } from '../src/database/migrations/002-free-replanned-stages.js';
 import { Schedule } from '../src/models/Schedule.js';
 import { baseCaseIn, kindsFor, PAUSE, shift } from './support/schedule.js';
@@ -104,6 +104,40 @@ test("a plan leaves a colleague's changes alone, and tells them of one that it r
     [targetId, details.edit, details.body],
     [b.id, 'editStage', { durationDays: 4 }],
   );
+});
+
+test('stages keep the place that a plan gave them when the one above is deleted meanwhile', async () => {
+  for (const [deleted, expected] of [
+    ['b', 'A5 N4 D1 C2'],
+    ['ab', 'N4 D1 C2'],
+  ]) {
+    const base = await baseCase();
+    const { owner, a, b } = base;
+    const [c, d] = [await base.add('C', 2), await base.add('D', 1)];
+    const rows = [
+      a,
+      b,
+      { id: randomUUID(), name: 'N', durationDays: 4 },
+      { ...d, wasMoved: true },
+      c,
+    ];
+    for (const name of deleted) await owner.delete(`/stages/${base[name].id}`);
+    await base.plan(planChanges([a, b, c, d], rows));
+    assert.equal(await base.outline(), expected);
+  }
+});
+
+test('with its only client revoked a plan is promised to nobody, until the next invite', async () => {
+  const { owner, path, b, edit, schedule } = await baseCase();
+  const invite = () => owner.post(`${path}/members`, { phone: world.newPhone(), role: 'client' });
+  const { id } = await invite();
+  await edit(b, { durationDays: 4, reason });
+  await owner.delete(`/members/${id}`);
+  assert.equal((await edit(b, { durationDays: 8 })).status, 200);
+  await invite();
+  await assertRefused(edit(b, { durationDays: 9 }), 422, 'reason_required', 'reason');
+  const { changes, slipDays } = await schedule();
+  assert.deepEqual([changes.map(({ days }) => days), slipDays], [[1], 1]);
 });
 
 test('a plan sent late loses only the values set since, and its author is told', async () => {

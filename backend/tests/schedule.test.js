@@ -248,15 +248,34 @@ test("a later stage's pause leaves the running stage and the week on show", asyn
   ]);
 });
 
+test('a stage ends on the day named, whatever shift its completion had not seen', async () => {
+  for (const [unseen, logged] of [
+    [2, [2]],
+    [5, [-3, 5]],
+  ]) {
+    const { a, act, change, dates, schedule } = await baseCase();
+    on(21);
+    await change(a, shift(unseen));
+    await act(a, 'complete', { date: '2027-01-19', reason: 'Ждали ключи' });
+    assert.deepEqual(await dates(), ['2027-01-11 2027-01-19', '2027-01-20 2027-01-22']);
+    assert.deepEqual(
+      (await schedule()).changes.map(({ days }) => days),
+      logged,
+    );
+  }
+});
+
 test('reopening a stage takes back the shift that it was completed with, and its reason', async () => {
   const base = await baseCase();
   const { a, b, act, change, dates, schedule } = base;
   const client = await world.member(base, 'client');
   await change(b, shift(1));
   const before = await dates();
-  await assertRefused(act(a, 'complete', { days: -2 }), 422, 'reason_required', 'reason');
+  const date = '2027-01-13';
+  on(13);
+  await assertRefused(act(a, 'complete', { date }), 422, 'reason_required', 'reason');
   assert.equal(
-    (await act(a, 'complete', { days: -2, reason: 'Успели раньше' })).body.endDate,
+    (await act(a, 'complete', { date, reason: 'Успели раньше' })).body.endDate,
     '2027-01-13',
   );
   assert.equal(latestReason((await schedule()).changes).reason, 'Успели раньше');

@@ -7,7 +7,7 @@ import { Refusal } from '../src/errors.js';
 import { isPaused, latestPhase, stagesOf } from '../src/schedule/describe.js';
 import { editSchedule } from '../src/schedule/edits.js';
 import { openPlanOf, planChanges, stillPossible } from '../src/schedule/planChanges.js';
-import { endedOnFor, shiftFormFor } from '../src/schemas/shiftForms.js';
+import { shiftFormFor } from '../src/schemas/shiftForms.js';
 import { validate } from '../src/schemas/validate.js';
 
 const MONDAY = '2027-01-11';
@@ -54,7 +54,10 @@ function inputsFor(schedule, { pick, days }, id) {
     'changeStage pause': { stageId, kind: 'pause', reason: 'Ждём' },
     'changeStage resume': { stageId: days > 0 ? lastOf(isPaused) : stageId, kind: 'resume' },
     completeStage: { stageId: stages[0]?.id ?? 'none' },
-    'completeStage shifted': { stageId: stages[0]?.id ?? 'none', days },
+    'completeStage shifted': {
+      stageId: stages[0]?.id ?? 'none',
+      date: addDays(stages[0]?.endDate ?? MONDAY, days),
+    },
     reopenStage: { stageId: lastOf(({ state }) => state === 'done') },
     startRenovation: { id, startDate },
     handOver: {},
@@ -159,9 +162,18 @@ it("a shift's limit is worded for its direction", () => {
 });
 
 it('the day on which a stage ended is read as a shift', () => {
-  const [stage] = stagesOf(promised([5]));
-  const read = (date) => validate(endedOnFor(stage, { calendar, today: '2027-01-19' }), date);
-  assert.deepEqual(['2027-01-13', '2027-01-16', '2027-01-19'].map(read), [-2, 0, 2]);
-  assert.throws(() => read('2027-01-20'), { code: 'ends_in_future' });
-  assert.throws(() => read('2027-01-10'), { code: 'stage_too_short' });
+  const read = (date, today = '2027-01-19') =>
+    editSchedule(
+      promised([5]),
+      'completeStage',
+      { stageId: 's0', date, reason: 'Причина' },
+      { calendar, today },
+    ).change?.days;
+  assert.deepEqual(
+    [read('2027-01-13'), read('2027-01-16'), read('2027-01-19')],
+    [-2, undefined, 2],
+  );
+  assert.throws(() => read('2027-01-20'), { code: 'ends_in_future', field: 'date' });
+  assert.throws(() => read('2027-01-10'), { code: 'stage_too_short', field: 'date' });
+  assert.throws(() => read('2027-09-01', '2027-09-01'), { code: 'shift_too_late', field: 'date' });
 });

@@ -58,7 +58,7 @@ function buildPlan({ phase, stages }, typed, { newId }) {
     ...[...touched.values()].map(({ name, durationDays }) => `${name} (${durationDays})`),
     ...changes.removed.map((id) => `− ${seenAt(id).name}`),
   ].join(', ');
-  return { body: { phase, ...typed, ...changes, id: newId() }, label };
+  return { body: { phase, ...changes, id: newId() }, label };
 }
 
 export const scheduleEdits = {
@@ -90,7 +90,7 @@ export const scheduleEdits = {
   }),
   completeStage: define('POST /stages/:id/complete', {
     schema: () => completionSchema,
-    build: (stage, shift = {}, tools) => buildNew(stage, shift, tools),
+    build: (stage, typed = {}, tools) => buildNew(stage, typed, tools),
   }),
   reopenStage: define('POST /stages/:id/reopen'),
 };

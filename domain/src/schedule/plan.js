@@ -39,6 +39,12 @@ function remove(phase, stage) {
   phase.stages = phase.stages.filter((other) => other !== stage);
 }
 
+/** `afterId`, or if that stage is gone, the nearest above it in its author's `order` that is not. */
+function nearestLeft(order, afterId, isLeft) {
+  if (!order.includes(afterId)) return afterId;
+  return order.slice(0, order.indexOf(afterId) + 1).findLast(isLeft) ?? null;
+}
+
 const doneOf = ({ stages }) => stages.filter((stage) => !isUnfinished(stage));
 
 export function requirePhasesInOrder({ phases: [design, renovation] }, field) {
@@ -123,7 +129,9 @@ export const planSteps = {
     for (const { id, ...fields } of wanted.changed) change(stageAt(id), fields);
     for (const id of wanted.removed) remove(phase, stageAt(id));
     add(schedule, wanted.added);
-    for (const { id, afterId } of wanted.moved) if (stageAt(id)) move(phase, stageAt(id), afterId);
+    for (const { id, afterId } of wanted.moved) {
+      if (stageAt(id)) move(phase, stageAt(id), nearestLeft(wanted.order, afterId, stageAt));
+    }
     // Its author's list began after the done stages, of which there may be more by now.
     phase.stages = [...doneOf(phase), ...phase.stages.filter(isUnfinished)];
     const stages = differences(before, phase);

@@ -29,15 +29,17 @@ export function planChanges(seen, rows) {
         ? { id: row.id, afterId: rows[index - 1]?.id ?? null }
         : [],
     ),
+    order: [...left],
   };
 }
 
 /** The changes that can still be made, now that others have left these `stages` unfinished. */
-export function stillPossible({ removed, changed, added, moved }, stages) {
+export function stillPossible({ removed, changed, added, moved, ...rest }, stages) {
   const idsOf = (list) => new Set(list.map(({ id }) => id));
   const unfinished = idsOf(stages);
   const movable = idsOf([...stages.filter((stage) => !whyNotRearrange(stage)), ...added]);
   return {
+    ...rest,
     removed: removed.filter((id) => movable.has(id)),
     changed: changed.filter(({ id }) => unfinished.has(id)),
     added,

@@ -63,8 +63,12 @@ export const progressSteps = {
     return stageChanges[input.kind](input, context);
   },
 
-  completeStage({ days, reason }, { schedule, stage, changeId }) {
+  /** Takes the day on which it ended, which stays true whatever shifts its author has not seen. */
+  completeStage({ date, reason }, { schedule, stage, calendar, today, changeId }) {
     rules.refuseIf(rules.whyNotComplete(stage, schedule));
+    rules.refuseIf(date > latest(today, stage.startDate) && 'ends_in_future', 'date');
+    const days = date ? rules.shiftToEndOn(stage, calendar, date) : 0;
+    rules.requireInReach(stage, days, 'date');
     const entry = days ? stageChanges.shift({ days, reason }, { stage }) : null;
     Object.assign(stage, { state: 'done', completionShift: entry && { changeId, days } });
     return entry;

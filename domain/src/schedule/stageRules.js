@@ -52,9 +52,22 @@ export function whyNotHandOver(schedule) {
 export const isPromised = (phase, schedule) =>
   schedule.hasClient && (phase.stages.length > 0 || phase.replannedDays !== undefined);
 
+/** Words the limit by direction: nobody who chose "earlier" thinks of it as −30. */
+export function requireInReach(stage, days, field) {
+  refuseIf(lengthOf(stage) + days < 1 && 'stage_too_short', field);
+  const [code, limit] =
+    days < 0
+      ? ['shift_too_early', LIMITS.shiftEarlierDays]
+      : ['shift_too_late', LIMITS.shiftLaterDays];
+  if (Math.abs(days) > limit) throw new Refusal(code, { field, params: { limit } });
+}
+
+export const shiftToEndOn = (stage, calendar, date) =>
+  calendar.workingDaysBetween(stage.endDate, calendar.workingDayUpTo(date));
+
 /** The shift that brings a stage's end as near to today as one entry can; 0 when it is on time. */
 export function shiftToEndToday(stage, calendar, today) {
-  const days = calendar.workingDaysBetween(stage.endDate, calendar.workingDayUpTo(today));
+  const days = shiftToEndOn(stage, calendar, today);
   const earliest = Math.max(1 - lengthOf(stage), -LIMITS.shiftEarlierDays);
   return Math.min(Math.max(days, earliest), LIMITS.shiftLaterDays);
 }

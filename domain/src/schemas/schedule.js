@@ -46,6 +46,11 @@ export const planEditSchema = z.strictObject({
   ),
   added: listOf(newStage),
   moved: listOf(z.strictObject({ id, afterId })),
+  // Room for the kept and the added, so that too many stages are refused as such.
+  order: z
+    .array(id)
+    .max(2 * LIMITS.stages)
+    .default([]),
   reason: optionalReason,
 });
 
@@ -70,8 +75,6 @@ export const stageChangeSchema = z.discriminatedUnion('kind', [
   changeOf('resume', { reason: optionalReason }),
 ]);
 
-export const completionSchema = z
-  .strictObject({ id, days: shiftDays, reason: optionalReason })
-  .partial();
+export const completionSchema = z.strictObject({ id, date, reason: optionalReason }).partial();
 
 export const renovationSchema = z.strictObject({ id: id.optional(), startDate: date });

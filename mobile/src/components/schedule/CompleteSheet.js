@@ -1,5 +1,5 @@
-import { shiftToEndToday } from '@turnkey/domain/schedule/stageRules';
-import { endedOnFor } from '@turnkey/domain/schemas/shiftForms';
+import { shiftToEndOn, shiftToEndToday } from '@turnkey/domain/schedule/stageRules';
+import { date } from '@turnkey/domain/schemas/fields';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -48,20 +48,22 @@ function Choice({ title, outcome, isChosen, onPress }) {
 export function CompleteSheet({ schedule, stage, actions, onClose }) {
   const translation = useTranslation();
   const { t } = translation;
-  const outcomeAfter = (days) => outcomeOf(schedule, 'completeStage', { days, stageId: stage.id });
+  const { calendar, today } = schedule;
+  const outcomeAfter = (name, input) => outcomeOf(schedule, name, { ...input, stageId: stage.id });
   const [choice, setChoice] = useState(null);
   const isOtherDay = choice === 'otherDay';
 
-  const endedOn = endedOnFor(stage, schedule);
-  const suggested = outcomeAfter(shiftToEndToday(stage, schedule.calendar, schedule.today));
-  const form = useSchemaForm(z.looseObject(isOtherDay ? { endedOn } : {}), {
-    endedOn: suggested?.change?.newEndDate ?? null,
+  const days = shiftToEndToday(stage, calendar, today);
+  const suggested = days ? outcomeAfter('changeStage', { kind: 'shift', days }) : null;
+  const form = useSchemaForm(z.looseObject(isOtherDay ? { date } : {}), {
+    date: suggested?.change.newEndDate ?? null,
     reason: '',
   });
   const { control } = form;
-  const days = endedOn.safeParse(useWatch({ control, name: 'endedOn' })).data;
-  const shifted = days ? outcomeAfter(days) : null;
-  const shifts = isOtherDay && days !== 0;
+  const endedOn = date.safeParse(useWatch({ control, name: 'date' })).data;
+  const isAsPlanned = endedOn && shiftToEndOn(stage, calendar, endedOn) === 0;
+  const shifted = endedOn && !isAsPlanned ? outcomeAfter('completeStage', { date: endedOn }) : null;
+  const shifts = isOtherDay && !isAsPlanned;
 
   return (
     <ScheduleForm
@@ -69,16 +71,14 @@ export function CompleteSheet({ schedule, stage, actions, onClose }) {
       title={t('schedule.completeTitle', { name: stage.name })}
       saveTitle={t('schedule.complete')}
       canSave={choice !== null}
-      onSave={({ reason }) =>
-        actions.submit('completeStage', stage, shifts ? { days, reason } : {})
-      }
+      onSave={(typed) => actions.submit('completeStage', stage, shifts ? typed : {})}
       onClose={onClose}
     >
       <View role="radiogroup" aria-label={t('schedule.whenEnded')} style={styles.choices}>
         <Text variant="label">{t('schedule.whenEnded')}</Text>
         <Choice
           title={`${t('schedule.asPlanned')}: ${dayWords(stage.endDate, translation)}`}
-          outcome={outcomeAfter(0)}
+          outcome={outcomeAfter('completeStage')}
           isChosen={choice === 'asPlanned'}
           onPress={() => setChoice('asPlanned')}
         />
@@ -92,7 +92,7 @@ export function CompleteSheet({ schedule, stage, actions, onClose }) {
           onPress={() => setChoice('otherDay')}
         />
       </View>
-      {isOtherDay && <DateField control={control} name="endedOn" label={t('schedule.endedOn')} />}
+      {isOtherDay && <DateField control={control} name="date" label={t('schedule.endedOn')} />}
       {shifts && <ReasonField control={control} />}
     </ScheduleForm>
   );
