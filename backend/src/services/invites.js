@@ -16,19 +16,19 @@ const acceptIfSignedUp = (writer, phone) =>
     if (user) await acceptInvites(write, user);
   });
 
-async function checkInvite({ project, viewer, sms }, { id, phone, role }) {
+async function checkInvite({ viewer, sms }, members, { id, phone, role }) {
   if (phone === viewer.phone) throw new Refusal('own_number', { field: 'phone' });
-  if (project.members.some((member) => member.phone === phone && member.status !== 'revoked')) {
+  if (members.some((member) => member.phone === phone && member.status !== 'revoked')) {
     throw new Refusal('already_invited', { field: 'phone' });
   }
   // No code could reach such a number, so its holder could never sign in.
   requireTextable(sms, phone);
-  requireRoom(seatedAs(project.members, role).length, SEATS[role].limit, SEATS[role].code);
+  requireRoom(seatedAs(members, role).length, SEATS[role].limit, SEATS[role].code);
   if (await Project.exists({ 'members.id': id })) throw conflict('id_taken');
 }
 
-export async function invite(write, { id = randomUUID(), phone, role, rights }) {
-  await checkInvite(write, { id, phone, role });
+async function newMember(write, members, { id = randomUUID(), phone, role, rights }) {
+  await checkInvite(write, members, { id, phone, role });
   await spendAllowances([invitesFromPhone(write.signer, write.viewer.phone)], write.now);
 
   const user = await holdUser(phone);
@@ -43,10 +43,20 @@ export async function invite(write, { id = randomUUID(), phone, role, rights }) 
     status: user ? 'active' : 'pending',
   };
   member.unsentText = await textInvitee(write, member);
-  // A person has one entry in a project, so this one replaces any that was revoked.
-  const others = write.project.members.filter((other) => other.phone !== phone);
-  await write.updateMembers([...others, member]);
-
   if (!user) write.afterCommit(() => acceptIfSignedUp(write.writer, phone));
   return member;
 }
+
+/** Resolves to the project's members, with the new ones last. */
+export async function inviteAll(write, people) {
+  let { members } = write.project;
+  for (const person of people) {
+    // A person has one entry in a project, so this one replaces any that was revoked.
+    const others = members.filter(({ phone }) => phone !== person.phone);
+    members = [...others, await newMember(write, members, person)];
+  }
+  await write.updateMembers(members);
+  return members;
+}
+
+export const invite = async (write, person) => (await inviteAll(write, [person])).at(-1);

@@ -4,7 +4,7 @@ import { may } from '@turnkey/domain/rights';
 import { BudgetSection } from '../models/BudgetSection.js';
 import { loadProject } from './access.js';
 import { loadSections } from './budget/store.js';
-import { invite } from './invites.js';
+import { inviteAll } from './invites.js';
 import { viewerOf } from './members.js';
 import { addStages } from './plan.js';
 import { loadSchedule } from './schedule.js';
@@ -36,7 +36,9 @@ export async function copyInto(creation, project, modelId) {
   await BudgetSection.insertMany(
     sections.map(({ name, position }) => ({ projectId: project._id, name, position })),
   );
-  for (const { phone, role, rights } of seatedAs(model.members, 'staff')) {
-    await invite(write, { phone, role, rights });
-  }
+  const staff = seatedAs(model.members, 'staff');
+  await inviteAll(
+    write,
+    staff.map(({ phone, role, rights }) => ({ phone, role, rights })),
+  );
 }
