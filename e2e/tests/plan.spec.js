@@ -48,6 +48,30 @@ test('a plan is typed, dragged and saved offline as one edit, beside a stage tha
   expect((await owner.get(pathOf(project))).changes).toHaveLength(2);
 });
 
+test('a stage held at an edge scrolls a long plan to its other end', async ({ world, open }) => {
+  const { owner, project } = await world.ownerWithProject();
+  const stages = Array.from({ length: 30 }, (_, n) => ({ name: `Этап ${n + 1}`, durationDays: 1 }));
+  await owner.post(`/projects/${project.id}/stages/batch`, { stages });
+  const page = await open(owner, planOf(project));
+  const touch = await finger(page);
+  const name = (number) => page.getByLabel(`Название этапа ${number}`, { exact: true });
+
+  async function carry(number, y, untilSeen) {
+    await touch.down(
+      await centreOf(page.getByLabel(`Переставить этап ${number}`, { exact: true })),
+    );
+    await touch.moveTo({ y });
+    await expect(untilSeen).toBeInViewport({ ratio: 1 });
+    await touch.up();
+  }
+
+  await expect(name(30)).toHaveValue('Этап 30');
+  await carry(1, page.viewportSize().height - 10, button(page, 'Добавить этап'));
+  await expect(name(30)).toHaveValue('Этап 1');
+  await carry(29, 10, page.getByText('Этап', { exact: true }));
+  await expect(name(1)).toHaveValue('Этап 30');
+});
+
 test("an empty phase starts from another project's, and a row says what is wrong with it", async ({
   world,
   open,

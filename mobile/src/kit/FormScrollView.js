@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { Platform, ScrollView, TextInput } from 'react-native';
 import { space } from '@/theme';
 
@@ -21,16 +21,18 @@ function revealInBrowser(scroller) {
 }
 
 /** A scroll view that keeps the focused field in sight when the keyboard takes its room. */
-export function FormScrollView(props) {
+export function FormScrollView({ ref, onLayout, ...props }) {
   const scroller = useRef(null);
+  useImperativeHandle(ref, () => scroller.current);
   const reveal = Platform.OS === 'web' ? revealInBrowser : revealFocusedField;
   return (
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
-      onLayout={(event) =>
-        scroller.current && reveal(scroller.current, event.nativeEvent.layout.height)
-      }
+      onLayout={(event) => {
+        onLayout?.(event);
+        if (scroller.current) reveal(scroller.current, event.nativeEvent.layout.height);
+      }}
       {...props}
     />
   );

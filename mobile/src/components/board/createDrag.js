@@ -1,17 +1,14 @@
 import { atom } from 'nanostores';
-import { cardAt, cardToFollow, clamp, landingAt, FOOT } from './geometry';
+import { cardAt, cardToFollow, landingAt, FOOT } from './geometry';
+import { clamp, edgeDepth, INTENT, scrollStep } from '../page/edgeScroll';
 import { heightOf, spanOf } from '../page/rowSpans';
 
 /** As long as a phone's own long press, so that a finger which rests before it scrolls lifts nothing. */
 export const HOLD_MS = 500;
 const SIDE_EDGE = 48;
-const END_EDGE = 64;
-const MAX_SCROLL_PER_MS = 1;
 const FIRST_TURN_MS = 250;
 // Time for a column to slide in, and for the finger to be lifted once it has.
 const NEXT_TURN_MS = 1200;
-// A card picked up near an edge scrolls nothing until it has been carried this far.
-const INTENT = 12;
 // A browser follows the release with a click.
 const CLICK_AFTER_DROP_MS = 250;
 
@@ -43,19 +40,16 @@ export function createDrag({ view, onCarry, onDrop }) {
     placeGap();
   }
 
-  /** How deep the finger is in an edge: from -1 at `from` to 1 at `to`, and 0 between the edges. */
-  function edgeDepth(axis, from, to, edge) {
+  function fingerDepth(axis, from, to, edge) {
     const carried = finger[axis] - start[axis];
     if (Math.abs(carried) > INTENT) start.hasLeft[axis] = true;
-    if (!start.hasLeft[axis]) return 0;
-    const past = (distance) => clamp(1 - distance / edge, 0, 1);
-    return past(to - finger[axis]) - past(finger[axis] - from);
+    return start.hasLeft[axis] ? edgeDepth(finger[axis], from, to, edge) : 0;
   }
 
   function scrollAtEdges() {
     const { width, height, listTop } = board.layout;
     const now = Date.now();
-    const side = Math.sign(edgeDepth('x', 0, width, SIDE_EDGE));
+    const side = Math.sign(fingerDepth('x', 0, width, SIDE_EDGE));
     if (side === 0) turnAt = Math.max(turnAt, now + FIRST_TURN_MS);
     else if (now >= turnAt) {
       turnAt = now + NEXT_TURN_MS;
@@ -63,7 +57,7 @@ export function createDrag({ view, onCarry, onDrop }) {
     }
 
     const { column } = held.get();
-    const step = edgeDepth('y', listTop, height, END_EDGE) * MAX_SCROLL_PER_MS * (now - frameAt);
+    const step = scrollStep(fingerDepth('y', listTop, height), now - frameAt);
     if (step !== 0) {
       const room = spanOf(board.columns[column], heights) + FOOT - height + listTop;
       view.jump(column, clamp(scroll[column] + step, 0, Math.max(0, room)));

@@ -1,5 +1,6 @@
 import { COLUMNS } from '@turnkey/domain/board/cards';
 import { sizes, space } from '@/theme';
+import { clamp } from '../page/edgeScroll';
 import { rowAt, slotAt } from '../page/rowSpans';
 
 /** Room under a column's last row, where a card can land and a toast hides nothing. */
@@ -10,8 +11,6 @@ export const INSET = space.sm;
 const HEADER_HEIGHT = sizes.touch + space.sm;
 const NEXT_COLUMN_PEEK = 40;
 const MIN_SWIPED_COLUMN = 300;
-
-export const clamp = (value, least, most) => Math.max(least, Math.min(most, value));
 
 /**
  * `inSight` columns fit whole, `stride` is a column with the gutter before it, and cards start

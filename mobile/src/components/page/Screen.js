@@ -15,6 +15,7 @@ export function Screen({
   header,
   footer,
   scroll,
+  scrollProps,
   edges = ['top', 'left', 'right'],
   contentStyle,
   listsProblems,
@@ -34,6 +35,7 @@ export function Screen({
         {scroll ? (
           <FormScrollView
             {...SCROLLS_BY_KEYBOARD}
+            {...scrollProps}
             contentContainerStyle={[styles.column, contentStyle]}
           >
             {children}

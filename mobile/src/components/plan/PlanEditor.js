@@ -106,6 +106,7 @@ export function PlanEditor({ schedule }) {
     <GripArea style={styles.fill}>
       <Screen
         scroll
+        scrollProps={list.drag.scrollProps}
         header={<Header title={title} subtitle={project.name} back={back} dirty={form.isDirty} />}
         footer={footer}
         contentStyle={styles.content}
@@ -115,7 +116,7 @@ export function PlanEditor({ schedule }) {
         ) : (
           <PlanHeadings />
         )}
-        <View>
+        <View onLayout={list.drag.onListLayout}>
           {rows.slice(0, drawn).map(({ key, id, isFixed, slipDays }, index) => (
             <PlanRow key={key} {...{ control, id, index, isFixed, slipDays, list }} />
           ))}
