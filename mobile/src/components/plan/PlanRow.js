@@ -64,6 +64,7 @@ export const PlanRow = memo(function PlanRow({ control, id, index, isFixed, slip
   const field = (name) => ({
     control,
     name: `rows.${index}.${name}`,
+    ref: (input) => list.keepInput(id, name, input),
     'aria-label': t(`schedule.plan.${name}`, { number }),
     enterKeyHint: 'next',
     submitBehavior: 'submit',
