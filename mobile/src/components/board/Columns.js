@@ -63,8 +63,8 @@ export function Columns({ board, view, layout, onAdd, onOpen, onMove }) {
   });
   useEffect(() => drag.cancel, [drag]);
 
-  const open = (card) => drag.allowsPress() && onOpen(card);
-  const move = (card) => drag.allowsPress() && onMove(card);
+  const open = (card) => !drag.isActive() && onOpen(card);
+  const move = (card) => !drag.isActive() && onMove(card);
 
   return (
     <DragSurface drag={drag} style={styles.surface}>

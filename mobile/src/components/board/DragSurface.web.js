@@ -52,12 +52,17 @@ function followPointer(surface, drag, down) {
 function watchPointers(surface, drag) {
   const listeners = new AbortController();
   const options = { passive: false, signal: listeners.signal };
-  let giveUp;
+  const early = { ...options, capture: true };
+  let giveUp, hasDropped;
   function start(event) {
     giveUp?.();
     if (event.isPrimary && event.button === 0) giveUp = followPointer(surface, drag, event);
   }
   surface.addEventListener('pointerdown', start, options);
+  // A browser follows a drop with a click, which on a busy phone may come long after it.
+  window.addEventListener('pointerup', () => void (hasDropped = drag.isActive()), early);
+  const keepFromCard = (click) => hasDropped && click.detail > 0 && click.stopPropagation();
+  surface.addEventListener('click', keepFromCard, early);
   // A scroll can be prevented only where such a listener was in place before the touch began.
   surface.addEventListener('touchmove', () => {}, options);
   return () => {

@@ -9,8 +9,6 @@ const SIDE_EDGE = 48;
 const FIRST_TURN_MS = 250;
 // Time for a column to slide in, and for the finger to be lifted once it has.
 const NEXT_TURN_MS = 1200;
-// A browser follows the release with a click.
-const CLICK_AFTER_DROP_MS = 250;
 
 /**
  * One drag at a time for the whole board. It belongs to no card, because a column unmounts a card
@@ -21,7 +19,6 @@ export function createDrag({ view, onCarry, onDrop }) {
   const held = atom(null);
   const { scroll, heights } = view;
   let board, origin, start, finger, frame, frameAt, turnAt;
-  let releasedAt = 0;
 
   const corner = () => ({ x: origin.x + finger.x - start.x, y: origin.y + finger.y - start.y });
 
@@ -70,7 +67,6 @@ export function createDrag({ view, onCarry, onDrop }) {
   function release() {
     cancelAnimationFrame(frame);
     origin = null;
-    releasedAt = Date.now();
     // A turn that has only begun goes back, so that the card's column is the one on screen.
     view.turnTo(view.page.get());
   }
@@ -79,7 +75,6 @@ export function createDrag({ view, onCarry, onDrop }) {
     held,
     carry,
     isActive: () => Boolean(origin),
-    allowsPress: () => !origin && Date.now() - releasedAt > CLICK_AFTER_DROP_MS,
     /** `{ layout, columns, mayMove }` as they are on screen now. */
     setBoard: (next) => void (board = { ...next, scroll, heights }),
 
