@@ -79,6 +79,17 @@ describe('the embedded database', () => {
     });
   });
 
+  it('is ready only once it signs its clock, without which a backup may be refused', async () => {
+    await withDatabase(await usedFolder(), async ({ uri }) => {
+      const guest = new mongoose.mongo.MongoClient(`mongodb://${new URL(uri).host}`);
+      const hello = await guest
+        .db()
+        .command({ hello: 1 })
+        .finally(() => guest.close());
+      assert.ok(hello.$clusterTime?.signature.keyId);
+    });
+  });
+
   it('is opened only by the minor version that it keeps', SHELL_SCRIPTS, async (t) => {
     const { dataDir } = await usedFolder();
     const other = path.join(temporaryFolder(), 'mongod');

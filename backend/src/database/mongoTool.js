@@ -9,6 +9,8 @@ import { findMongoTool } from './mongoProgram.js';
 
 // Every three seconds mongorestore says how much it has loaded of each collection under way.
 const PROGRESS = /\t *[^\s.]+\.(?<collection>\S+)\s+(?<size>[\d.]+[KMG]?B)$/;
+// The line that names a failure's cause. After a crash, a stack follows it.
+const CAUSE = /Failed:|^panic:|^fatal error:/;
 const URI_PARTS = /^(?<server>[^/]*\/\/[^/?]*)\/?(?<database>[^?]*)\??(?<query>.*)$/s;
 
 /** The tools take a database in a URI as the only one to work on, so it is left out. */
@@ -37,7 +39,7 @@ export async function runMongoTool(name, args, { uri, authSource, archive, signa
     });
     let reason = '';
     readline.createInterface(tool.stderr).on('line', (line) => {
-      if (!reason.includes('Failed:')) reason = line;
+      if (!CAUSE.test(reason)) reason = line;
       const progress = line.match(PROGRESS)?.groups;
       if (progress) onProgress?.(progress);
     });

@@ -23,28 +23,36 @@ async function configure(client, host) {
 }
 
 /**
+ * A new primary has yet to load the keys that sign its clock, and may refuse a sign-in until it has
+ * (KeyNotFound). From then on it tells the time even to a `guest`, who has not signed in.
+ */
+async function isReady(guest) {
+  // mongod drops its connections on finding that its stored address is no longer its own.
+  const hello = await guest
+    .db('admin')
+    .command({ hello: 1 })
+    .catch(() => ({}));
+  return hello.isWritablePrimary && '$clusterTime' in hello;
+}
+
+/**
  * Makes the mongod at `uri` the primary of a one-member replica set, which transactions need.
  * The set remembers its member's port, so it is told when that has changed.
  */
 export async function becomePrimary(uri) {
   const { host } = new URL(uri);
-  const client = await mongoose.mongo.MongoClient.connect(uri);
+  const client = new mongoose.mongo.MongoClient(uri);
+  const guest = new mongoose.mongo.MongoClient(`mongodb://${host}`, { directConnection: true });
   const deadline = Date.now() + ELECTION_TIMEOUT_MS;
-  // mongod drops its connections on finding that its stored address is no longer its own.
-  const hello = () =>
-    client
-      .db('admin')
-      .command({ hello: 1 })
-      .catch(() => ({}));
   let refusal;
   try {
-    while (!(await hello()).isWritablePrimary) {
+    while (!(await isReady(guest))) {
       if (Date.now() > deadline) throw refusal ?? new Error('It did not start taking writes.');
       // mongod refuses a configuration until it has loaded the stored one.
       refusal = await configure(client, host).catch((error) => error);
       await sleep(POLL_MS);
     }
   } finally {
-    await client.close();
+    await Promise.all([client.close(), guest.close()]);
   }
 }
