@@ -32,7 +32,7 @@ async function extremeProject(world) {
   await owner.post(`${path}/cards`, { ...card, type: 'approval' });
   const { id } = await owner.post(`${path}/cards`, { ...invoice, column: 'waiting_client' });
   await client.post(`/cards/${id}/comments`, { text: LONG });
-  await owner.post(`/cards/${id}/comments`, { text: LONG });
+  await owner.post(`/cards/${id}/comments`, { text: LONG, forClient: true });
   await client.post(`${path}/messages`, { text: LONG.replaceAll(' ', '') });
 
   const line = { name: LONG, unit: 'компл.', qty: '1', unitPrice: '98765432.19' };

@@ -174,6 +174,8 @@ test('the right card is picked up after a visit to its screen', async ({ world, 
   await expect(page).toHaveURL(/\/cards\//);
   await page.goBack();
   await expect(card(page, 'Обмеры')).toBeInViewport({ ratio: 0.95 });
+  // Waits for the cover that guards the tap's place against a double tap.
+  await card(page, 'Обмеры').click({ trial: true });
   await carryToDone(page, await pickUp(page, 'Обмеры'));
   await expect.poll(() => saved('done')).toEqual(['Обмеры']);
 });

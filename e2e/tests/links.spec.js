@@ -104,14 +104,18 @@ for (const state of ['signed out', 'with a sign-in that has expired']) {
 
 test('losing a section keeps the others, and what was being typed', async ({ world, open }) => {
   const { owner, project } = await world.ownerWithProject();
-  const rights = { board: 'view', schedule: 'edit', chat: 'edit' };
+  const rights = { board: 'view', schedule: 'edit', documents: 'view', chat: 'edit' };
   const foreman = await world.member({ project }, 'staff', rights);
   await owner.post(`/projects/${project.id}/stages`, { name: 'Обмеры', durationDays: 5 });
   const page = await open(foreman, `/projects/${project.id}/schedule`);
-  await button(page, /Добавить этап/).click();
+  await button(page, 'Изменить план').click();
   await page.getByRole('textbox').first().fill('Согласование перепланировки');
 
   await owner.patch(`/members/${foreman.membershipId}`, { rights: { schedule: 'none' } });
+  await expect(shown(page, 'Страница недоступна')).toBeVisible();
+  await button(page, 'Назад').click();
+  await expect(page).toHaveURL(/\/board$/);
+  await owner.patch(`/members/${foreman.membershipId}`, { rights: { board: 'none' } });
   await expect(shown(page, 'Этот раздел вам закрыт')).toBeVisible();
   await page.getByRole('tab', { name: 'Чат' }).click();
   await expect(messageBox(page)).toBeVisible();
