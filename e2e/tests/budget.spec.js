@@ -248,3 +248,13 @@ test('a section added from the top of a long budget comes into view', async ({ w
   await button(page, 'Сохранить').click();
   await expect(button(page, 'Добавить позицию в «Кухня»')).toBeInViewport();
 });
+
+test('a scroll of the list leaves the focus in the search', async ({ world, open }) => {
+  const { page } = await openBudget({ world, open }, { Ванная: Array(20).fill(TILE) });
+  await page.getByLabel('Поиск по бюджету').click();
+  await page.getByTestId('budget-list').evaluate(async (list) => {
+    list.scrollTop = 300;
+    await new Promise((resolve) => list.addEventListener('scroll', resolve));
+  });
+  await expect(page.getByLabel('Поиск по бюджету')).toBeFocused();
+});

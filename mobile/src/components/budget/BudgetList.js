@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useProject } from '@/context/ProjectContext';
 import { Button } from '@/kit/Button';
 import { Panel } from '@/kit/Panel';
@@ -118,7 +118,8 @@ export function BudgetList({
       }
       onScroll={({ nativeEvent }) => watcher.onScroll(nativeEvent.contentOffset.y)}
       refetch={refetch}
-      keyboardDismissMode="on-drag"
+      // On the web `keyboardDismissMode` takes the focus at any scroll, even one's late last event.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={styles.list}
       ListFooterComponent={
         canEdit && whole ? (
