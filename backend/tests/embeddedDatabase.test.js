@@ -79,7 +79,7 @@ describe('the embedded database', () => {
     });
   });
 
-  it('is ready only once it signs its clock, without which a backup may be refused', async () => {
+  it('is ready only once it signs its clock, without which a sign-in may be refused', async () => {
     await withDatabase(await usedFolder(), async ({ uri }) => {
       const guest = new mongoose.mongo.MongoClient(`mongodb://${new URL(uri).host}`);
       const hello = await guest

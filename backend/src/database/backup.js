@@ -95,7 +95,8 @@ const onProgress = ({ collection, size }) => console.log(`  ${collection}: ${siz
  * damaged file is found before the target is touched, and the target's neighbours never are.
  */
 async function extract(file, preferred, { archive, signal }) {
-  const { uri, stop } = await startEmbeddedDatabase(THROWAWAY_DATA_DIR);
+  // The backup's accounts are replayed too, and may take the place of this server's own.
+  const { systemUri: uri, stop } = await startEmbeddedDatabase(THROWAWAY_DATA_DIR);
   try {
     console.log('Step 1 of 3: reading the backup…');
     const replay = ['--gzip', '--oplogReplay', '--stopOnError'];

@@ -1,6 +1,7 @@
 import mongoose from 'mongoose';
 import { StartupError } from '../config/startupError.js';
-import { DATABASE_NAME, startEmbeddedDatabase } from './embedded.js';
+import { DATABASE_NAME } from './accounts.js';
+import { startEmbeddedDatabase } from './embedded.js';
 
 const CONNECTION_OPTIONS = {
   // A reply means that the write would survive a power cut.

@@ -13,12 +13,11 @@ import {
 } from '../config/dataFolder.js';
 import { THROWAWAY_DATA_DIR } from '../config/settings.js';
 import { StartupError } from '../config/startupError.js';
+import { admitServer, signInUris } from './accounts.js';
 import { explainNoSpace } from './disk.js';
 import { launchMongod, LOOPBACK } from './mongodProcess.js';
 import { findMongod, versionOf } from './mongoProgram.js';
 import { becomePrimary } from './replicaSet.js';
-
-export const DATABASE_NAME = 'turnkey';
 
 const DATABASE_FOLDER = 'mongodb';
 // Holds {port, pid}: the last port used, and the server that has the folder open, if any does.
@@ -29,18 +28,7 @@ const FOLDER_WAIT_MS = 30_000;
 const RETRY_MS = 300;
 const REVIVE_RETRY_MS = 5000;
 
-/**
- * The password is the replica set's key, by which MongoDB lets in its built-in user `__system`. So
- * no account is stored in the database: a backup holds none, and a lost password is made anew.
- */
-function databaseUri(dataDir, port) {
-  const password = readDataFile(dataDir, PASSWORD_FILE);
-  const address = `${LOOPBACK}:${port}/${DATABASE_NAME}?directConnection=true`;
-  // A server of an earlier release has none, and may be backed up while it runs.
-  return password
-    ? `mongodb://__system:${encodeURIComponent(password)}@${address}&authSource=local`
-    : `mongodb://${address}`;
-}
+const urisOf = (dataDir, port) => signInUris(port, readDataFile(dataDir, PASSWORD_FILE));
 
 function readState(dataDir) {
   const text = readDataFile(dataDir, STATE_FILE);
@@ -161,7 +149,9 @@ async function startIn(dataDir) {
     fs.chmodSync(keyFile, 0o600);
     mongod = await launchWhenFree(dataDir, launch);
     writeState(dataDir, { port: mongod.port, pid: process.pid });
-    await becomePrimary(databaseUri(dataDir, mongod.port));
+    const { systemUri } = urisOf(dataDir, mongod.port);
+    await becomePrimary(systemUri);
+    await admitServer(systemUri);
     if (!keptVersion) writeDataFile(dataDir, VERSION_FILE, `${await versionOf(program)}\n`);
   } catch (cause) {
     await mongod?.stop();
@@ -171,7 +161,7 @@ async function startIn(dataDir) {
   }
   const stopMongod = keepAlive(mongod, launch);
   return {
-    uri: databaseUri(dataDir, mongod.port),
+    ...urisOf(dataDir, mongod.port),
     async stop() {
       try {
         writeState(dataDir, { port: mongod.port });
@@ -186,15 +176,15 @@ async function startThrowaway() {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'turnkey-'));
   const remove = () => fs.rmSync(folder, { recursive: true, force: true });
   try {
-    const { uri, stop } = await startIn(folder);
-    return { uri, stop: () => stop().finally(remove) };
+    const database = await startIn(folder);
+    return { ...database, stop: () => database.stop().finally(remove) };
   } catch (error) {
     remove();
     throw error;
   }
 }
 
-/** Starts the MongoDB that lives in the data folder, and resolves to {uri, stop}. */
+/** Starts the MongoDB that lives in the data folder, and resolves to {uri, systemUri, stop}. */
 export function startEmbeddedDatabase(dataDir) {
   return dataDir === THROWAWAY_DATA_DIR ? startThrowaway() : startIn(dataDir);
 }
@@ -203,7 +193,7 @@ export function startEmbeddedDatabase(dataDir) {
 async function findRunning(dataDir) {
   const { port, pid } = readState(dataDir);
   if (!isAnotherLiveProcess(pid)) return undefined;
-  const uri = databaseUri(dataDir, port);
+  const { uri } = urisOf(dataDir, port);
   const client = new mongoose.mongo.MongoClient(uri, { serverSelectionTimeoutMS: 5000 });
   try {
     const { parsed } = await client.db('admin').command({ getCmdLineOpts: 1 });
