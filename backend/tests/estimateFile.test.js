@@ -3,9 +3,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import test from 'node:test';
 import messages from '@turnkey/domain/messages/estimate';
 import { lineTotal, sumMoney } from '@turnkey/domain/money';
+import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
-import { estimateLines } from '../src/services/estimates/text.js';
+import { decode, estimateLines } from '../src/services/estimates/text.js';
 import { estimateFixture as fixture, previewOf } from './support/estimates.js';
+import { cellOf, workbookOf } from './support/workbooks.js';
 
 const exportEstimate = (budget, language) => [...estimateLines(budget, language)].join('');
 
@@ -13,13 +15,20 @@ const HEADER = 'Наименование;Ед.;Кол-во;Цена\n';
 
 for (const [name, expected] of Object.entries(JSON.parse(fixture('expected.json')).files)) {
   test(`${name}: ${expected.shape}`, async () => {
-    const { total, sections, problems } = await previewOf(fixture(name));
-    assert.equal(total, expected.total);
-    assert.deepEqual(
-      Object.fromEntries(sections.map((s) => [s.name, { items: s.items.length, total: s.total }])),
-      expected.sections,
-    );
-    assert.deepEqual(problems.map(({ row }) => row).sort(), expected.problemRows);
+    const text = decode(fixture(name));
+    const delimiter = ['\t', ';', ','].find((each) => text.split('\n')[0].includes(each));
+    const rows = parse(text, { delimiter, relax_quotes: true, relax_column_count: true });
+    for (const file of [fixture(name), workbookOf({ Смета: rows.map((row) => row.map(cellOf)) })]) {
+      const { total, sections, problems } = await previewOf(file);
+      assert.equal(total, expected.total);
+      assert.deepEqual(
+        Object.fromEntries(
+          sections.map((s) => [s.name, { items: s.items.length, total: s.total }]),
+        ),
+        expected.sections,
+      );
+      assert.deepEqual(problems.map(({ row }) => row).sort(), expected.problemRows);
+    }
   });
 }
 

@@ -1,6 +1,6 @@
 import { utils, write } from '@e965/xlsx';
 
-const cellOf = (text) => {
+export const cellOf = (text) => {
   const [, number, percent] = /^(-?\d+(?:,\d+)?)(%?)$/.exec(text) ?? [];
   if (!number) return text || null;
   const value = Number(number.replace(',', '.'));
