@@ -60,6 +60,8 @@ function expectedRecords(arrived) {
       edit.kind === 'editExpense'
         ? (expenses[edit.params.expenseId] ??= { setBy: {} })
         : records.get(recordOf(edit));
+    // A plan may name a stage whose adding was refused, and reported as such.
+    if (!record && edit.isPartOfPlan) continue;
     if (/^(delete|restore)(Card|Stage|Section|Item)/.test(edit.kind)) {
       record.isDeleted = edit.kind.startsWith('delete');
     }
@@ -212,7 +214,7 @@ function partsOf(edit, rows) {
       seen: edit.seen.stages.find((stage) => stage.id === id),
       report: { superseded: lostOf(id) },
     })),
-  ].map((part) => ({ ...edit, ...part }));
+  ].map((part) => ({ ...edit, ...part, isPartOfPlan: true }));
 }
 
 /** `server` is `{ cards, schedule, budget, comments, notices, replaced }` once all is sent. */
