@@ -39,6 +39,8 @@ function buildCorrection(item, { expenseId, ...typed }, tools) {
 const restoring = {
   // `budget` is as it was before the record was deleted.
   build: ({ id }, { budget }) => ({ local: keepForRestore(budget, id) }),
+  showsOldCopy: ({ local }, id) =>
+    [local?.record].concat(local?.record.items).some((record) => record?.id === id),
   // That copy of the server's records must not stay on a device that has been turned away.
   mayComeBack: false,
 };

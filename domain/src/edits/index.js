@@ -21,6 +21,7 @@ import { scheduleEdits } from './schedule.js';
  * - `find(data, id)`: its target, for an edit that sets values which someone else may set too. Such
  *   an edit tells the server what its author had seen, and is built anew when a value is put back.
  * - `withValues(target, values, typed)`: for such an edit whose values lie deeper in its target.
+ * - `showsOldCopy(edit, id)`: `apply` brings that record back without what others have set since.
  * - `mayComeBack`: its target can be restored, so it is worth sending again after a 404.
  *
  * An edit is `{ key, kind, projectId, targetId, params, body, local, label, author, editedAt }`.

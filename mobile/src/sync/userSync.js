@@ -7,7 +7,7 @@ import { queryOf, resourcesOf } from './cache/resources.js';
 import { createStoredCopies } from './cache/storedCopies.js';
 import { createCatchUp } from './catchUp.js';
 import { createOutbox, isPending } from './queue/outbox.js';
-import { withEdits } from './queue/overlay.js';
+import { revisionSeen, withEdits } from './queue/overlay.js';
 import { conflictsLeft } from './queue/problems.js';
 import { recall, renewReplies } from './queue/recall.js';
 import { sendEdit } from './queue/sendEdit.js';
@@ -69,19 +69,8 @@ export function openUserSync(userId, device) {
 
   function see(resource, projectId, record) {
     const reply = replyOf(resource, projectId);
-    // An edit that sets values in the project as a whole, as a plan does, overlaps any other.
-    const overlaps = ({ kind, targetId, projectId: editedIn }) =>
-      targetId === record.id ||
-      (editedIn === projectId &&
-        [targetId, record.id].includes(projectId) &&
-        EDIT_KINDS[kind].find &&
-        resource in EDIT_KINDS[kind].apply);
-    // An unsent edit hides what others have set since it was made, though the reply holds that.
-    const hiding = edits
-      .get()
-      .filter((edit) => isPending(edit) && overlaps(edit))
-      .map(({ seenRevision = Infinity }) => seenRevision);
-    return { seenRevision: reply && Math.min(reply.revision, ...hiding), ...record };
+    const place = { resource, projectId, id: record.id };
+    return { seenRevision: reply && revisionSeen(reply, edits.get(), place), ...record };
   }
 
   /** Throws the Refusal that the server would give, as far as this device can tell. */

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '@turnkey/domain/dates';
+import { openPlanOf, planChanges } from '@turnkey/domain/schedule/planChanges';
 import { LINE } from '../../../backend/tests/support/budget.js';
 import { NOTIFICATIONS_KEY } from '../../src/config/queryClient.js';
 import { canRetry, replacedEditOf } from '../../src/sync/queue/problems.js';
@@ -63,6 +64,50 @@ test('a value that an unsent edit hid was not seen', async () => {
   await reconnect(device);
   assert.deepEqual(await lostBy(boris), [{ description: 'Его' }]);
 });
+
+test('a value that a sent plan still hid was not seen', async () => {
+  const { id, device, owner, path, boris } = await newTeam();
+  const stage = await owner.post(`${path}/stages`, { name: 'Обмеры', durationDays: 5 });
+  async function plan(durationDays) {
+    const seen = openPlanOf(await device.shown('schedule', id), id);
+    const typed = planChanges(seen.stages, [{ ...stage, durationDays }]);
+    await device.sync.submit('editPlan', id, seen, typed);
+  }
+  await device.fetch('schedule', id);
+  device.network = onlyReads;
+  await plan(3);
+  await later(device);
+  await boris.patch(`/stages/${stage.id}`, { durationDays: 8 });
+  await later(device);
+  await device.fetch('schedule', id);
+  device.network = (pass, { url }) => (url.endsWith('/schedule') ? down : up)(pass);
+  await device.sendAll();
+  await plan(4);
+  await reconnect(device);
+  assert.deepEqual(await lostBy(boris), [{ durationDays: 8 }]);
+});
+
+for (const [kind, target] of [
+  ['Item', 'tile'],
+  ['Section', 'section'],
+]) {
+  test(`a value that the old copy of a restored ${target} lacks was not seen`, async () => {
+    const team = await newTeam();
+    const { id, device, boris, tile } = team;
+    await device.fetch('budget', id);
+    const budget = await device.shown('budget', id);
+    await boris.patch(`/budget/items/${tile.id}`, { name: 'Мрамор' });
+    await later(device);
+    await device.submit(`delete${kind}`, id, team[target].id);
+    await device.sendAll();
+    await device.fetch('budget', id);
+    device.network = onlyReads;
+    await device.submit(`restore${kind}`, id, team[target].id, { budget });
+    await device.submit('editItem', id, tile.id, { name: 'Гранит' });
+    await reconnect(device);
+    assert.deepEqual(await lostBy(boris), [{ name: 'Мрамор' }]);
+  });
+}
 
 test('an edit that does not know what its author saw, as 0.2.0 queued it, saw nothing', async () => {
   const { id, device, boris, card } = await newTeam();

@@ -35,14 +35,17 @@ function applyIfStillValid(data, edit, resource) {
 const lastResults = new WeakMap();
 const effectOf = ({ key, superseded, amendments }) => `${key} ${superseded} ${amendments}`;
 
-export function withEdits(reply, allEdits, { resource, projectId }) {
-  const edits = allEdits.filter(
+const editsOver = (reply, allEdits, { resource, projectId }) =>
+  allEdits.filter(
     (edit) =>
       edit.projectId === projectId &&
       edit.state !== 'refused' &&
       !isCoveredBy(edit, reply) &&
       resource in EDIT_KINDS[edit.kind].apply,
   );
+
+export function withEdits(reply, allEdits, { resource, projectId }) {
+  const edits = editsOver(reply, allEdits, { resource, projectId });
   const effects = edits.map(effectOf);
   const last = lastResults.get(reply);
   const start = last?.effects.every((effect, index) => effects[index] === effect)
@@ -53,6 +56,24 @@ export function withEdits(reply, allEdits, { resource, projectId }) {
     .reduce((current, edit) => applyIfStillValid(current, edit, resource), start.data);
   lastResults.set(reply, { effects, data });
   return data;
+}
+
+/**
+ * The revision up to which the screen shows what others did to the record `id`. An edit on top hides
+ * what they have set since it was made, though the reply holds that.
+ */
+export function revisionSeen(reply, allEdits, { resource, projectId, id }) {
+  const limits = editsOver(reply, allEdits, { resource, projectId }).map((edit) => {
+    const { kind, targetId, seenRevision = Infinity } = edit;
+    const { find, showsOldCopy } = EDIT_KINDS[kind];
+    if (showsOldCopy?.(edit, id)) return 0;
+    // An edit that sets values in the project as a whole, as a plan does, overlaps any other.
+    const overlaps = targetId === id || (find && [targetId, id].includes(projectId));
+    // Once sent, an edit shows only what it won. A plan's reply does not say which that is.
+    const mayHide = edit.state !== 'sent' || targetId === projectId;
+    return overlaps && mayHide ? seenRevision : Infinity;
+  });
+  return Math.min(reply.revision, ...limits);
 }
 
 /** The ids of the records that an edit makes or changes. */
