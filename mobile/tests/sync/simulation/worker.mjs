@@ -75,7 +75,11 @@ export async function startWorker({ world, person, dice, count, onApplied }) {
     worker.signal = signal;
   }
 
-  const hearServer = () => connected(() => worker.device.api.get('/me'));
+  async function hearServer() {
+    await connected(() => worker.device.api.get('/me'));
+    // The clock's new offset is on its way to the disk.
+    await new Promise(setImmediate);
+  }
 
   const deviceNow = () => world.now() + skew;
   worker.device = await startDevice(world, await person.newSession(), {
