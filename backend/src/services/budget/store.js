@@ -23,26 +23,17 @@ const eachItem = (project, filter, projection = LINE) =>
 /** The lines that match `filter` and are not deleted themselves, without their expenses. */
 export const loadItems = (project, filter) => mapRecords(eachItem(project, filter));
 
-async function inSections(project, lines, keep = (line) => line) {
+/** The sections in sight, each with its `items`, which have their figures and no expenses. */
+export async function loadBudgetWithFigures(project) {
   const sections = await loadSections(project);
   const byId = new Map(sections.map((section) => [section._id, { ...section, items: [] }]));
-  for await (const line of lines) byId.get(line.sectionId)?.items.push(keep(line));
+  const lines = eachItem(project, {}, { ...LINE, amounts: '$expenses.amount' });
+  for await (const { amounts, ...line } of lines) {
+    const figures = lineFigures({ ...line, expenses: amounts.map((amount) => ({ amount })) });
+    byId.get(line.sectionId)?.items.push({ ...line, ...figures });
+  }
   return [...byId.values()];
 }
-
-/** The sections in sight, each with its `items`, which have no expenses. */
-export const loadBudget = (project) => inSections(project, eachItem(project));
-
-/** The same, with each line's figures. */
-export const loadBudgetWithFigures = (project) =>
-  inSections(
-    project,
-    eachItem(project, {}, { ...LINE, amounts: '$expenses.amount' }),
-    ({ amounts, ...line }) => ({
-      ...line,
-      ...lineFigures({ ...line, expenses: amounts.map((amount) => ({ amount })) }),
-    }),
-  );
 
 /** For a read of several queries: a write between them could show a total that never was. */
 export const inOneSnapshot = (read) =>
