@@ -1,4 +1,5 @@
 import { toDayNumber } from '../dates.js';
+import { groupBy } from '../import/lists.js';
 
 const REPEAT_DAYS = 3;
 
@@ -9,12 +10,13 @@ const mayRepeat = (one, other) =>
 
 /** A line's expenses, with `possibleRepeat` on those that two people may have both recorded. */
 export function markRepeats(expenses) {
-  const byAmount = new Map(expenses.map(({ amount }) => [amount, []]));
-  const payments = expenses.map(({ amount, authorId, kept, date }) => {
-    const payment = { authorId, kept, day: toDayNumber(date) };
-    byAmount.get(amount).push(payment);
-    return payment;
-  });
+  const payments = expenses.map(({ amount, authorId, kept, date }) => ({
+    amount,
+    authorId,
+    kept,
+    day: toDayNumber(date),
+  }));
+  const byAmount = groupBy(payments, ({ amount }) => amount);
   return expenses.map((expense, at) => {
     const isRepeat = byAmount.get(expense.amount).some((other) => mayRepeat(payments[at], other));
     if (isRepeat === Boolean(expense.possibleRepeat)) return expense;
