@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, use, useState } from 'react';
+import { createContext, use, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +40,13 @@ export function Drawer({ header, footer, onPressOutside, onSwipeAway, contentSty
   // A point short of the top: the library does not move a sheet to position 0 when its room changes.
   const height = Math.min(handleHeight + contentHeight + footerHeight, room - topInset - 1);
 
+  // The library can miss a new size that comes during a slide, so it is told again once that is over.
+  const sheet = useRef(null);
+  useEffect(() => {
+    const timer = setTimeout(() => sheet.current?.snapToIndex(0), 2 * SLIDE.duration);
+    return () => clearTimeout(timer);
+  }, [room]);
+
   const handle = (
     <View onLayout={measureHandle}>
       <View style={styles.grip} />
@@ -53,6 +60,7 @@ export function Drawer({ header, footer, onPressOutside, onSwipeAway, contentSty
       <Scrim clear onPress={onPressOutside} />
       <HandleContent value={handle}>
         <BottomSheet
+          ref={sheet}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
