@@ -266,13 +266,44 @@ test('the banner counts edits that are slow to send', async ({ world, open }) =>
   expect(await saved()).toEqual(['Обмеры']);
 });
 
-test('a project too large for the device says so in the list', async ({ world, open }) => {
+async function largeBoard(world) {
   const fieldsOf = () => ({ description: 'я'.repeat(10_000) });
-  const { owner, path } = await fillProject(await world.ownerWithProject(), {
-    cards: 250,
-    fieldsOf,
-  });
+  return fillProject(await world.ownerWithProject(), { cards: 250, fieldsOf });
+}
+
+const storedFiles = async (page) =>
+  (await page.context().storageState({ indexedDB: true })).origins[0].indexedDB
+    ?.find(({ name }) => name === 'turnkey.copies')
+    ?.stores.flatMap(({ records }) => records).length;
+
+test('a board larger than localStorage opens offline, and goes at sign-out', async ({
+  world,
+  open,
+}) => {
+  const { owner, path } = await largeBoard(world);
   const page = await open(owner, `${path}/board`);
+  await expect.poll(() => storedFiles(page)).toBe(1);
+  await goOffline(page);
+  await page.reload();
+  await expect(card(page, 'Карточка 0 ')).toBeVisible();
+
+  await page.goto('/profile');
+  await button(page, 'Выйти').click();
+  await expect.poll(() => storedFiles(page)).toBe(0);
+});
+
+test('a board that the browser will not store is said not to be available offline', async ({
+  world,
+  open,
+}) => {
+  const { owner, path } = await largeBoard(world);
+  const page = await open(owner, '/');
+  await page.context().addInitScript(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The quota is used up', 'QuotaExceededError');
+    };
+  });
+  await page.goto(`${path}/board`);
   await expect(page.getByTestId('card').first()).toBeVisible();
   await button(page, 'Назад').click();
   await expect(page.getByText('Недоступен без сети')).toBeVisible();

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createFolder } from '@/sync/cache/folder';
 import { fill, openApp, ownerWithProject, press } from './support/app';
 import { setReachable } from './support/network';
 
@@ -20,4 +21,14 @@ test('a comment written offline is stored, and its text is kept when the card is
   // Pressed in one step, since the deleted card's page may be replaced at any moment.
   fireEvent.press(screen.getByRole('button', { name: 'Не отправлено: 1' }));
   expect(await screen.findByText('Ниша 62 см')).toHaveProp('selectable', true);
+});
+
+test('a folder gives back the text of a large copy until it is removed', async () => {
+  const folder = createFolder('trial');
+  expect(await folder.names()).toEqual([]);
+  await folder.write('board.json', '{"title":"Обмеры 🏠"}');
+  expect(await folder.names()).toEqual(['board.json']);
+  expect(await folder.read('board.json')).toBe('{"title":"Обмеры 🏠"}');
+  await folder.remove('board.json');
+  expect(await folder.read('board.json')).toBeUndefined();
 });

@@ -8,6 +8,7 @@ import { session } from '@/config/session';
 import { i18n } from '@/locales';
 import { askBeforeUnload } from '@/utils/askBeforeUnload';
 import { newId } from '@/utils/newId';
+import { createFolder } from './cache/folder';
 import { removePictures } from './cache/pictures';
 import { createSync } from './createSync.js';
 import { appendFile } from './uploads/formFile';
@@ -24,6 +25,7 @@ const page = globalThis.document?.defaultView;
 
 export const outbox = createSync({
   storage: AsyncStorage,
+  files: createFolder('copies'),
   api,
   clock,
   session,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { fillProject } from '../../../bench/seed.js';
 import { createStoredCopies } from '../../src/sync/cache/storedCopies.js';
 import { NETWORKS, until } from './support/device.mjs';
 import { setScene, summary, textOn } from './support/scene.mjs';
@@ -87,34 +88,98 @@ test('a board that has outgrown the device is said not to fit, and its old copy 
   assert.equal(await (await scene.restart(device)).shown('cards', id), undefined);
 });
 
-function emptyCopies() {
-  const disk = createDisk();
-  const isVital = ([name]) => name === 'list';
-  const storage = disk.connect();
-  return { disk, ...createStoredCopies({ storage, userId: 'anna', newId: randomUUID, isVital }) };
+/** A board of about 5 MB, with an invoice, on the device of someone who may see its sum. */
+async function storedLargeBoard() {
+  const made = await staffWithMoney();
+  const fieldsOf = () => ({ description: 'я'.repeat(10_000) });
+  await fillProject(made, { cards: 250, fieldsOf });
+  await made.device.fetch('cards', made.id);
+  await made.device.sync.saveReplies();
+  assert.equal(made.device.disk.files.size, 1);
+  return made;
 }
 
-test('a copy larger than an Android entry comes back whole, wherever an emoji falls', async () => {
-  const { disk, read, write } = emptyCopies();
-  for (const start of ['', 'я']) {
-    const data = { text: start + '🏠'.repeat(800_000) };
-    assert.equal(await write(['board'], data, 1), true);
-    assert.ok((await read(['board'])).data.text === data.text);
-  }
-  disk.items.delete([...disk.items.keys()].find((key) => key.endsWith('#1')));
+test('a board too large for AsyncStorage opens offline, and a change does not rewrite it', async () => {
+  const { id, owner, path, device } = await storedLargeBoard();
+  const stored = [...device.disk.files.keys()];
+  await owner.post(`${path}/cards`, { title: 'Новая' });
+  const board = await device.fetch('cards', id);
+  await device.sync.saveReplies();
+  assert.deepEqual([...device.disk.files.keys()], stored);
+
+  const offline = await scene.restart(device, { network: down });
+  assert.equal(board.cards.length, 252);
+  assert.deepEqual(await offline.shown('cards', id), board);
+});
+
+test('a board whose file the system took away is stored whole again', async () => {
+  const { id, ...made } = await storedLargeBoard();
+  made.device.disk.files.clear();
+  const device = await scene.restart(made.device);
+  assert.equal(await device.shown('cards', id), undefined);
+  const board = await device.fetch('cards', id);
+  await device.sync.saveReplies();
+  assert.deepEqual(await (await scene.restart(device)).shown('cards', id), board);
+});
+
+for (const [loss, lose] of Object.entries({
+  async 'the right to its sums'({ owner, member, rights, device }) {
+    await owner.patch(member, { rights: { ...rights, budget: 'none' } });
+    await device.fetchProjects();
+  },
+  'signing out': ({ device }) => device.sync.wipe(),
+  'an expired sign-in': ({ device }) => device.session.set(null),
+})) {
+  test(`a large board's file goes with ${loss}`, async () => {
+    const made = await storedLargeBoard();
+    await lose(made);
+    await until(() => made.device.disk.files.size === 0);
+    assert.doesNotMatch(textOn(made.device), /7654321/);
+  });
+}
+
+function emptyCopies() {
+  const storage = createDisk().connect();
+  const given = { storage, files: storage.files, userId: 'anna', newId: randomUUID };
+  const copies = createStoredCopies({ ...given, isVital: ([name]) => name === 'list' });
+  const kept = (...names) =>
+    Promise.all(names.map(async (name) => Boolean(await copies.read([name]))));
+  return { storage, kept, ...copies };
+}
+
+const megabytes = (count) => ({ text: 'я'.repeat(count * 500_000) });
+
+test('a copy that an earlier release cut into entries comes back whole, or not at all', async () => {
+  const { storage, read } = emptyCopies();
+  const key = 'turnkey.copy:anna:board';
+  const head = { format: 1, key, queryKey: ['board'], stamp: 'S', bytes: 22, pieces: 2 };
+  await storage.multiSet([
+    [key, JSON.stringify(head)],
+    [`${key}#0`, 'S{"text":"Об'],
+    [`${key}#1`, 'Sмеры"}'],
+  ]);
+  assert.deepEqual((await read(['board'])).data, { text: 'Обмеры' });
+  await storage.multiRemove([`${key}#1`]);
   assert.equal(await read(['board']), undefined);
 });
 
 test('the least recently used copy gives way, by bytes, and never the project list', async () => {
-  const { read, write } = emptyCopies();
-  const megabytes = (count) => ({ text: 'я'.repeat(count * 500_000) });
-  for (const name of ['list', 'first', 'second']) await write([name], megabytes(1.2), 1);
-  await sleep(5);
+  const { kept, read, write } = emptyCopies();
+  for (const name of ['list', 'first', 'second', 'third']) {
+    await write([name], megabytes(0.9), 1);
+    await sleep(5);
+  }
   await read(['first']);
-  assert.equal(await write(['huge'], megabytes(4.1), 1), false);
-  assert.equal(await write(['third'], megabytes(1.2), 1), true);
+  assert.equal(await write(['fourth'], megabytes(0.9), 1), true);
+  const left = await kept('list', 'first', 'second', 'third', 'fourth');
+  assert.deepEqual(left, [true, true, false, true, true]);
+});
 
-  const isKept = async (name) => Boolean(await read([name]));
-  const kept = await Promise.all(['list', 'first', 'second', 'third'].map(isKept));
-  assert.deepEqual(kept, [true, true, false, true]);
+test('a large copy takes room only from other large ones', async () => {
+  const { kept, write } = emptyCopies();
+  await write(['small'], megabytes(0.9), 1);
+  await write(['first'], megabytes(21), 1);
+  assert.equal(await write(['huge'], megabytes(41), 1), false);
+  assert.equal(await write(['second'], megabytes(21), 1), true);
+  assert.deepEqual(await kept('small', 'first', 'second'), [true, false, true]);
 });

@@ -1,28 +1,15 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { createFolder } from './folder';
 
-const folder = () => new Directory(Paths.cache, 'pictures');
-const fileOf = (name) => new File(folder(), name);
+const folder = createFolder('pictures');
 
 /** Where thumbnails are kept, by name. `uriOf` gives the address to draw one from, if it is there. */
 export const pictureDisk = {
-  names: async () =>
-    folder().exists
-      ? folder()
-          .list()
-          .map(({ name }) => name)
-      : [],
-  uriOf: async (name) => (fileOf(name).exists ? fileOf(name).uri : undefined),
+  names: folder.names,
+  uriOf: async (name) => folder.uriOf(name),
   /** Resolves to the picture's address. */
   async write(name, bytes) {
-    const file = fileOf(name);
-    file.create({ intermediates: true, overwrite: true });
-    try {
-      file.write(new Uint8Array(bytes));
-    } catch (error) {
-      file.delete();
-      throw error;
-    }
-    return file.uri;
+    await folder.write(name, new Uint8Array(bytes));
+    return folder.uriOf(name);
   },
-  remove: async (name) => fileOf(name).delete(),
+  remove: folder.remove,
 };

@@ -1,5 +1,5 @@
 // The server's replies on disk. A copy is a small head entry, which is all that eviction reads,
-// its JSON in pieces and, for a list that is fed changes, a log of those that came since.
+// its JSON in an entry or a file and, for a list that is fed changes, a log of those that came since.
 import pLimit from 'p-limit';
 import { keysUnder, parseEntry, readKeys, removeKeys } from '../entries.js';
 import { changesAfter, MERGES } from './changes.js';
@@ -9,9 +9,10 @@ import { partsOfKey } from './queryKinds.js';
 const FORMAT = 1;
 const PREFIX = 'turnkey.copy:';
 // Android holds about 6 MB and a browser 5 million characters. The rest is left for the queue.
-const ROOM_BYTES = 4_000_000;
-// At three bytes a character, still well under Android's 2 MB an entry.
-const PIECE_CHARS = 500_000;
+const ENTRY_ROOM_BYTES = 4_000_000;
+const FILE_ROOM_BYTES = 40_000_000;
+// Longer JSON goes into a file. At three bytes a character, this is well under Android's 2 MB an entry.
+const ENTRY_CHARS = 500_000;
 // A log that grows past this share of its copy is folded into it.
 const LOG_SHARE = 1 / 16;
 
@@ -21,17 +22,11 @@ const logKeyOf = ({ key }) => `${key}#log`;
 const keysOf = (head) => [head.key, logKeyOf(head), ...pieceKeysOf(head)];
 const roomOf = ({ bytes, logBytes = 0 }) => bytes + logBytes;
 const bytesOf = (text) => new TextEncoder().encode(text).length;
-const isHighSurrogate = (code) => code >= 0xd800 && code < 0xdc00;
 
-function cutIntoPieces(text) {
-  const pieces = [];
-  for (let from = 0, to; from < text.length; from = to) {
-    to = from + PIECE_CHARS;
-    // Half an emoji would not survive the trip to native storage.
-    if (isHighSurrogate(text.charCodeAt(to - 1))) to += 1;
-    pieces.push(text.slice(from, to));
-  }
-  return pieces;
+async function readHeads(storage, keys) {
+  const headKeys = keys.filter((key) => key === headKeyOf(key));
+  const entries = await readKeys(storage, headKeys);
+  return entries.map(([, text]) => parseEntry(text, FORMAT)).filter(Boolean);
 }
 
 /** Removes the copies of everyone but this user, if there is one. */
@@ -43,19 +38,31 @@ export async function eraseOthersCopies(storage, userId) {
   );
 }
 
+/** Removes the files that no head names. A head is written before its file, and read here after. */
+export async function eraseStrayFiles(storage, files) {
+  const names = await files.names().catch(() => []);
+  const heads = await readHeads(storage, await keysUnder(storage, PREFIX));
+  const strays = names.filter((name) => !heads.some(({ file }) => file === name));
+  await Promise.allSettled(strays.map(files.remove));
+}
+
 /** One user's copies, by query key. Those for which `isVital(queryKey)` holds give way last. */
-export function createStoredCopies({ storage, userId, newId, isVital }) {
+export function createStoredCopies({ storage, files, userId, newId, isVital }) {
   const prefix = `${PREFIX}${userId}:`;
   const keyOf = (queryKey) => prefix + queryKey.join('/');
   const inTurn = pLimit(1);
-  // A refetch that changed nothing gives the same object, whose pieces need no rewriting.
+  // A refetch that changed nothing gives the same object, whose JSON needs no rewriting.
   const stamps = new WeakMap();
   // By key, the mark of a copy that was too large, so that it is not measured after every change.
   const oversized = new Map();
 
   const readHead = async (key) => parseEntry(await storage.getItem(key), FORMAT);
   const headEntry = (head) => [head.key, JSON.stringify({ ...head, usedAt: Date.now() })];
-  const remove = (head) => removeKeys(storage, keysOf(head));
+
+  async function remove(head) {
+    await removeKeys(storage, keysOf(head));
+    if (head.file) await files.remove(head.file).catch(() => {});
+  }
 
   async function readLog(head) {
     const text = head.mark && (await storage.getItem(logKeyOf(head)));
@@ -70,7 +77,7 @@ export function createStoredCopies({ storage, userId, newId, isVital }) {
     if (!changes) return false;
     const text = JSON.stringify([...log, ...changes]);
     const logBytes = bytesOf(text);
-    if (logBytes > head.bytes * LOG_SHARE) return false;
+    if (logBytes > Math.min(head.bytes, ENTRY_ROOM_BYTES) * LOG_SHARE) return false;
     await storage.multiSet([[logKeyOf(head), head.stamp + text], headEntry({ ...head, logBytes })]);
     return true;
   }
@@ -78,11 +85,7 @@ export function createStoredCopies({ storage, userId, newId, isVital }) {
   /** The heads, next to give way first. They are read each time, as other tabs write too. */
   async function listHeads() {
     const keys = await keysUnder(storage, prefix);
-    const entries = await readKeys(
-      storage,
-      keys.filter((key) => key === headKeyOf(key)),
-    );
-    const heads = entries.map(([, text]) => parseEntry(text, FORMAT)).filter(Boolean);
+    const heads = await readHeads(storage, keys);
     const inUse = new Set(heads.flatMap(keysOf));
     await removeKeys(
       storage,
@@ -91,10 +94,11 @@ export function createStoredCopies({ storage, userId, newId, isVital }) {
     return heads.sort((a, b) => isVital(a.queryKey) - isVital(b.queryKey) || a.usedAt - b.usedAt);
   }
 
-  async function tryToWrite(head, pieces) {
-    const entries = pieceKeysOf(head).map((key, at) => [key, head.stamp + pieces[at]]);
+  async function tryToWrite(head, text) {
+    const entries = pieceKeysOf(head).map((key) => [key, head.stamp + text]);
     try {
       await storage.multiSet([...entries, headEntry(head)]);
+      if (head.file) await files.write(head.file, text);
       return true;
     } catch {
       await remove(head);
@@ -118,29 +122,23 @@ export function createStoredCopies({ storage, userId, newId, isVital }) {
 
     if (changesAfter(oversized.get(key), data)) return false;
     const text = JSON.stringify(data);
-    const bytes = text.length > ROOM_BYTES ? Infinity : bytesOf(text);
+    const bytes = text.length > FILE_ROOM_BYTES ? Infinity : bytesOf(text);
     const { mark } = data;
-    if (bytes > ROOM_BYTES) {
+    if (bytes > FILE_ROOM_BYTES) {
       oversized.set(key, mark);
       return false;
     }
     oversized.delete(key);
-    const pieces = cutIntoPieces(text);
     const stamp = newId();
-    const head = {
-      format: FORMAT,
-      key,
-      queryKey,
-      stamp,
-      mark,
-      syncedAt,
-      bytes,
-      pieces: pieces.length,
-    };
+    const isLong = text.length > ENTRY_CHARS;
+    const place = isLong ? { pieces: 0, file: `${stamp}.json` } : { pieces: 1 };
+    const head = { format: FORMAT, key, queryKey, stamp, mark, syncedAt, bytes, ...place };
 
-    const others = await listHeads();
+    if (isLong) await eraseStrayFiles(storage, files);
+    const others = (await listHeads()).filter(({ file }) => Boolean(file) === isLong);
+    const room = isLong ? FILE_ROOM_BYTES : ENTRY_ROOM_BYTES;
     let total = others.reduce((sum, other) => sum + roomOf(other), bytes);
-    while (total > ROOM_BYTES || !(await tryToWrite(head, pieces))) {
+    while (total > room || !(await tryToWrite(head, text))) {
       const oldest = others.shift();
       if (!oldest || isVital(oldest.queryKey)) return false;
       await remove(oldest);
@@ -150,13 +148,21 @@ export function createStoredCopies({ storage, userId, newId, isVital }) {
     return true;
   }
 
-  async function read(queryKey) {
-    const head = await readHead(keyOf(queryKey));
-    if (!head) return undefined;
+  async function readJson(head) {
+    if (head.file) return JSON.parse(await files.read(head.file));
+    // 0.2.0 and 0.3.0 cut long JSON into several entries.
     const pieces = (await storage.multiGet(pieceKeysOf(head))).map(([, text]) => text);
     // Pieces of two writes, as when the app was killed between them, do not make a reply.
     if (!pieces.every((text) => text?.startsWith(head.stamp))) return undefined;
-    let data = JSON.parse(pieces.map((text) => text.slice(head.stamp.length)).join(''));
+    return JSON.parse(pieces.map((text) => text.slice(head.stamp.length)).join(''));
+  }
+
+  async function read(queryKey) {
+    const head = await readHead(keyOf(queryKey));
+    if (!head) return undefined;
+    let data = await readJson(head).catch(() => undefined);
+    // Left in place, the head would have later changes logged on top of nothing.
+    if (!data) return remove(head);
     const merge = MERGES[partsOfKey(queryKey).resource];
     for (const changes of await readLog(head)) data = merge(data, changes);
     stamps.set(data, head.stamp);

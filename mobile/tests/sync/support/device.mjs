@@ -49,6 +49,7 @@ export async function startDevice(world, signedIn, options = {}) {
     }, request);
   const sync = createSync({
     storage,
+    files: storage.files,
     api,
     clock,
     session,

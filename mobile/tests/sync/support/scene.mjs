@@ -32,4 +32,4 @@ export function setScene() {
 export const summary = ({ cards }) =>
   cards.map(({ title, column }) => `${title}: ${column}`).sort();
 
-export const textOn = ({ disk }) => [...disk.items].flat().join('\n');
+export const textOn = ({ disk }) => [...disk.items, ...disk.files].flat().join('\n');

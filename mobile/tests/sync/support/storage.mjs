@@ -3,13 +3,14 @@ const ANDROID_TOTAL_BYTES = 6 * 1024 * 1024;
 
 /**
  * A device's disk, with Android's limits unless `capacity` is changed. Each run of the app, or
- * each tab, gets AsyncStorage's interface from `connect`.
+ * each tab, gets AsyncStorage's interface from `connect`, with a folder's as its `files`.
  */
 export function createDisk() {
   const items = new Map();
+  const files = new Map();
   const watchers = new Set();
   const sizeOf = (key, text = items.get(key)) => (text ? Buffer.byteLength(key + text) : 0);
-  const disk = { items, used: 0, capacity: ANDROID_TOTAL_BYTES, writes: 0, connect };
+  const disk = { items, files, used: 0, capacity: ANDROID_TOTAL_BYTES, writes: 0, connect };
 
   /** `onOthersChange(key, text)` is the browser's `storage` event. */
   function connect(onOthersChange) {
@@ -45,6 +46,12 @@ export function createDisk() {
       multiGet: later((keys) => keys.map((key) => [key, get(key)])),
       multiSet: later((entries) => entries.forEach(([key, text]) => put(key, text))),
       multiRemove: later((keys) => keys.forEach((key) => put(key, null))),
+      files: {
+        names: later(() => [...files.keys()]),
+        read: later((name) => files.get(name)),
+        write: later((name, text) => void files.set(name, Buffer.from(text).toString())),
+        remove: later((name) => void files.delete(name)),
+      },
       /** The process is killed: nothing that it has begun reaches the disk. */
       cut() {
         isCut = true;
