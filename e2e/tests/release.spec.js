@@ -83,6 +83,8 @@ test('the app starts from its stored files, and takes a new release', async ({ w
       site.loseFiles(fail);
       await page.goto(`${link}/cards/${card.id}`);
       await expect(page.getByText('Обмеры').first()).toBeVisible();
+      await page.reload();
+      await expect(page.getByText('Обмеры').first()).toBeVisible();
     }
     const fonts = await page.evaluate(async () =>
       [...(await document.fonts.ready)].map(({ status }) => status),
@@ -93,8 +95,12 @@ test('the app starts from its stored files, and takes a new release', async ({ w
     await site.release(2);
     const newer = await page.context().newPage();
     await newer.goto(`${link}/board`);
+    expect(await releaseOf(newer)).toBe('1');
+    await newer.reload();
     expect(await releaseOf(newer)).toBe('2');
     await expect.poll(() => workerState(newer, 'waiting'), { timeout: 60_000 }).toBe('installed');
+    await newer.goto(`${link}/schedule`);
+    expect(await releaseOf(newer)).toBe('2');
 
     // Each tab gets its own release's script for a screen that it has not yet shown.
     await dropHttpCache(page);

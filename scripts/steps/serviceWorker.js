@@ -4,22 +4,23 @@ import { HASHED_NAME } from '../../backend/src/config/webFiles.js';
 // The functions in these routes are copied into the worker as text, so they can use nothing here.
 
 /**
- * A screen's address asks the server first, so a reload brings a new release at once. With no
- * answer, a slow one or a proxy's error page, it gets the stored page.
+ * A screen's address gets the stored page, which spares a poor link its round trips. A reload asks
+ * the server first, as does any opening once a newer release is known; with no answer, a slow one
+ * or a proxy's error page, these get the stored page too.
  */
 const screens = {
   urlPattern: ({ request, url }) =>
     request.mode === 'navigate' && !/^\/api\/|\./.test(url.pathname),
-  handler: 'NetworkOnly',
-  options: {
-    precacheFallback: { fallbackURL: '/index.html' },
-    plugins: [
-      {
-        requestWillFetch: () => new Request('/index.html', { signal: AbortSignal.timeout(2000) }),
-        fetchDidSucceed: ({ response }) =>
-          response.ok ? response : Promise.reject(new Error(`The page gave ${response.status}`)),
-      },
-    ],
+  handler: async ({ request }) => {
+    // The stored address ends in a revision. A newer release's page is stored after this one's.
+    const stored = await globalThis.caches.match('/index.html', { ignoreSearch: true });
+    if (!stored) return fetch(request);
+    const { installing, waiting } = globalThis.registration;
+    if (request.cache === 'default' && !installing && !waiting) return stored;
+    return fetch('/index.html', { signal: AbortSignal.timeout(2000) }).then(
+      (response) => (response.ok ? response : stored),
+      () => stored,
+    );
   },
 };
 
