@@ -116,6 +116,32 @@ test('of writes that share a transaction, a refused one takes no other with it',
   assert.equal(Math.max(...revisions), revision);
 });
 
+test('moves that share a transaction each see what the one before did', async () => {
+  const { owner, project } = await world.ownerWithProject();
+  const path = `/projects/${project.id}/cards`;
+  let order = [];
+  for (const title of 'abcde') order.push((await owner.post(path, { title })).id);
+  const moves = Array.from({ length: 40 }, (_, at) => ({
+    id: order[(at * 3) % 5],
+    afterId: order[(at * 3 + 1 + (at % 4)) % 5],
+  }));
+  const made = await Promise.all(
+    moves.map(async ({ id, afterId }) => {
+      const { headers } = await owner.try.post(`/cards/${id}/move`, { column: 'todo', afterId });
+      return { id, afterId, revision: Number(headers.revision) };
+    }),
+  );
+
+  for (const { id, afterId } of made.toSorted((a, b) => a.revision - b.revision)) {
+    const others = order.filter((other) => other !== id);
+    order = others.toSpliced(others.indexOf(afterId) + 1, 0, id);
+  }
+  assert.deepEqual(
+    (await owner.get(path)).cards.map(({ id }) => id),
+    order,
+  );
+});
+
 test('past the write limit a user is told when to come back, and can still read', async () => {
   const user = await world.person();
   for (let made = 1; made < WRITES_PER_MINUTE; made += 1) await user.patch('/me', {});

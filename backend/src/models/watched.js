@@ -14,6 +14,10 @@ const currentJournal = () => journals.get(runningTransaction());
 /** Has the running transaction's writes noted in `journal`: see services/writes/journal.js. */
 export const noteWritesIn = (journal) => void journals.set(runningTransaction(), journal);
 
+/** A record as it is now. Within a write, a watched one is often at hand already. */
+export const findRecord = (Model, id) =>
+  (Model.modelName in PART_OF && currentJournal()?.find(Model, id)) || Model.findById(id).lean();
+
 export const newMark = () => randomBytes(9).toString('base64url');
 
 const UPDATES = ['updateOne', 'updateMany', 'findOneAndUpdate'];
@@ -48,9 +52,6 @@ async function afterInsert(Model, records) {
 }
 
 export function watchWrites(schema) {
-  schema.post('findOne', function (record) {
-    if (record && !this.selected()) currentJournal()?.loaded(this.model, record);
-  });
   schema.pre(UPDATES, async function () {
     await beforeChange(this.model, this.getFilter(), [this.getUpdate()]);
   });

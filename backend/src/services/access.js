@@ -2,11 +2,12 @@ import { forbidden, notFound, signedOut } from '@turnkey/domain/errors';
 import { isOthersDraft, may } from '@turnkey/domain/rights';
 import { Project } from '../models/Project.js';
 import { User } from '../models/User.js';
+import { findRecord } from '../models/watched.js';
 import { viewerOf } from './members.js';
 
 /** A route's `target` finds the record that `:id` names. The record carries its `projectId`. */
 export const projectTarget = async (id) => ({ projectId: id });
-export const recordTarget = (Model) => (id) => Model.findById(id).lean();
+export const recordTarget = (Model) => (id) => findRecord(Model, id);
 
 export const loadProject = (id) => Project.findById(id).lean();
 

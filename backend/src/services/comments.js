@@ -4,6 +4,7 @@ import { eachRecord } from '../database/largeReads.js';
 import { Card } from '../models/Card.js';
 import { Comment } from '../models/Comment.js';
 import { insert } from '../models/define.js';
+import { findRecord } from '../models/watched.js';
 import { eraseDocuments, takeDocuments } from './attachments.js';
 import { tellOfComment } from './cardNews.js';
 import { activeMembers } from './members.js';
@@ -31,7 +32,7 @@ export async function* commentBatches({ viewer, target }) {
 /** A route's target for a comment, with its `card`. On a draft it is as hidden as the draft. */
 export async function commentTarget(id) {
   const comment = await Comment.findById(id).lean();
-  const card = comment && (await Card.findById(comment.cardId).lean());
+  const card = comment && (await findRecord(Card, comment.cardId));
   return card && { ...comment, card, status: card.status, createdBy: card.createdBy };
 }
 

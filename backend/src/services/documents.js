@@ -6,6 +6,7 @@ import { Card } from '../models/Card.js';
 import { NEWEST_FIRST } from '../models/define.js';
 import { Document } from '../models/Document.js';
 import { Notification } from '../models/Notification.js';
+import { findRecord } from '../models/watched.js';
 import { eraseDocuments, storeDocument, takeDocuments } from './attachments.js';
 import { detachFromCard, followDocument } from './cardFiles.js';
 import { activeMembers } from './members.js';
@@ -19,7 +20,7 @@ const PARTS_WITH_FILES = ['chat', 'board'];
 export async function documentTarget(id) {
   const document = await Document.findById(id).lean();
   return document?.cardId
-    ? { ...document, card: await Card.findById(document.cardId).lean() }
+    ? { ...document, card: await findRecord(Card, document.cardId) }
     : document;
 }
 

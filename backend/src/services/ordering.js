@@ -1,4 +1,5 @@
 import { Refusal } from '@turnkey/domain/errors';
+import { findRecord } from '../models/watched.js';
 
 const STEP = 1024;
 // Far above a float's precision at any position that a list reaches.
@@ -7,29 +8,16 @@ const MIN_GAP = 1 / 1024;
 const positionsOf = (Model, filter, direction, limit) =>
   Model.find(filter, { position: 1 }).sort({ position: direction }).limit(limit).lean();
 
-/**
- * The positions of the record to follow and of the next among `others`, or nothing when it has gone
- * from the list. One query finds both, since a move's time goes on its trips to the database.
- */
+/** The positions of the record to follow and of the next among `others`, if it is still in the list. */
 async function gapAfter(Model, list, others, afterId) {
-  const [anchor] = await Model.aggregate()
-    .match({ _id: afterId })
-    .lookup({
-      from: Model.collection.name,
-      let: { low: '$position' },
-      pipeline: [
-        { $match: { ...others, $expr: { $gt: ['$position', '$$low'] } } },
-        { $sort: { position: 1 } },
-        { $limit: 1 },
-        { $project: { position: 1 } },
-      ],
-      as: 'following',
-    });
+  const anchor = await findRecord(Model, afterId);
   if (anchor && anchor.projectId !== list.projectId) {
     throw new Refusal('other_project', { field: 'afterId' });
   }
   const isInList = anchor && Object.entries(list).every(([key, value]) => anchor[key] === value);
-  return isInList && { low: anchor.position, high: anchor.following[0]?.position };
+  if (!isInList) return undefined;
+  const [next] = await positionsOf(Model, { ...others, position: { $gt: anchor.position } }, 1, 1);
+  return { low: anchor.position, high: next?.position };
 }
 
 /** Spreads out as few of the records after `low` as it takes, and returns the position freed. */

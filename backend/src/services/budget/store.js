@@ -6,6 +6,7 @@ import { eachRecord, mapRecords } from '../../database/largeReads.js';
 import { Budget } from '../../models/Budget.js';
 import { BudgetItem } from '../../models/BudgetItem.js';
 import { BudgetSection } from '../../models/BudgetSection.js';
+import { findRecord } from '../../models/watched.js';
 import { positionAfter } from '../ordering.js';
 
 const LINE = { sectionId: 1, name: 1, qty: 1, unit: 1, unitPrice: 1 };
@@ -52,7 +53,7 @@ export function inSight(record) {
 }
 
 export async function loadSection({ project }, id) {
-  const section = await BudgetSection.findById(id).lean();
+  const section = await findRecord(BudgetSection, id);
   if (section && section.projectId !== project._id) {
     throw new Refusal('other_project', { field: 'sectionId' });
   }

@@ -36,8 +36,11 @@ const peopleOf = ({ members }) =>
 const sees = (member, model, record) =>
   model === 'Card' ? seesCard(member, record) : !record.deleted;
 
-/** One transaction's journal. models/watched.js tells it of each write. */
-export function beginJournal() {
+/**
+ * One transaction's journal. models/watched.js tells it of each write. `namedIds()` gives the ids
+ * in the transaction's requests.
+ */
+export function beginJournal(namedIds) {
   const atHand = new Map();
   const changes = new Map();
   const starts = new Map();
@@ -80,11 +83,24 @@ export function beginJournal() {
       const revisions = { ...project.revisions };
       starts.set(project._id, { ...project, revisions, people: peopleOf(project) });
     },
-    /** Most writes are to a record that was just read, which saves asking for it again. */
-    loaded: (Model, record) => atHand.set(keyOf(Model, record._id), { ...record }),
+
+    /** A write's time goes on its trips to the database, so one trip brings all the named records. */
+    async find(Model, id) {
+      const key = keyOf(Model, id);
+      // Past the limit, a record may have been written without a note.
+      if (changes.has(key) || changes.size > MAX_RECORDS) return Model.findById(id).lean();
+      if (!atHand.has(key)) {
+        const ids = [id, ...namedIds()].filter((each) => !atHand.has(keyOf(Model, each)));
+        const found = await Model.find({ _id: ids }).lean();
+        for (const record of found) atHand.set(keyOf(Model, record._id), record);
+      }
+      return structuredClone(atHand.get(key));
+    },
+
     added: (Model, records) => records.forEach((record) => note(Model, record)),
 
     async willChange(Model, filter, fields) {
+      // Most writes are to a record that was just read, which saves asking for it again.
       const known = typeof filter._id === 'string' && atHand.get(keyOf(Model, filter._id));
       const records = known
         ? [known]

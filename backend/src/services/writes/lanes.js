@@ -8,8 +8,9 @@ const MAX_BATCH = 32;
  * project would only abort each other. Those that arrive before one is committed join it, and those
  * that arrive while it is being journalled share the next: either way, one wait for the disk.
  *
- * `begin()` makes the state that a transaction's jobs share; its `finish()` runs before the commit
- * and its `committed()` after. A job whose `deadline` signal has fired is not committed.
+ * `begin(namedIds)` makes the state that a transaction's jobs share; its `finish()` runs before the
+ * commit and its `committed()` after. `namedIds()` gives the `ids` of the jobs that have joined so
+ * far. A job whose `deadline` signal has fired is not committed.
  */
 export function createLanes(begin) {
   const waiting = new Map();
@@ -21,7 +22,7 @@ export function createLanes(begin) {
     try {
       const results = await mongoose.connection.transaction(async () => {
         hasJobFailed = true;
-        shared = begin();
+        shared = begin(() => batch.flatMap(({ ids }) => ids));
         const done = [];
         for (const { job, deadline } of batch) {
           deadline.throwIfAborted();
@@ -54,10 +55,10 @@ export function createLanes(begin) {
     waiting.delete(lane);
   }
 
-  return (lane, job, deadline) =>
+  return (lane, job, deadline, ids = []) =>
     new Promise((resolve, reject) => {
       const queue = waiting.get(lane) ?? [];
-      queue.push({ job, deadline, resolve, reject });
+      queue.push({ job, deadline, ids, resolve, reject });
       if (waiting.has(lane)) return;
       waiting.set(lane, queue);
       drain(lane, queue);

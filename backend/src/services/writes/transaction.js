@@ -9,14 +9,14 @@ import { beginJournal } from './journal.js';
  * What the writes in one transaction share: each project is read once and its revisions are
  * stored once, however many writes there are.
  */
-export function beginTransaction({ changes, logger }) {
+export function beginTransaction({ changes, logger }, namedIds) {
   const projects = new Map();
   // Who was in each project when it was read. Whoever leaves gets one last hint.
   const membersOf = new Map();
   const touched = new Set();
   const receipts = [];
   const followUps = [];
-  const journal = beginJournal();
+  const journal = beginJournal(namedIds);
   noteWritesIn(journal);
 
   function track(project) {

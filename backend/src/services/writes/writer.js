@@ -1,6 +1,6 @@
 import { notFound } from '@turnkey/domain/errors';
 import { validate } from '@turnkey/domain/schemas/validate';
-import { nothing } from '@turnkey/domain/schemas/fields';
+import { id, nothing } from '@turnkey/domain/schemas/fields';
 import { LRUCache } from 'lru-cache';
 import { clock } from '../../config/clock.js';
 import { withDeadline } from '../../database/deadline.js';
@@ -22,6 +22,10 @@ async function laneOf(route, { params, userId }) {
   return projectId;
 }
 
+/** The records that a write is likely to read: its target, and the one that it is to follow. */
+const idsNamedBy = ({ params, rawBody }) =>
+  [params.id, rawBody.afterId].filter((value) => id.safeParse(value).success);
+
 async function perform(route, call, transaction) {
   const admitted = await admit(route, call, transaction.findProject);
   const write = {
@@ -41,12 +45,13 @@ async function perform(route, call, transaction) {
 
 /** The one way in for writes: rights, input, the change and its receipt, in one transaction. */
 export function createWriter(services) {
-  const runInLane = createLanes(() => beginTransaction(services));
+  const runInLane = createLanes((namedIds) => beginTransaction(services, namedIds));
 
   async function write(route, call, deadline) {
     try {
       const lane = await laneOf(route, call);
-      return await runInLane(lane, (transaction) => perform(route, call, transaction), deadline);
+      const job = (transaction) => perform(route, call, transaction);
+      return await runInLane(lane, job, deadline, idsNamedBy(call));
     } catch (error) {
       // A repeat always fails, at the latest on its receipt's id, so only a failure needs to look.
       const first = call.idempotencyKey && !isOutage(error) && (await firstResultOf(route, call));
