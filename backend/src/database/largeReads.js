@@ -4,7 +4,7 @@ import mongoose from 'mongoose';
 import pLimit from 'p-limit';
 
 const SLICE_MS = 3;
-const LONG_STEP_MS = 25;
+const LONG_STEP_MS = 2 * SLICE_MS;
 const BATCH = 250;
 
 const oneAtATime = pLimit(1);
@@ -42,6 +42,16 @@ export async function* paced(records) {
   for (const record of records) {
     if (pacer.isDue()) await pacer.pause();
     yield record;
+  }
+}
+
+/** The result of a generator, with pauses where it yields. */
+export async function inSteps(steps) {
+  const pacer = createPacer();
+  for (;;) {
+    const { done, value } = steps.next();
+    if (pacer.isDue()) await pacer.pause();
+    if (done) return value;
   }
 }
 

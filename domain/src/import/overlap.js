@@ -25,22 +25,37 @@ const LIKENESSES = {
   onlyOfName: ({ name }) => name,
 };
 
-function withKeys(lines) {
+function* withKeys(lines) {
   const sections = new Map();
-  return lines.map((line, index) => {
+  const keyed = [];
+  for (const [index, line] of lines.entries()) {
     if (!sections.has(line.section)) sections.set(line.section, foldName(line.section));
+    const section = sections.get(line.section);
     const figures = `${line.qty} ${line.unitPrice}`;
-    return { line, index, section: sections.get(line.section), name: foldName(line.name), figures };
-  });
+    keyed.push({ line, index, section, name: foldName(line.name), figures });
+    yield;
+  }
+  return keyed;
+}
+
+/** The result of a generator. Those here yield wherever the server may attend to someone else. */
+function atOnce(steps) {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }
 
 /** For each incoming line, `{likeness, line}` if an existing one answers for it, and for no other. */
-function pairOff(incoming, existing, likenesses) {
+function* pairOff(incoming, existing, likenesses) {
   const pairs = [];
-  let [seekers, free] = [withKeys(incoming), withKeys(existing)];
+  let seekers = yield* withKeys(incoming);
+  let free = yield* withKeys(existing);
   for (const likeness of likenesses) {
+    yield;
     const offered = groupBy(free, LIKENESSES[likeness]);
+    yield;
     for (const [key, alike] of groupBy(seekers, LIKENESSES[likeness])) {
+      yield;
       const matches = offered.get(key) ?? [];
       if (likeness === 'onlyOfName' && (alike.length > 1 || matches.length > 1)) continue;
       for (const [at, match] of matches.slice(0, alike.length).entries()) {
@@ -60,11 +75,9 @@ function pairOff(incoming, existing, likenesses) {
  * another section has the line, or null.
  */
 export function markOverlap(sections, budget) {
-  const pairs = pairOff(linesOf(sections), linesOf(budget.sections), [
-    'same',
-    'changed',
-    'elsewhere',
-  ]);
+  const pairs = atOnce(
+    pairOff(linesOf(sections), linesOf(budget.sections), ['same', 'changed', 'elsewhere']),
+  );
   const sectionToJoin = sectionsToJoin(budget.sections);
   let index = 0;
   return sections.map((section) => ({
@@ -81,9 +94,8 @@ const worth = (lines) => sumMoney(lines.map(({ qty, unitPrice }) => lineTotal(qt
  * `removed`, and those `kept` though missing, because they have expenses. A line that was renamed or
  * moved by hand answers to its `formerName` and `formerSection` too, which the contractor still uses.
  */
-export function compareVersions(earlier, sections) {
-  const incoming = linesOf(sections);
-  const pairs = pairOff(incoming, earlier, ['same', 'changed', 'asImported', 'onlyOfName']);
+export function* comparingVersions(earlier, incoming) {
+  const pairs = yield* pairOff(incoming, earlier, ['same', 'changed', 'asImported', 'onlyOfName']);
   const matched = new Set(pairs.map(({ line }) => line));
   const missing = earlier.filter((line) => !matched.has(line));
   const changed = pairs
@@ -94,6 +106,9 @@ export function compareVersions(earlier, sections) {
   const kept = missing.filter(({ hasExpenses }) => hasExpenses);
   return { changed, added, removed, kept };
 }
+
+export const compareVersions = (earlier, sections) =>
+  atOnce(comparingVersions(earlier, linesOf(sections)));
 
 export const effectOfVersion = ({ changed, added, removed }) =>
   subtractMoney(

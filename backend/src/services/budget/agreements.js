@@ -35,7 +35,7 @@ export async function agreeBudget(write, saw) {
   const earlier = await loadAgreements(project, LIMITS.budgetAgreements);
   requireRoom(earlier.length, LIMITS.budgetAgreements, 'too_many_agreements');
   const lines = await loadLines(project);
-  const total = totalOf(lines);
+  const total = await totalOf(lines);
   if (saw.total && saw.total !== total) throw conflict('budget_changed');
 
   await keepLines(project, lines);
@@ -57,5 +57,5 @@ export async function loadChanges(project) {
   const parts = AgreedLines.find({ projectId: project._id }).sort({ from: 1 }).lean();
   for await (const { json } of parts.cursor({ batchSize: 2 })) agreed.push(...JSON.parse(json));
   const changes = agreements.length > 0 ? changesBetween(agreed, lines) : [];
-  return { total: totalOf(lines), agreements, changes };
+  return { total: await totalOf(lines), agreements, changes };
 }

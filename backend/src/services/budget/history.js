@@ -1,5 +1,6 @@
 import { ZERO } from '@turnkey/domain/budget/figures';
 import { lineTotal, subtractMoney, sumMoney } from '@turnkey/domain/money';
+import { mapRecords, paced } from '../../database/largeReads.js';
 import { BudgetChange } from '../../models/BudgetChange.js';
 import { insert } from '../../models/define.js';
 import { Notification } from '../../models/Notification.js';
@@ -11,8 +12,8 @@ import { loadAgreements } from './store.js';
 // The changes that take lines out of sight, or bring them back, with their expenses.
 const MOVES_EXPENSES = /^(item|section)_(deleted|restored)$|^import_undone$/;
 
-export const totalOf = (lines) =>
-  sumMoney(lines.map(({ qty, unitPrice }) => lineTotal(qty, unitPrice)));
+export const totalOf = async (lines) =>
+  sumMoney(await mapRecords(paced(lines), ({ qty, unitPrice }) => lineTotal(qty, unitPrice)));
 
 /** Once the budget is agreed, each client has one unread row that says its total has moved. */
 async function tellClients(write) {
@@ -32,7 +33,7 @@ async function tellClients(write) {
  * sight and `added` to it, which is why the effects add up to the grand total.
  */
 export async function logChange(write, kind, { id, removed = [], added = [], ...details }) {
-  const effect = subtractMoney(totalOf(added), totalOf(removed));
+  const effect = subtractMoney(await totalOf(added), await totalOf(removed));
   if (details.expense?.cardId || MOVES_EXPENSES.test(kind)) await recountInvoices(write);
   if (effect !== ZERO) await tellClients(write);
   return insert(BudgetChange, {

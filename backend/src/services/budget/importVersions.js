@@ -2,12 +2,8 @@
 import { requireSectionRoom } from '@turnkey/domain/budget/rules';
 import { conflict, Refusal } from '@turnkey/domain/errors';
 import { groupBy } from '@turnkey/domain/import/lists';
-import {
-  compareVersions,
-  effectOfVersion,
-  linesOf,
-  VERSION_FIELDS,
-} from '@turnkey/domain/import/overlap';
+import { comparingVersions, linesOf, VERSION_FIELDS } from '@turnkey/domain/import/overlap';
+import { inSteps, mapRecords, paced } from '../../database/largeReads.js';
 import { BudgetChange } from '../../models/BudgetChange.js';
 import { BudgetItem } from '../../models/BudgetItem.js';
 import { BudgetSection } from '../../models/BudgetSection.js';
@@ -22,6 +18,8 @@ export const IMPORT_KINDS = ['import', 'import_updated'];
 const importIdOf = ({ _id, details }) => details.importId ?? _id;
 const idsOf = (lines) => lines.map(({ id }) => id);
 const pick = (line, fields) => Object.fromEntries(fields.map((field) => [field, line[field]]));
+const pacedLinesOf = async (sections) =>
+  (await mapRecords(paced(sections), (section) => linesOf([section]))).flat();
 
 /** The imports that stand, each with the entry, name and time of its latest version. */
 export async function listImports(project) {
@@ -91,12 +89,24 @@ const setFigures = (write, changes) =>
 export async function updateImport(write, { id, updates, effect, fileName, sections }) {
   const importId = await requireImport(write.project, updates);
   const plan = await loadPlanToCompare(write.project, { importId });
-  const changes = compareVersions(linesOf(plan), sections);
-  if (effect && effect !== effectOfVersion(changes)) throw conflict('import_edited_since');
-  const { changed, added, removed, kept } = changes;
+  const comparing = comparingVersions(await pacedLinesOf(plan), await pacedLinesOf(sections));
+  const { changed, added, removed, kept } = await inSteps(comparing);
+  const change = await logChange(write, 'import_updated', {
+    id,
+    added: [...added, ...changed.map(({ to }) => to)],
+    removed: [...removed, ...changed.map(({ from }) => from)],
+    importId,
+    fileName: fileName || null,
+    changedCount: changed.length,
+    addedCount: added.length,
+    removedCount: removed.length,
+    keptCount: kept.length,
+    undone: false,
+  });
+  if (effect && effect !== change.effect) throw conflict('import_edited_since');
   await countItems(write, added.length - removed.length);
 
-  const figures = changed.map(({ from, to }) => {
+  const figures = await mapRecords(paced(changed), ({ from, to }) => {
     const fields = VERSION_FIELDS.filter((field) => from[field] !== to[field]);
     return { id: from.id, from: pick(from, fields), to: pick(to, fields) };
   });
@@ -111,18 +121,6 @@ export async function updateImport(write, { id, updates, effect, fileName, secti
   const hadLines = idsOf(plan.filter(({ items }) => items.length > 0));
   const emptied = await dropEmptySections(write, { importId, _id: hadLines });
 
-  const change = await logChange(write, 'import_updated', {
-    id,
-    added: [...added, ...changed.map(({ to }) => to)],
-    removed: [...removed, ...changed.map(({ from }) => from)],
-    importId,
-    fileName: fileName || null,
-    changedCount: changed.length,
-    addedCount: added.length,
-    removedCount: removed.length,
-    keptCount: kept.length,
-    undone: false,
-  });
   const replaced = { figures, made, deleted: { itemIds: idsOf(removed), sectionIds: emptied } };
   await BudgetChange.updateOne({ _id: change._id }, { replaced });
   return change;
@@ -143,7 +141,7 @@ export async function undoUpdate(write) {
     .select('replaced')
     .lean();
 
-  const before = linesOf(await loadPlan(project));
+  const before = await pacedLinesOf(await loadPlan(project));
   const { removed, kept } = await eraseLines(write, { _id: replaced.made.itemIds });
   const emptied = await dropEmptySections(write, { _id: replaced.made.sectionIds });
   await BudgetSection.updateMany({ _id: replaced.deleted.sectionIds }, { deleted: false });
@@ -154,7 +152,7 @@ export async function undoUpdate(write) {
   );
 
   const plan = await loadPlan(project);
-  const after = linesOf(plan);
+  const after = await pacedLinesOf(plan);
   requireSectionRoom(0, plan.length);
   await countItems(write, after.length - before.length);
   return logChange(write, 'import_undone', {

@@ -10,7 +10,7 @@ import { newExpense } from './expenses.js';
 import { itemPosition, loadSections, sectionPosition } from './store.js';
 
 // Encoding or decoding more lines in one go would keep other people's requests waiting.
-const BATCH = 500;
+const BATCH = 200;
 
 export async function inBatches(records, save) {
   for (let at = 0; at < records.length; at += BATCH) await save(records.slice(at, at + BATCH));
