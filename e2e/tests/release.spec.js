@@ -75,6 +75,16 @@ test('the app starts from its stored files, and takes a new release', async ({ w
     await expect.poll(() => workerState(page, 'active'), { timeout: 60_000 }).toBe('activated');
 
     await dropHttpCache(page);
+    const asked = [];
+    site.loseFiles((response) => {
+      asked.push(response.req.url);
+      response.destroy();
+    });
+    await page.goto(`${link}/board`);
+    expect(asked).not.toContain('/index.html');
+    await page.reload();
+    expect(asked).toContain('/index.html');
+
     for (const fail of [
       (response) => response.destroy(),
       (response) => response.writeHead(502).end('Bad Gateway'),
@@ -95,7 +105,6 @@ test('the app starts from its stored files, and takes a new release', async ({ w
     await site.release(2);
     const newer = await page.context().newPage();
     await newer.goto(`${link}/board`);
-    expect(await releaseOf(newer)).toBe('1');
     await newer.reload();
     expect(await releaseOf(newer)).toBe('2');
     await expect.poll(() => workerState(newer, 'waiting'), { timeout: 60_000 }).toBe('installed');

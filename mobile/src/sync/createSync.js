@@ -4,9 +4,10 @@ import { signedOut } from '@turnkey/domain/errors';
 import { atom } from 'nanostores';
 import pLimit from 'p-limit';
 import { projectKey } from '../config/queryClient.js';
+import { eraseOthersFiles } from './cache/copyFiles.js';
 import { partsOfKey } from './cache/queryKinds.js';
 import { queryOf } from './cache/resources.js';
-import { eraseOthersCopies, eraseStrayFiles } from './cache/storedCopies.js';
+import { eraseOthersCopies } from './cache/storedCopies.js';
 import { isPending } from './queue/outbox.js';
 import { countWaitingEdits, createStoredEdits } from './queue/storedEdits.js';
 import { sendable } from './uploads/held.js';
@@ -20,20 +21,20 @@ const ignore = () => {};
 /**
  * Follows `session`, and keeps the queue and the cache of whoever is signed in.
  *
- * Needs `storage` (AsyncStorage's interface), `files` (createFolder), `api` (createApiClient), `clock` (createServerClock),
+ * Needs `storage` (AsyncStorage's interface), `folder` (createFolder), `api` (createApiClient), `clock` (createServerClock),
  * `session`, `queryClient`, `i18n` and `newId`. May be given `isOnline()` and
  * `appendFile(form, file)` for uploads, `onAnswered(edit)`, `onRemoved(matches)` as access is lost,
  * `refresh(projectId, parts)` to refetch what shows a change, `exclusively(job)`, a lock
  * between tabs, and `whenIdle(task)`, which lets the screen draw a reply before it is saved.
  */
 export function createSync(given) {
-  const { storage, files, api, clock, session, queryClient } = given;
+  const { storage, folder, api, clock, session, queryClient } = given;
   const edits = atom([]);
   const waitingForSignIn = atom(0);
   const tooLarge = atom([]);
   const restores = atom(0);
   const inTurn = pLimit(1);
-  let current;
+  let current, othersErased;
 
   const device = {
     onAnswered: ignore,
@@ -75,9 +76,9 @@ export function createSync(given) {
     if (current && current.userId === userId) return;
     leave();
     // A queue waits for its author's return. Replies can be fetched again, and so do not stay.
-    inTurn(() => eraseOthersCopies(storage, session.get()?.user.id))
+    othersErased = inTurn(() => eraseOthersCopies(storage, session.get()?.user.id))
       // Out of turn, since the first screen waits for the turns.
-      .then(() => eraseStrayFiles(storage, files))
+      .then(() => eraseOthersFiles(folder, session.get()?.user.id))
       .catch(ignore);
     current = userId && openUserSync(userId, device);
     // Its failure is met by each edit, which then says that it was not saved.
@@ -94,7 +95,7 @@ export function createSync(given) {
       await createStoredUploads({ storage, userId }).erase();
     });
     session.set(null);
-    await Promise.all([erased, inTurn(ignore)]);
+    await Promise.all([erased, othersErased, inTurn(ignore)]);
   }
 
   // An expired sign-in keeps the queue, but nobody will come back for that of a deleted account.

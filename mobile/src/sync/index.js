@@ -25,7 +25,7 @@ const page = globalThis.document?.defaultView;
 
 export const outbox = createSync({
   storage: AsyncStorage,
-  files: createFolder('copies'),
+  folder: createFolder('copies'),
   api,
   clock,
   session,

@@ -16,9 +16,9 @@ import { createUploads } from './uploads/uploads.js';
 
 /** The queue and the cache of one user, from sign-in until `close`. See createSync for `device`. */
 export function openUserSync(userId, device) {
-  const { storage, files, api, clock, session, i18n, newId, queryClient, edits } = device;
+  const { storage, folder, api, clock, session, i18n, newId, queryClient, edits } = device;
 
-  const copies = createStoredCopies({ storage, files, userId, newId, isVital: isProjectList });
+  const copies = createStoredCopies({ storage, folder, userId, newId, isVital: isProjectList });
   const accessWatch = createAccessWatch({
     queryClient,
     remove(matches) {

@@ -127,7 +127,10 @@ for (const [loss, lose] of Object.entries({
     await owner.patch(member, { rights: { ...rights, budget: 'none' } });
     await device.fetchProjects();
   },
-  'signing out': ({ device }) => device.sync.wipe(),
+  async 'signing out'({ device }) {
+    await device.sync.wipe();
+    assert.equal(device.disk.files.size, 0);
+  },
   'an expired sign-in': ({ device }) => device.session.set(null),
 })) {
   test(`a large board's file goes with ${loss}`, async () => {
@@ -138,19 +141,20 @@ for (const [loss, lose] of Object.entries({
   });
 }
 
-function emptyCopies() {
-  const storage = createDisk().connect();
-  const given = { storage, files: storage.files, userId: 'anna', newId: randomUUID };
+/** One tab's copies. */
+function copiesOn(disk = createDisk()) {
+  const storage = disk.connect();
+  const given = { storage, folder: storage.folder, userId: 'anna', newId: randomUUID };
   const copies = createStoredCopies({ ...given, isVital: ([name]) => name === 'list' });
   const kept = (...names) =>
     Promise.all(names.map(async (name) => Boolean(await copies.read([name]))));
-  return { storage, kept, ...copies };
+  return { disk, storage, kept, ...copies };
 }
 
 const megabytes = (count) => ({ text: 'я'.repeat(count * 500_000) });
 
 test('a copy that an earlier release cut into entries comes back whole, or not at all', async () => {
-  const { storage, read } = emptyCopies();
+  const { storage, read } = copiesOn();
   const key = 'turnkey.copy:anna:board';
   const head = { format: 1, key, queryKey: ['board'], stamp: 'S', bytes: 22, pieces: 2 };
   await storage.multiSet([
@@ -164,7 +168,7 @@ test('a copy that an earlier release cut into entries comes back whole, or not a
 });
 
 test('the least recently used copy gives way, by bytes, and never the project list', async () => {
-  const { kept, read, write } = emptyCopies();
+  const { kept, read, write } = copiesOn();
   for (const name of ['list', 'first', 'second', 'third']) {
     await write([name], megabytes(0.9), 1);
     await sleep(5);
@@ -176,10 +180,64 @@ test('the least recently used copy gives way, by bytes, and never the project li
 });
 
 test('a large copy takes room only from other large ones', async () => {
-  const { kept, write } = emptyCopies();
+  const { kept, write } = copiesOn();
   await write(['small'], megabytes(0.9), 1);
   await write(['first'], megabytes(21), 1);
   assert.equal(await write(['huge'], megabytes(41), 1), false);
   assert.equal(await write(['second'], megabytes(21), 1), true);
   assert.deepEqual(await kept('small', 'first', 'second'), [true, false, true]);
+});
+
+const longBoard = (mark) => ({ ...megabytes(1.1), mark });
+const markOn = async (disk) => (await copiesOn(disk).read(['board']))?.data.mark;
+
+test('two tabs that store one board leave one file, which goes even without its head', async () => {
+  const disk = createDisk();
+  const [one, other] = [copiesOn(disk), copiesOn(disk)];
+  await one.write(['board'], longBoard('a'), 1);
+  const later = (tab) => tab.write(['board'], longBoard('b'), 2);
+  await Promise.all([later(one), other.read(['board']), later(other)]);
+  assert.deepEqual([disk.files.size, await markOn(disk)], [1, 'b']);
+
+  disk.items.clear();
+  await one.removeWhere(([name]) => name === 'board');
+  assert.equal(disk.files.size, 0);
+});
+
+test('a tab that closes while it rewrites a file leaves the old board or the new', async () => {
+  for (const [isWritten, expected] of [
+    [false, 'a'],
+    [true, 'b'],
+  ]) {
+    const { disk, storage, write } = copiesOn();
+    await write(['board'], longBoard('a'), 1);
+    const { write: writeFile } = storage.folder;
+    await new Promise((closed) => {
+      storage.folder.write = async (...file) => {
+        if (isWritten) await writeFile(...file);
+        storage.cut();
+        closed();
+      };
+      write(['board'], longBoard('b'), 2);
+    });
+    assert.equal(await markOn(disk), expected);
+
+    // The head of "a" is not taken to vouch for the file of "b".
+    await copiesOn(disk).write(['board'], longBoard('a'), 3);
+    assert.equal(await markOn(disk), 'a');
+  }
+});
+
+test('a failed read or write of a file, or a full AsyncStorage, costs no other file', async (t) => {
+  const { storage, kept, read, write, giveWay } = copiesOn();
+  await write(['board'], longBoard('a'), 1);
+  await write(['small'], { text: 'я' }, 1);
+  const fail = () => Promise.reject(new Error('The database is closed'));
+  t.mock.method(storage.folder, 'read', fail, { times: 1 });
+  t.mock.method(storage.folder, 'write', fail, { times: 1 });
+
+  await assert.rejects(read(['board']));
+  assert.equal(await write(['budget'], longBoard('a'), 1), false);
+  await giveWay();
+  assert.deepEqual(await kept('board', 'budget', 'small'), [true, false, false]);
 });

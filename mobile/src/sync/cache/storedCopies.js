@@ -3,6 +3,7 @@
 import pLimit from 'p-limit';
 import { keysUnder, parseEntry, readKeys, removeKeys } from '../entries.js';
 import { changesAfter, MERGES } from './changes.js';
+import { copyFilesOf } from './copyFiles.js';
 import { partsOfKey } from './queryKinds.js';
 
 // Raise this when a reply changes shape. Copies in another format are dropped and fetched anew.
@@ -23,12 +24,6 @@ const keysOf = (head) => [head.key, logKeyOf(head), ...pieceKeysOf(head)];
 const roomOf = ({ bytes, logBytes = 0 }) => bytes + logBytes;
 const bytesOf = (text) => new TextEncoder().encode(text).length;
 
-async function readHeads(storage, keys) {
-  const headKeys = keys.filter((key) => key === headKeyOf(key));
-  const entries = await readKeys(storage, headKeys);
-  return entries.map(([, text]) => parseEntry(text, FORMAT)).filter(Boolean);
-}
-
 /** Removes the copies of everyone but this user, if there is one. */
 export async function eraseOthersCopies(storage, userId) {
   const keys = await keysUnder(storage, PREFIX);
@@ -38,16 +33,9 @@ export async function eraseOthersCopies(storage, userId) {
   );
 }
 
-/** Removes the files that no head names. A head is written before its file, and read here after. */
-export async function eraseStrayFiles(storage, files) {
-  const names = await files.names().catch(() => []);
-  const heads = await readHeads(storage, await keysUnder(storage, PREFIX));
-  const strays = names.filter((name) => !heads.some(({ file }) => file === name));
-  await Promise.allSettled(strays.map(files.remove));
-}
-
 /** One user's copies, by query key. Those for which `isVital(queryKey)` holds give way last. */
-export function createStoredCopies({ storage, files, userId, newId, isVital }) {
+export function createStoredCopies({ storage, folder, userId, newId, isVital }) {
+  const files = copyFilesOf(folder, userId);
   const prefix = `${PREFIX}${userId}:`;
   const keyOf = (queryKey) => prefix + queryKey.join('/');
   const inTurn = pLimit(1);
@@ -61,7 +49,7 @@ export function createStoredCopies({ storage, files, userId, newId, isVital }) {
 
   async function remove(head) {
     await removeKeys(storage, keysOf(head));
-    if (head.file) await files.remove(head.file).catch(() => {});
+    if (head.isInFile) await files.remove(head.queryKey);
   }
 
   async function readLog(head) {
@@ -85,7 +73,11 @@ export function createStoredCopies({ storage, files, userId, newId, isVital }) {
   /** The heads, next to give way first. They are read each time, as other tabs write too. */
   async function listHeads() {
     const keys = await keysUnder(storage, prefix);
-    const heads = await readHeads(storage, keys);
+    const entries = await readKeys(
+      storage,
+      keys.filter((key) => key === headKeyOf(key)),
+    );
+    const heads = entries.map(([, text]) => parseEntry(text, FORMAT)).filter(Boolean);
     const inUse = new Set(heads.flatMap(keysOf));
     await removeKeys(
       storage,
@@ -94,16 +86,60 @@ export function createStoredCopies({ storage, files, userId, newId, isVital }) {
     return heads.sort((a, b) => isVital(a.queryKey) - isVital(b.queryKey) || a.usedAt - b.usedAt);
   }
 
-  async function tryToWrite(head, text) {
-    const entries = pieceKeysOf(head).map((key) => [key, head.stamp + text]);
+  /** Whether `tryToStore()` succeeded, once enough of the copies kept alike with `head` gave way. */
+  async function withRoomFor(head, room, tryToStore) {
+    const others = (await listHeads()).filter(
+      ({ key, isInFile }) => key !== head.key && isInFile === head.isInFile,
+    );
+    let total = others.reduce((sum, other) => sum + roomOf(other), head.bytes);
+    while (total > room || !(await tryToStore())) {
+      const oldest = others.shift();
+      if (!oldest || isVital(oldest.queryKey)) return false;
+      await remove(oldest);
+      total -= roomOf(oldest);
+    }
+    return true;
+  }
+
+  async function writeEntry(fields, text, old) {
+    const head = { ...fields, pieces: 1 };
+    if (old) await remove(old);
+    const entries = [[pieceKeysOf(head)[0], head.stamp + text], headEntry(head)];
+    const tryToStore = () =>
+      storage.multiSet(entries).then(
+        () => true,
+        () => remove(head).then(() => false),
+      );
+    return withRoomFor(head, ENTRY_ROOM_BYTES, tryToStore);
+  }
+
+  /** The old copy stays until the file is written, which a page that is closing never sees. */
+  async function writeFile(fields, text, old) {
+    const head = { ...fields, pieces: 0, isInFile: true };
     try {
-      await storage.multiSet([...entries, headEntry(head)]);
-      if (head.file) await files.write(head.file, text);
+      const tryToStore = () => files.write(head.queryKey, text).then(() => true);
+      if (!(await withRoomFor(head, FILE_ROOM_BYTES, tryToStore))) return false;
+      if (old) await removeKeys(storage, keysOf(old));
+      await storage.setItem(...headEntry(head));
       return true;
     } catch {
       await remove(head);
       return false;
     }
+  }
+
+  async function writeWhole(fields, data, old) {
+    const { key, mark, stamp } = fields;
+    if (changesAfter(oversized.get(key), data)) return false;
+    const text = JSON.stringify(data);
+    const bytes = text.length > FILE_ROOM_BYTES ? Infinity : bytesOf(text);
+    if (bytes > FILE_ROOM_BYTES) {
+      oversized.set(key, mark);
+      return false;
+    }
+    oversized.delete(key);
+    stamps.set(data, stamp);
+    return (text.length > ENTRY_CHARS ? writeFile : writeEntry)({ ...fields, bytes }, text, old);
   }
 
   async function write(queryKey, data, syncedAt) {
@@ -117,39 +153,14 @@ export function createStoredCopies({ storage, files, userId, newId, isVital }) {
       await storage.setItem(...headEntry({ ...old, syncedAt })).catch(() => {});
       return true;
     }
-    // If the new copy does not fit, the old must not outlive the edits that were shown on it.
-    if (old) await remove(old);
-
-    if (changesAfter(oversized.get(key), data)) return false;
-    const text = JSON.stringify(data);
-    const bytes = text.length > FILE_ROOM_BYTES ? Infinity : bytesOf(text);
-    const { mark } = data;
-    if (bytes > FILE_ROOM_BYTES) {
-      oversized.set(key, mark);
-      return false;
-    }
-    oversized.delete(key);
-    const stamp = newId();
-    const isLong = text.length > ENTRY_CHARS;
-    const place = isLong ? { pieces: 0, file: `${stamp}.json` } : { pieces: 1 };
-    const head = { format: FORMAT, key, queryKey, stamp, mark, syncedAt, bytes, ...place };
-
-    if (isLong) await eraseStrayFiles(storage, files);
-    const others = (await listHeads()).filter(({ file }) => Boolean(file) === isLong);
-    const room = isLong ? FILE_ROOM_BYTES : ENTRY_ROOM_BYTES;
-    let total = others.reduce((sum, other) => sum + roomOf(other), bytes);
-    while (total > room || !(await tryToWrite(head, text))) {
-      const oldest = others.shift();
-      if (!oldest || isVital(oldest.queryKey)) return false;
-      await remove(oldest);
-      total -= roomOf(oldest);
-    }
-    stamps.set(data, stamp);
-    return true;
+    const fields = { format: FORMAT, key, queryKey, stamp: newId(), mark: data.mark, syncedAt };
+    const hasFitted = await writeWhole(fields, data, old);
+    // The old copy must not outlive the edits that were shown on it.
+    if (old && !hasFitted) await remove(old);
+    return hasFitted;
   }
 
-  async function readJson(head) {
-    if (head.file) return JSON.parse(await files.read(head.file));
+  async function readEntries(head) {
     // 0.2.0 and 0.3.0 cut long JSON into several entries.
     const pieces = (await storage.multiGet(pieceKeysOf(head))).map(([, text]) => text);
     // Pieces of two writes, as when the app was killed between them, do not make a reply.
@@ -160,14 +171,19 @@ export function createStoredCopies({ storage, files, userId, newId, isVital }) {
   async function read(queryKey) {
     const head = await readHead(keyOf(queryKey));
     if (!head) return undefined;
-    let data = await readJson(head).catch(() => undefined);
-    // Left in place, the head would have later changes logged on top of nothing.
-    if (!data) return remove(head);
-    const merge = MERGES[partsOfKey(queryKey).resource];
-    for (const changes of await readLog(head)) data = merge(data, changes);
-    stamps.set(data, head.stamp);
+    // Before the file is waited for, as another tab may replace the copy meanwhile.
     await storage.setItem(...headEntry(head)).catch(() => {});
-    return { data, syncedAt: head.syncedAt };
+    const log = await readLog(head);
+    let data = await (head.isInFile ? files.read(queryKey) : readEntries(head));
+    if (data && data.mark === head.mark) {
+      const merge = MERGES[partsOfKey(queryKey).resource];
+      for (const changes of log) data = merge(data, changes);
+      stamps.set(data, head.stamp);
+    } else if ((await readHead(head.key))?.stamp === head.stamp) {
+      // The JSON is gone, or is another write's. With no mark, no changes are logged on top of it.
+      await storage.setItem(...headEntry({ ...head, mark: undefined })).catch(() => {});
+    }
+    return data && { data, syncedAt: head.syncedAt };
   }
 
   return {
@@ -176,15 +192,20 @@ export function createStoredCopies({ storage, files, userId, newId, isVital }) {
     /** Resolves to whether it fitted. Either way no older copy is left. */
     write: (queryKey, data, syncedAt) => inTurn(() => write(queryKey, data, syncedAt)),
 
-    removeWhere: (matches) =>
-      inTurn(async () => {
+    async removeWhere(matches) {
+      await inTurn(async () => {
         for (const head of await listHeads()) if (matches(head.queryKey)) await remove(head);
-      }),
+      });
+      // A crash or another tab may have left a file with no head.
+      await files.removeWhere(matches);
+    },
 
-    /** Removes the least recently used copy, and resolves to whether there was one. */
+    /** Frees AsyncStorage of the least recently used copy, and resolves to whether there was one. */
     giveWay: () =>
       inTurn(async () => {
-        const [oldest] = await listHeads();
+        const heads = await listHeads();
+        const freesMuch = ({ isInFile, queryKey }) => !isInFile && !isVital(queryKey);
+        const oldest = heads.find(freesMuch) ?? heads[0];
         if (oldest) await remove(oldest);
         return Boolean(oldest);
       }),

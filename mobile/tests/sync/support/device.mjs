@@ -49,7 +49,7 @@ export async function startDevice(world, signedIn, options = {}) {
     }, request);
   const sync = createSync({
     storage,
-    files: storage.files,
+    folder: storage.folder,
     api,
     clock,
     session,

@@ -3,7 +3,7 @@ const ANDROID_TOTAL_BYTES = 6 * 1024 * 1024;
 
 /**
  * A device's disk, with Android's limits unless `capacity` is changed. Each run of the app, or
- * each tab, gets AsyncStorage's interface from `connect`, with a folder's as its `files`.
+ * each tab, gets AsyncStorage's interface from `connect`, with createFolder's as its `folder`.
  */
 export function createDisk() {
   const items = new Map();
@@ -46,7 +46,7 @@ export function createDisk() {
       multiGet: later((keys) => keys.map((key) => [key, get(key)])),
       multiSet: later((entries) => entries.forEach(([key, text]) => put(key, text))),
       multiRemove: later((keys) => keys.forEach((key) => put(key, null))),
-      files: {
+      folder: {
         names: later(() => [...files.keys()]),
         read: later((name) => files.get(name)),
         write: later((name, text) => void files.set(name, Buffer.from(text).toString())),
