@@ -2,20 +2,22 @@
 import { setImmediate as nextLoop, setTimeout as sleep } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import pLimit from 'p-limit';
+import { isWriting } from '../models/watched.js';
 
 const SLICE_MS = 3;
 const LONG_STEP_MS = 2 * SLICE_MS;
 const BATCH = 250;
 
-const oneAtATime = pLimit(1);
+// A write has a deadline and holds up its project, so it does not queue behind the readers.
+const [readers, writers] = [pLimit(1), pLimit(1)];
 
 /**
- * Resolves when it is the caller's turn for a piece of long work. However many wait, one goes per
- * round of the event loop, and a piece that took long is followed by as long a rest.
+ * Resolves when it is the caller's turn for a piece of long work. However many wait, one reader
+ * and one writer go per round of the event loop, and a piece that took long is followed by as long a rest.
  */
 export const nextTurn = () =>
   new Promise((start) => {
-    oneAtATime(async () => {
+    (isWriting() ? writers : readers)(async () => {
       const startedAt = performance.now();
       start();
       await nextLoop();

@@ -14,6 +14,8 @@ const currentJournal = () => journals.get(runningTransaction());
 /** Has the running transaction's writes noted in `journal`: see services/writes/journal.js. */
 export const noteWritesIn = (journal) => void journals.set(runningTransaction(), journal);
 
+export const isWriting = () => Boolean(currentJournal());
+
 /** A record as it is now. Within a write, a watched one is often at hand already. */
 export const findRecord = (Model, id) =>
   (Model.modelName in PART_OF && currentJournal()?.find(Model, id)) || Model.findById(id).lean();
