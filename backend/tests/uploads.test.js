@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import fs from 'node:fs/promises';
 import { request } from 'node:http';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
@@ -62,6 +63,17 @@ test('a file of exactly the limit comes back whole, and one byte more is refused
   const before = await settledCounts();
   const refusal = await assertRefused(tryUpload(owner, path, { bytes }), 413, 'file_too_large');
   assert.match(refusal.message, /100 МБ/);
+  assert.deepEqual(await settledCounts(), before);
+});
+
+test('an upload under way is stopped once others have nearly filled the disk', async (t) => {
+  const { owner, path, before } = await setUp();
+  const sending = beginUpload(owner, path);
+  await chunksArrive(before);
+  t.mock.method(fs, 'statfs', async () => ({ bavail: 1000, bsize: MEGABYTE }));
+  sending.write(Buffer.alloc(MEGABYTE));
+  await assertRefused(replyTo(sending), 507, 'disk_nearly_full');
+  sending.destroy();
   assert.deepEqual(await settledCounts(), before);
 });
 

@@ -3,7 +3,7 @@ import { emptyFile, fileTooLarge } from '@turnkey/domain/documents/files';
 import { Refusal } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
 import multer from 'multer';
-import { requireDiskRoom, requireQuota } from '../services/fileRoom.js';
+import { requireDiskRoom, requireQuota, whileRoomLasts } from '../services/fileRoom.js';
 import { discardFile, noteFindings, storeFile } from '../services/files.js';
 import { identifyFile } from '../services/fileTypes.js';
 import { preparePicture } from '../services/pictures.js';
@@ -22,7 +22,12 @@ const readForm = (request, response, onStoring) =>
       async _handleFile(_request, { stream }, done) {
         // Multer reports a failure only after the rest of the body, however long that is.
         stream.once('limit', () => reject(fileTooLarge()));
-        const storing = storeFile(request.storageKey, request.admitted.project._id, stream);
+        const { storageKey, admitted } = request;
+        const storing = storeFile(
+          storageKey,
+          admitted.project._id,
+          whileRoomLasts(admitted, stream),
+        );
         onStoring(storing, stream);
         try {
           done(null, await storing);

@@ -3,6 +3,8 @@ import { isDiskNearlyFull } from '../database/disk.js';
 import { Document } from '../models/Document.js';
 import { Project } from '../models/Project.js';
 
+const CHECK_EVERY_BYTES = 512 * 1024;
+
 /** Refuses `bytes` more once the projects of this one's owner would hold more than the quota. */
 export async function requireQuota({ project, settings }, bytes) {
   const { userId } = project.members.find(({ role }) => role === 'owner');
@@ -21,4 +23,17 @@ export async function requireQuota({ project, settings }, bytes) {
 export async function requireDiskRoom({ settings }, bytes) {
   if (await isDiskNearlyFull(settings, bytes))
     throw new Refusal('disk_nearly_full', { status: 507 });
+}
+
+/** The stream's pieces, until the disk is nearly full: other uploads fill it at the same time. */
+export async function* whileRoomLasts(call, stream) {
+  let unchecked = 0;
+  for await (const piece of stream) {
+    unchecked += piece.length;
+    if (unchecked >= CHECK_EVERY_BYTES) {
+      await requireDiskRoom(call, unchecked);
+      unchecked = 0;
+    }
+    yield piece;
+  }
 }
