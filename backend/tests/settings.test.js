@@ -86,6 +86,7 @@ describe('settings', () => {
     [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY must be the number of proxies/],
     [{ NODE_ENV: 'production' }, /^SMS_GATEWAY_URL is required with NODE_ENV=production/],
     [{ ...PRODUCTION, TRUST_PROXY: '' }, /^TRUST_PROXY is required with NODE_ENV=production/],
+    [{ ...PRODUCTION, NODE_ENV: '', TRUST_PROXY: '' }, /^TRUST_PROXY is required/],
     [{ ...PRODUCTION, PUBLIC_URL: '' }, /^PUBLIC_URL is required with SMS_GATEWAY_URL/],
     [{ PUBLIC_URL: 'turnkey.example' }, /^PUBLIC_URL must be/],
     [{ PUBLIC_URL: 'https://example.ru/turnkey' }, /^PUBLIC_URL must be an address with no path/],

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@turnkey/domain/dates';
 import { createLogger } from '../src/config/logger.js';
+import { requireTextable } from '../src/config/smsGateway.js';
 import { Allowance } from '../src/models/Allowance.js';
 import { eventually, runTurnkey } from './support/serverProcess.js';
 import { smsProviderForFile } from './support/smsProvider.js';
@@ -12,7 +13,7 @@ const { received } = provider;
 
 let log = '';
 const world = worldForFile({
-  env: { NODE_ENV: 'production', TRUST_PROXY: '1', ...provider.env },
+  env: { NODE_ENV: 'production', ...provider.env },
   logger: createLogger('trace', { write: (line) => (log += line) }),
 });
 
@@ -72,15 +73,20 @@ test('a failed send leaves the last code as it was, and its own is no use', asyn
   await assertRefused(verify(phone, lastCode()), 422, 'code_expired');
 });
 
-test('a number outside SMS_PREFIXES gets neither a code nor an invite', async () => {
+test('a number outside SMS_PREFIXES, or on a satellite, gets neither a code nor an invite', async () => {
   const { owner, project } = await world.ownerWithProject();
   const sent = received.length;
-  for (const phone of ['+881612345678', '+375291234567']) {
-    await assertRefused(ask(phone), 422, 'phone_not_served', 'phone');
+  for (const [phone, code] of [
+    ['+881612345678', 'phone_not_served'],
+    ['+375291234567', 'phone_not_served'],
+    ['+79541012345', 'phone_is_satellite'],
+  ]) {
+    await assertRefused(ask(phone), 422, code, 'phone');
     const invite = owner.try.post(`/projects/${project.id}/members`, { phone, role: 'client' });
-    await assertRefused(invite, 422, 'phone_not_served', 'phone');
+    await assertRefused(invite, 422, code, 'phone');
   }
   assert.equal(received.length, sent);
+  assert.doesNotThrow(() => requireTextable({ prefixes: ['+7', '+7954'] }, '+79541012345'));
 });
 
 test('an invite leads to PUBLIC_URL, and its failure shows until the person signs in', async () => {

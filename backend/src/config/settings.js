@@ -34,6 +34,7 @@ const trustedProxies = z
   );
 
 const inProduction = (values) => values.NODE_ENV === 'production';
+const textsForReal = (values) => inProduction(values) || values.SMS_GATEWAY_URL;
 
 const variables = z
   .object({
@@ -86,11 +87,11 @@ const variables = z
       'is required with SMS_GATEWAY_URL: the address that invites lead to, ' +
       'such as https://turnkey.example.ru',
   })
-  .refine((values) => !inProduction(values) || values.TRUST_PROXY !== undefined, {
+  .refine((values) => !textsForReal(values) || values.TRUST_PROXY !== undefined, {
     path: ['TRUST_PROXY'],
     error:
-      'is required with NODE_ENV=production: the number of proxies in front of the server, ' +
-      'such as 1, or 0 if callers reach it directly',
+      'is required with NODE_ENV=production or SMS_GATEWAY_URL: the number of proxies in front ' +
+      'of the server, such as 1, or 0 if callers reach it directly',
   })
   .check(...smsGatewayRules);
 

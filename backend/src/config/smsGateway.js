@@ -80,8 +80,16 @@ const loggingSmsGateway = {
 export const smsGatewayFor = ({ smsGateway }) =>
   smsGateway ? createHttpSmsGateway(smsGateway) : loggingSmsGateway;
 
+// Russia's satellite networks, where a text costs many times more. Only a prefix of their own admits them.
+const SATELLITES = '+7954';
+
 export function requireTextable({ prefixes }, phone) {
-  if (!prefixes || prefixes.some((prefix) => phone.startsWith(prefix))) return;
+  if (!prefixes) return;
+  const matching = prefixes.filter((prefix) => phone.startsWith(prefix));
+  if (phone.startsWith(SATELLITES) && !matching.some((prefix) => prefix.startsWith(SATELLITES))) {
+    throw new Refusal('phone_is_satellite', { field: 'phone' });
+  }
+  if (matching.length > 0) return;
   const params = { prefixes: prefixes.join(', ') };
   throw new Refusal('phone_not_served', { field: 'phone', params });
 }

@@ -24,6 +24,7 @@ export async function smsProviderForFile() {
   provider.env = {
     SMS_GATEWAY_URL: `http://127.0.0.1:${server.address().port}/send?key=k3y`,
     SMS_GATEWAY_TOKEN: 't0ken',
+    TRUST_PROXY: '1',
     PUBLIC_URL: 'https://turnkey.example/',
   };
   return provider;

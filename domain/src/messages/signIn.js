@@ -10,6 +10,7 @@ export default {
     sms_failed: 'Не удалось отправить СМС. Повторите чуть позже',
     sms_daily_limit:
       'Если вы входите впервые, код сейчас не придёт: на новые номера уходит не больше {{limit}} СМС в сутки. Повторите позже',
+    phone_is_satellite: 'На спутниковые номера СМС не отправляются',
     phone_not_served: 'СМС отправляются только на номера, которые начинаются с {{prefixes}}',
     sms_test: 'Проверка связи: СМС от «Под ключ» доходят',
     signed_out: 'Войдите снова',
@@ -26,6 +27,7 @@ export default {
     sms_failed: 'The SMS could not be sent. Try again shortly',
     sms_daily_limit:
       'If this is your first sign-in, no code will come now: at most {{limit}} texts a day go to new numbers. Try again later',
+    phone_is_satellite: 'Texts are not sent to satellite numbers',
     phone_not_served: 'Texts go only to numbers that start with {{prefixes}}',
     sms_test: 'A test: texts from Turnkey get through',
     signed_out: 'Sign in again',
