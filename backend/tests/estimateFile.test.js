@@ -82,7 +82,11 @@ test('a file that is no estimate, or past a limit, is refused with its cause', a
 test('every code is worded in both languages', () => {
   const sources = ['../../domain/src/estimate/', '../src/services/estimates/']
     .map((path) => new URL(path, import.meta.url))
-    .flatMap((folder) => readdirSync(folder).map((name) => new URL(name, folder)));
+    .flatMap((folder) =>
+      readdirSync(folder, { recursive: true })
+        .filter((name) => name.endsWith('.js'))
+        .map((name) => new URL(name, folder)),
+    );
   const codes = sources.flatMap((url) => readFileSync(url, 'utf8').match(/estimate_\w+/g) ?? []);
   assert.ok(codes.length > 30);
   for (const code of codes) assert.ok(messages.ru[code] && messages.en[code], code);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { problemParams } from '../src/estimate/problems.js';
+import { problemParams } from '../src/estimate/outcome/problems.js';
 import { HEADER, linesOf, preview, problemsOf } from './estimateRows.js';
 
 const read = (...rows) => {

@@ -1,7 +1,7 @@
 // Estimates that we do not read. Each gets one message, in place of a problem on every row.
 import { Refusal } from '../errors.js';
 import { count } from '../import/lists.js';
-import { saysOtherCurrency } from './headerWords.js';
+import { saysOtherCurrency } from './columns/headerWords.js';
 
 const NORM_CODE = /^(ФЕР|ТЕР|ГЭСН|ФССЦ|ТСН)[а-я]{0,2}[ -]?\d/;
 const WAGES = /^(\d )?(О?ЗП|Ф?ОТ|[Зз]арплата|[Зз]аработная плата|[Оо]плата труда)([ (,]|$)/;

@@ -3,7 +3,7 @@ import { ZERO } from '../budget/figures.js';
 import { COLUMN_ROLES } from '../import/roles.js';
 import { editableQuantity, plainMoney } from '../money.js';
 import { guardText, hasFigures, isEmptyMark, unguardText } from './cells.js';
-import { other, pricedEntry } from './entries.js';
+import { other, pricedEntry } from './rows/entries.js';
 
 const WORDS = {
   ru: {

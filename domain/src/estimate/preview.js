@@ -5,17 +5,17 @@ import { fromKopecks } from '../import/kopecks.js';
 import { addUp, count } from '../import/lists.js';
 import { LIMITS } from '../limits.js';
 import { holdsText, rowText } from './cells.js';
-import { describeColumns } from './columns.js';
-import { readEntries, remark } from './entries.js';
-import { roundingOf } from './line.js';
+import { describeColumns } from './columns/layout.js';
+import { readEntries, remark } from './rows/entries.js';
+import { roundingOf } from './rows/line.js';
 import { refuseOtherCurrency, refuseStateNorms } from './otherForms.js';
-import { nestHeadings } from './outline.js';
+import { nestHeadings } from './outcome/outline.js';
 import { isOwnHeader, isOwnMapping, ownTable, readOwnEntries } from './ownFormat.js';
-import { layoutProblems, rowProblems } from './problems.js';
-import { readSums } from './search.js';
-import { decimalMarkOf, findTables, mainTable, readRows } from './tables.js';
-import { findTotal } from './totals.js';
-import { decideUses, effectOf, offeredDifference } from './uses.js';
+import { layoutProblems, rowProblems } from './outcome/problems.js';
+import { readSums } from './sums/search.js';
+import { decimalMarkOf, findTables, mainTable, readRows } from './columns/tables.js';
+import { findTotal } from './sums/ending.js';
+import { decideUses, effectOf, offeredDifference } from './outcome/uses.js';
 
 function readShapes(rows, mapping, names) {
   const isOwn = isOwnHeader(rows[0].cells) && (!mapping || isOwnMapping(mapping));

@@ -1,5 +1,5 @@
 // The whole reply to a preview. It is made in a worker, down to its bytes.
-import { problemParams } from '@turnkey/domain/estimate/problems';
+import { problemParams } from '@turnkey/domain/estimate/outcome/problems';
 import { groupBy } from '@turnkey/domain/import/lists';
 import {
   compareVersions,

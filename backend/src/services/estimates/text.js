@@ -2,7 +2,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { Refusal } from '@turnkey/domain/errors';
 import { budgetToRows, isOwnHeader } from '@turnkey/domain/estimate/ownFormat';
-import { estimateScore } from '@turnkey/domain/estimate/tables';
+import { estimateScore } from '@turnkey/domain/estimate/columns/tables';
 import { bestOf } from '@turnkey/domain/import/lists';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';

@@ -1,9 +1,9 @@
 // Turns the reading of the sums into what the import does with each entry. Its `use` is 'line',
 // 'heading', 'discount' or 'out'. An `adjustment` has a switch, which gives it that use.
-import { fromKopecks, toKopecks } from '../import/kopecks.js';
-import { headerPart } from './headerWords.js';
-import { changeNamedBy, saysOptional } from './rowWords.js';
-import { isReadAs } from './totals.js';
+import { fromKopecks, toKopecks } from '../../import/kopecks.js';
+import { headerPart } from '../columns/headerWords.js';
+import { changeNamedBy, saysOptional } from '../rows/rowWords.js';
+import { isReadAs } from '../sums/ending.js';
 
 const CAUSES = {
   discount: 'estimate_discount',

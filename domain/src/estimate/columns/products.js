@@ -1,7 +1,7 @@
 // Finds the columns whose quantity × price gives the sums. A column is `{index, header, kind}`.
 // Floats will do here: they choose columns, and no amount is made from them.
-import { addUp, count } from '../import/lists.js';
-import { rateIn } from './cells.js';
+import { addUp, count } from '../../import/lists.js';
+import { rateIn } from '../cells.js';
 import { isMoneyKind, saysDiscount } from './headerWords.js';
 
 // These bound the search, whatever the size of the table.

@@ -1,5 +1,5 @@
 // What a column's header says that the column holds.
-import { fold } from './cells.js';
+import { fold } from '../cells.js';
 
 // The first match wins, so «Стоимость работ» is money and «Цена за ед.» is no unit.
 const KINDS = [

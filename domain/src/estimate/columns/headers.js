@@ -1,5 +1,5 @@
 // Finds the header rows of a file.
-import { hasFigures } from './cells.js';
+import { hasFigures } from '../cells.js';
 import { headerKind, isMoneyKind } from './headerWords.js';
 
 const countKnown = (cells) => cells.filter(headerKind).length;

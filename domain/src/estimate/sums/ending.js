@@ -1,7 +1,13 @@
 // Where an estimate ends, and what it says that the work costs.
-import { addUp } from '../import/lists.js';
-import { headerPart } from './headerWords.js';
-import { mentionsPayment, saysExtra, saysOptional, saysVariant, totalScope } from './rowWords.js';
+import { addUp } from '../../import/lists.js';
+import { headerPart } from '../columns/headerWords.js';
+import {
+  mentionsPayment,
+  saysExtra,
+  saysOptional,
+  saysVariant,
+  totalScope,
+} from '../rows/rowWords.js';
 
 export const isReadAs = (as) => (entry) => entry.reading?.as === as;
 const isLine = isReadAs('line');

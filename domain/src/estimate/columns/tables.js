@@ -1,8 +1,8 @@
 // Splits a file into tables: a `header`, the `rows` under it, and their layout.
-import { bestOf, groupBy } from '../import/lists.js';
-import { FIGURE_ROLES } from '../import/roles.js';
-import { isBlank, readRow } from './cells.js';
-import { findLayout, layoutFromMapping } from './columns.js';
+import { bestOf, groupBy } from '../../import/lists.js';
+import { FIGURE_ROLES } from '../../import/roles.js';
+import { isBlank, readRow } from '../cells.js';
+import { findLayout, layoutFromMapping } from './layout.js';
 import { findHeaders } from './headers.js';
 
 export const readRows = (rawRows) => rawRows.map(readRow).filter((row) => row.raw.some(Boolean));

@@ -1,8 +1,8 @@
 // What the rows around a priced row say about it, whichever way the others are read.
-import { toKopecks } from '../import/kopecks.js';
-import { addUp } from '../import/lists.js';
-import { numberingOf } from './outline.js';
-import { saysSection, totalScope } from './rowWords.js';
+import { toKopecks } from '../../import/kopecks.js';
+import { addUp } from '../../import/lists.js';
+import { numberingOf } from '../outcome/outline.js';
+import { saysSection, totalScope } from '../rows/rowWords.js';
 
 const isPriced = (entry) => entry?.type === 'priced';
 

@@ -1,13 +1,13 @@
 // What the user should know of a reading. A problem's `kind` is 'left_out' for a row that is not
 // imported, 'differs' where our sum is not the file's, and 'note' for a reading worth a look.
-import { fromKopecks, toKopecks } from '../import/kopecks.js';
-import { addUp, groupBy } from '../import/lists.js';
-import { shorten } from '../import/shorten.js';
-import { LIMITS } from '../limits.js';
-import { formatMoney } from '../money.js';
-import { rowText } from './cells.js';
-import { isMoneyKind, saysThousands } from './headerWords.js';
-import { roundingOf } from './line.js';
+import { fromKopecks, toKopecks } from '../../import/kopecks.js';
+import { addUp, groupBy } from '../../import/lists.js';
+import { shorten } from '../../import/shorten.js';
+import { LIMITS } from '../../limits.js';
+import { formatMoney } from '../../money.js';
+import { rowText } from '../cells.js';
+import { isMoneyKind, saysThousands } from '../columns/headerWords.js';
+import { roundingOf } from '../rows/line.js';
 import { effectOf } from './uses.js';
 
 // More lines than this with the very sum of the difference point at nothing.

@@ -1,6 +1,6 @@
 // Gives each heading its `parents`: the budget has one level, so «Кухня» over «Стены» is one name.
-import { bestOf } from '../import/lists.js';
-import { fold } from './cells.js';
+import { bestOf } from '../../import/lists.js';
+import { fold } from '../cells.js';
 
 const MAX_PARENTS = 3;
 

@@ -1,6 +1,6 @@
 // The running account of one way to read a file, and what each kind of row does to it. Amounts are
 // kopecks. Each row makes a new tally, so rival readings share their past; its lists are linked.
-import { roundingOf } from './line.js';
+import { roundingOf } from '../rows/line.js';
 
 /** The cost of a guess that the rows below it disproved. */
 export const DISPROVED = 50;

@@ -1,6 +1,6 @@
 // Finds the reading of the rows under which the file's sums add up best. It goes down the file
 // once and carries a bounded number of rival readings, so its time grows as the rows do.
-import { bestOf } from '../import/lists.js';
+import { bestOf } from '../../import/lists.js';
 import { stepsOf } from './clues.js';
 import { guessesFor } from './guesses.js';
 import { asLine, DISPROVED, EMPTY, keepPromises } from './tally.js';

@@ -2,10 +2,18 @@
 //   priced   it holds money, as `readLine` gives it; the sums will tell what it is
 //   heading  text alone, its `label`
 //   other    a title, header or remark, by `kind`, or a row that is left out for a `problem`
-import { FIGURE_ROLES } from '../import/roles.js';
-import { LIMITS } from '../limits.js';
-import { fold, hasFigures, holdsText, isEmptyMark, rateIn, readRow, unguardText } from './cells.js';
-import { headerKind } from './headerWords.js';
+import { FIGURE_ROLES } from '../../import/roles.js';
+import { LIMITS } from '../../limits.js';
+import {
+  fold,
+  hasFigures,
+  holdsText,
+  isEmptyMark,
+  rateIn,
+  readRow,
+  unguardText,
+} from '../cells.js';
+import { headerKind } from '../columns/headerWords.js';
 import { readLine, roundingOf } from './line.js';
 import { isRemark, isTitle, rowSays, saysSection } from './rowWords.js';
 

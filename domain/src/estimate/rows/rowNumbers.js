@@ -1,8 +1,8 @@
 // A row's quantity, price and sum, with works and materials added and «1,500» settled.
 import Big from 'big.js';
-import { FIGURE_ROLES } from '../import/roles.js';
-import { lineTotal, roundMoney } from '../money.js';
-import { withoutNoise } from './cells.js';
+import { FIGURE_ROLES } from '../../import/roles.js';
+import { lineTotal, roundMoney } from '../../money.js';
+import { withoutNoise } from '../cells.js';
 
 const add = (a, b) => (a && b ? a.plus(b) : (a ?? b));
 

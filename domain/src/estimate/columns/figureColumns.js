@@ -1,8 +1,8 @@
 // Chooses the columns of quantity, price and sum: by arithmetic, else by headers, else by order.
 // Beside those roles a choice may name a `rival` set of prices, and materials `beside` the works
 // that have quantities of their own.
-import { addUp, bestOf, count } from '../import/lists.js';
-import { hasFigures, holdsText } from './cells.js';
+import { addUp, bestOf, count } from '../../import/lists.js';
+import { hasFigures, holdsText } from '../cells.js';
 import { isMoneyKind, saysDiscount, saysFinalSum, saysOtherCurrency } from './headerWords.js';
 import { findProducts, isNear, numberAt } from './products.js';
 

@@ -1,6 +1,6 @@
 // What the words of a row suggest that it is. They only break ties between readings that add up
 // equally well. Whole words count: «Резервуар» is no reserve.
-import { fold } from './cells.js';
+import { fold } from '../cells.js';
 
 const TOTAL_WORD = '(?:итого|итог|всего|подытог|total|totals|sub ?total)';
 const SURE_TOTAL = /^(итого|всего|подытог|sub ?total|grand total|total$)( |$)/;

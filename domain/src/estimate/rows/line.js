@@ -1,12 +1,12 @@
 // Turns a priced row into a budget line, or says why it cannot be one.
 import Big from 'big.js';
-import { toKopecks } from '../import/kopecks.js';
-import { FIGURE_ROLES } from '../import/roles.js';
-import { shorten } from '../import/shorten.js';
-import { LIMITS } from '../limits.js';
-import { compareMoney, divideMoney, lineTotal, roundMoney } from '../money.js';
-import { isEmptyMark, rateIn, withoutNoise } from './cells.js';
-import { isExplained } from './products.js';
+import { toKopecks } from '../../import/kopecks.js';
+import { FIGURE_ROLES } from '../../import/roles.js';
+import { shorten } from '../../import/shorten.js';
+import { LIMITS } from '../../limits.js';
+import { compareMoney, divideMoney, lineTotal, roundMoney } from '../../money.js';
+import { isEmptyMark, rateIn, withoutNoise } from '../cells.js';
+import { isExplained } from '../columns/products.js';
 import { multipliesOut, readNumbers } from './rowNumbers.js';
 
 // A formula that was saved as text, or a column too narrow for its number, states no sum.

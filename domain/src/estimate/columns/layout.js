@@ -1,9 +1,9 @@
 // A table's layout: its `columns`, and `roles`, an object of role -> column index.
-import { Refusal } from '../errors.js';
-import { addUp, bestOf, count } from '../import/lists.js';
-import { COLUMN_ROLES, FIGURE_ROLES } from '../import/roles.js';
-import { shorten } from '../import/shorten.js';
-import { hasFigures, holdsText, isEmptyMark } from './cells.js';
+import { Refusal } from '../../errors.js';
+import { addUp, bestOf, count } from '../../import/lists.js';
+import { COLUMN_ROLES, FIGURE_ROLES } from '../../import/roles.js';
+import { shorten } from '../../import/shorten.js';
+import { hasFigures, holdsText, isEmptyMark } from '../cells.js';
 import { chooseFigureColumns } from './figureColumns.js';
 import { headerKind, headerPart } from './headerWords.js';
 

@@ -1,8 +1,8 @@
 // The ways to read a priced row, each with a cost. A plain line costs nothing, a sum that adds up
 // pays back, and a reading that goes against the row's words or looks has to be earned.
-import { bestOf } from '../import/lists.js';
-import { headerPart } from './headerWords.js';
-import { changeNamedBy } from './rowWords.js';
+import { bestOf } from '../../import/lists.js';
+import { headerPart } from '../columns/headerWords.js';
+import { changeNamedBy } from '../rows/rowWords.js';
 import {
   asDeduction,
   asHeading,
