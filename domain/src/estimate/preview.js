@@ -14,6 +14,7 @@ import { isOwnHeader, isOwnMapping, ownTable, readOwnEntries } from './ownFormat
 import { layoutProblems, rowProblems } from './outcome/problems.js';
 import { readSums } from './sums/search.js';
 import { decimalMarkOf, findTables, mainTable, readRows } from './columns/tables.js';
+import { markCover } from './sums/cover.js';
 import { findTotal } from './sums/ending.js';
 import { decideUses, effectOf, offeredDifference } from './outcome/uses.js';
 
@@ -90,6 +91,7 @@ export function previewRows(rawRows, { mapping, names }) {
   if (!rows.length) throw new Refusal('estimate_empty');
   const { isOwn, tables, entries: shapes } = readShapes(rows, mapping, names);
   const rounding = readSums(shapes);
+  markCover(shapes);
   const { end, stated } = findTotal(shapes, { openEnded: isOwn });
   const entries = decideUses(shapes, end, names);
   const lineCount = count(entries, ({ use }) => use === 'line');

@@ -1,12 +1,9 @@
 // Gives each heading its `parents`: the budget has one level, so «Кухня» over «Стены» is one name.
 import { bestOf } from '../../import/lists.js';
 import { fold } from '../cells.js';
+import { numberingOf } from '../rows/rowWords.js';
 
 const MAX_PARENTS = 3;
-
-/** "2.1" from the row's number column, or from the start of its label. */
-export const numberingOf = ({ position, label = '' }) =>
-  /^\d+(?:\.\d+)*(?=[.)]?(?: |$))/.exec(position || label)?.[0];
 
 const depthOf = (entry) => numberingOf(entry)?.split('.').length ?? 0;
 
@@ -14,7 +11,7 @@ const depthOf = (entry) => numberingOf(entry)?.split('.').length ?? 0;
 const lookOf = (entry) =>
   [
     entry.column,
-    entry.reading.depth,
+    entry.depth,
     depthOf(entry),
     depthOf(entry) === 0 && entry.label.length > 2 && !/\p{Ll}/u.test(entry.label),
     /^(раздел|section) /i.test(entry.label),
@@ -46,8 +43,7 @@ export function nestHeadings(entries) {
       );
       const isDeeper =
         above &&
-        (depthOf(entry) > Math.max(1, depthOf(above.entry)) ||
-          entry.reading.depth > above.entry.reading.depth);
+        (depthOf(entry) > Math.max(1, depthOf(above.entry)) || entry.depth > above.entry.depth);
       if (sibling) open = open.slice(0, open.indexOf(sibling));
       else if (at === 0 && !isDeeper) open = open.slice(0, -height);
       else if (above.look === look && !namesRepeat) open.pop();

@@ -3,7 +3,7 @@
 import { fromKopecks, toKopecks } from '../../import/kopecks.js';
 import { headerPart } from '../columns/headerWords.js';
 import { changeNamedBy, saysOptional } from '../rows/rowWords.js';
-import { isReadAs } from '../sums/ending.js';
+import { isReadAs } from '../sums/cover.js';
 
 const CAUSES = {
   discount: 'estimate_discount',
@@ -55,7 +55,7 @@ function decide(entry, isPastEnd) {
       return isNamedTotal ? total : out(CAUSES[says] ?? 'estimate_looks_like_total');
     case 'advance':
       return out(CAUSES.payment);
-    case 'discount':
+    case 'deduction':
       if (proven && !isPastEnd) return { use: 'discount', problem: undefined, notes: [] };
       return out(amount < 0 && !says ? 'estimate_negative' : CAUSES.discount);
     default:
@@ -136,7 +136,7 @@ export function decideUses(entries, end, names) {
     if (entry.type !== 'priced' || entry.use === 'heading') return [entry];
     // What a total that adds up leaves out is inside the prices already, and needs no switch.
     if (entry.use === 'out' && entry.proven) return [entry];
-    if (reading.as === 'discount') entry.adjustment = 'discount';
+    if (reading.as === 'deduction') entry.adjustment = 'discount';
     else if (line && amount && (CHARGES.includes(says) || (followsWhole && entry.proven))) {
       entry.adjustment = 'line';
       // Or the tax on everything would swell the last room's total.

@@ -69,6 +69,10 @@ export function changeNamedBy(label) {
   return /(^| )с (учетом|наклад|наценк|коэф|налог)|округл/.test(words) ? 'other' : undefined;
 }
 
+/** "2.1" from the row's number column, or from the start of its label. */
+export const numberingOf = ({ position, label = '' }) =>
+  /^\d+(?:\.\d+)*(?=[.)]?(?: |$))/.exec(position || label)?.[0];
+
 export const isRemark = (label) =>
   /^[*(]/.test(label) ||
   /^(примечани|внимание|важно|цены |notes?( |$)|prices )/.test(fold(label)) ||

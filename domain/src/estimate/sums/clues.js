@@ -1,8 +1,10 @@
-// What the rows around a priced row say about it, whichever way the others are read.
+// What a priced row's looks and neighbours say about it, whichever way the others are read.
 import { toKopecks } from '../../import/kopecks.js';
 import { addUp } from '../../import/lists.js';
-import { numberingOf } from '../outcome/outline.js';
-import { saysSection, totalScope } from '../rows/rowWords.js';
+import { numberingOf, saysSection, totalScope } from '../rows/rowWords.js';
+
+// Discounts and charges stand within this many rows of their total.
+const NEARBY = 8;
 
 const isPriced = (entry) => entry?.type === 'priced';
 
@@ -18,67 +20,75 @@ function isNumberedParent(entry, next) {
   return Boolean(number && next && numberingOf(next)?.startsWith(`${number}.`));
 }
 
-/** A run is neighbouring rows that are no plain lines. `ends` has the step at each running sum. */
-function markRuns(steps) {
-  let run;
-  for (const [at, step] of steps.entries()) {
-    if (!isPriced(step.entry) || step.isPlain) {
-      run = undefined;
-      continue;
-    }
-    run ??= { sum: 0, namedTotals: 0, ends: new Map() };
-    Object.assign(step, { run, runBefore: run.sum });
-    run.sum += step.entry.amount;
-    run.last = at;
-    if (step.scope) run.namedTotals += 1;
+function cluesOf(entry, next, hasMeasures) {
+  const { label, says, measured, position, literal } = entry;
+  const isNumberedAsLine = position && next?.measured && next.position - position === 1;
+  const isParent = !literal && isNumberedParent(entry, next);
+  return {
+    isPlain: literal || isPlainLine(entry),
+    isLineLike: Boolean(measured || isNumberedAsLine || (!hasMeasures && label && !says)),
+    isTotalLike: says === 'total' || (!label && !measured),
+    isSectionLike: isParent || (next?.measured && !says && saysSection(label)),
+    isParent,
+    isBeforeLine: Boolean(next?.measured),
+    claimsAll: says === 'cost' || (says === 'total' && totalScope(label) !== 'part'),
+  };
+}
+
+/** A run is neighbouring priced rows that are no plain lines. */
+function runsOf(steps) {
+  const runs = [[]];
+  for (const step of steps) {
+    if (isPriced(step.entry) && !step.isPlain) runs.at(-1).push(step);
+    else if (runs.at(-1).length) runs.push([]);
+  }
+  return runs;
+}
+
+/** `reaches(amount)` is the later step at which the rows from this one on come to an amount. */
+function markRun(run, lastPriced) {
+  const ends = new Map();
+  let sum = 0;
+  for (const [at, step] of run.entries()) {
+    const before = sum;
+    sum += step.entry.amount;
     // A discount and «К оплате» also come to the sum above them, and are no list of its parts.
-    if (step.mayBePart) run.ends.set(run.sum, at);
+    if (!step.claimsAll) ends.set(sum, step);
+    step.reaches = (amount) => ends.get(before + amount);
+    step.opensRun = at === 0;
+    step.mayAdjust = run
+      .slice(at, at + 1 + NEARBY)
+      .some((below) => below.entry.says === 'total' || below === lastPriced);
   }
 }
 
 /** A file may open with a list of its sections, which comes to what all the rest does. */
-function markOpeningSummary(steps) {
-  const first = steps.find(({ entry }) => isPriced(entry));
-  if (!first?.run || first.run.last === first.at) return;
-  const rest = steps.slice(first.run.last + 1);
-  if (!rest.length || isPriced(rest[0].entry)) return;
-  const wholes = [
-    addUp(rest, ({ entry, isPlain }) => (isPlain ? entry.amount : 0)),
-    rest.reduce(
-      (most, { entry, isLineLike }) => Math.max(most, (!isLineLike && entry.amount) || 0),
-      0,
-    ),
-  ];
-  const own = [first.run.sum, steps[first.run.last].entry.amount];
-  first.opensSummary = own.some((sum) => wholes.some((whole) => Math.abs(whole - sum) < 100));
+function markOpeningSummary(run, priced) {
+  const rest = priced.slice(run.length);
+  if (run.length < 2 || run[0] !== priced[0] || !(rest[0]?.index > run.at(-1).index + 1)) return;
+  const sumOf = (steps) => addUp(steps, ({ entry }) => entry.amount);
+  const totals = rest.filter(({ isLineLike }) => !isLineLike).map(({ entry }) => entry.amount);
+  const wholes = [sumOf(rest.filter(({ isTotalLike }) => !isTotalLike)), Math.max(...totals)];
+  const own = [sumOf(run), run.at(-1).entry.amount];
+  if (own.some((sum) => wholes.some((whole) => Math.abs(whole - sum) < 100))) {
+    run[0].summarisesTo = run.at(-1).index;
+  }
 }
 
-/** The entries that bear on the sums, each as a step `{at, index, entry}` with its clues. */
+/** The entries that bear on the sums, each as a step `{index, entry}` with its clues. */
 export function stepsOf(entries) {
+  const hasMeasures = entries.some(({ measured }) => measured);
   const steps = entries
     .map((entry, index) => ({ entry, index }))
-    .filter(({ entry }) => entry.type !== 'other' || entry.kind === 'header');
-  const hasMeasures = entries.some(({ measured }) => measured);
-  steps.forEach((step, at) => {
-    const { entry } = step;
-    const next = steps[at + 1]?.entry;
-    step.at = at;
-    if (!isPriced(entry)) return;
-    const isNumberedAsLine =
-      entry.position && next?.measured && Number(next.position) === Number(entry.position) + 1;
-    step.scope = entry.says === 'total' ? totalScope(entry.label) : undefined;
-    step.mayBePart = (step.scope ?? 'part') === 'part';
-    step.isPlain = entry.literal || isPlainLine(entry);
-    step.isLineLike = Boolean(
-      entry.measured || isNumberedAsLine || (!hasMeasures && entry.label && !entry.says),
+    .filter(({ entry }) => entry.type !== 'other' || entry.kind === 'header')
+    .map((step, at, all) =>
+      isPriced(step.entry)
+        ? { ...step, ...cluesOf(step.entry, all[at + 1]?.entry, hasMeasures) }
+        : step,
     );
-    step.isBeforeLine = isPriced(next) && Boolean(next.measured);
-    step.isParent = !entry.literal && isNumberedParent(entry, next);
-    step.saysSection =
-      step.isParent || (step.isBeforeLine && !entry.says && saysSection(entry.label));
-    step.mayHead = next !== undefined && !(next.amount > entry.amount + 100);
-  });
-  markRuns(steps);
-  markOpeningSummary(steps);
+  const priced = steps.filter(({ entry }) => isPriced(entry));
+  const runs = runsOf(steps);
+  for (const run of runs) markRun(run, priced.at(-1));
+  markOpeningSummary(runs[0], priced);
   return steps;
 }

@@ -1,15 +1,9 @@
 // Where an estimate ends, and what it says that the work costs.
 import { addUp } from '../../import/lists.js';
 import { headerPart } from '../columns/headerWords.js';
-import {
-  mentionsPayment,
-  saysExtra,
-  saysOptional,
-  saysVariant,
-  totalScope,
-} from '../rows/rowWords.js';
+import { saysExtra, saysOptional, saysVariant, totalScope } from '../rows/rowWords.js';
+import { isReadAs } from './cover.js';
 
-export const isReadAs = (as) => (entry) => entry.reading?.as === as;
 const isLine = isReadAs('line');
 const isMeasured = ({ measured }) => measured;
 const isHeading = ({ type }) => type === 'heading';
@@ -40,7 +34,7 @@ function endsEstimate(entries, { to, scope, levels }, next, lastOrdered) {
   if (saysOptional(title)) return scope === 'grand' || levels > 1 || !(lastOrdered > next?.to);
   if (headerPart(title) === 'material') return false;
   if (scope === 'grand') return next?.scope !== 'grand';
-  if (next || below[firstLine].reading.depth > 0) return false;
+  if (next || below[firstLine].depth > 0) return false;
   const isLoose = !title || saysExtra(title);
   if (scope === 'bare') return isLoose;
   // Words that we do not know may name the whole, if the lines end there; «Итого по работам» do not.
@@ -56,36 +50,12 @@ function claimsWhole(blocks, hasLooseLines) {
   return last?.scope === 'bare' && (hasLooseLines || last.levels > before?.levels);
 }
 
-/** Gives a total its `first` entry, and an entry the total that it is `coveredBy` and `proven` by. */
-function markProven(entries) {
-  const open = [];
-  for (const [index, entry] of [...entries.entries()].reverse()) {
-    while (open.at(-1)?.reading.from > index) open.pop();
-    entry.coveredBy = open.at(-1);
-    entry.proven = entry.coveredBy?.reading.adds ?? entry.reading?.depth > 0;
-    entry.first = entries[entry.reading?.from];
-    if (isReadAs('total')(entry)) open.push(entry);
-  }
-}
-
-/** Sums cannot tell an advance from a discount. Its words can, or those of the total that it lowers. */
-function markAdvances(entries) {
-  for (const { says, label, measured, coveredBy, reading } of entries.filter(
-    isReadAs('discount'),
-  )) {
-    const isPaid = !measured && (mentionsPayment(label) || mentionsPayment(coveredBy?.label));
-    if (says === 'payment' || (isPaid && says !== 'discount')) reading.as = 'advance';
-  }
-}
-
 /**
  * `end` is the index of the estimate's last entry, and `stated` its cost in kopecks before any
  * advance, or null. Parts that each have a total, and none in common, are added, unless some are
  * options or variants.
  */
 export function findTotal(entries, { openEnded }) {
-  markProven(entries);
-  markAdvances(entries);
   const all = outermostTotals(entries);
   // An option among the sections does not make options of those below it.
   const lastOrdered = entries.findLastIndex(
@@ -98,7 +68,7 @@ export function findTotal(entries, { openEnded }) {
   const end = closing < 0 ? entries.length - 1 : all[closing].to;
 
   const within = entries.slice(0, end + 1);
-  const isCovered = ({ coveredBy, reading }) => coveredBy || reading?.depth > 0;
+  const isCovered = ({ coveredBy, depth }) => coveredBy || depth > 0;
   const hasLooseLines = within.some((entry) => isLine(entry) && entry.amount && !isCovered(entry));
   const advances = addUp(within.filter(isReadAs('advance')).filter(isCovered), ({ amount }) =>
     Math.abs(amount),

@@ -1,54 +1,48 @@
 // Finds the reading of the rows under which the file's sums add up best. It goes down the file
 // once and carries a bounded number of rival readings, so its time grows as the rows do.
-import { bestOf } from '../../import/lists.js';
 import { stepsOf } from './clues.js';
-import { guessesFor } from './guesses.js';
-import { asLine, DISPROVED, EMPTY, keepPromises } from './tally.js';
+import { markHeadings } from './headings.js';
+import { PROVEN_TOTAL, readingsOf } from './readings.js';
+import { EMPTY } from './tally.js';
 
 const MAX_RIVALS = 48;
-// No total pays back more than this.
-const MAX_LAG = 22;
-const CLOSED_BY_TOTAL = -2;
+// A reading that two more totals could not bring level is given up.
+const MAX_LAG = -2 * PROVEN_TOTAL;
 
-/** The cheapest tallies, and one of any that the rows below could not tell apart. */
+/** The least doubtful tallies, and one of any that the rows below could not tell apart. */
 function likeliest(tallies) {
   const kept = new Map();
-  tallies.sort((a, b) => a.cost - b.cost);
+  tallies.sort((a, b) => a.doubt - b.doubt);
   for (const tally of tallies) {
-    if (kept.size === MAX_RIVALS || tally.cost > tallies[0].cost + MAX_LAG) break;
-    const { sum, marks, promises, reading, needsTotal } = tally;
-    const key = `${sum} ${marks.sum} ${promises?.amount} ${reading.until} ${needsTotal}`;
+    if (kept.size === MAX_RIVALS || tally.doubt > tallies[0].doubt + MAX_LAG) break;
+    const key = `${tally.sum} ${tally.mark.sum} ${tally.reading.to}`;
     if (!kept.has(key)) kept.set(key, tally);
   }
   return [...kept.values()];
 }
 
-function finalCost({ cost, promises, needsTotal, totals, lines }) {
-  if (promises || needsTotal) return cost + DISPROVED;
-  return totals?.closes && totals.end.lines === lines ? cost + CLOSED_BY_TOTAL : cost;
-}
-
 /**
- * Gives each priced entry and heading its `reading`: what it is read `as` ('line', 'total',
- * 'heading', 'repeat', 'passed' or, for any deduction, 'discount'), the file's running `sum` after
- * it, and its `depth` under headings that carry sums. A total covers the entries `from` an index, and
- * `adds` up or does not. Returns the kopecks by which rounding may have moved the whole.
+ * Gives each priced entry, heading and header its `reading`:
+ *   as     'line', 'deduction', 'passed', 'total', 'heading' or 'repeat'
+ *   sum    the file's running sum after it
+ *   from   the index of a total's first entry; `isWhole` if no line is above that, and any `gap`
+ *   to     the index of the last entry under a heading whose sum adds up
+ *   adds   whether the sum of a total or a heading adds up
+ * Returns the kopecks by which rounding may have moved the whole.
  */
 export function readSums(entries) {
   const steps = stepsOf(entries);
-  let tallies = [EMPTY];
+  markHeadings(steps);
+  let rivals = [EMPTY];
   for (const step of steps) {
-    tallies =
-      step.isPlain && !step.isParent
-        ? tallies.map((tally) => asLine(tally, step, 0))
-        : likeliest(tallies.flatMap((tally) => guessesFor(tally, step)));
+    const next = rivals.flatMap((tally) => readingsOf(tally, step));
+    rivals = next.length > rivals.length ? likeliest(next) : next;
   }
 
-  const best = bestOf(tallies.map(keepPromises), (tally) => -finalCost(tally));
-  let { reading } = best;
+  let [tally] = rivals;
   for (const { entry } of steps.reverse()) {
-    entry.reading = reading;
-    reading = reading.previous;
+    entry.reading = { ...tally.reading, sum: tally.sum };
+    tally = tally.previous;
   }
-  return best.slack;
+  return rivals[0].slack;
 }

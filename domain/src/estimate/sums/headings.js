@@ -1,0 +1,41 @@
+// Finds the headings that carry their section's sum. Read from the bottom up, such a heading is a
+// total like any other.
+import { isConvincing, waysToCount } from './readings.js';
+import { asHeading, asTotal, EMPTY, startOf, TOP } from './tally.js';
+
+/** Sets `heads` on each row whose sum the rows below it, up to the entry `to`, come to. */
+function markMatches(steps) {
+  let below = EMPTY;
+  let isInLastSection = true;
+  for (const step of [...steps].reverse()) {
+    const { entry, isPlain, isParent, isLineLike, mayAdjust } = step;
+    const isPriced = entry.type === 'priced';
+    const end = isPriced && entry.label && (!isPlain || isParent) && startOf(below, entry.amount);
+    if (end) {
+      const to = end === TOP ? steps.at(-1).index : end.index - 1;
+      step.heads = { to, isSure: isConvincing(step, below.lines - end.lines) };
+      below = asTotal(below, step, 0, { start: end });
+      isInLastSection &&= !step.heads.isSure;
+      continue;
+    }
+    if (isPriced) below = waysToCount(step, below)[0](below, step, 0);
+    const mayEndSection = !(isPlain || isLineLike) || (mayAdjust && isInLastSection);
+    if (mayEndSection) below = asHeading(below, step, 0);
+  }
+}
+
+/** A file keeps to its habit: once one heading surely carries a sum, those like it are headings. */
+export function markHeadings(steps) {
+  markMatches(steps);
+  const isHabit = steps.some(({ heads, isTotalLike }) => heads?.isSure && !isTotalLike);
+  let coveredTo = -1;
+  for (const step of steps) {
+    const { index, entry, heads, isSectionLike, isBeforeLine, isLineLike } = step;
+    if (heads) {
+      heads.isSure ||= isHabit || isSectionLike;
+      coveredTo = Math.max(coveredTo, heads.to);
+    } else if (index > coveredTo && entry.label && !entry.measured && !entry.says) {
+      step.isWrongHeading = isSectionLike || (isHabit && isBeforeLine && !isLineLike);
+    }
+  }
+}
