@@ -72,6 +72,9 @@ export function readRow(values, index) {
   return { number: index + 1, raw, cells, figures };
 }
 
+export const readRows = (rawRows) => rawRows.map(readRow).filter((row) => row.raw.some(Boolean));
+
+export const textAt = (row, at) => (isEmptyMark(row.cells[at]) ? '' : unguardText(row.cells[at]));
 export const holdsText = (row, at) =>
   !row.figures[at] && !isEmptyMark(row.cells[at]) && /\p{L}/u.test(row.cells[at]);
 export const isBlank = (row) => row.cells.every(isEmptyMark);

@@ -3,7 +3,7 @@ import { ZERO } from '../budget/figures.js';
 import { COLUMN_ROLES } from '../import/roles.js';
 import { editableQuantity, plainMoney } from '../money.js';
 import { guardText, hasFigures, isEmptyMark, unguardText } from './cells.js';
-import { other, pricedEntry } from './rows/entries.js';
+import { heading, other, pricedEntry } from './rows/shape.js';
 
 const WORDS = {
   ru: {
@@ -48,8 +48,10 @@ export const isOwnHeader = (cells) =>
     header.every((word, index) => cells[index]?.trim().replace('?', '₽') === word),
   );
 
-export const isOwnMapping = (mapping) =>
-  COLUMN_ROLES.every((role) => (mapping[role] ?? undefined) === ROLES[role]);
+/** An export that the user has given other columns is read like any file. */
+export const isOwnExport = ([header], mapping) =>
+  isOwnHeader(header.cells) &&
+  (!mapping || COLUMN_ROLES.every((role) => (mapping[role] ?? undefined) === ROLES[role]));
 
 export const ownTable = ([header, ...rows]) => ({
   header: { cells: header.cells, rows: [header] },
@@ -75,7 +77,7 @@ export function readOwnEntries(table, file) {
     );
     // After an edit in a spreadsheet, a line may repeat its section's name.
     const opens = section && (!label || section !== current);
-    const start = opens ? [{ type: 'heading', row, label: section, literal: true }] : [];
+    const start = opens ? [heading(row, section, { literal: true })] : [];
     current = section || current;
     if (label || row.figures[ROLES.qty] || row.figures[ROLES.price]) {
       return [...start, lineEntry(row, table, { label, unit }, file)];

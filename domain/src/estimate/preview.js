@@ -1,85 +1,36 @@
-// From rows of cells to what an import would add, with every row accounted for.
+// From rows of cells to what an import would add, with every row accounted for. Each stage has a
+// folder, and uses only the stages before it:
+//   columns/  splits the rows into tables, and finds the columns whose products give the sums
+//   rows/     makes an entry of each row by its shape alone: priced, a heading, or other
+//   sums/     finds the reading of the priced entries under which the file's totals add up
+//   outcome/  gives each entry its use in the budget, and lists what the user should know
 import { Refusal, requireRoom } from '../errors.js';
 import { settleDraft } from '../import/draft.js';
-import { fromKopecks } from '../import/kopecks.js';
 import { addUp, count } from '../import/lists.js';
 import { LIMITS } from '../limits.js';
-import { holdsText, rowText } from './cells.js';
+import { readRows } from './cells.js';
 import { describeColumns } from './columns/layout.js';
-import { readEntries, remark } from './rows/entries.js';
-import { roundingOf } from './rows/line.js';
+import { decimalMarkOf, findTables, mainTable } from './columns/tables.js';
 import { refuseOtherCurrency, refuseStateNorms } from './otherForms.js';
-import { nestHeadings } from './outcome/outline.js';
-import { isOwnHeader, isOwnMapping, ownTable, readOwnEntries } from './ownFormat.js';
-import { layoutProblems, rowProblems } from './outcome/problems.js';
-import { readSums } from './sums/search.js';
-import { decimalMarkOf, findTables, mainTable, readRows } from './columns/tables.js';
+import { offeredDifference, withAdjustments } from './outcome/adjustments.js';
+import { columnProblems } from './outcome/columnProblems.js';
+import { settleHeadings } from './outcome/outline.js';
+import { otherRows, rowProblems } from './outcome/problems.js';
+import { toDraft } from './outcome/toDraft.js';
+import { decideUses, effectOf } from './outcome/uses.js';
+import { isOwnExport, ownTable, readOwnEntries } from './ownFormat.js';
+import { readEntries } from './rows/entries.js';
+import { roundingOf } from './rows/line.js';
 import { markCover } from './sums/cover.js';
 import { findTotal } from './sums/ending.js';
-import { decideUses, effectOf, offeredDifference } from './outcome/uses.js';
+import { readSums } from './sums/search.js';
 
-function readShapes(rows, mapping, names) {
-  const isOwn = isOwnHeader(rows[0].cells) && (!mapping || isOwnMapping(mapping));
-  const found = isOwn ? { tables: [ownTable(rows)] } : findTables(rows, mapping);
-  const tables = found.tables.filter(({ roles }) => roles);
-  refuseOtherCurrency(mainTable(tables) ?? mainTable(found.tables));
-  if (!tables.length) refuseStateNorms(rows, false);
-  if (!tables.length) throw new Refusal('estimate_not_found');
-  const file = { decimalMark: decimalMarkOf(tables), names };
-  return {
-    isOwn,
-    tables,
-    entries: isOwn ? readOwnEntries(tables[0], file) : readEntries(found, file),
-  };
-}
-
-/** Text that heads nothing priced was a remark after all. */
-function dropIdleHeadings(entries) {
-  const used = new Set();
-  let heading;
-  for (const entry of entries) {
-    if (entry.use === 'heading') heading = entry;
-    else if (heading && entry.line && entry.kind !== 'total') {
-      for (const each of [heading, ...(heading.parents ?? [])]) used.add(each);
-    }
-  }
-  for (const entry of entries) {
-    if (entry.type !== 'heading' || entry.literal || entry.gathers || used.has(entry)) continue;
-    Object.assign(entry, remark(entry.row), { use: 'out' });
-  }
-}
-
-/** The entries as `settleDraft` takes them, here and on the device. */
-function draftRows(entries) {
-  const indexes = new Map(entries.map((entry, index) => [entry, index]));
-  return entries.map(({ row, use, line, label, amount, adjustment, ...entry }) => {
-    const title = label || row.cells.find((_, at) => entry.kind !== 'header' && holdsText(row, at));
-    return {
-      row: row.number,
-      use,
-      line,
-      label:
-        entry.literal || !title
-          ? title
-          : title.slice(0, LIMITS.itemNameLength).replace(/(.) ?:$/, '$1'),
-      text: line || use === 'heading' ? undefined : rowText(row),
-      owed: (entry.owed && amount !== 0) || undefined,
-      adjustment,
-      discount: entry.covers && { amount: fromKopecks(Math.abs(amount)), covers: entry.covers },
-      section: entry.section,
-      parents: entry.parents?.map((parent) => indexes.get(parent)),
-      gathers: entry.gathers,
-      keptEmpty: use === 'heading' ? entry.literal : undefined,
-    };
-  });
-}
-
-function otherRows(entries, problems) {
-  const listed = new Set(problems.map(({ row }) => row));
-  for (const { use, row } of entries) if (use === 'line') listed.add(row.number);
-  return entries
-    .filter(({ row }) => !listed.has(row.number) && listed.add(row.number))
-    .map(({ row, use, kind }) => ({ row: row.number, kind: kind ?? use, text: rowText(row) }));
+function readableTables(all, rows) {
+  const tables = all.filter(({ roles }) => roles);
+  refuseOtherCurrency(mainTable(tables) ?? mainTable(all));
+  if (tables.length) return tables;
+  refuseStateNorms(rows, false);
+  throw new Refusal('estimate_not_found');
 }
 
 /**
@@ -89,28 +40,32 @@ function otherRows(entries, problems) {
 export function previewRows(rawRows, { mapping, names }) {
   const rows = readRows(rawRows);
   if (!rows.length) throw new Refusal('estimate_empty');
-  const { isOwn, tables, entries: shapes } = readShapes(rows, mapping, names);
+  const isOwn = isOwnExport(rows, mapping);
+
+  const found = isOwn ? { tables: [ownTable(rows)] } : findTables(rows, mapping);
+  const tables = readableTables(found.tables, rows);
+
+  const file = { decimalMark: decimalMarkOf(tables), names };
+  const shapes = isOwn ? readOwnEntries(tables[0], file) : readEntries(found, file);
+
   const rounding = readSums(shapes);
   markCover(shapes);
   const { end, stated } = findTotal(shapes, { openEnded: isOwn });
-  const entries = decideUses(shapes, end, names);
+
+  decideUses(shapes, end);
+  const entries = withAdjustments(shapes, end, names);
   const lineCount = count(entries, ({ use }) => use === 'line');
   requireRoom(0, LIMITS.budgetItems, 'estimate_too_many_lines', lineCount);
-  nestHeadings(entries);
-  dropIdleHeadings(entries);
+  settleHeadings(entries);
 
   const slack = Math.floor(rounding + roundingOf(stated ?? 0));
   const difference = stated === null ? 0 : addUp(entries, effectOf) - stated;
   // A larger one means a misreading, which a switch would only hide.
   if (Math.abs(difference) > slack && Math.abs(difference) <= stated / 4) {
-    entries.push(offeredDifference(shapes[end], -difference, names));
+    entries.push(offeredDifference(shapes[end].row, -difference, names));
   }
-  const draft = {
-    rows: draftRows(entries),
-    statedTotal: stated === null ? null : fromKopecks(stated),
-    tolerance: fromKopecks(slack),
-    names: { section: names.section, rounding: names.rounding },
-  };
+
+  const draft = toDraft(entries, { stated, slack }, names);
   const settled = settleDraft(draft);
   if (!isOwn) refuseStateNorms(rows, settled.reconciles);
   requireRoom(0, LIMITS.budgetSections, 'estimate_too_many_sections', settled.sections.length);
@@ -119,7 +74,7 @@ export function previewRows(rawRows, { mapping, names }) {
   if (!settled.sections.length && !mapping && !problems.some(({ leftOut }) => leftOut)) {
     throw new Refusal('estimate_no_lines');
   }
-  if (!mapping && !isOwn) problems.push(...layoutProblems(tables));
+  if (!mapping && !isOwn) problems.push(...columnProblems(tables));
   return {
     ...settled,
     problems,

@@ -1,6 +1,9 @@
 export const count = (items, test) => items.filter(test).length;
 export const addUp = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
 
+/** The items that pass a test, or all of them if none does. */
+export const preferring = (items, test) => (items.some(test) ? items.filter(test) : items);
+
 /** The first of the items that score highest. */
 export function bestOf(items, score) {
   const scores = items.map(score);

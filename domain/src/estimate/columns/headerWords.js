@@ -55,6 +55,7 @@ export const saysFinalSum = (header) =>
   /с ндс|со скидк|с учетом|итог|всего|общая|к оплате|total|incl/.test(fold(header));
 
 export const saysDiscount = (header) => /скидк|discount/i.test(header);
+export const saysDiscounted = (header) => /(со|учетом) скидк|discounted/.test(fold(header));
 export const saysThousands = (header) => /тыс|млн/i.test(header);
 
 export const saysOtherCurrency = (text) =>

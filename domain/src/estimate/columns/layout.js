@@ -4,7 +4,8 @@ import { addUp, bestOf, count } from '../../import/lists.js';
 import { COLUMN_ROLES, FIGURE_ROLES } from '../../import/roles.js';
 import { shorten } from '../../import/shorten.js';
 import { hasFigures, holdsText, isEmptyMark } from '../cells.js';
-import { chooseFigureColumns } from './figureColumns.js';
+import { byArithmetic } from './byArithmetic.js';
+import { byHeaders, byOrder } from './byWords.js';
 import { headerKind, headerPart } from './headerWords.js';
 
 const SAMPLE_ROWS = 100;
@@ -63,7 +64,10 @@ function textRoles(allColumns, rows, figures) {
   return { section, subsection, name, unit };
 }
 
-/** `{columns, roles, rival, beside}`, with no `roles` if the rows are no estimate. */
+/**
+ * `{columns, roles}`, with no `roles` if the rows are no estimate. There may also be the roles of a
+ * `rival` set of prices, and of materials `beside` the works that have quantities of their own.
+ */
 export function findLayout(headerCells, rows) {
   const columns = columnsOf(headerCells, rows);
   const isNumbered = count(rows, (row) => row.figures[0] && holdsText(row, 1)) > 0;
@@ -71,7 +75,8 @@ export function findLayout(headerCells, rows) {
     columns.find(({ kind }) => kind === 'position') ??
     (isNumbered && !columns[0].kind && columns[0]);
   const rest = columns.filter((column) => column !== position);
-  const { rival, beside, ...chosen } = chooseFigureColumns(rest, rows) ?? {};
+  const { rival, beside, ...chosen } =
+    byArithmetic(rest, rows) ?? byHeaders(rest, rows) ?? byOrder(rest, rows) ?? {};
   const withTexts = (figures, among) => ({
     ...indexesOf(textRoles(among, rows, figures)),
     ...figures,

@@ -19,6 +19,13 @@ function readingsAt(row, { index }) {
 /** Loose enough for figures that a sheet shows rounded. */
 export const isNear = (ours, stated) => Math.abs(ours - stated) <= Math.abs(stated) * 0.005;
 
+/** What a column of prices comes to, or with no `qty`, a column of sums. */
+export const costOf = (rows, qty, price) =>
+  addUp(rows, (row) => (qty ? numberAt(row, qty) : 1) * numberAt(row, price));
+
+export const isStated = (rows, total) =>
+  rows.some((row) => row.cells.some((_, index) => Math.abs(numberAt(row, { index }) - total) < 1));
+
 /** Whether a discount, coefficient or surcharge in one of the `others` columns leads to the sum. */
 export function isExplained(row, others, [qty, price, sum]) {
   const plain = qty * price;

@@ -1,11 +1,9 @@
 // Splits a file into tables: a `header`, the `rows` under it, and their layout.
 import { bestOf, groupBy } from '../../import/lists.js';
 import { FIGURE_ROLES } from '../../import/roles.js';
-import { isBlank, readRow } from '../cells.js';
+import { isBlank, readRows } from '../cells.js';
 import { findLayout, layoutFromMapping } from './layout.js';
 import { findHeaders } from './headers.js';
-
-export const readRows = (rawRows) => rawRows.map(readRow).filter((row) => row.raw.some(Boolean));
 
 /** The table whose columns the user sees and corrects: the longest. */
 export const mainTable = (tables) => bestOf(tables, ({ rows }) => rows.length);

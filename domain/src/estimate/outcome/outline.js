@@ -2,6 +2,7 @@
 import { bestOf } from '../../import/lists.js';
 import { fold } from '../cells.js';
 import { numberingOf } from '../rows/rowWords.js';
+import { remark } from '../rows/shape.js';
 
 const MAX_PARENTS = 3;
 
@@ -27,7 +28,7 @@ function runsOf(entries) {
   return runs.slice(0, -1);
 }
 
-export function nestHeadings(entries) {
+function nestHeadings(entries) {
   const runs = runsOf(entries);
   // Two alike headings in a row are an empty section and the next one, unless the names of
   // sections repeat: then only the outer heading tells them apart.
@@ -52,4 +53,25 @@ export function nestHeadings(entries) {
       open.push({ entry, look, height });
     }
   }
+}
+
+/** Text that heads nothing priced was a remark after all. */
+function dropIdleHeadings(entries) {
+  const used = new Set();
+  let heading;
+  for (const entry of entries) {
+    if (entry.use === 'heading') heading = entry;
+    else if (heading && entry.line && entry.kind !== 'total') {
+      for (const each of [heading, ...(heading.parents ?? [])]) used.add(each);
+    }
+  }
+  for (const entry of entries) {
+    if (entry.type !== 'heading' || entry.literal || entry.gathers || used.has(entry)) continue;
+    Object.assign(entry, remark(entry.row), { use: 'out' });
+  }
+}
+
+export function settleHeadings(entries) {
+  nestHeadings(entries);
+  dropIdleHeadings(entries);
 }

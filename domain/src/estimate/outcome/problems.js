@@ -1,19 +1,17 @@
 // What the user should know of a reading. A problem's `kind` is 'left_out' for a row that is not
 // imported, 'differs' where our sum is not the file's, and 'note' for a reading worth a look.
 import { fromKopecks, toKopecks } from '../../import/kopecks.js';
-import { addUp, groupBy } from '../../import/lists.js';
-import { shorten } from '../../import/shorten.js';
+import { addUp } from '../../import/lists.js';
 import { LIMITS } from '../../limits.js';
 import { formatMoney } from '../../money.js';
 import { rowText } from '../cells.js';
-import { isMoneyKind, saysThousands } from '../columns/headerWords.js';
 import { roundingOf } from '../rows/line.js';
 import { effectOf } from './uses.js';
 
 // More lines than this with the very sum of the difference point at nothing.
 const MAX_SUSPECTS = 3;
 
-const problemAt = (row, kind, code, params = {}) => ({
+export const problemAt = (row, kind, code, params = {}) => ({
   row: row.number,
   kind,
   leftOut: kind === 'left_out',
@@ -126,34 +124,11 @@ export function rowProblems(entries, difference, slack) {
     .map(([, problem]) => problem);
 }
 
-function columnDoubts({ columns, roles, rival, beside }) {
-  const titleOf = (index) => shorten(columns[index].header, 60) || String(index + 1);
-  const used = [roles, rival, beside].flatMap((set) => Object.values(set ?? {}));
-  const hasWholeSum = 'sum' in roles && !('materialSum' in roles) && !columns[roles.sum].part;
-  const doubts = columns.flatMap(({ index, header, kind, part }) => {
-    if (!isMoneyKind(kind) && kind !== 'qty') return [];
-    const params = { header: titleOf(index) };
-    if (!used.includes(index))
-      return part && hasWholeSum ? [] : [['estimate_column_unused', params]];
-    if (kind !== 'qty' && saysThousands(header)) return [['estimate_not_roubles', params]];
-    const mayBePrice = kind === 'cost' && index === roles.sum && !('price' in roles);
-    return mayBePrice && 'qty' in roles ? [['estimate_cost_as_sum', params]] : [];
-  });
-  if (!rival) return doubts;
-  const { section, subsection, name, unit } = roles;
-  const mapping = { section, subsection, name, unit, ...rival };
-  return [
-    ['estimate_rival_prices', { taken: titleOf(roles.sum), header: titleOf(rival.sum), mapping }],
-    ...doubts,
-  ];
-}
-
-/** Doubts about the columns that we chose, once for each kind of table. */
-export function layoutProblems(tables) {
-  return [...groupBy(tables, ({ columns }) => columns).values()].flatMap(([table]) => {
-    const { header, roles, rows } = table;
-    const isUsual = header || (roles.qty === roles.name + 2 && roles.section === undefined);
-    const doubts = [...(isUsual ? [] : [['estimate_no_header']]), ...columnDoubts(table)];
-    return doubts.map((doubt) => problemAt(header?.rows[0] ?? rows[0], 'note', ...doubt));
-  });
+/** The rows that are no line and raise no problem. */
+export function otherRows(entries, problems) {
+  const listed = new Set(problems.map(({ row }) => row));
+  for (const { use, row } of entries) if (use === 'line') listed.add(row.number);
+  return entries
+    .filter(({ row }) => !listed.has(row.number) && listed.add(row.number))
+    .map(({ row, use, kind }) => ({ row: row.number, kind: kind ?? use, text: rowText(row) }));
 }

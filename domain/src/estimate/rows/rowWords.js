@@ -73,6 +73,8 @@ export function changeNamedBy(label) {
 export const numberingOf = ({ position, label = '' }) =>
   /^\d+(?:\.\d+)*(?=[.)]?(?: |$))/.exec(position || label)?.[0];
 
+export const mentionsMoney = (text) => /\d ?(₽|руб|р\.|rub)/i.test(text);
+
 export const isRemark = (label) =>
   /^[*(]/.test(label) ||
   /^(примечани|внимание|важно|цены |notes?( |$)|prices )/.test(fold(label)) ||
