@@ -57,6 +57,11 @@ test('cells are read by their stored values, whatever they show or compute', asy
   await assert.rejects(previewOf(workbookOf({ inEuros })), refusal('other_currency'));
 });
 
+test("figures to the right of a workbook's table are no sign of a split cell", async () => {
+  const book = workbookOf({ Смета: ['Позиция;Стоимость', 'Фундамент;900;27', 'Кровля;500'] });
+  assert.equal((await previewOf(book)).total, '1400.00');
+});
+
 test('an HTML table that was saved as .xls is read', async () => {
   const html = ESTIMATE.map((row) => `<tr><td>${row.replaceAll(';', '</td><td>')}</td></tr>`);
   assert.equal((await previewOf(`<table>${html.join('')}</table>`)).total, '3200.00');

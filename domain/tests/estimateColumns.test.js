@@ -84,3 +84,74 @@ test('the columns are described, and a mapping replaces them', () => {
     assert.throws(() => preview(rows, { mapping }), { code: 'estimate_mapping_invalid' });
   }
 });
+
+// The header and rows of a table, and the lines that it gives.
+const TABLES = {
+  'a sum that goes on to include VAT': [
+    ['Работа;Кол-во;Цена;Сумма;НДС;Всего', 'Пол;2;50;100;20;120', 'Свет;3;70;210;42;252'],
+    ['Пол: 2 × 60.00', 'Свет: 3 × 84.00'],
+  ],
+  'two prices under one sum, which is mistyped in one row': [
+    ['Позиция;Кол-во;Монтаж;Материал;Итого', 'Пол;2;50;7;114', 'Свет;3;70;9;237', 'Люк;2;8;3;20'],
+    ['Пол: 2 × 57.00', 'Свет: 3 × 79.00', 'Люк: 2 × 11.00'],
+  ],
+  'two parts and their whole, each with a price and a sum': [
+    ['Работа;Кол-во;А;Б;В;Г;Д;Е', 'Пол;2;50;7;57;100;14;114', 'Свет;3;70;9;79;210;27;237'],
+    ['Пол: 2 × 57.00', 'Свет: 3 × 79.00'],
+  ],
+  'two parts that a column adds up': [
+    ['Работа;Кол-во;А;Б;В;Г;Д', 'Пол;2;50;100;7;14;114', 'Свет;3;70;210;9;27;237'],
+    ['Пол: 2 × 57.00', 'Свет: 3 × 79.00'],
+  ],
+  'two parts that the total adds up': [
+    ['Работа;Кол-во;А;Б;В;Г', 'Пол;2;50;100;7;14', 'Свет;3;70;210;9;27', 'Всего;;;351'],
+    ['Пол: 2 × 57.00', 'Свет: 3 × 79.00'],
+  ],
+  'two lists side by side, each with its names': [
+    [
+      'Работа;Кол-во;Цена;Сумма;Товар;Кол-во;Цена;Сумма',
+      'Пол;2;50;100;Клей;5;7;35',
+      'Свет;3;70;210;Бра;4;9;36',
+    ],
+    ['Пол: 2 × 50.00', 'Клей: 5 × 7.00', 'Свет: 3 × 70.00', 'Бра: 4 × 9.00'],
+  ],
+  'sizes that multiply to an area': [
+    ['Работа;Длина;Ширина;Площадь;Цена', 'Пол;2;3;6;50', 'Ниша;4;5;20;70'],
+    ['Пол: 6 × 50.00', 'Ниша: 20 × 70.00'],
+  ],
+  'two prices and no sums: the total tells which': [
+    ['Работа;Кол-во;Цена 1;Цена 2', 'Пол;2;50;60', 'Свет;3;70;80', 'Итого;;310'],
+    ['Пол: 2 × 50.00', 'Свет: 3 × 70.00'],
+  ],
+  'a cost that the total shows to be a price': [
+    ['Работа;Кол-во;Стоимость', 'Пол;2;50', 'Свет;3;70', 'Итого;;310'],
+    ['Пол: 2 × 50.00', 'Свет: 3 × 70.00'],
+  ],
+  'two prices that differ by rounding': [
+    ['Работа;Кол-во;Цена;Цена кругло;Сумма', 'Пол;2;499,5;500;1000', 'Свет;3;699,5;700;2100'],
+    ['Пол: 2 × 500.00', 'Свет: 3 × 700.00'],
+  ],
+  'columns of ticks, which multiply as ones do': [
+    [
+      'Товар;Кол-во;Цена;Сумма;Выбрано;Заказано',
+      'Бра;1;500;500;1;1',
+      'Пуф;1;700;700;1;1',
+      'Стул;4;900;3600',
+    ],
+    ['Бра: 1 × 500.00', 'Пуф: 1 × 700.00', 'Стул: 4 × 900.00'],
+  ],
+  'links, which are longer than the names': [
+    ['Вещь;Сайт;Кол-во;Цена', 'Бра белое;https://example.com/lamps/white-wall-lamp;2;500'],
+    ['Бра белое: 2 × 500.00'],
+  ],
+};
+
+for (const [name, [rows, lines]] of Object.entries(TABLES)) {
+  test(`a table with ${name}`, () => assert.deepEqual(linesOf(preview(rows)), lines));
+}
+
+test('a second column of sections that changes on every row is no level', () => {
+  const rows = Array.from({ length: 300 }, (_, at) => `Кухня;Вид ${at};Бра;2;5`);
+  const result = preview(['Помещение;Категория;Товар;Кол-во;Цена', ...rows]);
+  assert.deepEqual(sectionsOf(result), ['Кухня: 3000.00']);
+});

@@ -68,6 +68,31 @@ test('a heading that carries its total is not counted twice', () => {
   assert.deepEqual(read('Прочее', 'Доставка;;;;5', 5), ['Прочее: 10.00']);
 });
 
+test('headings with wrong sums are still headings, in a file whose others add up', () => {
+  assert.deepEqual(read('Кухня;;;;30', 10, 20, 'Холл;;;;99', 40, 50), [
+    'Кухня: 30.00',
+    'Холл: 90.00',
+    '2 read_as_heading',
+    '5 total_differs',
+  ]);
+  const numbered = ['1 Дом;;;;35', '1.1 Пол;;;;35', '1.1.1 Клей;кг;2;5;10', '1.1.2 Лак;л;4;5;20'];
+  assert.equal(preview([HEADER, ...numbered]).total, '30.00');
+});
+
+test('a line whose numbered parts come to it is not counted twice', () => {
+  const rows = ['1 Стена;м2;3;10;30', '1.1 Клей;кг;2;5;10', '1.2 Лак;л;4;5;20'];
+  assert.deepEqual(read(...rows), ['1 Стена: 30.00', '2 read_as_heading']);
+});
+
+test('a wrong subtotal is compared with the lines since the one before it', () => {
+  const rows = ['А', 500, 'Итого;;;;500', 'Б', 100, 'В', 200, 'Итого по разделу;;;;290'];
+  assert.equal(
+    preview([HEADER, ...rows.map((row) => (Number(row) ? line(row) : row))]).problems[0].params
+      .ours,
+    '300.00',
+  );
+});
+
 test('a total without the word is not a line', () => {
   assert.deepEqual(read('Кухня', 10, 20, ';;;;30', 'Холл', 5), ['Кухня: 30.00', 'Холл: 5.00']);
   assert.deepEqual(read(10, 20, 'За всё;;;;30'), ['Смета: 30.00', '4 looks_like_total']);

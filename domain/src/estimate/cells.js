@@ -59,7 +59,7 @@ export function rateIn(text) {
 
 /**
  * A row of the file: its 1-based `number`, its tidy `cells` and the `figures` in them. A workbook's
- * numbers come as numbers, and so have one reading.
+ * numbers come as numbers, and so have one reading, and no comma can have split them.
  */
 export function readRow(values, index) {
   const raw = values.map((cell) =>
@@ -69,7 +69,8 @@ export function readRow(values, index) {
   const figures = cells.map((cell, at) =>
     typeof values[at] === 'number' ? { value: cell } : readFigure(cell),
   );
-  return { number: index + 1, raw, cells, figures };
+  const isFromWorkbook = values.some((value) => typeof value === 'number');
+  return { number: index + 1, raw, cells, figures, isFromWorkbook };
 }
 
 export const readRows = (rawRows) => rawRows.map(readRow).filter((row) => row.raw.some(Boolean));

@@ -1,11 +1,11 @@
 // A table's layout: its `columns`, and `roles`, an object of role -> column index.
 import { Refusal } from '../../errors.js';
-import { addUp, bestOf, count } from '../../import/lists.js';
+import { bestOf, count } from '../../import/lists.js';
 import { COLUMN_ROLES, FIGURE_ROLES } from '../../import/roles.js';
 import { shorten } from '../../import/shorten.js';
+import { LIMITS } from '../../limits.js';
 import { hasFigures, holdsText, isEmptyMark } from '../cells.js';
-import { byArithmetic } from './byArithmetic.js';
-import { byHeaders, byOrder } from './byWords.js';
+import { chooseFigureColumns } from './figureColumns.js';
 import { headerKind, headerPart } from './headerWords.js';
 
 const SAMPLE_ROWS = 100;
@@ -48,16 +48,20 @@ function textRoles(allColumns, rows, figures) {
     const hasUnit = leading.length === 2 || (leading.length > 2 && isShort(leading.at(-1)));
     return { unit: hasUnit && leading.pop(), name: leading.pop(), section: leading.pop() };
   }
-  const wordiest = bestOf(unnamed, (column) => addUp(textsIn(column), (text) => text.length));
+  const wordiest = bestOf(unnamed, (column) => textsIn(column).join(' ').split(' ').length);
   const names = [...ofKind('name'), ...ofKind('subject'), wordiest, ...ofKind('section')].filter(
     Boolean,
   );
   const name =
     names.find((column) => textsIn(column).length >= sample.length / 3) ??
     bestOf(names, (column) => textsIn(column).length);
-  const [section, subsection] = [...ofKind('section'), ...ofKind('subsection')].filter(
+  const [section, inner] = [...ofKind('section'), ...ofKind('subsection')].filter(
     (column) => column !== name,
   );
+  // A column that changes more often than a budget has sections only describes each line.
+  const labels = rows.map((row) => row.cells[inner?.index]).filter(Boolean);
+  const changes = count(labels, (label, at) => label !== labels[at - 1]);
+  const subsection = changes <= LIMITS.budgetSections && inner;
   const isByQuantity = ({ index }) => Math.abs(index - figures.qty) === 1;
   const unit =
     ofKind('unit')[0] ?? unnamed.find((c) => c !== name && isByQuantity(c) && isShort(c));
@@ -75,8 +79,7 @@ export function findLayout(headerCells, rows) {
     columns.find(({ kind }) => kind === 'position') ??
     (isNumbered && !columns[0].kind && columns[0]);
   const rest = columns.filter((column) => column !== position);
-  const { rival, beside, ...chosen } =
-    byArithmetic(rest, rows) ?? byHeaders(rest, rows) ?? byOrder(rest, rows) ?? {};
+  const { rival, beside, ...chosen } = chooseFigureColumns(rest, rows);
   const withTexts = (figures, among) => ({
     ...indexesOf(textRoles(among, rows, figures)),
     ...figures,

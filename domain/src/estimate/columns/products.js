@@ -6,10 +6,12 @@ import { isMoneyKind, saysDiscount } from './headerWords.js';
 
 // These bound the search, whatever the size of the table.
 const MAX_ROWS = 60;
-const MAX_COLUMNS = 16;
+const MAX_COLUMNS = 20;
 
-export const numberAt = (row, { index }) =>
-  Number(row.figures[index]?.thousands ?? row.figures[index]?.value ?? 0);
+export function numberAt(row, column) {
+  const figure = row.figures[column?.index];
+  return Number(figure?.thousands ?? figure?.value ?? 0);
+}
 
 function readingsAt(row, { index }) {
   const { value, thousands } = row.figures[index];
@@ -19,12 +21,14 @@ function readingsAt(row, { index }) {
 /** Loose enough for figures that a sheet shows rounded. */
 export const isNear = (ours, stated) => Math.abs(ours - stated) <= Math.abs(stated) * 0.005;
 
-/** What a column of prices comes to, or with no `qty`, a column of sums. */
-export const costOf = (rows, qty, price) =>
-  addUp(rows, (row) => (qty ? numberAt(row, qty) : 1) * numberAt(row, price));
+/** What a row costs in a set of prices, `{qty, price, sum}`, which may lack any of them. */
+export const costAt = (row, { qty, price, sum }) =>
+  price ? (qty ? numberAt(row, qty) : 1) * numberAt(row, price) : numberAt(row, sum);
 
-export const isStated = (rows, total) =>
-  rows.some((row) => row.cells.some((_, index) => Math.abs(numberAt(row, { index }) - total) < 1));
+export function givesStatedTotal(sets, rows) {
+  const total = addUp(rows, (row) => addUp(sets, (set) => costAt(row, set)));
+  return rows.some(({ figures }) => figures.some((each) => Math.abs(each?.value - total) < 1));
+}
 
 /** Whether a discount, coefficient or surcharge in one of the `others` columns leads to the sum. */
 export function isExplained(row, others, [qty, price, sum]) {
@@ -44,6 +48,15 @@ export function isExplained(row, others, [qty, price, sum]) {
   });
 }
 
+/** How well a row bears a product out: to the kopeck, nearly, with the help of a column, or not. */
+function fitOf(row, trio, others) {
+  const [qtys, prices, sums] = trio.map((column) => readingsAt(row, column));
+  const holds = (test) => qtys.some((a) => prices.some((b) => sums.some((c) => test(a * b, c))));
+  if (holds((ours, stated) => Math.abs(ours - stated) < 0.01)) return 4;
+  if (holds(isNear)) return 3;
+  return isExplained(row, others, [qtys[0], prices.at(-1), sums.at(-1)]) ? 2 : 0;
+}
+
 /** How well the headers, and failing them the usual order, suit the roles. */
 const suitability = ({ qty, price, sum }) =>
   count([qty.kind === 'qty', price.kind === 'price', isMoneyKind(price.kind)], Boolean) +
@@ -55,32 +68,23 @@ const suitability = ({ qty, price, sum }) =>
 function tryProduct(trio, columns, rows) {
   const others = columns.filter((column) => !trio.includes(column));
   const filled = rows.filter((row) => trio.every((column) => numberAt(row, column)));
-  let exact = 0;
-  const agreeing = filled.filter((row) => {
-    const [qtys, prices, sums] = trio.map((column) => readingsAt(row, column));
-    const isExact = qtys.some((a) => prices.some((b) => sums.some((c) => isNear(a * b, c))));
-    exact += isExact;
-    return isExact || isExplained(row, others, [qtys[0], prices.at(-1), sums.at(-1)]);
-  });
-  if (!agreeing.length || agreeing.length < filled.length / 2) return [];
+  const fits = filled.map((row) => fitOf(row, trio, others));
+  const agreeing = count(fits, Boolean);
+  if (!agreeing || agreeing < fits.length / 2) return [];
 
   const [a, b, sum] = trio;
-  const total = addUp(agreeing, (row) => numberAt(row, sum));
-  // Among many rows, a single one may multiply by chance.
-  const needsWords = agreeing.length === 1 && rows.length > 1;
+  // Among many rows, a single one may multiply by chance, and a column of ones always does.
+  const isTelling = (row, at) => fits[at] && numberAt(row, a) !== 1 && numberAt(row, b) !== 1;
+  const needsWords = (agreeing === 1 || !filled.some(isTelling)) && rows.length > 1;
   return [
     { qty: a, price: b, sum },
     { qty: b, price: a, sum },
   ]
-    .filter((roles) => !needsWords || suitability(roles) >= 4)
-    .map((roles) => ({
-      ...roles,
-      total,
-      rank: agreeing.length + exact / 2 + suitability(roles) / 20,
-    }));
+    .filter((set) => !needsWords || suitability(set) >= 4)
+    .map((set) => ({ ...set, fit: addUp(fits, Number) }));
 }
 
-/** Each `{qty, price, sum, total}` that holds in most rows, the best proven first. */
+/** Each `{qty, price, sum}` that holds in most rows, the best proven first. */
 export function findProducts(allColumns, allRows) {
   const full = allRows.filter((row) => count(allColumns, (column) => numberAt(row, column)) >= 3);
   const rows = full.filter((_, at) => at % Math.ceil(full.length / MAX_ROWS) === 0);
@@ -93,5 +97,5 @@ export function findProducts(allColumns, allRows) {
     .flatMap((a, at) => columns.slice(at + 1).map((b) => [a, b]))
     .flatMap((pair) => columns.filter((sum) => !pair.includes(sum)).map((sum) => [...pair, sum]))
     .flatMap((trio) => tryProduct(trio, columns, rows))
-    .sort((a, b) => b.rank - a.rank);
+    .sort((a, b) => b.fit - a.fit || suitability(b) - suitability(a));
 }

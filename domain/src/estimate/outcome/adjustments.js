@@ -54,7 +54,7 @@ function setChargesApart(entries, end, name) {
 /** Sets the first and last row that each discount `covers`. */
 function markDiscounted(entries) {
   const totals = [];
-  for (const [at, entry] of entries.entries()) {
+  for (const entry of entries) {
     if (isReadAs('total')(entry)) totals.push(entry);
     if (entry.adjustment !== 'discount') continue;
     const { rate, amount, coveredBy } = entry;
@@ -62,9 +62,7 @@ function markDiscounted(entries) {
       .slice(-RECENT_TOTALS)
       .findLast((total) => Math.abs(total.amount * rate - Math.abs(amount)) <= 100);
     // What is added below a discount, such as VAT, is not lowered by it.
-    const isAmongLines = entries[at + 1]?.measured && !entries[at + 1].says;
-    const last = base ?? (isAmongLines && coveredBy ? coveredBy : entry);
-    entry.covers = [(base ?? coveredBy)?.first.row.number ?? 1, last.row.number];
+    entry.covers = [(base ?? coveredBy)?.first.row.number ?? 1, (base ?? entry).row.number];
   }
 }
 

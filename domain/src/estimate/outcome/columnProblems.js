@@ -20,10 +20,8 @@ function columnDoubts({ columns, roles, rival, beside }) {
   if (!rival) return doubts;
   const { section, subsection, name, unit } = roles;
   const mapping = { section, subsection, name, unit, ...rival };
-  return [
-    ['estimate_rival_prices', { taken: titleOf(roles.sum), header: titleOf(rival.sum), mapping }],
-    ...doubts,
-  ];
+  const [taken, header] = [roles, rival].map(({ price, sum }) => titleOf(sum ?? price));
+  return [['estimate_rival_prices', { taken, header, mapping }], ...doubts];
 }
 
 /** Notes on the header, once for each kind of table. */

@@ -15,7 +15,6 @@ const lookOf = (entry) =>
     entry.depth,
     depthOf(entry),
     depthOf(entry) === 0 && entry.label.length > 2 && !/\p{Ll}/u.test(entry.label),
-    /^(раздел|section) /i.test(entry.label),
   ].join();
 
 /** The headings that stand together above each group of lines. */

@@ -2,7 +2,7 @@
 import { fold, hasFigures, holdsText, rateIn, textAt } from '../cells.js';
 import { headerKind } from '../columns/headerWords.js';
 import { roundingOf } from './line.js';
-import { isRemark, isTitle, mentionsMoney, saysSection } from './rowWords.js';
+import { isRemark, isTitle, mentionsMoney } from './rowWords.js';
 import { heading, leftOut, other, readEntry, remark, strayAmount } from './shape.js';
 
 /** The `1 2 3 4 5` row. Right under the header it may have gaps, where columns were removed. */
@@ -57,7 +57,7 @@ function entriesAbove(rows, opensSection, file) {
       return leftOut(row, 'estimate_above_table');
     }
     const isName = row === rows.at(-1) && !isRemark(label) && !isTitle(label);
-    return isName && (opensSection || saysSection(label))
+    return isName && opensSection
       ? heading(row, label, { column: row.cells.indexOf(label) })
       : other(row, 'title');
   });
@@ -92,15 +92,6 @@ function withRate(entry, index, entries) {
   return rate ? { ...entry, rate, slack: roundingOf(entry.amount) } : entry;
 }
 
-/** A text that is numbered between two lines is a line with no price, and no heading. */
-function withoutFalseHeading(entry, index, entries) {
-  const isInSequence = (step) =>
-    entries[index + step]?.type === 'priced' &&
-    entries[index + step].position - entry.position === step;
-  const isLine = entry.type === 'heading' && entry.position && [-1, 1].every(isInSequence);
-  return isLine ? leftOut(entry.row, 'estimate_no_price') : entry;
-}
-
 /** `file` has its `decimalMark`, and the `names` for what it leaves unnamed. */
 export function readEntries({ above, tables }, file) {
   const namesVary = new Set(tables.map(nameHeaderOf).map(fold)).size > 1;
@@ -109,8 +100,7 @@ export function readEntries({ above, tables }, file) {
       const own = table.rows.flatMap((row) => entriesOfRow(row, table, file));
       return [...headerEntries(table, namesVary), ...withColumnSections(own, table.roles)];
     })
-    .map(withRate)
-    .map(withoutFalseHeading);
+    .map(withRate);
   const flow = entries.filter(({ type }) => type !== 'other');
   const lacksFirstHeading =
     flow[0]?.type === 'priced' &&

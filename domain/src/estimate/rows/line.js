@@ -125,7 +125,8 @@ export function readLine(row, table, text, decimalMark) {
   const stated = sum ?? (chosen.problem && product.gt(0) ? 0 : product);
   const amount = toKopecks(stated);
   // An unquoted «12,5» in a comma-separated file pushes every later figure one column on.
-  const overflows = header && row.figures.slice(header.cells.length).some(Boolean);
+  const overflows =
+    header && !row.isFromWorkbook && row.figures.slice(header.cells.length).some(Boolean);
   const doubt = overflows && !multipliesOut(numbers) ? ['estimate_extra_cells'] : numbers.doubt;
   return { ...read, doubt, amount, slack: slackOf(amount, read.line) };
 }

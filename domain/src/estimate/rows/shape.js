@@ -95,9 +95,7 @@ export function readEntry(row, table, file) {
   if (stray?.amount) return stray;
   if (numbers.length) return pricedEntry(row, table, facts, file);
 
-  const words = cells.filter((at) => holdsText(row, at));
-  if (!table.header && words.length > 1 && row === table.rows[0]) return other(row, 'header');
   // With a unit, or words for its figures, it is a line that lacks a price.
-  const isUnpriced = facts.label && (facts.unit || words.length);
+  const isUnpriced = facts.label && (facts.unit || cells.some((at) => holdsText(row, at)));
   return isUnpriced ? pricedEntry(row, table, facts, file) : textEntry(row, roles, facts);
 }

@@ -21,12 +21,11 @@ function isNumberedParent(entry, next) {
 }
 
 function cluesOf(entry, next, hasMeasures) {
-  const { label, says, measured, position, literal } = entry;
-  const isNumberedAsLine = position && next?.measured && next.position - position === 1;
+  const { label, says, measured, literal } = entry;
   const isParent = !literal && isNumberedParent(entry, next);
   return {
     isPlain: literal || isPlainLine(entry),
-    isLineLike: Boolean(measured || isNumberedAsLine || (!hasMeasures && label && !says)),
+    isLineLike: Boolean(measured || (!hasMeasures && label && !says)),
     isTotalLike: says === 'total' || (!label && !measured),
     isSectionLike: isParent || (next?.measured && !says && saysSection(label)),
     isParent,
@@ -55,10 +54,18 @@ function markRun(run, lastPriced) {
     // A discount and «К оплате» also come to the sum above them, and are no list of its parts.
     if (!step.claimsAll) ends.set(sum, step);
     step.reaches = (amount) => ends.get(before + amount);
-    step.opensRun = at === 0;
     step.mayAdjust = run
       .slice(at, at + 1 + NEARBY)
       .some((below) => below.entry.says === 'total' || below === lastPriced);
+  }
+}
+
+/** A summary may repeat any of the sums of the sections above it. */
+function markRestated(priced) {
+  const stated = new Set();
+  for (const step of priced) {
+    step.restates = !step.isLineLike && stated.has(step.entry.amount);
+    if (step.isTotalLike || step.isSectionLike) stated.add(step.entry.amount);
   }
 }
 
@@ -89,6 +96,7 @@ export function stepsOf(entries) {
   const priced = steps.filter(({ entry }) => isPriced(entry));
   const runs = runsOf(steps);
   for (const run of runs) markRun(run, priced.at(-1));
+  markRestated(priced);
   markOpeningSummary(runs[0], priced);
   return steps;
 }

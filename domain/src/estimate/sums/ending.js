@@ -30,7 +30,7 @@ function closingTotal(entries, totals) {
   const lastOrdered = entries.findLastIndex(
     (entry, index) => index < totals.at(-1)?.index && isHeading(entry) && !isChoice(entry),
   );
-  return totals.find(({ entry, index, scope }, at) => {
+  return totals.find(({ entry, index, scope, levels }, at) => {
     const next = totals[at + 1];
     const below = entries.slice(index + 1, next?.index);
     const firstLine = below.findIndex(isLine);
@@ -42,9 +42,10 @@ function closingTotal(entries, totals) {
     if (headerPart(title) === 'material') return false;
     if (scope === 'grand') return next?.scope !== 'grand';
     if (next || below[firstLine].depth > 0 || (title && !saysExtra(title))) return false;
+    if (!entry.reading.isWhole && levels === 1) return false;
     // Words that we do not know may name the whole, if the lines end there; «Итого по работам» do not.
     const linesEnd = lastMeasured >= 0 && (title || lastMeasured < index);
-    return scope === 'bare' || (entry.says !== 'total' && entry.reading.isWhole && linesEnd);
+    return scope === 'bare' || (entry.says !== 'total' && linesEnd);
   });
 }
 
@@ -52,7 +53,7 @@ function closingTotal(entries, totals) {
 function claimsWhole(totals, hasLooseLines) {
   const [before, last] = [totals.at(-2), totals.at(-1)];
   if (last?.scope === 'grand') return before?.scope !== 'grand';
-  return last?.scope === 'bare' && (hasLooseLines || last.levels > before?.levels);
+  return last?.scope === 'bare' && (hasLooseLines || last.levels > (before?.levels ?? 0));
 }
 
 /**

@@ -6,20 +6,19 @@ import { asHeading, asTotal, EMPTY, startOf, TOP } from './tally.js';
 /** Sets `heads` on each row whose sum the rows below it, up to the entry `to`, come to. */
 function markMatches(steps) {
   let below = EMPTY;
-  let isInLastSection = true;
   for (const step of [...steps].reverse()) {
-    const { entry, isPlain, isParent, isLineLike, mayAdjust } = step;
+    const { entry, isPlain, isParent, isLineLike, isSectionLike, mayAdjust } = step;
     const isPriced = entry.type === 'priced';
     const end = isPriced && entry.label && (!isPlain || isParent) && startOf(below, entry.amount);
     if (end) {
       const to = end === TOP ? steps.at(-1).index : end.index - 1;
       step.heads = { to, isSure: isConvincing(step, below.lines - end.lines) };
       below = asTotal(below, step, 0, { start: end });
-      isInLastSection &&= !step.heads.isSure;
       continue;
     }
-    if (isPriced) below = waysToCount(step, below)[0](below, step, 0);
-    const mayEndSection = !(isPlain || isLineLike) || (mayAdjust && isInLastSection);
+    if (isPriced && (isPlain || !isSectionLike))
+      below = waysToCount(step, below)[0](below, step, 0);
+    const mayEndSection = !(isPlain || isLineLike) || mayAdjust;
     if (mayEndSection) below = asHeading(below, step, 0);
   }
 }

@@ -1,7 +1,7 @@
 // The ways to read a priced row, and how much doubt each adds to a reading of the file.
 import { bestOf } from '../../import/lists.js';
 import { headerPart } from '../columns/headerWords.js';
-import { changeNamedBy, totalScope } from '../rows/rowWords.js';
+import { changeNamedBy } from '../rows/rowWords.js';
 import {
   asDeduction,
   asHeading,
@@ -64,7 +64,7 @@ function rightTotal(tally, step) {
   const start = startOf(tally, amount);
   // «Остаток» is the total only of what was just taken off, and bears that out.
   if (!start || (says === 'payment' && tally.reading.as !== 'deduction')) return undefined;
-  const isHabit = tally.lastTotal && !tally.lastTotal.says && !step.isBeforeLine;
+  const isHabit = tally.lastTotal && !tally.lastTotal.says;
   const isSure =
     isHabit || isRightAfterTotal(tally) || isConvincing(step, tally.lines - start.lines);
   return asTotal(tally, step, says === 'total' ? PROVEN_TOTAL : doubtOfMatch(isSure), { start });
@@ -93,30 +93,30 @@ function wrongTotal(tally, step) {
   if (!tally.lines || !(isTotalLike || claimsAll)) return undefined;
   if (!claimsAll && isLumpOfMaterials(step, tally)) return undefined;
   const gapAt = (mark) => entry.amount - sumSince(tally, mark);
-  const isOfAll = tally.followsTotal || totalScope(entry.label) === 'grand';
-  const starts = isOfAll ? [TOP] : [TOP, tally.mark, tally.lastTotal?.end];
+  const starts = tally.followsTotal ? [TOP] : [TOP, tally.mark, tally.lastTotal?.end];
   const start = bestOf(
     starts.filter((mark) => mark?.lines < tally.lines),
     (mark) => -Math.abs(gapAt(mark)),
   );
   const isClose = Math.abs(gapAt(start)) < entry.amount / 3;
   // A far smaller figure under a total is something else, such as the price of a square metre.
-  const isAside = tally.followsTotal && !claimsAll && (gapAt(start) < 0 || !entry.label);
+  const isAside = tally.followsTotal && !claimsAll && gapAt(start) < 0;
   const isLikely = isClose || (isTotalLike && !isAside);
   return isLikely && asTotal(tally, step, EXPECTED, { start, adds: false });
 }
 
-/** A total may be written as several rows: a list of the sections, or works and materials apart. */
+/** A summary says sums again: one at a time, or as several rows that come to a total together. */
 function repeats(tally, step) {
   const { says } = step.entry;
-  const isSure =
-    isRightAfterTotal(tally) || (step.opensRun && (tally.followsTotal || isConvincing(step, 2)));
+  if (says === 'discount') return [];
+  const isSure = tally.followsTotal || isConvincing(step, 2);
   const doubt = WAYS_BY_WORDS[says] ? EXPECTED : doubtOfMatch(isSure);
-  return [tally.mark, tally.lastTotal?.start ?? TOP, TOP]
+  const several = [tally.mark, TOP]
     .filter((start) => says || tally.lines - start.lines > 1)
     .map((start) => step.reaches(sumSince(tally, start)))
     .filter((last) => last?.index > step.index)
     .map((last) => asRepeat(tally, last.index, doubt));
+  return [...several, step.restates && asRepeat(tally, step.index, EXPECTED)];
 }
 
 function heading(tally, step) {

@@ -5,7 +5,7 @@ import { markHeadings } from './headings.js';
 import { PROVEN_TOTAL, readingsOf } from './readings.js';
 import { EMPTY } from './tally.js';
 
-const MAX_RIVALS = 48;
+const MAX_RIVALS = 96;
 // A reading that two more totals could not bring level is given up.
 const MAX_LAG = -2 * PROVEN_TOTAL;
 
