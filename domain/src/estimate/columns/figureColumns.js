@@ -1,7 +1,7 @@
 // Makes the figure columns from a table's sets of prices. Two sets are either works and materials,
 // which are added, or rivals, of which one is taken.
 import { addUp, bestOf, count, preferring } from '../../import/lists.js';
-import { isMoneyKind, saysDiscounted } from './headerWords.js';
+import { isMoneyKind, saysDiscounted, saysFinalSum } from './headerWords.js';
 import { findPriceSets } from './priceSets.js';
 import { costAt, givesStatedTotal, isNear, numberAt } from './products.js';
 
@@ -10,7 +10,7 @@ const lastColumnOf = ({ price, sum }) => sum ?? price;
 
 /** One set as the whole of a line, with any second price in it: «Работа | Материал | Итого». */
 function alone(set, columns, rows) {
-  const { qty, price, finalSum: sum = set.sum } = set;
+  const { qty, price, materialSum, finalSum: sum = set.sum } = set;
   const agreeing = (second) =>
     count(rows, (row) => {
       const both = numberAt(row, price) + numberAt(row, second);
@@ -19,7 +19,7 @@ function alone(set, columns, rows) {
   const seconds = columns
     .filter((column) => price && ![qty, price, sum].includes(column))
     .filter(({ kind, part }) => !kind || part || isMoneyKind(kind));
-  return { qty, price, sum, materialPrice: bestOf([undefined, ...seconds], agreeing) };
+  return { qty, price, sum, materialSum, materialPrice: bestOf([undefined, ...seconds], agreeing) };
 }
 
 /** A column or a total holds both sets, or each has its own names, or their headers say so. */
@@ -54,6 +54,8 @@ export function chooseFigureColumns(columns, rows) {
   }
   // Clients read the budget, so the lower prices, which may be the crew's, are never the default.
   const proven = preferring(sets, (set) => set.sum || givesStatedTotal([set], rows));
-  const [taken] = preferring(proven, ({ price, sum }) => saysDiscounted((price ?? sum).header));
+  const [taken] = preferring(proven, ({ price, sum }) =>
+    price ? saysDiscounted(price.header) : saysFinalSum(sum.header),
+  );
   return { ...alone(taken, columns, rows), rival: figuresOf(sets.find((set) => set !== taken)) };
 }

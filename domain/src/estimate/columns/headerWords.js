@@ -56,6 +56,7 @@ export const saysFinalSum = (header) =>
 
 export const saysDiscount = (header) => /скидк|discount/i.test(header);
 export const saysDiscounted = (header) => /(со|учетом) скидк|discounted/.test(fold(header));
+export const saysChanged = (header) => /с ндс|со скидк|с учетом/.test(fold(header));
 export const saysThousands = (header) => /тыс|млн/i.test(header);
 
 export const saysOtherCurrency = (text) =>

@@ -1,8 +1,14 @@
 // Finds a table's sets of prices, `{qty, price, sum}`: by arithmetic, else by headers, else by order.
 import { count, preferring } from '../../import/lists.js';
 import { hasFigures, holdsText } from '../cells.js';
-import { isMoneyKind, saysFinalSum } from './headerWords.js';
+import { isMoneyKind, saysChanged, saysFinalSum, saysOtherCurrency } from './headerWords.js';
 import { findProducts, givesStatedTotal, numberAt } from './products.js';
+
+const holdsNumbers = (rows) => (column) => rows.some((row) => numberAt(row, column));
+
+/** «Сумма | НДС | Всего». */
+const isFinalSum = ({ index, kind, header }, set) =>
+  index > set.sum.index && isMoneyKind(kind) && kind !== 'price' && saysFinalSum(header);
 
 /** Length × width gives an area, and a price × a markup gives another price. */
 function moneyProducts(columns, rows) {
@@ -11,32 +17,39 @@ function moneyProducts(columns, rows) {
     ({ qty, sum }) =>
       sum.kind !== 'qty' && !(hasQuantities && sum.kind === 'price' && qty.kind !== 'qty'),
   );
-  const named = columns.filter((c) => isMoneyKind(c.kind) && rows.some((row) => numberAt(row, c)));
+  const named = columns.filter(({ kind }) => isMoneyKind(kind)).filter(holdsNumbers(rows));
   const usesNamed = ({ price, sum }) => named.includes(price) || named.includes(sum);
   return !named.length || products.some(usesNamed) ? products : [];
 }
 
+/** Another sum of the same quantity and price holds the other rows, or carries the same ones on. */
+function addSum(set, sum, rows) {
+  const holdsBoth = (row) => [set.qty, set.sum, sum].every((column) => numberAt(row, column));
+  if (!rows.some(holdsBoth)) set.materialSum = sum;
+  else if (isFinalSum(sum, set)) set.finalSum = sum;
+}
+
 function byArithmetic(columns, rows) {
-  const sets = [];
+  const all = [];
   for (const next of moneyProducts(columns, rows)) {
     const uses = (column) => [next.qty, next.price, next.sum].includes(column);
-    const same = sets.find(({ qty, price, sum }) => uses(sum) || (uses(qty) && uses(price)));
-    // A sum further right may carry the same line on: «Сумма | НДС | Всего».
-    const carriesOn =
-      same?.qty === next.qty && same.price === next.price && next.sum.index > same.sum.index;
-    if (!same) sets.push(next);
-    else if (carriesOn && isMoneyKind(next.sum.kind) && saysFinalSum(next.sum.header)) {
-      same.finalSum = next.sum;
-    }
+    const same = all.find(({ qty, price, sum }) => uses(sum) || (uses(qty) && uses(price)));
+    if (!same) all.push(next);
+    else if (same.qty === next.qty && same.price === next.price) addSum(same, next.sum, rows);
   }
-  return preferring(sets, ({ price, sum }) => price.kind !== 'aside' && sum.kind !== 'aside');
+  const inRoubles = preferring(all, ({ sum }) => !saysOtherCurrency(sum.header));
+  const sets = preferring(inRoubles, ({ price, sum }) => ![price.kind, sum.kind].includes('aside'));
+  if (sets.length !== 1 || sets[0].finalSum) return sets;
+  // «Сумма со скидкой» has no price of its own where no column names the discount.
+  const changed = columns.filter((sum) => isFinalSum(sum, sets[0]) && saysChanged(sum.header));
+  return [...sets, ...changed.filter(holdsNumbers(rows)).map((sum) => ({ qty: sets[0].qty, sum }))];
 }
 
 function byHeaders(columns, rows) {
   const ofKind = (...kinds) =>
     preferring(
       columns.filter(({ kind }) => kinds.includes(kind)),
-      (column) => rows.some((row) => numberAt(row, column)),
+      holdsNumbers(rows),
     );
   const [prices, quantities] = [ofKind('price'), ofKind('qty')];
   const qty =
@@ -44,9 +57,14 @@ function byHeaders(columns, rows) {
     (prices.length ? ofKind('amount')[0] : undefined);
   const sums = ofKind('sum', 'cost', 'amount').filter((column) => column !== qty);
 
-  const mayBePrice =
-    qty && !prices.length && sums[0]?.kind === 'cost' && rows.some((row) => numberAt(row, qty) > 1);
-  if (mayBePrice && givesStatedTotal([{ qty, price: sums[0] }], rows)) prices.push(sums.shift());
+  // «Стоимость» is the price if the sums were left empty, or if that gives a stated total.
+  if (qty && !prices.length && sums[0]?.kind === 'cost') {
+    const hasEmptySums = sums.length === 1 && ofKind('sum').length > 0;
+    const multiplies = rows.some((row) => numberAt(row, qty) > 1);
+    if (hasEmptySums || (multiplies && givesStatedTotal([{ qty, price: sums[0] }], rows))) {
+      prices.push(sums.shift());
+    }
+  }
   return Array.from({ length: Math.max(prices.length, sums.length) }, (_, at) => ({
     qty: prices[at]?.part === 'material' ? (quantities.at(-1) ?? qty) : qty,
     price: prices[at],

@@ -75,9 +75,9 @@ function headerEntries(table, namesVary) {
 }
 
 /** The share in a row whose figure is no money: «Скидка, % | 10», «Коэффициент | 1,2». */
-function factorOf({ label = '', amount, measured } = {}) {
+function factorOf({ row, label, amount, measured } = {}) {
   if (measured || !(amount > 0 && amount <= 100_00)) return undefined;
-  if (/^[^\d]*%\)?:?$/.test(label)) return amount / 100_00;
+  if (row.cells.some((cell) => /^[^\d]*%\)?:?$/.test(cell))) return amount / 100_00;
   return /коэф/i.test(label) ? Math.abs(amount / 100 - 1) : undefined;
 }
 

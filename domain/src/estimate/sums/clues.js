@@ -1,6 +1,7 @@
 // What a priced row's looks and neighbours say about it, whichever way the others are read.
 import { toKopecks } from '../../import/kopecks.js';
 import { addUp } from '../../import/lists.js';
+import { headerPart } from '../columns/headerWords.js';
 import { numberingOf, saysSection, totalScope } from '../rows/rowWords.js';
 
 // Discounts and charges stand within this many rows of their total.
@@ -52,7 +53,7 @@ function markRun(run, lastPriced) {
     const before = sum;
     sum += step.entry.amount;
     // A discount and «К оплате» also come to the sum above them, and are no list of its parts.
-    if (!step.claimsAll) ends.set(sum, step);
+    if (!step.claimsAll || headerPart(step.entry.label)) ends.set(sum, step);
     step.reaches = (amount) => ends.get(before + amount);
     step.mayAdjust = run
       .slice(at, at + 1 + NEARBY)
@@ -72,10 +73,13 @@ function markRestated(priced) {
 /** A file may open with a list of its sections, which comes to what all the rest does. */
 function markOpeningSummary(run, priced) {
   const rest = priced.slice(run.length);
-  if (run.length < 2 || run[0] !== priced[0] || !(rest[0]?.index > run.at(-1).index + 1)) return;
+  const isApart = run[0] === priced[0] && rest[0]?.index > run.at(-1)?.index + 1;
+  const lines = rest.filter(({ isTotalLike }) => !isTotalLike);
+  const hasDetail = lines.length > run.length || lines.some(({ entry }) => entry.measured);
+  if (run.length < 2 || !isApart || !hasDetail) return;
   const sumOf = (steps) => addUp(steps, ({ entry }) => entry.amount);
   const totals = rest.filter(({ isLineLike }) => !isLineLike).map(({ entry }) => entry.amount);
-  const wholes = [sumOf(rest.filter(({ isTotalLike }) => !isTotalLike)), Math.max(...totals)];
+  const wholes = [sumOf(lines), Math.max(...totals)];
   const own = [sumOf(run), run.at(-1).entry.amount];
   if (own.some((sum) => wholes.some((whole) => Math.abs(whole - sum) < 100))) {
     run[0].summarisesTo = run.at(-1).index;

@@ -1,6 +1,6 @@
 // Finds the headings that carry their section's sum. Read from the bottom up, such a heading is a
 // total like any other.
-import { isConvincing, waysToCount } from './readings.js';
+import { isConvincing, isRound, waysToCount } from './readings.js';
 import { asHeading, asTotal, EMPTY, startOf, TOP } from './tally.js';
 
 /** Sets `heads` on each row whose sum the rows below it, up to the entry `to`, come to. */
@@ -23,15 +23,17 @@ function markMatches(steps) {
   }
 }
 
-/** A file keeps to its habit: once one heading surely carries a sum, those like it are headings. */
+/** A file keeps to its habit. One round sum in the middle of it that matches is no habit yet. */
 export function markHeadings(steps) {
   markMatches(steps);
-  const isHabit = steps.some(({ heads, isTotalLike }) => heads?.isSure && !isTotalLike);
+  const sure = steps.filter(({ heads, isTotalLike }) => heads?.isSure && !isTotalLike);
+  const first = steps.find(({ entry }) => entry.type === 'priced');
+  const isHabit = sure.length > 1 || sure.some((step) => step === first || !isRound(step.entry));
   let coveredTo = -1;
   for (const step of steps) {
     const { index, entry, heads, isSectionLike, isBeforeLine, isLineLike } = step;
     if (heads) {
-      heads.isSure ||= isHabit || isSectionLike;
+      heads.isSure = isHabit || isSectionLike || step.isTotalLike;
       coveredTo = Math.max(coveredTo, heads.to);
     } else if (index > coveredTo && entry.label && !entry.measured && !entry.says) {
       step.isWrongHeading = isSectionLike || (isHabit && isBeforeLine && !isLineLike);

@@ -31,10 +31,10 @@ const WAYS_BY_WORDS = {
 };
 
 /** «Итого материалы» right after another total has no lines to be the total of. */
-const isLumpOfMaterials = ({ entry }, { followsTotal }) =>
-  followsTotal && headerPart(entry.label) === 'material';
+const isLumpOfMaterials = ({ entry }, { followsTotal, lastTotal }) =>
+  followsTotal && lastTotal.adds && headerPart(entry.label) === 'material';
 
-/** How a row may count if it is no sum of other rows. The first way is the expected one. */
+/** How a row may count if it is no sum of other rows. Each way is a stretch more than the last. */
 export function waysToCount(step, tally) {
   const { amount, says } = step.entry;
   if (step.isPlain) return [asLine];
@@ -48,11 +48,12 @@ export function waysToCount(step, tally) {
   return tally.followsTotal ? [asLine, asDeduction, asPassed] : [asLine, asDeduction];
 }
 
-/** Whether more than chance makes a row the sum of that many others. Round sums often agree. */
-export function isConvincing({ entry, isLineLike, isTotalLike, claimsAll }, rows) {
-  const isRound = String(entry.amount).replace(/0+$/, '').length < 4;
-  return isTotalLike || claimsAll || (rows > 1 && !(isLineLike && isRound));
-}
+/** Round sums often agree by chance. */
+export const isRound = ({ amount }) => String(amount).replace(/0+$/, '').length < 4;
+
+/** Whether more than chance makes a row the sum of that many others. */
+export const isConvincing = ({ entry, isLineLike, isTotalLike, claimsAll }, rows) =>
+  isTotalLike || claimsAll || (rows > 1 && !(isLineLike && isRound(entry)));
 
 /** A match that chance may explain is taken only if another sum needs it. */
 const doubtOfMatch = (isSure) => (isSure ? PROVEN : STRETCHED);
@@ -63,7 +64,8 @@ function rightTotal(tally, step) {
   const { says, amount } = step.entry;
   const start = startOf(tally, amount);
   // «Остаток» is the total only of what was just taken off, and bears that out.
-  if (!start || (says === 'payment' && tally.reading.as !== 'deduction')) return undefined;
+  const isRemainder = says === 'payment' && tally.reading?.as === 'deduction';
+  if (!start || (WAYS_BY_WORDS[says] && !isRemainder)) return undefined;
   const isHabit = tally.lastTotal && !tally.lastTotal.says;
   const isSure =
     isHabit || isRightAfterTotal(tally) || isConvincing(step, tally.lines - start.lines);
@@ -76,7 +78,7 @@ function totalWithGap(tally, step) {
   if (measured || says === 'payment') return undefined;
   const isSecond = isRightAfterTotal(tally);
   const named = (isSecond || says === 'total' || says === 'cost') && changeNamedBy(label);
-  const start = [isSecond ? tally.lastTotal.start : tally.mark, TOP].find((mark) => {
+  const start = [tally.followsTotal ? tally.lastTotal.start : tally.mark, TOP].find((mark) => {
     const before = sumSince(tally, mark);
     const gap = Math.abs(amount - before);
     const isShare = (share) => share > 0 && Math.abs(gap - before * share) <= 100;
@@ -84,7 +86,8 @@ function totalWithGap(tally, step) {
     const isWholePercent = isShare(Math.round((gap / before) * 100) / 100);
     return gap < before / 2 && (isShare(rate) || (isAsNamed && (isSecond || isWholePercent)));
   });
-  return start && asTotal(tally, step, EXPECTED, { start, gap: amount - sumSince(tally, start) });
+  if (!start) return undefined;
+  return asTotal(tally, step, PROVEN + STRETCHED, { start, gap: amount - sumSince(tally, start) });
 }
 
 /** A total that does not add up is still a total: nothing is bent to fit it. */
@@ -111,7 +114,7 @@ function repeats(tally, step) {
   if (says === 'discount') return [];
   const isSure = tally.followsTotal || isConvincing(step, 2);
   const doubt = WAYS_BY_WORDS[says] ? EXPECTED : doubtOfMatch(isSure);
-  const several = [tally.mark, TOP]
+  const several = [tally.mark, tally.lastTotal?.start ?? TOP, TOP]
     .filter((start) => says || tally.lines - start.lines > 1)
     .map((start) => step.reaches(sumSince(tally, start)))
     .filter((last) => last?.index > step.index)
@@ -130,9 +133,7 @@ export function readingsOf(tally, step) {
   const repeatsTo = tally.reading?.as === 'repeat' ? tally.reading.to : step.summarisesTo;
   if (repeatsTo >= step.index) return [asRepeat(tally, repeatsTo, EXPECTED)];
 
-  const counted = waysToCount(step, tally).map((way, at) =>
-    way(tally, step, at === 0 ? EXPECTED : STRETCHED),
-  );
+  const counted = waysToCount(step, tally).map((way, at) => way(tally, step, at * STRETCHED));
   if (step.isPlain || step.entry.amount < 0) {
     return [heading(tally, step), ...counted].filter(Boolean);
   }

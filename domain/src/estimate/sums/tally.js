@@ -80,7 +80,7 @@ export function asTotal(before, { entry, index }, doubt, { start, adds = true, g
   tally.sum = start.sum + entry.amount;
   if (adds && !gap) tally.slack += Math.abs(tally.sum - before.sum);
   tally.mark = markAt(index, tally, start);
-  tally.lastTotal = { says: entry.says, start, end: tally.mark };
+  tally.lastTotal = { says: entry.says, adds, start, end: tally.mark };
   tally.followsTotal = true;
   return tally;
 }
