@@ -100,7 +100,7 @@ test('the total comes out right, or the preview says that it does not agree', (t
   });
   fc.assert(honest, { seed: 21, numRuns: RUNS });
   t.diagnostic(`${right} of ${RUNS} right with no correction`);
-  assert.ok(right >= RUNS * 0.93, `${right} of ${RUNS}`);
+  assert.ok(right >= RUNS * 0.97, `${right} of ${RUNS}`);
 });
 
 test('a wrong last total never agrees', () => {

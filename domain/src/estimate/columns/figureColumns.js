@@ -28,9 +28,10 @@ function areParts(pair, columns, rows) {
   const priced = rows.filter((row) => pair.every((set) => costAt(row, set)));
   const holdsBoth = (column) => (row) =>
     isNear(costAt(row, left) + costAt(row, right), numberAt(row, column));
+  const others = columns.filter((column) => column !== left.sum && column !== right.sum);
   const isBetween = ({ index }) => index > lastColumnOf(left).index && index < right.qty?.index;
   return (
-    columns.some((column) => count(priced, holdsBoth(column)) > priced.length / 2) ||
+    others.some((column) => count(priced, holdsBoth(column)) > priced.length / 2) ||
     givesStatedTotal(pair, rows) ||
     columns.filter(isBetween).some(({ kind }) => kind === 'name' || kind === 'subject') ||
     count(pair, ({ price, sum }) => (price?.part ?? sum?.part) === 'material') === 1

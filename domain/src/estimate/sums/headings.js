@@ -1,7 +1,8 @@
-// Finds the headings that carry their section's sum. Read from the bottom up, such a heading is a
+// A row as a heading that carries its section's sum. Read from the bottom up, such a heading is a
 // total like any other.
-import { isConvincing, isRound, waysToCount } from './readings.js';
+import { doubtOfMatch, EXPECTED, isConvincing, isRound } from './doubt.js';
 import { asHeading, asTotal, EMPTY, startOf, TOP } from './tally.js';
+import { termReadings } from './terms.js';
 
 /** Sets `heads` on each row whose sum the rows below it, up to the entry `to`, come to. */
 function markMatches(steps) {
@@ -13,30 +14,34 @@ function markMatches(steps) {
     if (end) {
       const to = end === TOP ? steps.at(-1).index : end.index - 1;
       step.heads = { to, isSure: isConvincing(step, below.lines - end.lines) };
-      below = asTotal(below, step, 0, { start: end });
+      below = asTotal(below, step, EXPECTED, { start: end });
       continue;
     }
-    if (isPriced && (isPlain || !isSectionLike))
-      below = waysToCount(step, below)[0](below, step, 0);
+    if (isPriced && (isPlain || !isSectionLike)) [below] = termReadings(below, step);
     const mayEndSection = !(isPlain || isLineLike) || mayAdjust;
-    if (mayEndSection) below = asHeading(below, step, 0);
+    if (mayEndSection) below = asHeading(below, step, EXPECTED);
   }
 }
 
 /** A file keeps to its habit. One round sum in the middle of it that matches is no habit yet. */
-export function markHeadings(steps) {
+export function markHeadings(steps, priced) {
   markMatches(steps);
-  const sure = steps.filter(({ heads, isTotalLike }) => heads?.isSure && !isTotalLike);
-  const first = steps.find(({ entry }) => entry.type === 'priced');
-  const isHabit = sure.length > 1 || sure.some((step) => step === first || !isRound(step.entry));
+  const sure = priced.filter(({ heads, isTotalLike }) => heads?.isSure && !isTotalLike);
+  const isHabit =
+    sure.length > 1 || sure.some((step) => step === priced[0] || !isRound(step.entry));
   let coveredTo = -1;
-  for (const step of steps) {
-    const { index, entry, heads, isSectionLike, isBeforeLine, isLineLike } = step;
+  for (const step of priced) {
+    const { index, entry, heads, isSectionLike, isTotalLike, isBeforeLine, isLineLike } = step;
     if (heads) {
-      heads.isSure = isHabit || isSectionLike || step.isTotalLike;
+      heads.isSure = isHabit || isSectionLike || isTotalLike;
       coveredTo = Math.max(coveredTo, heads.to);
     } else if (index > coveredTo && entry.label && !entry.measured && !entry.says) {
       step.isWrongHeading = isSectionLike || (isHabit && isBeforeLine && !isLineLike);
     }
   }
+}
+
+export function headingReading(tally, step) {
+  if (step.heads) return asHeading(tally, step, doubtOfMatch(step.heads.isSure));
+  return step.isWrongHeading && asHeading(tally, step, EXPECTED);
 }

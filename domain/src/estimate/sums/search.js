@@ -1,13 +1,30 @@
 // Finds the reading of the rows under which the file's sums add up best. It goes down the file
 // once and carries a bounded number of rival readings, so its time grows as the rows do.
-import { stepsOf } from './clues.js';
-import { markHeadings } from './headings.js';
-import { PROVEN_TOTAL, readingsOf } from './readings.js';
-import { EMPTY } from './tally.js';
+import { EXPECTED, PROVEN_TOTAL } from './doubt.js';
+import { headingReading } from './headings.js';
+import { stepsOf } from './steps.js';
+import { summaryReadings, withinSummary } from './summaries.js';
+import { asHeading, EMPTY } from './tally.js';
+import { termReadings } from './terms.js';
+import { totalReading } from './totals.js';
 
 const MAX_RIVALS = 96;
 // A reading that two more totals could not bring level is given up.
 const MAX_LAG = -2 * PROVEN_TOTAL;
+
+/** Each tally that reading one more row may lead to. Of equally doubtful ones, the first wins. */
+function readingsOf(tally, step) {
+  if (step.entry.type !== 'priced') return [asHeading(tally, step, EXPECTED)];
+  const repeat = withinSummary(tally, step);
+  if (repeat) return [repeat];
+  const mayBeSum = !step.isPlain && step.entry.amount > 0;
+  return [
+    mayBeSum && totalReading(tally, step),
+    headingReading(tally, step),
+    ...(mayBeSum ? summaryReadings(tally, step) : []),
+    ...termReadings(tally, step),
+  ].filter(Boolean);
+}
 
 /** The least doubtful tallies, and one of any that the rows below could not tell apart. */
 function likeliest(tallies) {
@@ -32,7 +49,6 @@ function likeliest(tallies) {
  */
 export function readSums(entries) {
   const steps = stepsOf(entries);
-  markHeadings(steps);
   let rivals = [EMPTY];
   for (const step of steps) {
     const next = rivals.flatMap((tally) => readingsOf(tally, step));

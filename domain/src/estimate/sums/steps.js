@@ -1,8 +1,8 @@
-// What a priced row's looks and neighbours say about it, whichever way the others are read.
+// The entries that bear on the sums, each as a step with the clues that hold under any reading.
 import { toKopecks } from '../../import/kopecks.js';
-import { addUp } from '../../import/lists.js';
-import { headerPart } from '../columns/headerWords.js';
 import { numberingOf, saysSection, totalScope } from '../rows/rowWords.js';
+import { markHeadings } from './headings.js';
+import { markSummaries } from './summaries.js';
 
 // Discounts and charges stand within this many rows of their total.
 const NEARBY = 8;
@@ -45,48 +45,15 @@ function runsOf(steps) {
   return runs;
 }
 
-/** `reaches(amount)` is the later step at which the rows from this one on come to an amount. */
-function markRun(run, lastPriced) {
-  const ends = new Map();
-  let sum = 0;
+/** A row that no word names may still be a discount, if a total or the file's end is near. */
+function markAdjusting(run, lastPriced) {
   for (const [at, step] of run.entries()) {
-    const before = sum;
-    sum += step.entry.amount;
-    // A discount and «К оплате» also come to the sum above them, and are no list of its parts.
-    if (!step.claimsAll || headerPart(step.entry.label)) ends.set(sum, step);
-    step.reaches = (amount) => ends.get(before + amount);
     step.mayAdjust = run
       .slice(at, at + 1 + NEARBY)
       .some((below) => below.entry.says === 'total' || below === lastPriced);
   }
 }
 
-/** A summary may repeat any of the sums of the sections above it. */
-function markRestated(priced) {
-  const stated = new Set();
-  for (const step of priced) {
-    step.restates = !step.isLineLike && stated.has(step.entry.amount);
-    if (step.isTotalLike || step.isSectionLike) stated.add(step.entry.amount);
-  }
-}
-
-/** A file may open with a list of its sections, which comes to what all the rest does. */
-function markOpeningSummary(run, priced) {
-  const rest = priced.slice(run.length);
-  const isApart = run[0] === priced[0] && rest[0]?.index > run.at(-1)?.index + 1;
-  const lines = rest.filter(({ isTotalLike }) => !isTotalLike);
-  const hasDetail = lines.length > run.length || lines.some(({ entry }) => entry.measured);
-  if (run.length < 2 || !isApart || !hasDetail) return;
-  const sumOf = (steps) => addUp(steps, ({ entry }) => entry.amount);
-  const totals = rest.filter(({ isLineLike }) => !isLineLike).map(({ entry }) => entry.amount);
-  const wholes = [sumOf(lines), Math.max(...totals)];
-  const own = [sumOf(run), run.at(-1).entry.amount];
-  if (own.some((sum) => wholes.some((whole) => Math.abs(whole - sum) < 100))) {
-    run[0].summarisesTo = run.at(-1).index;
-  }
-}
-
-/** The entries that bear on the sums, each as a step `{index, entry}` with its clues. */
 export function stepsOf(entries) {
   const hasMeasures = entries.some(({ measured }) => measured);
   const steps = entries
@@ -99,8 +66,8 @@ export function stepsOf(entries) {
     );
   const priced = steps.filter(({ entry }) => isPriced(entry));
   const runs = runsOf(steps);
-  for (const run of runs) markRun(run, priced.at(-1));
-  markRestated(priced);
-  markOpeningSummary(runs[0], priced);
+  for (const run of runs) markAdjusting(run, priced.at(-1));
+  markHeadings(steps, priced);
+  markSummaries(runs, priced);
   return steps;
 }
