@@ -75,6 +75,8 @@ test('headings with wrong sums are still headings, in a file whose others add up
     '2 read_as_heading',
     '5 total_differs',
   ]);
+  const nested = ['Дом;;;;99', 'Пол;;;;30', line(10), line(20), 'Свет;;;;70', line(30), line(40)];
+  assert.equal(preview([HEADER, ...nested]).total, '100.00');
   const numbered = ['1 Дом;;;;35', '1.1 Пол;;;;35', '1.1.1 Клей;кг;2;5;10', '1.1.2 Лак;л;4;5;20'];
   assert.equal(preview([HEADER, ...numbered]).total, '30.00');
 });

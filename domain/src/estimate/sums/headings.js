@@ -30,13 +30,16 @@ export function markHeadings(steps, priced) {
   const isHabit =
     sure.length > 1 || sure.some((step) => step === priced[0] || !isRound(step.entry));
   let coveredTo = -1;
-  for (const step of priced) {
-    const { index, entry, heads, isSectionLike, isTotalLike, isBeforeLine, isLineLike } = step;
+  for (const [at, step] of steps.entries()) {
+    const { index, entry, heads, isSectionLike, isTotalLike, isLineLike } = step;
     if (heads) {
       heads.isSure = isHabit || isSectionLike || isTotalLike;
       coveredTo = Math.max(coveredTo, heads.to);
     } else if (index > coveredTo && entry.label && !entry.measured && !entry.says) {
-      step.isWrongHeading = isSectionLike || (isHabit && isBeforeLine && !isLineLike);
+      const next = steps[at + 1];
+      const opensSection =
+        (next?.entry.measured || next?.heads) && entry.amount >= next.entry.amount;
+      step.isWrongHeading = isSectionLike || (isHabit && opensSection && !isLineLike);
     }
   }
 }

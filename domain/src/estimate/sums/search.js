@@ -4,13 +4,13 @@ import { EXPECTED, PROVEN_TOTAL } from './doubt.js';
 import { headingReading } from './headings.js';
 import { stepsOf } from './steps.js';
 import { summaryReadings, withinSummary } from './summaries.js';
-import { asHeading, EMPTY } from './tally.js';
+import { asHeading, asLine, EMPTY } from './tally.js';
 import { termReadings } from './terms.js';
 import { totalReading } from './totals.js';
 
 const MAX_RIVALS = 96;
-// A reading that two more totals could not bring level is given up.
-const MAX_LAG = -2 * PROVEN_TOTAL;
+// A reading that one more total could not bring level is given up.
+const MAX_LAG = -PROVEN_TOTAL;
 
 /** Each tally that reading one more row may lead to. Of equally doubtful ones, the first wins. */
 function readingsOf(tally, step) {
@@ -51,8 +51,10 @@ export function readSums(entries) {
   const steps = stepsOf(entries);
   let rivals = [EMPTY];
   for (const step of steps) {
-    const next = rivals.flatMap((tally) => readingsOf(tally, step));
-    rivals = next.length > rivals.length ? likeliest(next) : next;
+    rivals =
+      step.isPlain && !step.heads
+        ? rivals.map((tally) => asLine(tally, step, EXPECTED))
+        : likeliest(rivals.flatMap((tally) => readingsOf(tally, step)));
   }
 
   let [tally] = rivals;

@@ -30,7 +30,6 @@ function cluesOf(entry, next, hasMeasures) {
     isTotalLike: says === 'total' || (!label && !measured),
     isSectionLike: isParent || (next?.measured && !says && saysSection(label)),
     isParent,
-    isBeforeLine: Boolean(next?.measured),
     claimsAll: says === 'cost' || (says === 'total' && totalScope(label) !== 'part'),
   };
 }
