@@ -6,7 +6,10 @@ import { findPriceSets } from './priceSets.js';
 import { costAt, givesStatedTotal, isNear, numberAt } from './products.js';
 
 const figuresOf = ({ qty, price, sum }) => ({ qty, price, sum });
+const firstColumnOf = ({ price, sum }) => price ?? sum;
 const lastColumnOf = ({ price, sum }) => sum ?? price;
+const partOf = ({ price, sum }) => price?.part ?? sum?.part;
+const saysWhole = (set) => !partOf(set) && saysFinalSum(firstColumnOf(set).header);
 
 /** One set as the whole of a line, with any second price in it: «Работа | Материал | Итого». */
 function alone(set, columns, rows) {
@@ -34,7 +37,7 @@ function areParts(pair, columns, rows) {
     others.some((column) => count(priced, holdsBoth(column)) > priced.length / 2) ||
     givesStatedTotal(pair, rows) ||
     columns.filter(isBetween).some(({ kind }) => kind === 'name' || kind === 'subject') ||
-    count(pair, ({ price, sum }) => (price?.part ?? sum?.part) === 'material') === 1
+    (count(pair, (set) => partOf(set) === 'material') === 1 && !pair.some(saysWhole))
   );
 }
 
@@ -46,7 +49,7 @@ export function chooseFigureColumns(columns, rows) {
   const holdsTheRest = lower.length > 1 && isNear(addUp(lower, worthOf), worthOf(highest));
   if (!lower.length || holdsTheRest) return alone(highest, columns, rows);
 
-  const pair = sets.slice(0, 2).sort((a, b) => (a.price ?? a.sum).index - (b.price ?? b.sum).index);
+  const pair = sets.slice(0, 2).sort((a, b) => firstColumnOf(a).index - firstColumnOf(b).index);
   if (areParts(pair, columns, rows)) {
     const [left, right] = pair;
     const both = { ...figuresOf(left), materialSum: right.sum };
@@ -55,8 +58,7 @@ export function chooseFigureColumns(columns, rows) {
   }
   // Clients read the budget, so the lower prices, which may be the crew's, are never the default.
   const proven = preferring(sets, (set) => set.sum || givesStatedTotal([set], rows));
-  const [taken] = preferring(proven, ({ price, sum }) =>
-    price ? saysDiscounted(price.header) : saysFinalSum(sum.header),
-  );
+  const discounted = preferring(proven, (set) => saysDiscounted(firstColumnOf(set).header));
+  const [taken] = preferring(discounted, (set) => !set.price && saysWhole(set));
   return { ...alone(taken, columns, rows), rival: figuresOf(sets.find((set) => set !== taken)) };
 }

@@ -65,6 +65,8 @@ function byHeaders(columns, rows) {
       prices.push(sums.shift());
     }
   }
+  // Prices pair with sums in order. With fewer prices than sums, there is no telling whose they are.
+  if (count(sums, holdsNumbers(rows)) > prices.length) return sums.map((sum) => ({ qty, sum }));
   return Array.from({ length: Math.max(prices.length, sums.length) }, (_, at) => ({
     qty: prices[at]?.part === 'material' ? (quantities.at(-1) ?? qty) : qty,
     price: prices[at],
