@@ -40,6 +40,24 @@ for (const [name, rows] of Object.entries(LAYOUTS)) {
   });
 }
 
+test('a column that holds a part of the sum is not the sum', () => {
+  const result = preview([
+    'Наименование;Кол-во;Цена;Общая стоимость;Общая стоимость работ',
+    ';;;;без материалов',
+    '1;3;4;7;8',
+    'Монтаж щита;2;1500;3000;3000',
+    'Щит;3;4100;12300;',
+    'Прокладка кабеля;40;90;3600;3600',
+    'Итого;;;18900;6600',
+  ]);
+  assert.deepEqual(linesOf(result), [
+    'Монтаж щита: 2 × 1500.00',
+    'Щит: 3 × 4100.00',
+    'Прокладка кабеля: 40 × 90.00',
+  ]);
+  assert.deepEqual([result.statedTotal, result.reconciles], ['18900.00', true]);
+});
+
 test('a doubt about a money column is noted on the header', () => {
   const discounted = preview(['Товар;Кол-во;Цена;Цена со скидкой;Сумма', 'Бра;2;1000;900;1800']);
   assert.deepEqual(linesOf(discounted), ['Бра: 2 × 900.00']);

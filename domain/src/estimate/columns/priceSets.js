@@ -22,11 +22,15 @@ function moneyProducts(columns, rows) {
   return !named.length || products.some(usesNamed) ? products : [];
 }
 
-/** Another sum of the same quantity and price holds the other rows, or carries the same ones on. */
+/**
+ * Another sum of the same quantity and price holds the other rows, or carries the same ones on. One
+ * that holds only some of the same is a part of the first: «Всего | в том числе работа».
+ */
 function addSum(set, sum, rows) {
-  const holdsBoth = (row) => [set.qty, set.sum, sum].every((column) => numberAt(row, column));
-  if (!rows.some(holdsBoth)) set.materialSum = sum;
-  else if (isFinalSum(sum, set)) set.finalSum = sum;
+  const lines = rows.filter((row) => numberAt(row, set.qty) && numberAt(row, set.sum));
+  const shared = count(lines, (row) => numberAt(row, sum));
+  if (shared === 0) set.materialSum = sum;
+  else if (shared >= lines.length * 0.9 && isFinalSum(sum, set)) set.finalSum = sum;
 }
 
 function byArithmetic(columns, rows) {

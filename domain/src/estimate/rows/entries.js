@@ -5,10 +5,11 @@ import { roundingOf } from './line.js';
 import { isRemark, isTitle, mentionsMoney } from './rowWords.js';
 import { heading, leftOut, other, readEntry, remark, strayAmount } from './shape.js';
 
-/** The `1 2 3 4 5` row. Right under the header it may have gaps, where columns were removed. */
+/** The `1 2 3 4 5` row. It may have gaps, where columns were removed. */
 function isColumnNumbers(row, { header, roles, rows }) {
   const filled = row.cells.filter(Boolean);
-  if (filled.length >= 3 && filled.every((cell, index) => cell === String(index + 1))) return true;
+  const counts = (cell, at) => /^\d\d?$/.test(cell) && Number(cell) > Number(filled[at - 1] ?? 0);
+  if (filled.length >= 3 && filled[0] === '1' && filled.every(counts)) return true;
   if (!header || row !== rows[0]) return false;
   const indexes = Object.values(roles).filter((index) => index !== undefined);
   const numbers = indexes.map((index) => Number(row.figures[index]?.value));

@@ -18,12 +18,12 @@ function readingsOf(tally, step) {
   const repeat = withinSummary(tally, step);
   if (repeat) return [repeat];
   const mayBeSum = !step.isPlain && step.entry.amount > 0;
-  return [
-    mayBeSum && totalReading(tally, step),
-    headingReading(tally, step),
-    ...(mayBeSum ? summaryReadings(tally, step) : []),
-    ...termReadings(tally, step),
-  ].filter(Boolean);
+  const total = mayBeSum && totalReading(tally, step);
+  const sums = [total, headingReading(tally, step)].filter(Boolean);
+  // Right or wrong, «Всего по смете» is never passed over to let a lesser total add up.
+  if (total && step.isGrand) return sums;
+  const repeats = mayBeSum ? summaryReadings(tally, step) : [];
+  return [...sums, ...repeats.filter(Boolean), ...termReadings(tally, step)];
 }
 
 /** The least doubtful tallies, and one of any that the rows below could not tell apart. */

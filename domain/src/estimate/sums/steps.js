@@ -1,5 +1,6 @@
 // The entries that bear on the sums, each as a step with the clues that hold under any reading.
 import { toKopecks } from '../../import/kopecks.js';
+import { headerPart } from '../columns/headerWords.js';
 import { numberingOf, saysSection, totalScope } from '../rows/rowWords.js';
 import { markHeadings } from './headings.js';
 import { markSummaries } from './summaries.js';
@@ -31,6 +32,7 @@ function cluesOf(entry, next, hasMeasures) {
     isSectionLike: isParent || (next?.measured && !says && saysSection(label)),
     isParent,
     claimsAll: says === 'cost' || (says === 'total' && totalScope(label) !== 'part'),
+    isGrand: says === 'total' && totalScope(label) === 'grand' && !headerPart(label),
   };
 }
 
