@@ -5,11 +5,12 @@ import pLimit from 'p-limit';
 import { isWriting } from '../models/watched.js';
 
 const SLICE_MS = 3;
-const LONG_STEP_MS = 2 * SLICE_MS;
 const BATCH = 250;
 
-// A write has a deadline and holds up its project, so it does not queue behind the readers.
-const [readers, writers] = [pLimit(1), pLimit(1)];
+// A write has a deadline and holds up its project, so it does not queue behind the readers. Its
+// pieces follow each other with no trip to the database between, so it rests sooner.
+const READS = { oneAtATime: pLimit(1), longStepMs: 25 };
+const WRITES = { oneAtATime: pLimit(1), longStepMs: 2 * SLICE_MS };
 
 /**
  * Resolves when it is the caller's turn for a piece of long work. However many wait, one reader
@@ -17,12 +18,13 @@ const [readers, writers] = [pLimit(1), pLimit(1)];
  */
 export const nextTurn = () =>
   new Promise((start) => {
-    (isWriting() ? writers : readers)(async () => {
+    const { oneAtATime, longStepMs } = isWriting() ? WRITES : READS;
+    oneAtATime(async () => {
       const startedAt = performance.now();
       start();
       await nextLoop();
       const spent = performance.now() - startedAt;
-      if (spent > LONG_STEP_MS) await sleep(spent);
+      if (spent > longStepMs) await sleep(spent);
     });
   });
 
