@@ -14,7 +14,8 @@ const WRITES = { oneAtATime: pLimit(1), longStepMs: 2 * SLICE_MS };
 
 /**
  * Resolves when it is the caller's turn for a piece of long work. However many wait, one reader
- * and one writer go per round of the event loop, and a piece that took long is followed by as long a rest.
+ * and one writer go per round of the event loop, and a piece that took long is followed by as
+ * long a rest.
  */
 export const nextTurn = () =>
   new Promise((start) => {

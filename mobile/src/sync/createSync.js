@@ -21,9 +21,9 @@ const ignore = () => {};
 /**
  * Follows `session`, and keeps the queue and the cache of whoever is signed in.
  *
- * Needs `storage` (AsyncStorage's interface), `folder` (createFolder), `api` (createApiClient), `clock` (createServerClock),
- * `session`, `queryClient`, `i18n` and `newId`. May be given `isOnline()` and
- * `appendFile(form, file)` for uploads, `onAnswered(edit)`, `onRemoved(matches)` as access is lost,
+ * Needs `storage` (AsyncStorage's interface), `folder` (createFolder), `api` (createApiClient),
+ * `clock` (createServerClock), `session`, `queryClient`, `i18n` and `newId`. May be given `isOnline()`
+ * and `appendFile(form, file)` for uploads, `onAnswered(edit)`, `onRemoved(matches)` as access is lost,
  * `refresh(projectId, parts)` to refetch what shows a change, `exclusively(job)`, a lock
  * between tabs, and `whenIdle(task)`, which lets the screen draw a reply before it is saved.
  */

@@ -1,5 +1,6 @@
 import { createFolder } from './folder';
 
+// The database in which browsers already hold their pictures.
 const folder = createFolder('pictures', 'turnkey');
 
 const uris = new Map();
