@@ -44,6 +44,43 @@ test('the sheet that reads as an estimate is chosen, and the others are offered'
   await assert.rejects(previewOf(book, { sheet: 5 }), refusal('no_sheet'));
 });
 
+test("a summary is chosen if it asks for another sum than one trade's sheet does", async () => {
+  const light = [HEADER, 'Бра;шт;2;450;900', 'Итого;;;;900'];
+  const chosen = async (...rows) =>
+    (await previewOf(workbookOf({ Пол: ESTIMATE, Свет: light, Свод: ['Статья;Сумма', ...rows] })))
+      .total;
+  assert.equal(await chosen('Пол;3200', 'Свет;900', 'Итого;4100'), '4100.00');
+  assert.equal(await chosen('Пол;3200', 'Скидка 10%;320', 'К оплате;2880'), '2880.00');
+  assert.equal(await chosen('Аренда;5000', 'Связь;900', 'Итого;5900'), '3200.00');
+});
+
+test('an old .xls that names no code page is read as Russian', async () => {
+  const book = CFB.read(workbookOf({ Smeta: ['Name;Qty;Price', 'Lamp;2;450'] }, 'biff5'), {
+    type: 'buffer',
+  });
+  const stream = CFB.find(book, '/Book');
+  const bytes = Buffer.from(stream.content);
+  // The CodePage record becomes one that readers skip, and "Lamp" becomes «Клей» in Windows-1251.
+  bytes.writeUInt16LE(0x9c, bytes.indexOf('42000200', 0, 'hex'));
+  bytes.write('caebe5e9', bytes.indexOf('Lamp'), 'hex');
+  stream.content = bytes;
+  assert.equal(itemsOf(await previewOf(CFB.write(book, { type: 'buffer' })))[0].name, 'Клей');
+});
+
+test('values under merged cells, and far to the right of the table, are not read', async () => {
+  const twice = (name, ...figures) => [name, ...figures.flatMap((each) => [each, each])];
+  const rows = [
+    ['Товар', 'Кол-во', null, 'Цена', null, 'Сумма'],
+    twice('Бра', 2, 450, 900),
+    [...twice('Спот', 3, 70, 210), ...Array(300).fill(null), 17],
+  ];
+  const merges = ['B2:C2', 'D2:E2', 'F2:G2', 'B3:C3', 'D3:E3', 'F3:G3'];
+  const { total, problems } = await previewOf(workbookOf({ rows }, 'xlsx', merges));
+  assert.deepEqual([total, problems], ['1110.00', []]);
+  const wide = workbookOf({ rows: [HEADER, Array(257).fill(1)] });
+  await assert.rejects(previewOf(wide), refusal('too_wide'));
+});
+
 test('cells are read by their stored values, whatever they show or compute', async () => {
   const number = (v, rest) => ({ t: 'n', v, ...rest });
   const rows = [

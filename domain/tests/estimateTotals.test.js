@@ -38,6 +38,18 @@ const ENDINGS = {
   [`${WORKS}|При оплате наличными=-500|К оплате=9500`]: [9500, 9500, true],
   [`${WORKS}|Скидка за аванс=500|К оплате=9500`]: [9500, 9500, true],
   [`${WORKS}|Скидка=1000|Аванс=3000|Остаток=6000`]: [9000, 9000, true],
+  [`${WORKS}|Переведено на карту=1500|К оплате=8500`]: [10000, 10000, true],
+  [`${WORKS}|Сергею=3137|К оплате=6863`]: [10000, 6863, false],
+  [`${WORKS}|Скидка=3137|К оплате=6863`]: [6863, 6863, true],
+  [`${WORKS}|Стоимость по договору № 15 с НДС: 12 000 руб.`]: [12000, 12000, true],
+  [`Всего по смете=15000|${WORKS}`]: [10000, 15000, false],
+  'Эконом|600|400|Итого=1000|Пакет «Премиум»|900|800|Итого=1700': [2700, null, null],
+  'Кухня|600|400|Общая стоимость=1000|Спальня|900|800|Итого=1700': [2700, 2700, true],
+  'Шкаф;шт;1;610;610|- корпус;шт;1;350;350|- двери;шт;2;130;260|70|Итого=680': [680, 680, true],
+  'Шкаф;шт;1;610;610|- полка;шт;1;350;350|- ящик;шт;2;130;260|Итого=1220': [1220, 1220, true],
+  '1 Шкаф;шт;2;610;1220|1.1 Корпус;шт;1;350;350|1.2 Двери;шт;2;130;260': [1220, null, null],
+  'Труба;м;1400;123,96;173549,88|70|Итого=173619,88': [173614, 173619.88, true],
+  'Труба;м;1400;123,96;173559,88|70|Итого=173629,88': [173614, 173629.88, false],
   [`${WORKS}|Отдали=3137|Итого к доплате=6863`]: [10000, 10000, true],
   [`${WORKS}|К оплате с учётом аванса=7000`]: [10000, 7000, false],
   'Вариант 1|600|400|Итого=1000|Вариант 2|900|800|Итого=1700': [2700, null, null],
@@ -100,6 +112,29 @@ test('a discount lowers the prices that it covers, and not the VAT on top of it'
     result.adjustments.map(({ amount }) => amount),
     ['-1000.00', '1960.00'],
   );
+});
+
+test('a discount on the works leaves the materials alone', () => {
+  const materials = 'Материалы|800|700|Итого материалы=1500';
+  const rows = `Работы|6000|4000|Итого работы=10000|${materials}|Скидка на работы=920|Всего=10580`;
+  assert.deepEqual(sectionsOf(read(rows)), ['Работы: 9080.00', 'Материалы: 1500.00']);
+});
+
+test('a large deduction with no word for it is asked about, and one switch makes it a discount', () => {
+  const result = read(`${WORKS}|Сергею=3137|К оплате=6863`);
+  assert.equal(problemsOf(result)[0], '5 discount_or_payment');
+  const { total, reconciles } = settleDraft(result.draft, {
+    [result.adjustments[0].index]: 'discount',
+  });
+  assert.deepEqual([total, reconciles], ['6863.00', true]);
+});
+
+test('a total above the table counts if it asks for more or names a change', () => {
+  const table = [HEADER, 'Пол;м2;2;500;1000', 'Свет;шт;3;70;210', 'Итого;;;;1210'];
+  const stated = (above) => preview([above, ...table]).statedTotal;
+  assert.equal(stated('Всего к оплате;;;;1452'), '1452.00');
+  assert.equal(stated('Итого со скидкой;;;;1100'), '1100.00');
+  assert.equal(stated('Стоимость работ;;;;1000'), '1210.00');
 });
 
 test('any discount is exact to the kopeck, with one line for rounding at most', () => {

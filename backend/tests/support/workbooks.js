@@ -8,11 +8,12 @@ export const cellOf = (text) => {
 };
 
 /** A workbook of `{ name: rows }`. A row is cells, or text with semicolons as typed into a sheet. */
-export function workbookOf(sheets, bookType = 'xlsx') {
+export function workbookOf(sheets, bookType = 'xlsx', merges = []) {
   const book = utils.book_new();
   for (const [name, rows] of Object.entries(sheets)) {
     const cells = rows.map((row) => (Array.isArray(row) ? row : row.split(';').map(cellOf)));
-    utils.book_append_sheet(book, utils.aoa_to_sheet(cells), name);
+    const sheet = { ...utils.aoa_to_sheet(cells), '!merges': merges.map(utils.decode_range) };
+    utils.book_append_sheet(book, sheet, name);
   }
   return write(book, { type: 'buffer', bookType, compression: true });
 }

@@ -50,6 +50,8 @@ export default {
     estimate_mapping_invalid: 'Укажите столбец с наименованием и столбец с ценой или суммой',
 
     estimate_discount: 'Итог файла не подтверждает эту скидку',
+    estimate_discount_or_payment:
+      'Это скидка или оплата? Скидка снизит цены, а оплату переносить не нужно',
     estimate_tax: 'Итог файла не добавляет этот налог или наценку к ценам',
     estimate_reserve: 'Итог файла не включает этот резерв',
     estimate_negative: 'Итог файла не подтверждает этот вычет',
@@ -138,6 +140,8 @@ export default {
     estimate_mapping_invalid: 'Choose a column for the name, and one for the price or the sum',
 
     estimate_discount: 'The file’s total does not bear out this discount',
+    estimate_discount_or_payment:
+      'Is this a discount or a payment? A discount lowers the prices, and a payment stays out',
     estimate_tax: 'The file’s total does not add this tax or markup to the prices',
     estimate_reserve: 'The file’s total does not include this reserve',
     estimate_negative: 'The file’s total does not bear out this credit',

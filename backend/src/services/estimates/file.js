@@ -2,16 +2,16 @@
 import { detectCfbf } from '@file-type/cfbf';
 import { Refusal } from '@turnkey/domain/errors';
 import { previewRows } from '@turnkey/domain/estimate/preview';
-import { addUp, bestOf } from '@turnkey/domain/import/lists';
+import { addUp } from '@turnkey/domain/import/lists';
 import { LIMITS } from '@turnkey/domain/limits';
 import { fileTypeFromBuffer } from 'file-type';
+import { chooseSheet } from './sheets.js';
 import { decode, textToRows } from './text.js';
 
 // A zip file, and the container of .xls and of any workbook with a password.
 const WORKBOOK_STARTS = ['504b0304', 'd0cf11e0'];
 // Accounting programs save these under the name .xls.
 const MARKUP_TABLE = /^\s*(?=<)[^]*<(table|workbook)\b/i;
-const NO_ESTIMATE = ['estimate_no_lines', 'estimate_not_found', 'estimate_empty'];
 
 async function workbookSheets(content) {
   const { readWorkbook } = await import('./workbook.js');
@@ -53,35 +53,6 @@ function attempt({ name, hidden, readRows }, index, options) {
     if (!(refusal instanceof Refusal)) throw refusal;
     return { name, index, refusal, lineCount: 0 };
   }
-}
-
-const hasQuantities = ({ columns }) => columns.some(({ role, header }) => role === 'qty' && header);
-
-/** In order of weight. A summary has no quantities, and a price list no totals. */
-const meritsOf = ({ hidden, preview, lineCount }) => [
-  Number(preview.total) > 0,
-  !hidden,
-  hasQuantities(preview),
-  preview.statedTotal !== null || preview.otherRows.some(({ kind }) => kind === 'total'),
-  lineCount,
-  Number(preview.total),
-];
-const byMerit = (a, b) =>
-  meritsOf(b)
-    .map((merit, at) => merit - meritsOf(a)[at])
-    .find(Boolean) ?? 0;
-
-function chooseSheet(attempts) {
-  const [best] = attempts.filter(({ preview }) => preview).sort(byMerit);
-  const refused = bestOf(
-    attempts.filter(({ refusal }) => refusal),
-    ({ refusal }) => -NO_ESTIMATE.indexOf(refusal.code),
-  );
-  if (!best || !refused || NO_ESTIMATE.includes(refused.refusal.code)) return best ?? refused;
-  // The summary of an estimate that we refuse, or its list of materials, is not that estimate.
-  const standsAlone =
-    hasQuantities(best.preview) && refused.refusal.code !== 'estimate_state_norms';
-  return standsAlone ? best : refused;
 }
 
 /** `previewRows` of a file, with a workbook's `sheets`. Rejects with a Refusal that names the cause. */

@@ -2,6 +2,7 @@
 import { read, set_cptable, SSF } from '@e965/xlsx';
 import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
 import { Refusal } from '@turnkey/domain/errors';
+import { count } from '@turnkey/domain/import/lists';
 import { MAX_CELLS, MAX_COLUMNS, MAX_ROWS, tooManyRows, tooWide } from './sizes.js';
 import { requireModestZip } from './unpackedSize.js';
 
@@ -12,6 +13,8 @@ const ROWS_READ = MAX_ROWS + 1000;
 const OPTIONS = {
   dense: true,
   raw: true,
+  // For an old .xls that names no code page, as 1C's do.
+  codepage: 1251,
   cellNF: true,
   cellFormula: false,
   cellHTML: false,
@@ -30,13 +33,21 @@ function valueOf({ t: type, v: value, z: format = '' } = {}) {
   return currency ? `${value} ${currency}` : value;
 }
 
-function rowsOf(sheet) {
+/** Some programs store a merged cell's value again in each column that it covers. */
+function clearCovered(rows, merges) {
+  for (const { s: start, e: end } of merges) rows[start.r]?.fill(undefined, start.c + 1, end.c + 1);
+}
+
+function rowsOf({ '!data': rows = [], '!merges': merges = [] } = {}) {
   let cells = 0;
-  return Array.from(sheet?.['!data'] ?? [], (row = [], index) => {
-    const length = row.findLastIndex((cell) => valueOf(cell) !== '') + 1;
+  clearCovered(rows, merges);
+  return Array.from(rows, (row = [], index) => {
+    const isFilled = (cell) => valueOf(cell) !== '';
+    // Estimating programs keep their own figures far to the right of the table.
+    const length = row.slice(0, MAX_COLUMNS).findLastIndex(isFilled) + 1;
     cells += length;
     if (length > 0 && index >= MAX_ROWS) throw tooManyRows();
-    if (length > MAX_COLUMNS || cells > MAX_CELLS) throw tooWide();
+    if (count(row, isFilled) > MAX_COLUMNS || cells > MAX_CELLS) throw tooWide();
     return Array.from({ length }, (_, column) => valueOf(row[column]));
   });
 }

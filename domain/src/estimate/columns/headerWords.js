@@ -5,7 +5,7 @@ import { fold } from '../cells.js';
 const KINDS = [
   [
     'aside',
-    /^(сумма |ставка )?(ндс|скидк[аи]|наценк[аи]|vat|tax|discount)( |$)|^(примеч|коммент|артикул|код |ссылк|фото|дата|срок|поставщик|notes?$|comment|sku|link|date)|^(общ\S+ )?(вес|масса|трудо\S+|weight)( |$)|оплачено|потрачено|остаток|аванс|прибыль|маржа|разница|экономия|(^| )(paid|spent)|договорная|по запросу/,
+    /^(сумма |ставка )?(ндс|налога|скидк[аи]|наценк[аи]|vat|tax|discount)( |$)|^(примеч|коммент|артикул|код |ссылк|фото|дата|срок|поставщик|notes?$|comment|sku|link|date)|^(общ\S+ )?(вес|масса|трудо\S+|weight)( |$)|оплачено|потрачено|остаток|аванс|прибыль|маржа|разница|экономия|(^| )(paid|spent)|договорная|по запросу/,
   ],
   ['position', /^(№|#|n$|no$|nr$|п п$|пп$|n п п|номер|поз$|pos$|item (no|#))/],
   [
@@ -54,6 +54,9 @@ export function headerPart(header) {
 export const saysFinalSum = (header) =>
   /с ндс|со скидк|с учетом|итог|всего|общая|к оплате|total|incl/.test(fold(header));
 
+export const saysBeforeChange = (header) => /(без|до) (учета )?(скидк|ндс)/.test(fold(header));
+export const saysIncluded = (header) => /в т ч|в том числе|из них|of which/.test(fold(header));
+export const saysTax = (header) => /ндс|vat|tax/i.test(header);
 export const saysDiscount = (header) => /скидк|discount/i.test(header);
 export const saysDiscounted = (header) => /(со|учетом) скидк|discounted/.test(fold(header));
 export const saysChanged = (header) => /с ндс|со скидк|с учетом/.test(fold(header));

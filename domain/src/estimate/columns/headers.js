@@ -4,6 +4,13 @@ import { headerKind, isMoneyKind } from './headerWords.js';
 
 const countKnown = (cells) => cells.filter(headerKind).length;
 
+/** The `1 2 3 4 5` row. It may have gaps or a «2а», where columns were removed or added. */
+export function countsColumns({ cells }) {
+  const numbers = cells.filter((cell) => cell && !/^\d\d?[а-г]$/.test(cell));
+  const rises = (cell, at) => /^\d\d?$/.test(cell) && Number(cell) > Number(numbers[at - 1] ?? 0);
+  return numbers.length >= 3 && /^1\D?$/.test(cells.find(Boolean)) && numbers.every(rises);
+}
+
 function mayBeHeader(row) {
   if (!row) return false;
   // A rate or a year may stand beside a header, but then its words must leave no doubt.

@@ -1,6 +1,6 @@
 // A table's layout: its `columns`, and `roles`, an object of role -> column index.
 import { Refusal } from '../../errors.js';
-import { bestOf, count } from '../../import/lists.js';
+import { bestOf, count, preferring } from '../../import/lists.js';
 import { COLUMN_ROLES, FIGURE_ROLES } from '../../import/roles.js';
 import { shorten } from '../../import/shorten.js';
 import { LIMITS } from '../../limits.js';
@@ -63,8 +63,12 @@ function textRoles(allColumns, rows, figures) {
   const changes = count(labels, (label, at) => label !== labels[at - 1]);
   const subsection = changes <= LIMITS.budgetSections && inner;
   const isByQuantity = ({ index }) => Math.abs(index - figures.qty) === 1;
-  const unit =
-    ofKind('unit')[0] ?? unnamed.find((c) => c !== name && isByQuantity(c) && isShort(c));
+  // A waybill has the unit's code first, and then its name.
+  const isAfterCode = ({ index }) => index > ofKind('unit')[0]?.index && index < figures.qty;
+  const mayBeUnit = (each) =>
+    each !== name && isShort(each) && (isByQuantity(each) || isAfterCode(each));
+  const units = [...ofKind('unit'), ...unnamed.filter(mayBeUnit)];
+  const [unit] = preferring(units, (column) => textsIn(column).length);
   return { section, subsection, name, unit };
 }
 

@@ -1,14 +1,30 @@
 // Finds a table's sets of prices, `{qty, price, sum}`: by arithmetic, else by headers, else by order.
 import { count, preferring } from '../../import/lists.js';
 import { hasFigures, holdsText } from '../cells.js';
-import { isMoneyKind, saysChanged, saysFinalSum, saysOtherCurrency } from './headerWords.js';
+import {
+  isMoneyKind,
+  saysBeforeChange,
+  saysChanged,
+  saysDiscount,
+  saysFinalSum,
+  saysIncluded,
+  saysOtherCurrency,
+  saysTax,
+} from './headerWords.js';
 import { findProducts, givesStatedTotal, numberAt } from './products.js';
 
 const holdsNumbers = (rows) => (column) => rows.some((row) => numberAt(row, column));
 
-/** «Сумма | НДС | Всего». */
-const isFinalSum = ({ index, kind, header }, set) =>
-  index > set.sum.index && isMoneyKind(kind) && kind !== 'price' && saysFinalSum(header);
+const isLaterSum = ({ index, kind }, set) =>
+  index > set.sum.index && isMoneyKind(kind) && kind !== 'price';
+
+/** «Сумма | НДС | Всего». With no word and no such column between, it may be the crew's share. */
+function isFinalSum(sum, set, columns) {
+  const between = columns.filter(({ index }) => index > set.sum.index && index < sum.index);
+  const isChanged = between.some(({ header }) => saysDiscount(header) || saysTax(header));
+  const isSaid = saysFinalSum(sum.header) || saysBeforeChange(set.sum.header);
+  return isLaterSum(sum, set) && (isChanged || isSaid);
+}
 
 /** Length × width gives an area, and a price × a markup gives another price. */
 function moneyProducts(columns, rows) {
@@ -26,11 +42,23 @@ function moneyProducts(columns, rows) {
  * Another sum of the same quantity and price holds the other rows, or carries the same ones on. One
  * that holds only some of the same is a part of the first: «Всего | в том числе работа».
  */
-function addSum(set, sum, rows) {
+function addSum(set, sum, columns, rows) {
   const lines = rows.filter((row) => numberAt(row, set.qty) && numberAt(row, set.sum));
   const shared = count(lines, (row) => numberAt(row, sum));
   if (shared === 0) set.materialSum = sum;
-  else if (shared >= lines.length * 0.9 && isFinalSum(sum, set)) set.finalSum = sum;
+  else if (shared >= lines.length * 0.9 && isFinalSum(sum, set, columns)) set.finalSum = sum;
+}
+
+/** «Сумма со скидкой» where no column names the discount, or «Материалы» with a total of its own. */
+function sumsWithoutPrices({ qty, ...set }, columns, rows) {
+  const isOtherPart = (sum) =>
+    sum.part && !saysIncluded(sum.header) && givesStatedTotal([{ qty, sum }], rows);
+  const isMoney = ({ kind }) => !['price', 'qty', 'aside'].includes(kind);
+  return columns
+    .filter((sum) => sum.index > set.sum.index && sum !== set.materialSum && isMoney(sum))
+    .filter((sum) => saysChanged(sum.header) || isOtherPart(sum))
+    .filter(holdsNumbers(rows))
+    .map((sum) => ({ qty, sum }));
 }
 
 function byArithmetic(columns, rows) {
@@ -39,14 +67,14 @@ function byArithmetic(columns, rows) {
     const uses = (column) => [next.qty, next.price, next.sum].includes(column);
     const same = all.find(({ qty, price, sum }) => uses(sum) || (uses(qty) && uses(price)));
     if (!same) all.push(next);
-    else if (same.qty === next.qty && same.price === next.price) addSum(same, next.sum, rows);
+    else if (same.qty === next.qty && same.price === next.price) {
+      addSum(same, next.sum, columns, rows);
+    }
   }
   const inRoubles = preferring(all, ({ sum }) => !saysOtherCurrency(sum.header));
   const sets = preferring(inRoubles, ({ price, sum }) => ![price.kind, sum.kind].includes('aside'));
   if (sets.length !== 1 || sets[0].finalSum) return sets;
-  // «Сумма со скидкой» has no price of its own where no column names the discount.
-  const changed = columns.filter((sum) => isFinalSum(sum, sets[0]) && saysChanged(sum.header));
-  return [...sets, ...changed.filter(holdsNumbers(rows)).map((sum) => ({ qty: sets[0].qty, sum }))];
+  return [...sets, ...sumsWithoutPrices(sets[0], columns, rows)];
 }
 
 function byHeaders(columns, rows) {

@@ -22,8 +22,11 @@ function readingsAt(row, { index }) {
 export const isNear = (ours, stated) => Math.abs(ours - stated) <= Math.abs(stated) * 0.005;
 
 /** What a row costs in a set of prices, `{qty, price, sum}`, which may lack any of them. */
-export const costAt = (row, { qty, price, sum }) =>
-  price ? (qty ? numberAt(row, qty) : 1) * numberAt(row, price) : numberAt(row, sum);
+export function costAt(row, { qty, price, sum }) {
+  const quantity = qty ? numberAt(row, qty) : 1;
+  // A row with no quantity may be a total.
+  return quantity && (price ? quantity * numberAt(row, price) : numberAt(row, sum));
+}
 
 export function givesStatedTotal(sets, rows) {
   const total = addUp(rows, (row) => addUp(sets, (set) => costAt(row, set)));

@@ -3,7 +3,7 @@ import { bestOf, groupBy } from '../../import/lists.js';
 import { FIGURE_ROLES } from '../../import/roles.js';
 import { isBlank, readRows } from '../cells.js';
 import { findLayout, layoutFromMapping } from './layout.js';
-import { findHeaders } from './headers.js';
+import { countsColumns, findHeaders } from './headers.js';
 
 /** The table whose columns the user sees and corrects: the longest. */
 export const mainTable = (tables) => bestOf(tables, ({ rows }) => rows.length);
@@ -25,7 +25,7 @@ export function findTables(allRows, mapping) {
   for (const alike of groupBy(tables, ({ header }) => header?.cells.join()).values()) {
     const layout = findLayout(
       alike[0].header?.cells ?? [],
-      alike.flatMap((table) => table.rows),
+      alike.flatMap((table) => table.rows).filter((row) => !countsColumns(row)),
     );
     for (const table of alike) Object.assign(table, layout);
   }

@@ -1,10 +1,12 @@
 // Discounts and charges. Each has a switch, and its `adjustment` is the use that the switch turns on.
 import { fromKopecks } from '../../import/kopecks.js';
+import { headerPart } from '../columns/headerWords.js';
 import { changeNamedBy } from '../rows/rowWords.js';
 import { isReadAs } from '../sums/cover.js';
+import { isShareOf } from '../sums/doubt.js';
 
 const CHARGES = ['tax', 'reserve', 'overhead'];
-// A discount in percent is looked for among this many totals above it.
+// The total that a discount names, by its rate or its words, is among this many above it.
 const RECENT_TOTALS = 8;
 
 /** An entry for a discount or charge that has no row of its own. */
@@ -28,12 +30,13 @@ function markSwitches(entries) {
     const { use, says, reading, line, amount, measured, proven } = entry;
     if (measured || use === 'heading') followsWhole = false;
     if (reading?.as === 'total') followsWhole = reading.isWhole;
+    if (!amount || use === 'heading' || reading.as === 'total') continue;
     // What a total that adds up leaves out is inside the prices already, and needs no switch.
-    if (!amount || use === 'heading' || reading.as === 'total' || (use === 'out' && proven))
-      continue;
+    const isCharge = proven
+      ? use === 'line' && (followsWhole || CHARGES.includes(says))
+      : CHARGES.includes(says);
     if (reading.as === 'deduction') entry.adjustment = 'discount';
-    else if (line && (CHARGES.includes(says) || (followsWhole && proven)))
-      entry.adjustment = 'line';
+    else if (line && isCharge) entry.adjustment = 'line';
   }
 }
 
@@ -57,10 +60,12 @@ function markDiscounted(entries) {
   for (const entry of entries) {
     if (isReadAs('total')(entry)) totals.push(entry);
     if (entry.adjustment !== 'discount') continue;
-    const { rate, amount, coveredBy } = entry;
-    const base = totals
-      .slice(-RECENT_TOTALS)
-      .findLast((total) => Math.abs(total.amount * rate - Math.abs(amount)) <= 100);
+    const { rate, amount, label, coveredBy } = entry;
+    const part = headerPart(label);
+    const recent = totals.slice(-RECENT_TOTALS);
+    const base =
+      recent.findLast((total) => isShareOf(Math.abs(amount), total.amount, rate ?? 0)) ??
+      recent.findLast((total) => part && headerPart(total.label) === part);
     // What is added below a discount, such as VAT, is not lowered by it.
     entry.covers = [(base ?? coveredBy)?.first.row.number ?? 1, (base ?? entry).row.number];
   }

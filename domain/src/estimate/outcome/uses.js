@@ -34,15 +34,24 @@ function lineUse(entry, isPastEnd) {
   return { use: 'line', owed: true, notes: entry.label ? entry.notes : [doubt] };
 }
 
-function passedUse({ label, first }, isNamedTotal) {
+function deductionUse({ says, amount, measured, proven, reading }, isPastEnd) {
+  if (!proven || isPastEnd) return out(amount < 0 && !says ? 'estimate_negative' : CAUSES.discount);
+  // Over a quarter off, with no word for it, is as likely to be money paid.
+  const mayBePaid = !says && !measured && Math.abs(amount) > reading.sum / 3;
+  return mayBePaid
+    ? out('estimate_discount_or_payment')
+    : { use: 'discount', problem: undefined, notes: [] };
+}
+
+function passedUse({ label, first, announced }, isNamedTotal) {
   if (!isNamedTotal) return { ...out('estimate_not_in_total'), owed: true };
   // Works and materials side by side make one line, so a total of either has no twin of ours.
-  if (headerPart(label)) return { ...TOTAL, first: undefined };
+  if (announced || headerPart(label)) return { ...TOTAL, first: undefined };
   return first ? TOTAL : out('estimate_partial_total');
 }
 
 function useOf(entry, isPastEnd) {
-  const { type, reading, says, amount, proven } = entry;
+  const { type, reading, says } = entry;
   if (type !== 'priced') return { use: type === 'heading' ? 'heading' : 'out' };
   const isNamedTotal = says === 'total' || says === 'cost' || !entry.label;
   switch (reading.as) {
@@ -52,8 +61,7 @@ function useOf(entry, isPastEnd) {
       if (isNamedTotal) return TOTAL;
       return { use: 'heading', notes: reading.adds ? [['estimate_read_as_heading']] : [] };
     case 'deduction':
-      if (proven && !isPastEnd) return { use: 'discount', problem: undefined, notes: [] };
-      return out(amount < 0 && !says ? 'estimate_negative' : CAUSES.discount);
+      return deductionUse(entry, isPastEnd);
     case 'advance':
       return out(CAUSES.payment);
     case 'passed':

@@ -1,15 +1,23 @@
 // Turns tables into one list of entries: each row's shape, and what its place and neighbours add.
+import { toKopecks } from '../../import/kopecks.js';
+import { addUp } from '../../import/lists.js';
 import { fold, hasFigures, holdsText, rateIn, textAt } from '../cells.js';
+import { countsColumns } from '../columns/headers.js';
 import { headerKind } from '../columns/headerWords.js';
 import { roundingOf } from './line.js';
-import { isRemark, isTitle, mentionsMoney } from './rowWords.js';
+import {
+  isBulleted,
+  isNumberedUnder,
+  isRemark,
+  isTitle,
+  mentionsMoney,
+  totalScope,
+} from './rowWords.js';
 import { heading, leftOut, other, readEntry, remark, strayAmount } from './shape.js';
 
-/** The `1 2 3 4 5` row. It may have gaps, where columns were removed. */
+/** Right under the header, the columns' numbers may be in any order. */
 function isColumnNumbers(row, { header, roles, rows }) {
-  const filled = row.cells.filter(Boolean);
-  const counts = (cell, at) => /^\d\d?$/.test(cell) && Number(cell) > Number(filled[at - 1] ?? 0);
-  if (filled.length >= 3 && filled[0] === '1' && filled.every(counts)) return true;
+  if (countsColumns(row)) return true;
   if (!header || row !== rows[0]) return false;
   const indexes = Object.values(roles).filter((index) => index !== undefined);
   const numbers = indexes.map((index) => Number(row.figures[index]?.value));
@@ -53,7 +61,7 @@ function entriesAbove(rows, opensSection, file) {
     const total = row.cells
       .map((cell, at) => holdsText(row, at) && strayAmount(row, cell, file))
       .find((entry) => entry?.says === 'total' || entry?.says === 'cost');
-    if (total) return { ...other(row, 'total'), announced: total.amount };
+    if (total) return { ...other(row, 'total'), announced: total };
     if (hasFigures(row) || row.cells.some(mentionsMoney)) {
       return leftOut(row, 'estimate_above_table');
     }
@@ -93,6 +101,32 @@ function withRate(entry, index, entries) {
   return rate ? { ...entry, rate, slack: roundingOf(entry.amount) } : entry;
 }
 
+/** A total before any line is of the whole, wherever it stands. */
+function markAnnounced(entries) {
+  const [first] = entries.filter(({ type }) => type === 'priced');
+  if (first?.says === 'total' && totalScope(first.label) === 'grand') first.announced = first;
+}
+
+/** The rows of a wardrobe's parts, «1.1 Корпус» or «- двери», are inside the price that they come to. */
+function markParts(entries) {
+  for (const [index, whole] of entries.entries()) {
+    if (!whole.measured || !whole.line || isBulleted(whole)) continue;
+    let end = index + 1;
+    while (
+      entries[end]?.line &&
+      (isBulleted(entries[end]) || isNumberedUnder(whole, entries[end]))
+    ) {
+      end += 1;
+    }
+    const parts = entries.slice(index + 1, end);
+    const sum = addUp(parts, ({ amount }) => amount);
+    // Numbered rows that come to its whole sum make it a section instead.
+    const isIncluded =
+      sum === whole.amount ? parts.every(isBulleted) : sum === toKopecks(whole.line.unitPrice);
+    if (isIncluded) for (const part of parts) part.says = 'included';
+  }
+}
+
 /** `file` has its `decimalMark`, and the `names` for what it leaves unnamed. */
 export function readEntries({ above, tables }, file) {
   const namesVary = new Set(tables.map(nameHeaderOf).map(fold)).size > 1;
@@ -102,6 +136,8 @@ export function readEntries({ above, tables }, file) {
       return [...headerEntries(table, namesVary), ...withColumnSections(own, table.roles)];
     })
     .map(withRate);
+  markAnnounced(entries);
+  markParts(entries);
   const flow = entries.filter(({ type }) => type !== 'other');
   const lacksFirstHeading =
     flow[0]?.type === 'priced' &&

@@ -29,11 +29,11 @@ const combinations = (options) =>
         ),
       [{}],
     )
-    .map((chosen) => ({
-      qty: chosen.qty,
-      price: add(chosen.price, chosen.materialPrice),
-      sum: add(chosen.sum, chosen.materialSum),
-    }));
+    .map(({ qty, price, materialPrice, sum, materialSum }) => {
+      const isPartPriced = !materialPrice && sum?.gt(0) && materialSum?.gt(0);
+      const wholePrice = isPartPriced ? undefined : add(price, materialPrice);
+      return { qty, price: wholePrice, sum: add(sum, materialSum) };
+    });
 
 export const multipliesOut = ({ qty, price, sum }) =>
   Boolean(qty && price && sum) && lineTotal(qty, price) === roundMoney(sum);

@@ -54,7 +54,7 @@ export function totalScope(label) {
 }
 
 const PAID =
-  /(^| )(аванс|предоплат[аы]|задат|оплат[аы]|(о|у|вы)плачен|платеж|перечислен|выдан|удержан|остаток|осталось|к доплате|payment|retention)/;
+  /(^| )(аванс|предоплат[аы]|задат|оплат[аы]|(о|у|вы)плачен|платеж|перечислен|перев[ео]д|получ(ен|ил)|отда[лн]|внес|транш|этап|выдан|удержан|остаток|осталось|к доплате|payment|retention)/;
 
 /** Words of payment, too loose to go by until the sums show a deduction: «Оплата грузчиков» is a line. */
 export const mentionsPayment = (label = '') => PAID.test(fold(label));
@@ -73,6 +73,13 @@ export function changeNamedBy(label) {
 export const numberingOf = ({ position, label = '' }) =>
   /^\d+(?:\.\d+)*(?=[.)]?(?: |$))/.exec(position || label)?.[0];
 
+export function isNumberedUnder(parent, entry) {
+  const number = numberingOf(parent);
+  return Boolean(number && entry && numberingOf(entry)?.startsWith(`${number}.`));
+}
+
+export const isBulleted = ({ label = '' }) => /^[-–—•·]/.test(label);
+
 export const mentionsMoney = (text) => /\d ?(₽|руб|р\.|rub)/i.test(text);
 
 export const isRemark = (label) =>
@@ -87,5 +94,6 @@ export const isTitle = (label) =>
 
 export const saysSection = (label) => /:$|^(раздел|этап|section|part) /i.test(label);
 export const saysOptional = (label) => /опци|по желанию|не вход|не включ|option/i.test(label);
-export const saysVariant = (label) => /вариант|альтернатив|alternative/i.test(label);
+export const saysVariant = (label) =>
+  /вариант|альтернатив|alternative|^(\S+ )?«?(эконом|стандарт|комфорт|премиум)»?:?$/i.test(label);
 export const saysExtra = (label) => /дополнительн|доп\.|extra/i.test(label);

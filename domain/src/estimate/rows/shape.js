@@ -10,7 +10,7 @@ import { readLine } from './line.js';
 import { isRemark, mentionsMoney, rowSays } from './rowWords.js';
 
 const AMOUNT_AFTER_LABEL =
-  /^(\D+?(?:\d+ ?%)?)[\s:=—–]+(\d[\d\s.,]*)(?:р\.?$|$|(?:\(.*?\) ?)?(?:руб|₽|rub)\S*(?: (\d\d) коп)?)/i;
+  /^(\D+?(?:\d+ ?%)?|.+?:)[\s:=—–]+(\d[\d\s.,]*)(?:р\.?$|$|(?:\(.*?\) ?)?(?:руб|₽|rub)\S*(?: (\d\d) коп)?)/i;
 
 export const other = (row, kind) => ({ type: 'other', row, kind });
 export const leftOut = (row, code) => ({ type: 'other', row, problem: [code] });

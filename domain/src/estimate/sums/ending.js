@@ -2,7 +2,13 @@
 // from the next part of the estimate, so here the words decide.
 import { addUp } from '../../import/lists.js';
 import { headerPart } from '../columns/headerWords.js';
-import { saysExtra, saysOptional, saysVariant, totalScope } from '../rows/rowWords.js';
+import {
+  changeNamedBy,
+  saysExtra,
+  saysOptional,
+  saysVariant,
+  totalScope,
+} from '../rows/rowWords.js';
 import { isReadAs } from './cover.js';
 
 const isLine = isReadAs('line');
@@ -30,6 +36,10 @@ function closingTotal(entries, totals) {
   const lastOrdered = entries.findLastIndex(
     (entry, index) => index < totals.at(-1)?.index && isHeading(entry) && !isChoice(entry),
   );
+  const firstLineAt = entries.findIndex(isLine);
+  const secondSection = entries.findIndex(
+    (entry, at) => at > firstLineAt && isReadAs('heading')(entry),
+  );
   return totals.find(({ entry, index, scope, levels }, at) => {
     const next = totals[at + 1];
     const below = entries.slice(index + 1, next?.index);
@@ -40,7 +50,9 @@ function closingTotal(entries, totals) {
     // An option among the sections does not make options of those below it.
     if (saysOptional(title)) return scope === 'grand' || !(lastOrdered > next?.index);
     if (headerPart(title) === 'material') return false;
-    if (scope === 'grand') return next?.scope !== 'grand';
+    // Under the first section, «Общая стоимость» may be that section's alone.
+    const endsSection = next && index < secondSection && title && !saysExtra(title);
+    if (scope === 'grand') return next?.scope !== 'grand' && !endsSection;
     if (next || below[firstLine].depth > 0 || (title && !saysExtra(title))) return false;
     if (!entry.reading.isWhole && levels === 1) return false;
     // Words that we do not know may name the whole, if the lines end there; «Итого по работам» do not.
@@ -56,12 +68,8 @@ function claimsWhole(totals, hasLooseLines) {
   return last?.scope === 'bare' && (hasLooseLines || last.levels > (before?.levels ?? 0));
 }
 
-/**
- * `end` is the index of the estimate's last entry, and `stated` its cost in kopecks before any
- * advance, or null. Parts that each have a total, and none in common, are added, unless some are
- * options or variants. An `openEnded` file has no options.
- */
-export function findTotal(entries, { openEnded }) {
+/** Parts that each have a total, and none in common, are added, unless some are options or variants. */
+function tableTotal(entries, openEnded) {
   const outermost = outermostTotals(entries);
   const closing = openEnded ? undefined : closingTotal(entries, outermost);
   const end = closing?.index ?? entries.length - 1;
@@ -82,5 +90,21 @@ export function findTotal(entries, { openEnded }) {
   if (counted && !hasLooseLines && !offersChoice) {
     return { end, stated: counted.reading.sum + paid };
   }
-  return { end, stated: entries.findLast(({ announced }) => announced)?.announced ?? null };
+  return { end, stated: null };
+}
+
+/**
+ * `end` is the index of the estimate's last entry, and `stated` its cost in kopecks before any
+ * advance, or null. An `openEnded` file has no options.
+ */
+export function findTotal(entries, { openEnded }) {
+  const { end, stated } = tableTotal(entries, openEnded);
+  const isInTable = ({ amount }) =>
+    entries.some((entry) => isReadAs('total')(entry) && Math.abs(entry.amount - amount) < 100);
+  // A total at the top has the last word if it asks for more than the table does, or names a change.
+  const goesFurther = (total) =>
+    (total.amount > stated || changeNamedBy(total.label)) && !isInTable(total);
+  const announced = entries.flatMap((entry) => entry.announced ?? []);
+  const last = announced.findLast((total) => stated === null || goesFurther(total));
+  return { end, stated: last?.amount ?? stated };
 }

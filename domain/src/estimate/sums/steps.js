@@ -1,7 +1,7 @@
 // The entries that bear on the sums, each as a step with the clues that hold under any reading.
 import { toKopecks } from '../../import/kopecks.js';
 import { headerPart } from '../columns/headerWords.js';
-import { numberingOf, saysSection, totalScope } from '../rows/rowWords.js';
+import { isNumberedUnder, saysSection, totalScope } from '../rows/rowWords.js';
 import { markHeadings } from './headings.js';
 import { markSummaries } from './summaries.js';
 
@@ -17,14 +17,9 @@ const isPlainLine = ({ measured, hasPrice, says, amount, line, slack }) =>
     measured && hasPrice && !says && line && Math.abs(toKopecks(line.total) - amount) <= slack,
   );
 
-function isNumberedParent(entry, next) {
-  const number = numberingOf(entry);
-  return Boolean(number && next && numberingOf(next)?.startsWith(`${number}.`));
-}
-
 function cluesOf(entry, next, hasMeasures) {
   const { label, says, measured, literal } = entry;
-  const isParent = !literal && isNumberedParent(entry, next);
+  const isParent = !literal && isNumberedUnder(entry, next);
   return {
     isPlain: literal || isPlainLine(entry),
     isLineLike: Boolean(measured || (!hasMeasures && label && !says)),

@@ -1,3 +1,4 @@
+import { formatMoney } from '@turnkey/domain/money';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '@/kit/form/Chips';
 import { Notice } from '@/kit/Notice';
@@ -6,14 +7,14 @@ export const isRivalPrices = ({ code }) => code === 'estimate_rival_prices';
 
 /** The file's other sheets, and its other set of prices. Choosing one reads the file again. */
 export function OtherReadings({ reading: { preview, source }, read }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const readWith = (params) => read.mutate({ load: () => source, params });
   const sheets = preview.sheets
     .filter(({ total }) => total !== null)
-    .map(({ index, name, lineCount }) => ({
+    .map(({ index, name, total }) => ({
       value: index,
       label: name,
-      count: lineCount,
+      count: formatMoney(total, i18n.language),
       icon: 'grid-outline',
     }));
   const rival = preview.problems.find(isRivalPrices);
