@@ -129,6 +129,11 @@ test('a large deduction with no word for it is asked about, and one switch makes
   assert.deepEqual([total, reconciles], ['6863.00', true]);
 });
 
+test('what rounded prices lose has a switch that adds it', () => {
+  const { draft, adjustments } = read('Труба;м;1400;123,96;173549,88|70|Итого=173619,88');
+  assert.equal(settleDraft(draft, { [adjustments[0].index]: 'line' }).total, '173619.88');
+});
+
 test('a total above the table counts if it asks for more or names a change', () => {
   const table = [HEADER, 'Пол;м2;2;500;1000', 'Свет;шт;3;70;210', 'Итого;;;;1210'];
   const stated = (above) => preview([above, ...table]).statedTotal;

@@ -60,8 +60,8 @@ export function previewRows(rawRows, { mapping, names }) {
 
   const slack = Math.floor(rounding + roundingOf(stated ?? 0));
   const difference = stated === null ? 0 : addUp(entries, effectOf) - stated;
-  // A larger one means a misreading, which a switch would only hide.
-  if (Math.abs(difference) > slack && Math.abs(difference) <= stated / 4) {
+  // Rounding of over a rouble gets a switch too. Over a quarter is a misreading, which one would hide.
+  if (Math.abs(difference) > Math.min(slack, 100) && Math.abs(difference) <= stated / 4) {
     entries.push(offeredDifference(shapes[end].row, -difference, names));
   }
 
