@@ -38,7 +38,7 @@ test('a workbook is corrected, spent on, updated by its second version, and put 
   const page = await open(owner, `${path}-import`);
   await pick(page, 'Смета.xlsx', FIRST);
   await expect(total(page)).toContainText(/Итоги сходятся.*18\s000/);
-  await radio(page, 'Прайс').click();
+  await radio(page, /Прайс.*900,00/).click();
   await expect(total(page)).toContainText(/нет итога.*900/);
   await radio(page, 'Смета').click();
   await page.getByRole('switch', { name: /Скидка 10%/ }).click();
