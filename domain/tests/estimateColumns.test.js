@@ -250,3 +250,20 @@ test('a second column of sections that changes on every row is no level', () => 
   const result = preview(['Помещение;Категория;Товар;Кол-во;Цена', ...rows]);
   assert.deepEqual(sectionsOf(result), ['Кухня: 3000.00']);
 });
+
+test("no column to the right lowers the client's sums or adds to them unless it says so", () => {
+  const tails = [
+    ['Себестоимость с НДС', '44', '19', '63'],
+    ['Закупка со скидкой', '44', '19', '63'],
+    ['Себестоимость материалов', '44', '19', '63'],
+    ['Расход материала, кг', '44', '19', '63'],
+    ['Скидка дизайнера;Сумма закупки', '15%;85', '10%;189', ';274'],
+    ['В т.ч. НДС;Сумма без НДС', '17;83', '35;175', '52;258'],
+    ['Материалы', '44', '19', '63|К оплате;;;310'],
+  ];
+  const rows = ['Работа;Кол-во;Цена;Сумма', 'Пол;2;50;100', 'Свет;3;70;210', 'Итого;;;310'];
+  for (const tail of tails) {
+    const file = rows.flatMap((row, at) => `${row};${tail[at]}`.split('|'));
+    assert.equal(preview(file).total, '310.00', tail[0]);
+  }
+});

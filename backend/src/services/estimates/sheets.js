@@ -1,4 +1,5 @@
 // Which sheet of a workbook is its estimate. Each was tried, and has a `preview` or a `refusal`.
+import { rowSays } from '@turnkey/domain/estimate/rows/rowWords';
 import { bestOf } from '@turnkey/domain/import/lists';
 
 const NO_ESTIMATE = ['estimate_no_lines', 'estimate_not_found', 'estimate_empty'];
@@ -19,15 +20,24 @@ const byMerit = (a, b) =>
     .map((merit, at) => merit - meritsOf(a)[at])
     .find(Boolean) ?? 0;
 
-/** Whether a sheet has the whole of another as one line, and adds up to a different sum. */
-const sumsUp = ({ hidden, preview }, detail) =>
-  !hidden &&
-  preview.reconciles &&
-  !hasQuantities(preview) &&
-  Math.abs(preview.total - detail.total) >= 1 &&
-  preview.draft.rows.some(
-    ({ use, line }) => use === 'line' && Math.abs(line.total - detail.total) < 1,
+/**
+ * Whether a sheet adds the `detail` to other sheets, or gives its discount or tax. One that takes
+ * anything else off it is the contractor's own account.
+ */
+function sumsUp({ hidden, preview }, detail, sheets) {
+  if (hidden || !preview.reconciles || hasQuantities(preview)) return false;
+  const isTotalOf = (sheet, amount) => Math.abs(amount - sheet.preview.total) < 1;
+  const rows = preview.draft.rows.filter(({ use }) => use === 'line' || use === 'discount');
+  const isPart = ({ line }) => sheets.some((sheet) => isTotalOf(sheet, line?.total));
+  const parts = rows.filter(isPart);
+  const belongs = (row) =>
+    isPart(row) || rowSays(row.label ?? '') || (row.use === 'line' && parts.length > 1);
+  return (
+    !isTotalOf(detail, preview.total) &&
+    parts.some(({ line }) => isTotalOf(detail, line.total)) &&
+    rows.every(belongs)
   );
+}
 
 export function chooseSheet(attempts) {
   const read = attempts.filter(({ preview }) => preview).sort(byMerit);
@@ -42,5 +52,5 @@ export function chooseSheet(attempts) {
   const standsAlone = hasQuantities(best.preview) && cause !== 'estimate_state_norms';
   if (cause && !NO_ESTIMATE.includes(cause) && !standsAlone) return refused;
   // One trade's sheet is in more detail, but only the summary says what is owed.
-  return read.find((sheet) => sumsUp(sheet, best.preview)) ?? best;
+  return read.find((sheet) => sumsUp(sheet, best, read)) ?? best;
 }

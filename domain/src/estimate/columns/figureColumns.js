@@ -3,7 +3,7 @@
 import { addUp, bestOf, count, preferring } from '../../import/lists.js';
 import { isMoneyKind, saysDiscounted, saysFinalSum } from './headerWords.js';
 import { findPriceSets } from './priceSets.js';
-import { costAt, givesStatedTotal, isNear, numberAt } from './products.js';
+import { costAt, givesStatedTotal, isNear, numberAt, worthOf } from './products.js';
 
 const figuresOf = ({ qty, price, sum }) => ({ qty, price, sum });
 const firstColumnOf = ({ price, sum }) => price ?? sum;
@@ -42,11 +42,11 @@ function areParts(pair, columns, rows) {
 }
 
 export function chooseFigureColumns(columns, rows) {
-  const worthOf = (set) => addUp(rows, (row) => costAt(row, set));
-  const sets = findPriceSets(columns, rows).sort((a, b) => worthOf(b) - worthOf(a));
+  const worth = (set) => worthOf(set, rows);
+  const sets = findPriceSets(columns, rows).sort((a, b) => worth(b) - worth(a));
   const [highest, ...lower] = sets;
   if (!highest) return {};
-  const holdsTheRest = lower.length > 1 && isNear(addUp(lower, worthOf), worthOf(highest));
+  const holdsTheRest = lower.length > 1 && isNear(addUp(lower, worth), worth(highest));
   if (!lower.length || holdsTheRest) return alone(highest, columns, rows);
 
   const pair = sets.slice(0, 2).sort((a, b) => firstColumnOf(a).index - firstColumnOf(b).index);

@@ -54,9 +54,13 @@ export function headerPart(header) {
 export const saysFinalSum = (header) =>
   /с ндс|со скидк|с учетом|итог|всего|общая|к оплате|total|incl/.test(fold(header));
 
-export const saysBeforeChange = (header) => /(без|до) (учета )?(скидк|ндс)/.test(fold(header));
-export const saysIncluded = (header) => /в т ч|в том числе|из них|of which/.test(fold(header));
-export const saysTax = (header) => /ндс|vat|tax/i.test(header);
+/** «Сумма» or «Материалы», with no word that could make it the crew's sum or a weight. */
+export const saysPlainSum = (header) =>
+  /^(?=.)(сумма|стоимость)? ?(со скидкой|(материал|монтаж|работ)\S*)?( руб| р)?$/.test(
+    fold(header),
+  );
+
+export const saysAddedTax = (header) => /^((сумма|ставка) )?(ндс|vat|tax)/.test(fold(header));
 export const saysDiscount = (header) => /скидк|discount/i.test(header);
 export const saysDiscounted = (header) => /(со|учетом) скидк|discounted/.test(fold(header));
 export const saysChanged = (header) => /с ндс|со скидк|с учетом/.test(fold(header));

@@ -3,27 +3,26 @@ import { count, preferring } from '../../import/lists.js';
 import { hasFigures, holdsText } from '../cells.js';
 import {
   isMoneyKind,
-  saysBeforeChange,
+  saysAddedTax,
   saysChanged,
   saysDiscount,
   saysFinalSum,
-  saysIncluded,
   saysOtherCurrency,
-  saysTax,
+  saysPlainSum,
 } from './headerWords.js';
-import { findProducts, givesStatedTotal, numberAt } from './products.js';
+import { findProducts, givesStatedTotal, isNear, numberAt, worthOf } from './products.js';
 
 const holdsNumbers = (rows) => (column) => rows.some((row) => numberAt(row, column));
 
 const isLaterSum = ({ index, kind }, set) =>
   index > set.sum.index && isMoneyKind(kind) && kind !== 'price';
 
-/** «Сумма | НДС | Всего». With no word and no such column between, it may be the crew's share. */
+/** «Сумма | НДС | Всего», or «Сумма без скидки | Скидка | Сумма». */
 function isFinalSum(sum, set, columns) {
   const between = columns.filter(({ index }) => index > set.sum.index && index < sum.index);
-  const isChanged = between.some(({ header }) => saysDiscount(header) || saysTax(header));
-  const isSaid = saysFinalSum(sum.header) || saysBeforeChange(set.sum.header);
-  return isLaterSum(sum, set) && (isChanged || isSaid);
+  const isChanged = between.some(({ header }) => saysDiscount(header) || saysAddedTax(header));
+  const isSaid = saysFinalSum(sum.header) || (isChanged && saysPlainSum(sum.header));
+  return isLaterSum(sum, set) && isSaid;
 }
 
 /** Length × width gives an area, and a price × a markup gives another price. */
@@ -50,15 +49,21 @@ function addSum(set, sum, columns, rows) {
 }
 
 /** «Сумма со скидкой» where no column names the discount, or «Материалы» with a total of its own. */
-function sumsWithoutPrices({ qty, ...set }, columns, rows) {
-  const isOtherPart = (sum) =>
-    sum.part && !saysIncluded(sum.header) && givesStatedTotal([{ qty, sum }], rows);
-  const isMoney = ({ kind }) => !['price', 'qty', 'aside'].includes(kind);
+function sumsWithoutPrices(set, columns, rows) {
+  const worth = worthOf(set, rows);
+  const totalRow = rows.findLast((row) => isNear(numberAt(row, set.sum), worth));
+  const isCounted = (other) =>
+    givesStatedTotal([set, other], rows) ||
+    (totalRow && isNear(numberAt(totalRow, other.sum), worthOf(other, rows)));
+  const isAnother = (other) =>
+    saysChanged(other.sum.header) ||
+    (other.sum.part && saysPlainSum(other.sum.header) && isCounted(other));
   return columns
-    .filter((sum) => sum.index > set.sum.index && sum !== set.materialSum && isMoney(sum))
-    .filter((sum) => saysChanged(sum.header) || isOtherPart(sum))
+    .filter((sum) => sum.index > set.sum.index && sum !== set.materialSum)
+    .filter((sum) => isLaterSum(sum, set) || saysPlainSum(sum.header))
     .filter(holdsNumbers(rows))
-    .map((sum) => ({ qty, sum }));
+    .map((sum) => ({ qty: set.qty, sum }))
+    .filter(isAnother);
 }
 
 function byArithmetic(columns, rows) {

@@ -28,8 +28,10 @@ export function costAt(row, { qty, price, sum }) {
   return quantity && (price ? quantity * numberAt(row, price) : numberAt(row, sum));
 }
 
+export const worthOf = (set, rows) => addUp(rows, (row) => costAt(row, set));
+
 export function givesStatedTotal(sets, rows) {
-  const total = addUp(rows, (row) => addUp(sets, (set) => costAt(row, set)));
+  const total = addUp(sets, (set) => worthOf(set, rows));
   return rows.some(({ figures }) => figures.some((each) => Math.abs(each?.value - total) < 1));
 }
 

@@ -3,7 +3,7 @@
 // may be a part of what the file asks for, so the totals cannot agree without it.
 import { toKopecks } from '../../import/kopecks.js';
 import { headerPart } from '../columns/headerWords.js';
-import { saysOptional } from '../rows/rowWords.js';
+import { saysOptional, saysReturned } from '../rows/rowWords.js';
 
 const CAUSES = {
   discount: 'estimate_discount',
@@ -34,10 +34,11 @@ function lineUse(entry, isPastEnd) {
   return { use: 'line', owed: true, notes: entry.label ? entry.notes : [doubt] };
 }
 
-function deductionUse({ says, amount, measured, proven, reading }, isPastEnd) {
+function deductionUse({ says, label, amount, measured, proven, reading }, isPastEnd) {
   if (!proven || isPastEnd) return out(amount < 0 && !says ? 'estimate_negative' : CAUSES.discount);
   // Over a quarter off, with no word for it, is as likely to be money paid.
-  const mayBePaid = !says && !measured && Math.abs(amount) > reading.sum / 3;
+  const mayBePaid =
+    !says && !measured && !saysReturned(label) && Math.abs(amount) > reading.sum / 3;
   return mayBePaid
     ? out('estimate_discount_or_payment')
     : { use: 'discount', problem: undefined, notes: [] };

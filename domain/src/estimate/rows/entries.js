@@ -123,7 +123,8 @@ function markParts(entries) {
     // Numbered rows that come to its whole sum make it a section instead.
     const isIncluded =
       sum === whole.amount ? parts.every(isBulleted) : sum === toKopecks(whole.line.unitPrice);
-    if (isIncluded) for (const part of parts) part.says = 'included';
+    // A single row may have that price by chance.
+    if (isIncluded && parts.length > 1) for (const part of parts) part.says = 'included';
   }
 }
 

@@ -104,8 +104,9 @@ export const roundingOf = (kopecks) => [100, 10, 1].find((unit) => kopecks % uni
 function slackOf(amount, line) {
   const ours = line ? Math.abs(toKopecks(line.total) - amount) : 0;
   if (ours === 0) return amount % 100 === 0 ? 0 : 0.5;
-  // The file may have multiplied a price that it shows rounded.
-  const isRounding = ours < 100 || ours <= line.qty * roundingOf(toKopecks(line.unitPrice));
+  // The file may have multiplied a price that it shows rounded, but 2,40 is not 2.
+  const inPrice = Math.min(line.qty * roundingOf(toKopecks(line.unitPrice)), amount / 1000);
+  const isRounding = ours < 100 || ours <= inPrice;
   return Math.max(roundingOf(amount), isRounding ? ours + 0.5 : 0);
 }
 

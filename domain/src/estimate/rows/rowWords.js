@@ -54,7 +54,7 @@ export function totalScope(label) {
 }
 
 const PAID =
-  /(^| )(аванс|предоплат[аы]|задат|оплат[аы]|(о|у|вы)плачен|платеж|перечислен|перев[ео]д|получ(ен|ил)|отда[лн]|внес|транш|этап|выдан|удержан|остаток|осталось|к доплате|payment|retention)/;
+  /(^| )(аванс|предоплат[аы]|задат|оплат[аы]|(о|у|вы)плачен|платеж|перечислен|переведен|перевод на|получ(ено|ил)|отда[лн]|внесено|транш|выдан|удержан|остаток|осталось|к доплате|payment|retention)/;
 
 /** Words of payment, too loose to go by until the sums show a deduction: «Оплата грузчиков» is a line. */
 export const mentionsPayment = (label = '') => PAID.test(fold(label));
@@ -92,8 +92,11 @@ export const isTitle = (label) =>
     fold(label),
   );
 
+export const saysReturned = (label) => /возврат|исключ|отказ/i.test(label);
 export const saysSection = (label) => /:$|^(раздел|этап|section|part) /i.test(label);
 export const saysOptional = (label) => /опци|по желанию|не вход|не включ|option/i.test(label);
 export const saysVariant = (label) =>
-  /вариант|альтернатив|alternative|^(\S+ )?«?(эконом|стандарт|комфорт|премиум)»?:?$/i.test(label);
+  /вариант|альтернатив|alternative|^((пакет|ремонт|тариф) )?«?(эконом|стандарт|комфорт|премиум)»?:?$/i.test(
+    label,
+  );
 export const saysExtra = (label) => /дополнительн|доп\.|extra/i.test(label);

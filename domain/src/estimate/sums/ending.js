@@ -36,10 +36,6 @@ function closingTotal(entries, totals) {
   const lastOrdered = entries.findLastIndex(
     (entry, index) => index < totals.at(-1)?.index && isHeading(entry) && !isChoice(entry),
   );
-  const firstLineAt = entries.findIndex(isLine);
-  const secondSection = entries.findIndex(
-    (entry, at) => at > firstLineAt && isReadAs('heading')(entry),
-  );
   return totals.find(({ entry, index, scope, levels }, at) => {
     const next = totals[at + 1];
     const below = entries.slice(index + 1, next?.index);
@@ -50,9 +46,7 @@ function closingTotal(entries, totals) {
     // An option among the sections does not make options of those below it.
     if (saysOptional(title)) return scope === 'grand' || !(lastOrdered > next?.index);
     if (headerPart(title) === 'material') return false;
-    // Under the first section, «Общая стоимость» may be that section's alone.
-    const endsSection = next && index < secondSection && title && !saysExtra(title);
-    if (scope === 'grand') return next?.scope !== 'grand' && !endsSection;
+    if (scope === 'grand') return next?.scope !== 'grand';
     if (next || below[firstLine].depth > 0 || (title && !saysExtra(title))) return false;
     if (!entry.reading.isWhole && levels === 1) return false;
     // Words that we do not know may name the whole, if the lines end there; «Итого по работам» do not.
@@ -100,10 +94,11 @@ function tableTotal(entries, openEnded) {
 export function findTotal(entries, { openEnded }) {
   const { end, stated } = tableTotal(entries, openEnded);
   const isInTable = ({ amount }) =>
-    entries.some((entry) => isReadAs('total')(entry) && Math.abs(entry.amount - amount) < 100);
+    entries.some(({ reading }) => Math.abs(reading?.sum - amount) < 100);
   // A total at the top has the last word if it asks for more than the table does, or names a change.
   const goesFurther = (total) =>
-    (total.amount > stated || changeNamedBy(total.label)) && !isInTable(total);
+    ((total.says === 'total' && total.amount > stated) || changeNamedBy(total.label)) &&
+    !isInTable(total);
   const announced = entries.flatMap((entry) => entry.announced ?? []);
   const last = announced.findLast((total) => stated === null || goesFurther(total));
   return { end, stated: last?.amount ?? stated };
