@@ -11,7 +11,7 @@ import {
   tasks,
 } from '../support/board.js';
 import { DESKTOP } from '../support/devices.js';
-import { expect, test } from '../support/fixtures.js';
+import { button, expect, field, test } from '../support/fixtures.js';
 import { centreOf, finger } from '../support/touch.js';
 
 function watchWrites(page) {
@@ -178,4 +178,56 @@ test('the right card is picked up after a visit to its screen', async ({ world, 
   await card(page, 'Обмеры').click({ trial: true });
   await carryToDone(page, await pickUp(page, 'Обмеры'));
   await expect.poll(() => saved('done')).toEqual(['Обмеры']);
+});
+
+test('the right card is picked up after one is added to a short column', async ({
+  world,
+  open,
+}) => {
+  const { owner, link, saved } = await boardWith(world, tasks('Обмеры', 'Коллаж', 'Чертежи'));
+  const page = await open(owner, link);
+  await button(page, 'Добавить карточку: К выполнению').click();
+  await field(page, 'Название').fill('Плинтус');
+  await button(page, 'Сохранить').click();
+  await expect(card(page, 'Плинтус')).toBeVisible();
+  await card(page, 'Обмеры').click({ trial: true });
+  await carryToDone(page, await pickUp(page, 'Обмеры'));
+  await expect.poll(() => saved('done')).toEqual(['Обмеры']);
+});
+
+test('the right card is picked up in a column that shrank out of sight', async ({
+  world,
+  open,
+}) => {
+  const { owner, link, saved } = await boardWith(world, longColumn().slice(0, 20));
+  const page = await open(owner, link);
+  await page.getByTestId('card').first().hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByTestId('card').first()).not.toBeInViewport();
+  await page.getByRole('tab', { name: 'Бюджет' }).click();
+  const { cards } = await owner.get(link.replace('board', 'cards'));
+  for (const { id } of cards.slice(3)) await owner.delete(`/cards/${id}`);
+  await page.waitForResponse(/\/cards\?since/);
+  await page.getByRole('tab', { name: 'Доска' }).click();
+  await expect(page.getByTestId('card')).toHaveCount(3);
+  await carryToDone(page, await pickUp(page, cards[0].title));
+  await expect.poll(() => saved('done')).toEqual([cards[0].title]);
+});
+
+test('the right card is picked up in a column that shrank under a card’s screen', async ({
+  world,
+  open,
+}) => {
+  const { owner, ids, link, saved } = await boardWith(world, longColumn().slice(0, 20));
+  const page = await open(owner, link);
+  await page.getByTestId('card').first().hover();
+  await page.mouse.wheel(0, 5000);
+  await card(page, 'Дело 20.').click();
+  await expect(page).toHaveURL(/\/cards\//);
+  for (const id of ids.slice(3, -1)) await owner.delete(`/cards/${id}`);
+  await expect(card(page, 'Дело 19.')).toHaveCount(0);
+  await page.goBack();
+  await card(page, 'Дело 1.').click({ trial: true });
+  await carryToDone(page, await pickUp(page, 'Дело 1.'));
+  await expect.poll(() => saved('done')).toEqual(['Дело 1.']);
 });

@@ -39,6 +39,7 @@ export const CardList = memo(function CardList(props) {
     rows: cards,
     height,
     spare,
+    foot: FOOT,
   });
   // Where the gap is changes all through a drag, so only the rows and the gap itself watch that.
   const heldId = useStore(held, (gap) => gap?.card.id);
@@ -46,8 +47,8 @@ export const CardList = memo(function CardList(props) {
   const heldIndex = heldId ? cards.findIndex(({ id }) => id === heldId) : -1;
 
   useLayoutEffect(() => {
-    if (view.scroll[name] > 0) view.jump(name, view.scroll[name]);
-  }, [view, name]);
+    if (view.scroll[name] > 0) watcher.scrollTo(view.scroll[name]);
+  }, [view, name, watcher]);
   useNewCardInView(view, name, { all, cards, scrollToCard: watcher.scrollToRow });
 
   return (

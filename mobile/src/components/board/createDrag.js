@@ -1,7 +1,7 @@
 import { atom } from 'nanostores';
 import { cardAt, cardToFollow, landingAt, FOOT } from './geometry';
 import { clamp, edgeDepth, INTENT, scrollStep } from '../page/edgeScroll';
-import { heightOf, spanOf } from '../page/rowSpans';
+import { heightOf, scrollRange } from '../page/rowSpans';
 
 /** As long as a phone's own long press, so that a finger which rests before it scrolls lifts nothing. */
 export const HOLD_MS = 500;
@@ -56,8 +56,8 @@ export function createDrag({ view, onCarry, onDrop }) {
     const { column } = held.get();
     const step = scrollStep(fingerDepth('y', listTop, height), now - frameAt);
     if (step !== 0) {
-      const room = spanOf(board.columns[column], heights) + FOOT - height + listTop;
-      view.jump(column, clamp(scroll[column] + step, 0, Math.max(0, room)));
+      const range = scrollRange(board.columns[column], heights, height - listTop - FOOT);
+      view.jump(column, clamp(scroll[column] + step, 0, range));
     }
     placeGap();
     frameAt = now;

@@ -75,6 +75,8 @@ export function BudgetList({
     rows,
     height,
     spare,
+    // At most: the window's height includes the header and bars, and a button follows the rows.
+    foot: height,
   });
   useEffect(() => {
     if (newSectionId) watcher.scrollToRow(newSectionId);

@@ -11,6 +11,9 @@ export function spanOf(rows, heights, from = 0, to = rows.length) {
   return span;
 }
 
+/** How far the rows can scroll through a window of this `height`. */
+export const scrollRange = (rows, heights, height) => Math.max(0, spanOf(rows, heights) - height);
+
 /** Goes down the rows, without `skipped`, while `y` is past the part `share` of each. */
 function descend(rows, heights, y, share, skipped) {
   const reached = { index: 0, top: 0 };

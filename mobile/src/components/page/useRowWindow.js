@@ -1,5 +1,6 @@
 import { startTransition, useLayoutEffect, useState } from 'react';
-import { rowsBetween, spanOf } from './rowSpans';
+import { clamp } from './edgeScroll';
+import { rowsBetween, scrollRange, spanOf } from './rowSpans';
 
 // How much of the row above is left in sight over a row that is scrolled to.
 const LEAD = 40;
@@ -33,11 +34,16 @@ function createWatcher(view, name, redraw) {
 
   // Where a far row lies is a guess, which is made again until the rows round it are measured.
   function approach() {
-    const { rows } = list;
-    const index = rows.findIndex(({ id }) => id === sought);
-    if (index >= 0) view.jump(name, Math.max(0, spanOf(rows, heights, 0, index) - LEAD));
+    const { rows, height, foot } = list;
+    // A list that cannot go that far sends no event to say so, and the view would keep a false offset.
+    view.jump(name, clamp(sought(rows), 0, scrollRange(rows, heights, height - foot)));
     check();
     if (rows.slice(due.first, due.end).every(({ id }) => heights.has(id))) sought = null;
+  }
+
+  function seek(offsetIn) {
+    sought = offsetIn;
+    approach();
   }
 
   return {
@@ -57,24 +63,27 @@ function createWatcher(view, name, redraw) {
       if (sought) approach();
       else check();
     },
-    scrollToRow(id) {
-      sought = id;
-      approach();
-    },
+    scrollTo: (offset) => seek(() => offset),
+    scrollToRow: (id) =>
+      seek((rows) => {
+        const index = rows.findIndex((row) => row.id === id);
+        return index < 0 ? scroll[name] : spanOf(rows, heights, 0, index) - LEAD;
+      }),
   };
 }
 
 /**
  * Which of a list's `rows` to draw: those in its `height` and `spare` points beyond, from `first`
- * up to `end`, with the room that the others take `above` and `below`. FlatList draws new rows in
- * batches that cost a scroll its frames, and cannot go to a row that it has not measured.
+ * up to `end`, with the room that the others take `above` and `below`. The list scrolls on by
+ * `foot` past its last row. FlatList draws new rows in batches that cost a scroll its frames, and
+ * cannot go to a row that it has not measured.
  */
-export function useRowWindow(view, name, { rows, height, spare }) {
+export function useRowWindow(view, name, { rows, height, spare, foot }) {
   const { heights } = view;
   const [sight, setSight] = useState({ top: view.scroll[name], heights });
   const [watcher] = useState(() => createWatcher(view, name, setSight));
   const { first, end } = rowsAround({ rows, height, spare }, sight);
-  useLayoutEffect(() => watcher.noteDrawn({ rows, height, spare }, { first, end }));
+  useLayoutEffect(() => watcher.noteDrawn({ rows, height, spare, foot }, { first, end }));
 
   const above = spanOf(rows, sight.heights, 0, first);
   return { watcher, first, end, above, below: spanOf(rows, sight.heights, end) };
