@@ -120,6 +120,9 @@ test('the app starts from its stored files, and takes a new release', async ({ w
       await expect(tab.getByText('Кухня').first()).toBeVisible();
     }
     expect(await releaseOf(page)).toBe('1');
+    // The older app would not show or send the edits that the newer one has queued.
+    await newer.reload();
+    expect(await releaseOf(newer)).toBe('2');
 
     await newer.close();
     await expect(async () => {

@@ -12,10 +12,16 @@ const screens = {
   urlPattern: ({ request, url }) =>
     request.mode === 'navigate' && !/^\/api\/|\./.test(url.pathname),
   handler: async ({ request }) => {
+    const {
+      caches,
+      registration: { installing, waiting },
+    } = globalThis;
+    const [name] = (await caches.keys()).filter((each) => each.includes('precache'));
     // The stored address ends in a revision. A newer release's page is stored after this one's.
-    const stored = await globalThis.caches.match('/index.html', { ignoreSearch: true });
+    const pages = await (await caches.open(name)).matchAll('/index.html', { ignoreSearch: true });
+    // Once its files are all there it is preferred, since this release may not know its queued edits.
+    const stored = pages.at(waiting && !installing ? -1 : 0);
     if (!stored) return fetch(request);
-    const { installing, waiting } = globalThis.registration;
     if (request.cache === 'default' && !installing && !waiting) return stored;
     return fetch('/index.html', { signal: AbortSignal.timeout(2000) }).then(
       (response) => (response.ok ? response : stored),
