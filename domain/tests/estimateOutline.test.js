@@ -48,6 +48,23 @@ test('two levels of sections are told by numbering, capitals or repeated names',
   ]);
 });
 
+test('two levels of sections are told by their totals', () => {
+  const room = (name, [first, second], sum) => [
+    name,
+    first,
+    sum,
+    `Итого;;;;${sum}`,
+    second,
+    7,
+    'Итого;;;;7',
+    `Итого ${name};;;;${sum + 7}`,
+  ];
+  assert.deepEqual(
+    read(...room('Кухня', ['Стены', 'Пол'], 10), ...room('Холл', ['Свет', 'Двери'], 20)),
+    ['Кухня / Стены: 10.00', 'Кухня / Пол: 7.00', 'Холл / Свет: 20.00', 'Холл / Двери: 7.00'],
+  );
+});
+
 test('notes are neither lines nor sections', () => {
   assert.deepEqual(read('Кухня', 10, '* без подъёма', 20, 'Гарантия 2 года', 'Подпись;;;;'), [
     'Кухня: 30.00',

@@ -27,11 +27,16 @@ function runsOf(entries) {
   return runs.slice(0, -1);
 }
 
+/** A subtotal inside another, as a trade's is inside its room's. */
+const isInnerTotal = ({ kind, first, coveredBy }) =>
+  kind === 'total' && first && coveredBy && !coveredBy.reading.isWhole && first !== coveredBy.first;
+
 function nestHeadings(entries) {
   const runs = runsOf(entries);
-  // Two alike headings in a row are an empty section and the next one, unless the names of
-  // sections repeat: then only the outer heading tells them apart.
+  // Two alike headings in a row are an empty section and the next one, unless the totals have two
+  // levels, or the names of sections repeat and only the outer heading tells them apart.
   const namesRepeat = new Set(runs.map((run) => fold(run.at(-1).label))).size < runs.length;
+  const areNested = namesRepeat || entries.some(isInnerTotal);
   let open = [];
   for (const run of runs) {
     for (const [at, entry] of run.entries()) {
@@ -46,7 +51,7 @@ function nestHeadings(entries) {
         (depthOf(entry) > Math.max(1, depthOf(above.entry)) || entry.depth > above.entry.depth);
       if (sibling) open = open.slice(0, open.indexOf(sibling));
       else if (at === 0 && !isDeeper) open = open.slice(0, -height);
-      else if (above.look === look && !namesRepeat) open.pop();
+      else if (above.look === look && !areNested) open.pop();
       open = open.slice(-MAX_PARENTS);
       entry.parents = open.map((each) => each.entry);
       open.push({ entry, look, height });
