@@ -67,6 +67,27 @@ test('a workbook is corrected, spent on, updated by its second version, and put 
   await button(page, 'Отменить обновление').click();
   await button(page, 'Вернуть прежнюю').click();
   await expect.poll(async () => (await read()).sections).toEqual(before.sections);
+  await expect(page.getByTestId('budget-change').first()).toContainText('Обновление отменено');
+});
+
+test('a new version does not add again a line that was typed by hand', async ({ world, open }) => {
+  const { owner, path, read, outline } = await newBudget(world);
+  const tile = { name: 'Плитка', qty: '10', unit: 'м2', unitPrice: '1000' };
+  await owner.post(`${path}/import`, { sections: [{ name: 'Кухня', items: [tile] }] });
+  const [{ id }] = (await read()).sections;
+  await owner.post(`/budget/sections/${id}/items`, {
+    name: 'Вывоз мусора',
+    qty: '1',
+    unitPrice: '2000',
+  });
+
+  const page = await open(owner, `${path}-import`);
+  await pick(page, 'Смета.xlsx', quote(1200, 'Итого;;;;14000'));
+  await expect(page.getByTestId('import-change')).toHaveText([/Плитка\+2\s000/]);
+  await button(page, 'Обновить смету').click();
+  await expect(page).toHaveURL(path);
+  expect((await read()).total).toBe('14000.00');
+  expect(await outline()).toEqual(['Кухня: Плитка, Вывоз мусора']);
 });
 
 test('an update shows an edit made since its preview before it overwrites it', async ({

@@ -110,6 +110,23 @@ export function* comparingVersions(earlier, incoming) {
 export const compareVersions = (earlier, sections) =>
   atOnce(comparingVersions(earlier, linesOf(sections)));
 
+/**
+ * The `sections` to send as a new version, and their `changes`. A line that the budget has from
+ * another source, just as it is, is not added again. `marked` are the lines that `markOverlap` gave.
+ */
+export function asNewVersion(earlier, all, marked) {
+  const keyOf = ({ row, name }) => `${row} ${name}`;
+  const known = new Set(marked.filter(({ duplicate }) => duplicate === 'same').map(keyOf));
+  const changes = compareVersions(earlier, all);
+  const repeats = new Set(changes.added.map(keyOf).filter((key) => known.has(key)));
+  if (repeats.size === 0) return { sections: all, changes };
+  const sections = all.map((section) => ({
+    ...section,
+    items: section.items.filter((item) => !repeats.has(keyOf(item))),
+  }));
+  return { sections, changes: compareVersions(earlier, sections) };
+}
+
 export const effectOfVersion = ({ changed, added, removed }) =>
   subtractMoney(
     worth([...added, ...changed.map(({ to }) => to)]),

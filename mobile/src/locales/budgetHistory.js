@@ -23,6 +23,7 @@ export default {
       import: 'Импорт',
       import_updated: 'Смета обновлена',
       import_undone: 'Импорт отменён',
+      update_undone: 'Обновление отменено',
     },
     fields: {
       name: 'Наименование',
@@ -83,6 +84,7 @@ export default {
       import: 'Import',
       import_updated: 'Estimate updated',
       import_undone: 'Import undone',
+      update_undone: 'Update undone',
     },
     fields: {
       name: 'Name',

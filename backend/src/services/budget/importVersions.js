@@ -159,6 +159,7 @@ export async function undoUpdate(write) {
     removed: before,
     added: after,
     importId: target._id,
+    wasUpdate: true,
     fileName,
     sectionCount: emptied.length,
     itemCount: removed.length,

@@ -1,5 +1,5 @@
 import { settleDraft } from '@turnkey/domain/import/draft';
-import { compareVersions, effectOfVersion, linesOf } from '@turnkey/domain/import/overlap';
+import { asNewVersion, effectOfVersion, linesOf } from '@turnkey/domain/import/overlap';
 import { useState } from 'react';
 
 /** The user's last word on a preview, and the totals and changes that follow from it. */
@@ -8,9 +8,12 @@ export function useChoices({ draft, update, sections: asRead }) {
   const [isUpdate, setIsUpdate] = useState(Boolean(update));
   const [takesSpent, setTakesSpent] = useState(true);
   const settled = settleDraft(draft, uses);
-  const changes = isUpdate ? compareVersions(update.lines, settled.sections) : null;
-  const newLines = changes?.added ?? linesOf(settled.sections);
-  const marks = new Map(linesOf(asRead).map(({ row, duplicate }) => [row, duplicate]));
+  const marked = linesOf(asRead);
+  const { sections, changes } = isUpdate
+    ? asNewVersion(update.lines, settled.sections, marked)
+    : { sections: settled.sections, changes: null };
+  const newLines = changes?.added ?? linesOf(sections);
+  const marks = new Map(marked.map(({ row, duplicate }) => [row, duplicate]));
   const repeats = newLines.filter(({ row }) => marks.get(row));
 
   const lineToSend = ({ name, qty, unit, unitPrice, importedSpent }) => ({
@@ -34,7 +37,7 @@ export function useChoices({ draft, update, sections: asRead }) {
     setTakesSpent,
     estimateToSend: () => ({
       ...(changes && { updates: update.id, effect: effectOfVersion(changes) }),
-      sections: settled.sections.map(({ name, items }) => ({ name, items: items.map(lineToSend) })),
+      sections: sections.map(({ name, items }) => ({ name, items: items.map(lineToSend) })),
     }),
   };
 }

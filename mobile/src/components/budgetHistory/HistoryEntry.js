@@ -19,13 +19,14 @@ import { changeWords } from './changeWords';
 import { Restore } from './Restore';
 
 function UndoImport({ projectId, entry: { id, kind } }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const undo = useUndoImport(projectId, id);
   const words = (name) => t(`budgetHistory.undo.${kind}.${name}`);
 
-  function report({ keptCount }) {
+  function report(entry) {
+    const { keptCount } = entry;
     const kept = keptCount > 0 ? `. ${t('budgetHistory.kept', { count: keptCount })}` : '';
-    showToast({ text: t('budgetHistory.kinds.import_undone') + kept });
+    showToast({ text: changeWords(entry, t, i18n.language).title + kept });
   }
 
   async function ask() {

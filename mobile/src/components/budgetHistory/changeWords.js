@@ -29,7 +29,7 @@ export function changeWords(entry, t, language) {
   const kind = expense && isRefund(expense) ? entry.kind.replace('expense', 'refund') : entry.kind;
   const agreedTotal = kind === 'budget_agreed' ? formatMoney(entry.total, language) : null;
   return {
-    title: t(`budgetHistory.kinds.${kind}`),
+    title: t(`budgetHistory.kinds.${entry.wasUpdate ? 'update_undone' : kind}`),
     subject:
       item?.name ?? sectionName ?? agreedTotal ?? (entry.fileName || t('budgetFiles.pasted')),
     details: details.filter(Boolean),
