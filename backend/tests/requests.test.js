@@ -64,6 +64,19 @@ test('by no road does an invoice reach a client without a sum, or from a foreman
   await move(foreman, invoice, 'waiting_client');
 });
 
+test('a move does not send the client another sum or type than its author saw', async () => {
+  const { owner, foreman, client, cards, add } = await newStudio(world);
+  const { id } = await add(INVOICE);
+  const send = (who, type, amount) =>
+    who.try.post(`/cards/${id}/move`, { column: 'waiting_client', seenAs: { type, amount } });
+  await assertRefused(send(owner, 'invoice', '1000.00'), 409, 'card_changed');
+  await assertRefused(send(owner, 'task', null), 409, 'card_changed');
+  await assertRefused(send(foreman, 'invoice', '1000.00'), 403, 'invoice_needs_budget');
+  assert.deepEqual((await client.get(cards)).cards, []);
+  await send(owner, 'invoice', '10000.00');
+  assert.equal((await client.get(cards)).cards[0].amount, '10000.00');
+});
+
 test("a paid invoice shows a later edit, and is the owner's alone to delete", async () => {
   const { owner, foreman, client, ask } = await newStudio(world);
   const path = `/cards/${(await ask(INVOICE)).id}`;

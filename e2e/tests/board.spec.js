@@ -59,6 +59,19 @@ test('a card is added to a column, and a keyboard moves it', async ({ world, ope
   await expect.poll(() => saved('done')).toEqual(['Обмеры']);
 });
 
+test('the question before a move names the sum as it is now', async ({ world, open }) => {
+  const invoice = { title: 'Аванс', type: 'invoice', amount: '1000' };
+  const { owner, project, ids, link, saved } = await boardWith(world, [invoice]);
+  await world.member({ project }, 'client');
+  const page = await open(owner, link);
+  await button(page, 'Переместить: Аванс').click();
+  await owner.patch(`/cards/${ids[0]}`, { amount: '95000' });
+  await expect(card(page, 'Аванс')).toContainText(/95\s000/);
+  await page.getByText('В колонку «Ждём клиента»').click();
+  await expect(page.getByText(/«Аванс», 95\s000/)).toBeVisible();
+  expect(await saved('waiting_client')).toEqual([]);
+});
+
 test('a card added to a long column is scrolled to', async ({ world, open }) => {
   const tall = longColumn().map(({ title }) => ({ title: title.padEnd(140, ' и ещё') }));
   const { owner, link } = await boardWith(world, tall);

@@ -7,7 +7,7 @@ import {
   wasAnswered,
   withConsequences,
 } from '@turnkey/domain/board/cards';
-import { closingOf, requireSendable } from '@turnkey/domain/board/requests';
+import { closingOf, requireAsSeen, requireSendable } from '@turnkey/domain/board/requests';
 import { Refusal, requireRoom } from '@turnkey/domain/errors';
 import { LIMITS } from '@turnkey/domain/limits';
 import { seatedAs } from '@turnkey/domain/people';
@@ -110,6 +110,9 @@ export async function moveCard(write, body) {
   if (asksAgain(before, column) && !may(write.viewer, 'editBoard')) {
     throw new Refusal('ask_again_forbidden', { status: 403 });
   }
+  // In this order, or someone without the budget could try sums until one was right.
+  requireSendable(write.viewer, before, { ...before, column });
+  requireAsSeen(before, body);
   const staysPut = afterId === before._id && column === before.column;
   const position = staysPut
     ? before.position

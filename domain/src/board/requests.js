@@ -1,6 +1,6 @@
-import { Refusal } from '../errors.js';
+import { conflict, Refusal } from '../errors.js';
 import { may } from '../rights.js';
-import { fileIdsOf, isRequest } from './cards.js';
+import { amountOf, fileIdsOf, isRequest, sendsToClient } from './cards.js';
 
 const asksToPay = (card) => isRequest(card) && card.type === 'invoice';
 
@@ -11,6 +11,13 @@ export function requireSendable(viewer, before, card) {
     throw new Refusal('invoice_needs_budget', { status: 403, field: 'type' });
   }
   if (!(Number(card.amount) > 0)) throw new Refusal('invoice_needs_amount', { field: 'amount' });
+}
+
+/** Refuses a move that would send the client another type or sum than its author saw. */
+export function requireAsSeen(card, { column, seenAs }) {
+  if (!seenAs || !sendsToClient(card, { column })) return;
+  const isSame = seenAs.type === card.type && Number(seenAs.amount) === Number(amountOf(card));
+  if (!isSame) throw conflict('card_changed');
 }
 
 /** What a request keeps for the client if this change finishes it with no answer, and is no Undo. */

@@ -1,10 +1,12 @@
 import {
+  amountOf,
   asksAgain,
   NEW_CARD,
   restoredBy,
   sendsToClient,
   withConsequences,
 } from '../board/cards.js';
+import { requireAsSeen } from '../board/requests.js';
 import { withFiles } from '../documents/attachments.js';
 import { notFound, requireRoom } from '../errors.js';
 import { LIMITS } from '../limits.js';
@@ -109,6 +111,7 @@ export const boardEdits = {
         afterId,
         askAgain: asksAgain(card, column),
         formerDecision,
+        ...(column === 'waiting_client' && { seenAs: { type: card.type, amount: amountOf(card) } }),
       },
       ...sending(card, { column }),
     }),
@@ -118,6 +121,7 @@ export const boardEdits = {
         const card = findCard(board, edit.targetId);
         if (fromColumn === column && card.column !== column) return board;
         if (asksAgain(card, column) && askAgain === false) return board;
+        requireAsSeen(card, edit.body);
         const changes = { column, ...restoredBy(edit.body, card) };
         return place(board, changed(card, changes, edit), afterId);
       },

@@ -8,6 +8,8 @@ export default {
     already_decided: 'На этот запрос уже есть ответ: {{name}}',
     already_decided_unnamed: 'На этот запрос уже есть ответ',
     request_closed: 'Команда закрыла этот запрос, отвечать на него не нужно',
+    card_changed:
+      'Тип или сумму карточки изменили, и клиент её не получил. Откройте её и отправьте заново',
     request_changed: 'Запрос изменился. Прочитайте его ещё раз и ответьте',
     wrong_decision:
       'Такой ответ не подходит: оплату отмечают только у счёта, а одними словами отвечают только на вопрос',
@@ -27,6 +29,8 @@ export default {
     already_decided: '{{name}} has already answered this request',
     already_decided_unnamed: 'This request has already been answered',
     request_closed: 'The team has closed this request, so it needs no answer',
+    card_changed:
+      'The card’s type or sum was changed, so the client did not get it. Open it and send it anew',
     request_changed: 'The request has changed. Read it again, then answer',
     wrong_decision:
       'That answer does not fit: only an invoice is marked paid, and only a question takes words alone',

@@ -60,6 +60,10 @@ export const cardMoveSchema = z.strictObject({
   afterId,
   // False from a device whose user was not asked to confirm: it had not seen the decision.
   askAgain: z.boolean().optional(),
+  // What its author saw go to the client.
+  seenAs: z
+    .strictObject({ type: z.enum(CARD_TYPES), amount: z.string().max(20).nullable() })
+    .optional(),
   // Makes the move an Undo: the card's `clientDecision` before it was put in Waiting for client.
   formerDecision: z.enum(['none', ...ANSWERS]).optional(),
 });

@@ -37,7 +37,8 @@ export async function moveCard(card, column, afterId) {
   // A closed request is simply closed again.
   const formerDecision = before.closedAt ? undefined : before.clientDecision;
   const formerPlace = { column: before.column, afterId: former.afterId, formerDecision };
-  if (!(await submitMove(card, { column, afterId }))) return;
+  // A menu or a drag holds the card as it was when that began, and the question must name today's sum.
+  if (!(await submitMove({ ...before, column: card.column }, { column, afterId }))) return;
   showToast({
     text: i18n.t(column === card.column ? 'board.reordered' : 'board.moved', {
       column: i18n.t(`card.column.${column}`),

@@ -44,6 +44,7 @@ export default {
     clientCannotSee: 'Задачи клиент не видит. Чтобы он мог ответить, выберите другой тип.',
     clientWillSee: 'Клиент увидит эту карточку, когда его пригласят в проект',
     clientSeesClosed: 'Клиент видит этот запрос закрытым, без более поздних правок',
+    readOnSave: 'Клиент видит эту карточку и прочитает правки.',
     goesOnSave: 'Клиент получит этот запрос сразу после сохранения.',
     unseeing: {
       plain: '{{name}} не видит доску и эту карточку.',
@@ -130,6 +131,7 @@ export default {
     clientCannotSee: 'The client does not see tasks. Choose another type so that they can answer.',
     clientWillSee: 'The client will see this card once they are invited',
     clientSeesClosed: 'The client sees this request as closed, without later edits',
+    readOnSave: 'The client sees this card, and will read your edits.',
     goesOnSave: 'The client gets this request as soon as you save.',
     unseeing: {
       plain: '{{name}} cannot see the board or this card.',

@@ -1,8 +1,8 @@
 import {
   CARD_TYPES,
+  isRequest,
   NEW_CARD,
   plainFieldsOf,
-  sendsToClient,
   waitsUnseen,
 } from '@turnkey/domain/board/cards';
 import { requireSendable } from '@turnkey/domain/board/requests';
@@ -39,7 +39,8 @@ const formValuesOf = (card, language) => ({
 
 function typeHint(project, before, card) {
   if (waitsUnseen(card)) return 'card.clientCannotSee';
-  return project.hasClient && sendsToClient(before, card) && 'card.goesOnSave';
+  if (!project.hasClient || !isRequest(card)) return undefined;
+  return isRequest(before) ? 'card.readOnSave' : 'card.goesOnSave';
 }
 
 /** Edits `card`, or without one adds a card to `column`. */
@@ -58,7 +59,8 @@ export function CardSheet({ card, column = NEW_CARD.column, onClose }) {
     ...before,
     status: 'active',
     column: card?.column ?? column,
-    type,
+    // An untouched type is not sent, so a colleague's stands.
+    type: type === opened.type ? before.type : type,
     assigneeId,
   };
   const hasAmount = type === 'invoice' && can('editBudget');
