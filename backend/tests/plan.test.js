@@ -203,3 +203,17 @@ test('the owner is told of what staff do to the schedule, and not of their own a
   assert.deepEqual(await kindsFor(owner), ['stage_shift', 'stage_pause', 'stage_shift']);
   assert.deepEqual(await kindsFor(boris), []);
 });
+
+test('no stage goes above one whose pause has cost days', async () => {
+  const { a, b, act, change, plan, outline } = await baseCase({ designStartDate: '2026-12-21' });
+  await change(a, PAUSE);
+  await Schedule.updateOne(
+    { 'phases.stages.id': a.id },
+    { $set: { 'phases.0.stages.0.pausedAt': '2026-12-22' } },
+  );
+  await assertRefused(act(b, 'move', { afterId: null }), 422, 'before_paused_stage');
+  await assertRefused(plan({ moved: [{ id: b.id, afterId: null }] }), 422, 'before_paused_stage');
+  await change(a, { kind: 'resume' });
+  await act(b, 'move', { afterId: null });
+  assert.equal(await outline(), 'B3 A5');
+});

@@ -2,8 +2,9 @@
 import { conflict, requireRoom } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { placeAfter } from '../order.js';
-import { findStage, isUnfinished, latestPhase, stagesOf } from './describe.js';
+import { findStage, isPaused, isUnfinished, latestPhase, stagesOf } from './describe.js';
 import { countChanges, stillPossible } from './planChanges.js';
+import { costsFrom } from './progress.js';
 import * as rules from './stageRules.js';
 
 const NEW_STAGE = {
@@ -65,16 +66,24 @@ const plannedDays = ({ stages }) => stages.reduce((sum, stage) => sum + stage.du
 const outlineOf = ({ startDate, stages }) =>
   JSON.stringify([startDate, stages.map(({ id, name, durationDays }) => [id, name, durationDays])]);
 
+/** A pause counts from its stage's first day, so a stage put above it would erase the days lost. */
+function requirePauseKept(before, phase, today) {
+  const [was, is] = [before, phase].map(({ stages }) => stages.find(isUnfinished));
+  const hasCostDays = was && isPaused(was) && costsFrom(was) < today;
+  rules.refuseIf(hasCostDays && is.id !== was.id && 'before_paused_stage');
+}
+
 /**
  * Judges a step by what it did to the phase's end, so that no way of moving a promised end is
  * silent. Laying a plan out before that is no slip.
  */
 const replanning = (step) => (input, context) => {
-  const { schedule, calendar } = context;
+  const { schedule, calendar, today } = context;
   const phase = latestPhase(schedule);
   const before = { ...phase, stages: phase.stages.map((stage) => ({ ...stage })) };
   const { reason } = input;
   const details = step(input, { ...context, phase, before });
+  requirePauseKept(before, phase, today);
   if (outlineOf(phase) === outlineOf(before) && !details) return null;
 
   const entry = { kind: 'edit', edit: { what: 'plan', stages: [] }, reason, ...details };

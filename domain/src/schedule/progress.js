@@ -8,7 +8,7 @@ const latest = (...dates) => dates.filter(Boolean).sort().at(-1);
  * The first day that an open pause costs: none before the stage's own first day, and none that was
  * counted already, as when two devices report the same pause.
  */
-const costsFrom = (stage) => latest(stage.pausedAt, stage.startDate, stage.resumedAt);
+export const costsFrom = (stage) => latest(stage.pausedAt, stage.startDate, stage.resumedAt);
 
 /** Counts the working days that a pause has cost. A day on which several stages stood counts once. */
 function settlePause(stage, { schedule, calendar, today }) {

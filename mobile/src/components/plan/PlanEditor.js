@@ -82,7 +82,7 @@ export function PlanEditor({ schedule }) {
 
   const submit = form.submit((typed) => {
     const { changes, outcome } = readRows(schedule, opened, typed.rows);
-    return needsReason(outcome) ? setUnexplained(changes) : send(changes);
+    return needsReason(outcome) ? setUnexplained(typed.rows) : send(changes);
   });
 
   function save() {
@@ -135,7 +135,9 @@ export function PlanEditor({ schedule }) {
       </Screen>
       {unexplained && (
         <ReasonSheet
-          onSave={({ reason }) => send({ ...unexplained, reason })}
+          onSave={({ reason }) =>
+            send({ ...readRows(schedule, opened, unexplained).changes, reason })
+          }
           onClose={() => setUnexplained(null)}
         >
           {outcome}
