@@ -5,7 +5,7 @@ import { radius, space, tones } from '@/theme';
 import { useStore } from '@/utils/useStore';
 import { useRowWindow } from '../page/useRowWindow';
 import { CardRow } from './CardRow';
-import { FOOT, INSET } from './geometry';
+import { INSET } from './geometry';
 import { Shifted } from './motion';
 import { Scroller } from './Scroller';
 import { useNewCardInView } from './useNewCardInView';
@@ -34,12 +34,12 @@ function GapOrNote({ column, held, note }) {
 
 /** A column's `cards`, which a search has left of `all`. Only those near the screen are drawn. */
 export const CardList = memo(function CardList(props) {
-  const { name, all, cards, height, spare, emptyNote, view, held, onOpen, onMove } = props;
+  const { name, all, cards, height, spare, foot, emptyNote, view, held, onOpen, onMove } = props;
   const { watcher, first, end, above, below } = useRowWindow(view, name, {
     rows: cards,
     height,
     spare,
-    foot: FOOT,
+    foot,
   });
   // Where the gap is changes all through a drag, so only the rows and the gap itself watch that.
   const heldId = useStore(held, (gap) => gap?.card.id);
@@ -71,7 +71,7 @@ export const CardList = memo(function CardList(props) {
             onMove={onMove}
           />
         ))}
-        <View style={{ height: below + FOOT }} />
+        <View style={{ height: below + foot }} />
       </View>
     </Scroller>
   );

@@ -45,6 +45,7 @@ export function Column({ name, board, layout, onAdd, ...list }) {
           all={board.columns[name]}
           cards={board.found[name]}
           height={layout.height - layout.listTop}
+          foot={layout.foot}
           emptyNote={t(isSearching(board.search) ? 'board.noneFound' : whenEmpty)}
           {...list}
         />

@@ -1,5 +1,5 @@
 import { atom } from 'nanostores';
-import { cardAt, cardToFollow, landingAt, FOOT } from './geometry';
+import { cardAt, cardToFollow, landingAt } from './geometry';
 import { clamp, edgeDepth, INTENT, scrollStep } from '../page/edgeScroll';
 import { heightOf, scrollRange } from '../page/rowSpans';
 
@@ -44,7 +44,7 @@ export function createDrag({ view, onCarry, onDrop }) {
   }
 
   function scrollAtEdges() {
-    const { width, height, listTop } = board.layout;
+    const { width, height, listTop, foot } = board.layout;
     const now = Date.now();
     const side = Math.sign(fingerDepth('x', 0, width, SIDE_EDGE));
     if (side === 0) turnAt = Math.max(turnAt, now + FIRST_TURN_MS);
@@ -56,7 +56,7 @@ export function createDrag({ view, onCarry, onDrop }) {
     const { column } = held.get();
     const step = scrollStep(fingerDepth('y', listTop, height), now - frameAt);
     if (step !== 0) {
-      const range = scrollRange(board.columns[column], heights, height - listTop - FOOT);
+      const range = scrollRange(board.columns[column], heights, height - listTop - foot);
       view.jump(column, clamp(scroll[column] + step, 0, range));
     }
     placeGap();

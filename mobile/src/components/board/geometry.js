@@ -4,7 +4,7 @@ import { clamp } from '../page/edgeScroll';
 import { rowAt, slotAt } from '../page/rowSpans';
 
 /** Room under a column's last row, where a card can land and a toast hides nothing. */
-export const FOOT = 160;
+const FOOT = 160;
 
 export const GUTTER = space.md;
 export const INSET = space.sm;
@@ -23,7 +23,9 @@ export function boardLayout({ width, height, isWide }) {
   const hasHeaders = inSight > 1;
   const listTop = hasHeaders ? HEADER_HEIGHT : INSET;
   const cardWidth = stride - GUTTER - 2 * INSET;
-  return { width, height, inSight, stride, hasHeaders, listTop, cardWidth };
+  // On a phone held sideways, the whole of it would leave no card in sight.
+  const foot = Math.min(FOOT, (height - listTop) / 2);
+  return { width, height, foot, inSight, stride, hasHeaders, listTop, cardWidth };
 }
 
 /** A page is the index of the first column in sight. This is the nearest one that exists. */
