@@ -51,3 +51,14 @@ test('a new line is not taken back once it has been paid for', () => {
   const { step, budget } = act(start, 'addItem', hall, LINE);
   assert.equal(inverseOf(step, act(budget, 'addExpense', step.body, { amount: '1' }).budget), null);
 });
+
+test('a new line or payment is not taken back once it has been corrected', () => {
+  const line = act(start, 'addItem', hall, LINE);
+  const made = line.budget.sections[1].items[0];
+  assert.equal(inverseOf(line.step, act(line.budget, 'editItem', made, { qty: '3' }).budget), null);
+
+  const paid = act(start, 'addExpense', tile, { amount: '7' });
+  const correction = { expenseId: paid.step.body.id, amount: '70' };
+  const corrected = act(paid.budget, 'editExpense', paid.budget.sections[0].items[0], correction);
+  assert.equal(inverseOf(paid.step, corrected.budget), null);
+});

@@ -122,6 +122,34 @@ test('a change after a lost reply takes the place of the first try', async ({ wo
   expect((await read()).total).toBe('20000.00');
 });
 
+test('another file after a lost reply is added beside the first', async ({ world, open }) => {
+  const { owner, path, read } = await newBudget(world);
+  const page = await open(owner, `${path}-import`);
+  await pick(page, 'Смета.xlsx', FIRST);
+  await expect(total(page)).toBeVisible();
+  await pressAndLose(page, addButton(page));
+  await button(page, 'Начать заново').click();
+  await paste(page, `${HEADER}\nСвет\nБра;шт;2;500;1000`);
+  await addButton(page).click();
+  await expect(page).toHaveURL(path);
+  expect((await read()).total).toBe('19000.00');
+});
+
+test('the same works in another room are added, not taken for a version', async ({
+  world,
+  open,
+}) => {
+  const { owner, path, read, preview, confirm } = await newBudget(world);
+  const room = (name, area) =>
+    `${HEADER}\n${name}\nШтукатурка;м2;${area};500\nПокраска;м2;${area};300`;
+  await confirm((await preview(room('Кухня', 10))).sections);
+  const page = await open(owner, `${path}-import`);
+  await paste(page, room('Спальня', 20));
+  await addButton(page).click();
+  await expect(page).toHaveURL(path);
+  expect((await read()).total).toBe('24000.00');
+});
+
 test('an estimate in Documents is imported from its menu', async ({ world, open }) => {
   const { owner, project, path, read } = await newBudget(world);
   await upload(owner, `/projects/${project.id}/documents`, { name: 'Смета.xlsx', bytes: FIRST });

@@ -7,6 +7,10 @@ const valuesIn = (record, body) =>
   Object.fromEntries(Object.keys(body).map((field) => [field, record[field]]));
 const expenseOf = (place, id) => place?.record.expenses.find((expense) => expense.id === id);
 
+/** Whether a record still has the values that it was made with. */
+const isAsMade = (record, body, fields) =>
+  fields.every((field) => !(field in body) || record[field] === body[field]);
+
 const setBack = ({ kind, body, was, now }) =>
   holds(now?.record, body) && [kind, now.record, valuesIn(was.record, body)];
 
@@ -22,13 +26,20 @@ const INVERSES = {
   deleteSection: restore('restoreSection'),
 
   addItem: ({ made, body }) =>
-    made?.expenses.every(({ id }) => id === body.expenseId) && ['deleteItem', made],
+    made?.expenses.every(({ id }) => id === body.expenseId) &&
+    isAsMade(made, body, ['name', 'qty', 'unit', 'unitPrice']) && ['deleteItem', made],
   editItem: setBack,
   moveItem: ({ kind, was: { sectionId, afterId }, now }) =>
     now && [kind, now.record, { sectionId, afterId }],
   deleteItem: restore('restoreItem'),
 
-  addExpense: ({ body, now }) => expenseOf(now, body.id) && ['deleteExpense', now.record, body],
+  addExpense: ({ body, now }) =>
+    expenseOf(now, body.id) &&
+    isAsMade(expenseOf(now, body.id), body, ['amount', 'date', 'note']) && [
+      'deleteExpense',
+      now.record,
+      body,
+    ],
   editExpense: ({ kind, body, typed: { expenseId }, was, now }) =>
     holds(expenseOf(now, expenseId), body) && [
       kind,

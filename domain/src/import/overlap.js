@@ -127,6 +127,14 @@ export function asNewVersion(earlier, all, marked) {
   return { sections, changes: compareVersions(earlier, sections) };
 }
 
+/** Whether any section has `earlier` lines. Another room's estimate has the same works, in its own. */
+export function sharesSection(earlier, sections) {
+  const names = new Set(sections.map(({ name }) => foldName(name)));
+  return earlier.some(({ section, formerSection }) =>
+    [section, formerSection].some((name) => name && names.has(foldName(name))),
+  );
+}
+
 export const effectOfVersion = ({ changed, added, removed }) =>
   subtractMoney(
     worth([...added, ...changed.map(({ to }) => to)]),

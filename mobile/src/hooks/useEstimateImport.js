@@ -29,7 +29,7 @@ function sendImport(path, body, id) {
  */
 export function useEstimateImport(projectId) {
   const path = `/projects/${projectId}/budget/import`;
-  const [importId] = useState(newId);
+  const [importId, setImportId] = useState(newId);
   const [reading, setReading] = useState(null);
 
   async function previewOf(source, params) {
@@ -69,6 +69,8 @@ export function useEstimateImport(projectId) {
   function discard() {
     read.reset();
     setReading(null);
+    // The next file is another import, and must not take the place of one whose reply was lost.
+    setImportId(newId());
   }
 
   return { reading, read, save, discard };

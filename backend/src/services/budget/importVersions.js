@@ -70,7 +70,10 @@ export async function loadPlanToCompare(project, filter) {
   return plan;
 }
 
-/** Changes each line's figures that are still as in `from`, over any edit that is yet to be sent. */
+/**
+ * Changes the figures of each line that is still as in `from`, over any edit that is yet to be sent.
+ * All or none: one version's quantity at another's price is a sum that nobody named.
+ */
 const setFigures = (write, changes) =>
   inBatches(changes, async (batch) => {
     const byId = new Map(batch.map((change) => [change.id, change]));
@@ -78,8 +81,8 @@ const setFigures = (write, changes) =>
     await BudgetItem.bulkWrite(
       lines.map((line) => {
         const { from, to } = byId.get(line._id);
-        const fields = Object.keys(to).filter((field) => line[field] === from[field]);
-        const update = overrule(write, 'budget', line, pick(to, fields));
+        const isAsLeft = Object.keys(to).every((field) => line[field] === from[field]);
+        const update = overrule(write, 'budget', line, isAsLeft ? to : {});
         return { updateOne: { filter: { _id: line._id }, update } };
       }),
     );
@@ -126,7 +129,7 @@ export async function updateImport(write, { id, updates, effect, fileName, secti
   return change;
 }
 
-/** Puts back the version before. A figure that someone has changed since then stays theirs. */
+/** Puts back the version before. A line whose new figures someone has changed stays theirs. */
 export async function undoUpdate(write) {
   const { project, target } = write;
   const { fileName, undone } = target.details;

@@ -94,7 +94,8 @@ export function Problem({ problem: { row: number, kind, message, text }, ...choi
 /** A line that a new version changes `from` one state `to` another; either may be missing. */
 export function ChangedLine({ from, to, amount, duplicate }) {
   const { i18n } = useTranslation();
-  const { name, section } = to ?? from;
+  // A matched line keeps its name and place.
+  const { name, section } = from ?? to;
   const figures = [from, to].filter(Boolean).map((line) => lineFigures(line, i18n.language));
   return (
     <View testID="import-change" style={[styles.row, styles.change]}>

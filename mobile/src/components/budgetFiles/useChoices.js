@@ -1,11 +1,18 @@
 import { settleDraft } from '@turnkey/domain/import/draft';
-import { asNewVersion, effectOfVersion, linesOf } from '@turnkey/domain/import/overlap';
+import {
+  asNewVersion,
+  effectOfVersion,
+  linesOf,
+  sharesSection,
+} from '@turnkey/domain/import/overlap';
 import { useState } from 'react';
 
 /** The user's last word on a preview, and the totals and changes that follow from it. */
 export function useChoices({ draft, update, sections: asRead }) {
   const [uses, setUses] = useState({});
-  const [isUpdate, setIsUpdate] = useState(Boolean(update));
+  const [isUpdate, setIsUpdate] = useState(
+    () => Boolean(update) && sharesSection(update.lines, asRead),
+  );
   const [takesSpent, setTakesSpent] = useState(true);
   const settled = settleDraft(draft, uses);
   const marked = linesOf(asRead);
