@@ -200,3 +200,10 @@ test("undoing a version never joins its quantity to the earlier one's price", as
   const [{ qty, unitPrice }] = itemsOf(await read());
   assert.deepEqual([qty, unitPrice], ['15', '110.00']);
 });
+
+test('a new line joins its section under the name that it has now', async () => {
+  const { owner, update, outline, before } = await imported();
+  await owner.patch(`/budget/sections/${before.sections.at(-1).id}`, { name: 'Балкон' });
+  await update(`${FIRST}\nЛак;л;1;50`);
+  assert.deepEqual((await outline()).slice(2), ['Балкон: Рейка, Лак']);
+});

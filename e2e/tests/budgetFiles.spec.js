@@ -122,6 +122,26 @@ test('a change after a lost reply takes the place of the first try', async ({ wo
   expect((await read()).total).toBe('20000.00');
 });
 
+test('an update waits for edits that are still in the queue', async ({ world, open }) => {
+  const { owner, project, path, read, preview, confirm } = await newBudget(world);
+  await confirm((await preview(quote(1000))).sections);
+  const page = await open(owner, `/projects/${project.id}/board`);
+  await page
+    .context()
+    .route('**/api/projects/*/cards', (route) =>
+      route.request().method() === 'POST' ? route.abort() : route.continue(),
+    );
+  await button(page, 'Добавить карточку: К выполнению').click();
+  await field(page, 'Название').fill('Плинтус');
+  await button(page, 'Сохранить').click();
+  await expect(page.getByTestId('card')).toHaveCount(1);
+  await page.goto(`${path}-import`);
+  await pick(page, 'Смета 2.xlsx', quote(1200));
+  await button(page, 'Обновить смету').click();
+  await expect(page.getByText('Сначала должны отправиться ваши правки')).toBeVisible();
+  expect((await read()).total).toBe('12000.00');
+});
+
 test('another file after a lost reply is added beside the first', async ({ world, open }) => {
   const { owner, path, read } = await newBudget(world);
   const page = await open(owner, `${path}-import`);

@@ -13,10 +13,15 @@ import { saveFile } from '@/utils/saveFile';
 // Megabytes take longer over a phone's connection than an ordinary call may.
 export const FILE_CALL = { timeout: 4 * LIMITS.requestMs };
 
+/** Sends the project's queued edits if it can, and resolves to whether none is left. */
+export async function sendQueued(projectId) {
+  if (hasUnsentEdits(projectId) && onlineManager.isOnline()) await outbox.flush();
+  return !hasUnsentEdits(projectId);
+}
+
 /** The server makes the file, so it holds only the edits that have been sent. */
 async function mayExport(projectId) {
-  if (hasUnsentEdits(projectId) && onlineManager.isOnline()) await outbox.flush();
-  if (!hasUnsentEdits(projectId)) return true;
+  if (await sendQueued(projectId)) return true;
   return confirm({
     title: i18n.t('budgetFiles.unsentTitle'),
     text: i18n.t('budgetFiles.unsentText'),

@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '@/config/api';
+import { ApiError } from '@/config/apiClient';
 import { sendOnce, thenRefresh } from '@/config/sendOnce';
+import { i18n } from '@/locales';
 import { newId } from '@/utils/newId';
-import { FILE_CALL } from './useBudgetFiles';
+import { FILE_CALL, sendQueued } from './useBudgetFiles';
 
 function sendImport(path, body, id) {
   // An earlier try with other choices did arrive, so this one takes its place.
@@ -44,6 +46,10 @@ export function useEstimateImport(projectId) {
 
   const save = useMutation({
     async mutationFn(estimate) {
+      // A version would delete a line whose payment is still in the queue.
+      if (estimate.updates && !(await sendQueued(projectId))) {
+        throw new ApiError({ code: 'unsent_edits', message: i18n.t('budgetFiles.unsentFirst') });
+      }
       const sent = sendImport(path, { ...estimate, fileName: reading.source.fileName }, importId);
       return (await thenRefresh(sent, projectId, ['budget'])).data;
     },

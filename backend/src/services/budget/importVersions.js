@@ -2,7 +2,12 @@
 import { requireSectionRoom } from '@turnkey/domain/budget/rules';
 import { conflict, Refusal } from '@turnkey/domain/errors';
 import { groupBy } from '@turnkey/domain/import/lists';
-import { comparingVersions, linesOf, VERSION_FIELDS } from '@turnkey/domain/import/overlap';
+import {
+  comparingVersions,
+  linesOf,
+  sectionsToJoin,
+  VERSION_FIELDS,
+} from '@turnkey/domain/import/overlap';
 import { inSteps, mapRecords, paced } from '../../database/largeReads.js';
 import { BudgetChange } from '../../models/BudgetChange.js';
 import { BudgetItem } from '../../models/BudgetItem.js';
@@ -62,9 +67,10 @@ export async function loadPlanToCompare(project, filter) {
   );
   const plan = await loadPlan(project, filter);
   for (const section of plan) {
+    section.formerName = first.get(`${section.id} name`);
     for (const line of section.items) {
       line.formerName = first.get(`${line.id} name`);
-      line.formerSection = first.get(`${line.id} section`) ?? first.get(`${section.id} name`);
+      line.formerSection = first.get(`${line.id} section`) ?? section.formerName;
     }
   }
   return plan;
@@ -87,6 +93,16 @@ const setFigures = (write, changes) =>
       }),
     );
   });
+
+/** The contractor still calls a renamed section by its old name. */
+function presentNamesIn(plan) {
+  const renamed = plan.filter(({ formerName, items }) => formerName && items.length > 0);
+  const find = sectionsToJoin([
+    ...plan,
+    ...renamed.map(({ name, formerName }) => ({ name: formerName, now: name })),
+  ]);
+  return (name) => find(name)?.now ?? name;
+}
 
 /** `effect` is what the preview showed. Any other means that the lines were edited meanwhile. */
 export async function updateImport(write, { id, updates, effect, fileName, sections }) {
@@ -115,11 +131,12 @@ export async function updateImport(write, { id, updates, effect, fileName, secti
   });
   await setFigures(write, figures);
   await BudgetItem.updateMany({ _id: idsOf(removed) }, { deleted: true });
+  const nameNow = presentNamesIn(plan);
   const bySection = [...groupBy(added, ({ section }) => section)];
   const made = await addLines(
     write,
     importId,
-    bySection.map(([name, items]) => ({ name, items })),
+    bySection.map(([name, items]) => ({ name: nameNow(name), items })),
   );
   const hadLines = idsOf(plan.filter(({ items }) => items.length > 0));
   const emptied = await dropEmptySections(write, { importId, _id: hadLines });

@@ -31,7 +31,7 @@ export function OtherReadings({ reading: { preview, source }, read }) {
           options={sheets}
           value={preview.sheet}
           disabled={read.isPending}
-          onChange={(sheet) => readWith({ sheet })}
+          onChange={(sheet) => sheet !== preview.sheet && readWith({ sheet })}
         />
       )}
       {rival && (
