@@ -66,7 +66,7 @@ function textRoles(allColumns, rows, figures) {
   // A waybill has the unit's code first, and then its name.
   const isAfterCode = ({ index }) => index > ofKind('unit')[0]?.index && index < figures.qty;
   const mayBeUnit = (each) =>
-    each !== name && isShort(each) && (isByQuantity(each) || isAfterCode(each));
+    each !== name && (isByQuantity(each) || isAfterCode(each)) && isShort(each);
   const units = [...ofKind('unit'), ...unnamed.filter(mayBeUnit)];
   const [unit] = preferring(units, (column) => textsIn(column).length);
   return { section, subsection, name, unit };

@@ -103,7 +103,7 @@ function withRate(entry, index, entries) {
 
 /** A total before any line is of the whole, wherever it stands. */
 function markAnnounced(entries) {
-  const [first] = entries.filter(({ type }) => type === 'priced');
+  const first = entries.find(({ type }) => type === 'priced');
   if (first?.says === 'total' && totalScope(first.label) === 'grand') first.announced = first;
 }
 
